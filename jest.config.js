@@ -1,0 +1,33 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const sharedConfig = {
+  moduleNameMapper: { '\\.css$': '<rootDir>/tests/mocks/stylesheet.ts', '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/server/.venv', '<rootDir>/dist'],
+  setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
+  transformIgnorePatterns,
+  clearMocks: true,
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/components/**/__tests__/**/*.test.ts?(x)', '<rootDir>/tests/screens/**/*.test.ts?(x)'],
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    {
+      ...sharedConfig,
+      displayName: 'unit',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/{lib,stores,hooks,dev}/**/*.test.ts?(x)'],
+    },
+  ],
+};

@@ -1,0 +1,15 @@
+const path = require('node:path');
+const { escapeRegExp } = require('es-toolkit');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const IGNORED_DIRECTORIES = ['server', 'dist', 'dev/.state', 'test-results', 'playwright-report'];
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.blockList = [
+  ...[config.resolver.blockList ?? []].flat(),
+  ...IGNORED_DIRECTORIES.map((directory) => new RegExp(`^${escapeRegExp(path.join(__dirname, directory, path.sep))}`)),
+];
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
