@@ -1,0 +1,35 @@
+import accounts from './accounts.json';
+import common from './common.json';
+import dashboard from './dashboard.json';
+import designer from './designer.json';
+import errors from './errors.json';
+import fields from './fields.json';
+import notifications from './notifications.json';
+import processes from './processes.json';
+import qr from './qr.json';
+import records from './records.json';
+import search from './search.json';
+import security from './security.json';
+import settings from './settings.json';
+import sync from './sync.json';
+import workflows from './workflows.json';
+import workspaces from './workspaces.json';
+
+export const de = {
+  accounts,
+  common,
+  dashboard,
+  designer,
+  errors,
+  fields,
+  notifications,
+  processes,
+  qr,
+  records,
+  search,
+  security,
+  settings,
+  sync,
+  workflows,
+  workspaces,
+};
