@@ -1,0 +1,1 @@
+"""The Formlane server: HTTP API, background tasks and live updates."""

@@ -1,0 +1,1 @@
+"""Infrastructure that every feature uses. Imports no feature."""

@@ -1,0 +1,39 @@
+"""Gives every error response the shape `{code, message, details}`."""
+
+from typing import Any
+
+from flask import Flask, Response, jsonify, request
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
+
+from formlane.core.errors import ApiError, ErrorCode, PayloadTooLargeError
+
+ERROR_CODE_BY_STATUS = {404: ErrorCode.NOT_FOUND, 429: ErrorCode.RATE_LIMITED, 500: ErrorCode.INTERNAL_ERROR}
+
+
+def build_error_response(status_code: int, code: ErrorCode, message: str, details: dict[str, Any]) -> Response:
+    response = jsonify(code=code, message=message, details=details)
+    response.status_code = status_code
+    return response
+
+
+def handle_api_error(error: ApiError) -> Response:
+    return build_error_response(error.status_code, error.code, error.message, error.details)
+
+
+def handle_oversized_request(_error: RequestEntityTooLarge) -> Response:
+    limit = request.max_content_length
+    return handle_api_error(
+        PayloadTooLargeError(f"The request body exceeds the limit of {limit} bytes", details={"maxByteCount": limit})
+    )
+
+
+def handle_http_exception(error: HTTPException) -> Response:
+    status_code = error.code or 500
+    code = ERROR_CODE_BY_STATUS.get(status_code, ErrorCode.INVALID_REQUEST)
+    return build_error_response(status_code, code, error.description or error.name, {})
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, handle_api_error)
+    app.register_error_handler(RequestEntityTooLarge, handle_oversized_request)
+    app.register_error_handler(HTTPException, handle_http_exception)

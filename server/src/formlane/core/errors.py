@@ -1,0 +1,78 @@
+"""The catalogue of error codes. The app translates `code`; `message` is for programmers."""
+
+from enum import StrEnum, auto
+from typing import Any, ClassVar
+
+
+class ErrorCode(StrEnum):
+    # Any route
+    FORBIDDEN = auto()
+    INTERNAL_ERROR = auto()
+    INVALID_REQUEST = auto()
+    NOT_FOUND = auto()
+    PAYLOAD_TOO_LARGE = auto()
+    RATE_LIMITED = auto()
+    UNAUTHORIZED = auto()
+    VALIDATION_FAILED = auto()
+    VERSION_CONFLICT = auto()
+
+    # Accounts and workspaces
+    INVALID_CREDENTIALS = auto()
+
+    # Members and security
+    INVITE_INVALID = auto()
+
+    # Processes and forms
+    PROCESS_ARCHIVED = auto()
+
+    # Attachments
+    ATTACHMENT_MISSING = auto()
+
+    # Workflows
+    WORKFLOW_INVALID = auto()
+
+    # Records
+    NO_MATCHING_TRANSITION = auto()
+
+
+class ApiError(Exception):
+    """Becomes the response `{code, message, details}`. Neither `message` nor `details` may hold a hidden value."""
+
+    status_code: ClassVar[int]
+    default_code: ClassVar[ErrorCode]
+
+    def __init__(self, message: str, code: ErrorCode | None = None, details: dict[str, Any] | None = None) -> None:
+        super().__init__(message)
+        self.message = message
+        self.code = code or self.default_code
+        self.details = details or {}
+
+
+class InvalidRequestError(ApiError):
+    status_code = 400
+    default_code = ErrorCode.INVALID_REQUEST
+
+
+class UnauthorizedError(ApiError):
+    status_code = 401
+    default_code = ErrorCode.UNAUTHORIZED
+
+
+class ForbiddenError(ApiError):
+    status_code = 403
+    default_code = ErrorCode.FORBIDDEN
+
+
+class ConflictError(ApiError):
+    status_code = 409
+    default_code = ErrorCode.VERSION_CONFLICT
+
+
+class PayloadTooLargeError(ApiError):
+    status_code = 413
+    default_code = ErrorCode.PAYLOAD_TOO_LARGE
+
+
+class ValidationError(ApiError):
+    status_code = 422
+    default_code = ErrorCode.VALIDATION_FAILED

@@ -1,0 +1,53 @@
+"""The declarative base and the column types that the models share."""
+
+import enum
+from datetime import datetime
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+import msgspec
+from sqlalchemy import DateTime, Dialect, Enum, MetaData, Text, TypeDecorator, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from formlane.core.clock import get_current_time
+
+PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
+UpdateTime = Annotated[datetime, mapped_column(default=get_current_time, onupdate=get_current_time)]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        list[str]: ARRAY(Text),
+        list[UUID]: ARRAY(Uuid),
+        dict[str, Any]: JSONB,
+        # Stored as text, so that a new enum member needs no migration.
+        enum.Enum: Enum(
+            enum.Enum, native_enum=False, length=32, values_callable=lambda members: [item.value for item in members]
+        ),
+    }
+
+
+class TypedJson(TypeDecorator[Any]):
+    """A jsonb column that loads as `value_type`, such as a list of dataclasses. Assign a new value to change it."""
+
+    impl = JSONB
+    cache_ok = True
+
+    def __init__(self, value_type: Any) -> None:
+        super().__init__()
+        self.value_type = value_type
+
+    def process_result_value(self, value: Any, dialect: Dialect) -> Any:
+        return None if value is None else msgspec.convert(value, self.value_type)

@@ -1,0 +1,74 @@
+"""The request boundary: refuses input that is malformed or that PostgreSQL cannot store."""
+
+from typing import Any, NoReturn
+
+import marshmallow
+import msgspec
+from flask import Request
+from flask.json.provider import JSONProvider
+from webargs.flaskparser import FlaskParser
+
+from formlane.core.errors import InvalidRequestError, ValidationError
+
+MAX_JSON_BYTE_COUNT = 5 * 1024 * 1024
+MAX_JSON_DEPTH = 32
+
+
+class MsgspecJsonProvider(JSONProvider):
+    def dumps(self, obj: Any, **kwargs: Any) -> str:
+        return msgspec.json.encode(obj).decode()
+
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        return msgspec.json.decode(s)
+
+
+def build_field_error(messages_by_path: dict[str, list[str]]) -> ValidationError:
+    summary = " ".join(f"{path}: {' '.join(messages)}" for path, messages in messages_by_path.items())
+    return ValidationError(summary, details={"fields": messages_by_path})
+
+
+def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> dict[str, list[str]]:
+    """Turn Marshmallow's nested `messages` into `{"fields.0.key": [...]}`."""
+    if not isinstance(messages, dict):
+        return {".".join(path) or "body": [str(message) for message in messages]}
+    messages_by_path: dict[str, list[str]] = {}
+    for key, nested_messages in messages.items():
+        messages_by_path |= flatten_messages(nested_messages, path if key == "_schema" else (*path, str(key)))
+    return messages_by_path
+
+
+def check_storable_value(value: Any, path: tuple[str | int, ...] = ()) -> None:
+    """Raise ValidationError if `value` contains a NUL character or is nested deeper than MAX_JSON_DEPTH."""
+    if isinstance(value, str):
+        if "\x00" in value:
+            raise build_field_error({".".join(map(str, path)): ["Must not contain the NUL character."]})
+    elif isinstance(value, dict | list):
+        if len(path) >= MAX_JSON_DEPTH:
+            raise build_field_error({".".join(map(str, path)): [f"Exceeds the nesting depth of {MAX_JSON_DEPTH}."]})
+        for key, item in value.items() if isinstance(value, dict) else enumerate(value):
+            check_storable_value(key, path)
+            check_storable_value(item, (*path, key))
+
+
+def decode_json_body(request: Request) -> Any:
+    """Unlike the `json` module, msgspec refuses NaN, 1e999 and lone surrogates, which jsonb cannot hold."""
+    try:
+        return msgspec.json.decode(request.get_data())
+    except (msgspec.DecodeError, UnicodeDecodeError, RecursionError) as error:
+        raise InvalidRequestError(f"The request body is not valid JSON: {error}") from error
+
+
+class RequestParser(FlaskParser):
+    def load_json(self, req: Request, schema: marshmallow.Schema) -> Any:
+        body = decode_json_body(req)
+        check_storable_value(body)
+        return body
+
+    def load_querystring(self, req: Request, schema: marshmallow.Schema) -> Any:
+        check_storable_value(req.args.to_dict(flat=False))
+        return super().load_querystring(req, schema)
+
+    def handle_error(self, error: marshmallow.ValidationError, *args: Any, **kwargs: Any) -> NoReturn:
+        # webargs nests the messages under their location, "json" or "query".
+        (messages,) = error.messages_dict.values()
+        raise build_field_error(flatten_messages(messages)) from error

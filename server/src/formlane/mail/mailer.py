@@ -1,0 +1,19 @@
+from dataclasses import dataclass
+from typing import Protocol, cast
+
+from flask import current_app
+
+
+@dataclass(frozen=True)
+class Email:
+    recipient: str
+    subject: str
+    body: str
+
+
+class Mailer(Protocol):
+    def send_email(self, email: Email) -> None: ...
+
+
+def get_mailer() -> Mailer:
+    return cast(Mailer, current_app.extensions["mailer"])
