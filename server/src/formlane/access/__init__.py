@@ -1,0 +1,1 @@
+"""Answers every access question. Routes obtain workspaces, processes and records only through it."""

@@ -1,0 +1,83 @@
+"""Each route starts with one of these functions. A missing object and a forbidden one raise the same error."""
+
+from typing import Protocol, TypeVar
+from uuid import UUID
+
+from formlane.access.members import find_member
+from formlane.access.reader import set_reader
+from formlane.access.rules import Member, can_read_record
+from formlane.accounts.authentication import get_current_user_id
+from formlane.core.database import db
+from formlane.core.errors import ForbiddenError
+from formlane.processes.models import Process
+from formlane.records.models import Record
+
+
+class WorkspaceEntity(Protocol):
+    @property
+    def workspace_id(self) -> UUID: ...
+
+
+Entity = TypeVar("Entity", bound=WorkspaceEntity)
+
+
+def build_unavailable_error(entity_name: str, entity_id: UUID) -> ForbiddenError:
+    return ForbiddenError(f"{entity_name} id={entity_id} does not exist or is not accessible")
+
+
+def require_member(workspace_id: UUID) -> Member:
+    member = find_member(workspace_id, get_current_user_id())
+    if member is None:
+        raise build_unavailable_error("Workspace", workspace_id)
+    set_reader(member)
+    return member
+
+
+def check_workspace_admin(member: Member) -> None:
+    if not member.is_admin:
+        raise ForbiddenError(f"role_id={member.role_id} is not an admin role of workspace_id={member.workspace_id}")
+
+
+def require_workspace_admin(workspace_id: UUID) -> Member:
+    member = require_member(workspace_id)
+    check_workspace_admin(member)
+    return member
+
+
+def require_workspace_owner(workspace_id: UUID) -> Member:
+    member = require_member(workspace_id)
+    if not member.is_owner:
+        raise ForbiddenError(f"user_id={member.user_id} is not the owner of workspace_id={workspace_id}")
+    return member
+
+
+def require_entity(model: type[Entity], entity_id: UUID) -> tuple[Member, Entity]:
+    """Load a row of `model` and the caller's membership of the workspace that the row belongs to."""
+    entity = db.session.get(model, entity_id)
+    member = find_member(entity.workspace_id, get_current_user_id()) if entity else None
+    if entity is None or member is None:
+        raise build_unavailable_error(model.__name__, entity_id)
+    set_reader(member)
+    return member, entity
+
+
+def require_process(process_id: UUID) -> tuple[Member, Process]:
+    member, process = require_entity(Process, process_id)
+    access = member.get_access(process_id)
+    if not (access.admin or (access.is_granted and process.current_workflow_version_id)):
+        raise build_unavailable_error("Process", process_id)
+    return member, process
+
+
+def require_process_admin(process_id: UUID) -> tuple[Member, Process]:
+    member, process = require_process(process_id)
+    if not member.get_access(process_id).admin:
+        raise ForbiddenError(f"role_id={member.role_id} lacks permission 'admin' on process_id={process_id}")
+    return member, process
+
+
+def require_record(record_id: UUID) -> tuple[Member, Record]:
+    member, record = require_entity(Record, record_id)
+    if not can_read_record(member, record):
+        raise build_unavailable_error("Record", record_id)
+    return member, record

@@ -1,0 +1,32 @@
+"""The application factory."""
+
+from flask import Flask
+
+from formlane.accounts.authentication import init_authentication
+from formlane.core.api import init_api
+from formlane.core.database import init_database
+from formlane.core.settings import Settings
+from formlane.core.task_queue import init_task_queue
+from formlane.health import routes as health_routes
+from formlane.live.sockets import AsyncMode, init_sockets
+from formlane.mail.mailer import Mailer
+from formlane.snapshots import routes as snapshot_routes
+
+BLUEPRINTS = [
+    health_routes.blueprint,
+    snapshot_routes.blueprint,
+]
+
+INTERVAL_SECONDS_BY_TASK_NAME: dict[str, float] = {}
+
+
+def create_app(settings: Settings, mailer: Mailer, async_mode: AsyncMode = "threading") -> Flask:
+    app = Flask("formlane", static_folder=None)
+    app.extensions["settings"] = settings
+    app.extensions["mailer"] = mailer
+    init_database(app, settings)
+    init_authentication(app, settings)
+    init_api(app, BLUEPRINTS)
+    init_task_queue(app, settings, INTERVAL_SECONDS_BY_TASK_NAME)
+    init_sockets(app, settings, async_mode)
+    return app

@@ -1,0 +1,1 @@
+"""Form versions, field types and value validation."""

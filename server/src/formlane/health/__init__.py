@@ -1,0 +1,1 @@
+"""The route that the app probes to detect connectivity."""

@@ -1,0 +1,1 @@
+"""Socket.IO events that tell connected devices to pull."""

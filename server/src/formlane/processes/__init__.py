@@ -1,0 +1,1 @@
+"""Processes: a form with its workflow."""

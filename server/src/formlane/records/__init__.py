@@ -1,0 +1,1 @@
+"""Records, their history and the queries that read them."""

@@ -1,0 +1,1 @@
+"""Roles, their permissions and the log of security changes."""

@@ -1,0 +1,1 @@
+"""The workspace definitions that a device caches for offline use."""

@@ -1,0 +1,39 @@
+from marshmallow import fields
+
+from formlane.access.rules import Scope
+from formlane.core.schemas import ResponseSchema
+from formlane.forms.schemas import FormVersionSchema
+from formlane.members.schemas import MemberProfileSchema
+from formlane.processes.schemas import ProcessSchema
+from formlane.security.schemas import RoleSchema
+from formlane.workflows.schemas import WorkflowVersionSchema
+from formlane.workspaces.schemas import WorkspaceSchema
+
+
+class CurrentMemberSchema(ResponseSchema):
+    user_id = fields.UUID()
+    role_id = fields.UUID()
+    is_owner = fields.Boolean()
+    is_admin = fields.Boolean()
+    access_version = fields.String()
+
+
+class ProcessAccessSchema(ResponseSchema):
+    """The caller's effective permission. It does not name hidden fields: they are absent from the forms."""
+
+    create = fields.Boolean()
+    read = fields.Enum(Scope, by_value=fields.String)
+    edit = fields.Enum(Scope, by_value=fields.String)
+    act = fields.Boolean()
+    admin = fields.Boolean()
+
+
+class WorkspaceSnapshotSchema(ResponseSchema):
+    workspace = fields.Nested(WorkspaceSchema)
+    current_member = fields.Nested(CurrentMemberSchema)
+    roles = fields.List(fields.Nested(RoleSchema))
+    members = fields.List(fields.Nested(MemberProfileSchema))
+    processes = fields.List(fields.Nested(ProcessSchema))
+    access_by_process_id = fields.Dict(keys=fields.UUID(), values=fields.Nested(ProcessAccessSchema))
+    form_versions = fields.List(fields.Nested(FormVersionSchema))
+    workflow_versions = fields.List(fields.Nested(WorkflowVersionSchema))

@@ -1,0 +1,1 @@
+"""Workflow drafts, published versions, validation and transition selection."""

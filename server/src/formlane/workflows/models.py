@@ -1,0 +1,37 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from formlane.core.models import Base, CreationTime, PrimaryKey, TypedJson
+from formlane.workflows.definitions import Step, Transition
+
+
+class Workflow(Base):
+    """The editable draft of a process's workflow. It may be invalid."""
+
+    __tablename__ = "workflows"
+
+    id: Mapped[PrimaryKey]
+    process_id: Mapped[UUID] = mapped_column(ForeignKey("processes.id", ondelete="CASCADE"), unique=True)
+    revision: Mapped[int] = mapped_column(default=0)
+    start_step_id: Mapped[str | None]
+    steps: Mapped[list[Step]] = mapped_column(TypedJson(list[Step]))
+    transitions: Mapped[list[Transition]] = mapped_column(TypedJson(list[Transition]))
+    published_at: Mapped[datetime | None]
+
+
+class WorkflowVersion(Base):
+    """An immutable, valid copy of the draft, created by Publish."""
+
+    __tablename__ = "workflow_versions"
+    __table_args__ = (UniqueConstraint("process_id", "version"),)
+
+    id: Mapped[PrimaryKey]
+    process_id: Mapped[UUID] = mapped_column(ForeignKey("processes.id", ondelete="CASCADE"))
+    version: Mapped[int]
+    start_step_id: Mapped[str]
+    steps: Mapped[list[Step]] = mapped_column(TypedJson(list[Step]))
+    transitions: Mapped[list[Transition]] = mapped_column(TypedJson(list[Transition]))
+    published_at: Mapped[CreationTime]

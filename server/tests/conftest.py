@@ -1,0 +1,60 @@
+import pytest
+from flask_migrate import upgrade
+
+from dev.server.settings import load_dev_settings
+from dev.server.storage import reset_storage
+from formlane.app import create_app
+from formlane.core.database import db
+from formlane.core.models import Base
+from tests.support.factory import Factory
+from tests.support.recording_mailer import RecordingMailer
+
+
+@pytest.fixture(scope="session")
+def settings():
+    return load_dev_settings("test")
+
+
+@pytest.fixture(scope="session")
+def migrated_app(settings):
+    reset_storage(settings)
+    app = create_app(settings, RecordingMailer())
+    app.testing = True
+    app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
+    with app.app_context():
+        upgrade()
+    yield app
+    with app.app_context():
+        db.engine.dispose()
+
+
+@pytest.fixture
+def app(migrated_app):
+    """Requests commit as they do in production, and the rows are deleted after each test."""
+    migrated_app.extensions["mailer"] = RecordingMailer()
+    migrated_app.extensions["celery"].set_default()
+    migrated_app.extensions["celery"].set_current()
+    yield migrated_app
+    with migrated_app.app_context(), db.engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(table.delete())
+
+
+@pytest.fixture
+def mailer(app):
+    return app.extensions["mailer"]
+
+
+@pytest.fixture
+def factory(app):
+    return Factory(app)
+
+
+@pytest.fixture
+def workspace(factory):
+    return factory.create_workspace()
+
+
+@pytest.fixture
+def owner(factory, workspace):
+    return factory.create_owner(workspace)
