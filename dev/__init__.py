@@ -1,0 +1,1 @@
+"""Development tooling. The product imports nothing from this package."""

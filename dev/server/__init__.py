@@ -1,0 +1,1 @@
+"""The development entry points of the server."""

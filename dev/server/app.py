@@ -1,0 +1,11 @@
+"""The application with its stand-ins. `flask --app dev.server.app:create_dev_app` runs Flask's commands on it."""
+
+from flask import Flask
+
+from dev.server.console_mailer import ConsoleMailer
+from dev.server.settings import load_dev_settings
+from formlane.app import create_app
+
+
+def create_dev_app(suite_name: str | None = None) -> Flask:
+    return create_app(load_dev_settings(suite_name), ConsoleMailer())

@@ -1,0 +1,27 @@
+"""Creates and migrates the development database, then prints how to open the app."""
+
+from flask_migrate import upgrade
+
+from dev.server.app import create_dev_app
+from dev.server.settings import load_dev_settings
+from dev.server.storage import connect_to_redis, create_database_if_missing
+
+INSTRUCTIONS = """
+Formlane is starting.
+  On a phone:    join this computer's network and scan the QR code below with Expo Go (SDK 57).
+  In a browser:  {public_url}
+"""
+
+
+def main() -> None:
+    settings = load_dev_settings()
+    create_database_if_missing(settings)
+    connect_to_redis(settings).close()
+    app = create_dev_app()
+    with app.app_context():
+        upgrade()
+    print(INSTRUCTIONS.format(public_url=settings.public_url))
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+if (existsSync('.env')) process.loadEnvFile('.env');
+
+export const SERVER_PORT = Number(process.env.E2E_PORT ?? 8100);
+export const BASE_URL = `http://127.0.0.1:${SERVER_PORT}`;
+export const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic'];
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH in .env.');
+  return executablePath;
+}

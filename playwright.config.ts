@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+
+import { BASE_URL, CHROMIUM_ARGUMENTS, findChromium, SERVER_PORT } from './e2e/support/environment';
+
+export default defineConfig({
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: BASE_URL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-GB',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: {
+    command: `poetry -P server run python -m dev.server.suite_server e2e ${SERVER_PORT}`,
+    url: `${BASE_URL}/api/health`,
+    env: { PUBLIC_URL: BASE_URL },
+    timeout: 120_000,
+  },
+});
