@@ -3,6 +3,8 @@
 from flask import Flask
 
 from formlane.accounts.authentication import init_authentication
+from formlane.attachments import routes as attachment_routes
+from formlane.attachments.tasks import delete_unlinked_attachments
 from formlane.core.api import init_api
 from formlane.core.database import init_database
 from formlane.core.settings import Settings
@@ -13,11 +15,14 @@ from formlane.mail.mailer import Mailer
 from formlane.snapshots import routes as snapshot_routes
 
 BLUEPRINTS = [
+    attachment_routes.blueprint,
     health_routes.blueprint,
     snapshot_routes.blueprint,
 ]
 
-INTERVAL_SECONDS_BY_TASK_NAME: dict[str, float] = {}
+INTERVAL_SECONDS_BY_TASK_NAME: dict[str, float] = {
+    delete_unlinked_attachments.name: 3600,
+}
 
 
 def create_app(settings: Settings, mailer: Mailer, async_mode: AsyncMode = "threading") -> Flask:

@@ -7,6 +7,7 @@ from formlane.access.members import find_member
 from formlane.access.reader import set_reader
 from formlane.access.rules import Member, can_read_record
 from formlane.accounts.authentication import get_current_user_id
+from formlane.attachments.models import Attachment
 from formlane.core.database import db
 from formlane.core.errors import ForbiddenError
 from formlane.processes.models import Process
@@ -81,3 +82,17 @@ def require_record(record_id: UUID) -> tuple[Member, Record]:
     if not can_read_record(member, record):
         raise build_unavailable_error("Record", record_id)
     return member, record
+
+
+def require_attachment(attachment_id: UUID) -> Attachment:
+    """A linked attachment is readable exactly when its field is. An unlinked one is private to its uploader."""
+    member, attachment = require_entity(Attachment, attachment_id)
+    if attachment.record_id is None:
+        is_readable = attachment.uploader_id == member.user_id
+    else:
+        record = db.session.get_one(Record, attachment.record_id)
+        is_hidden = attachment.field_key in member.get_access(record.process_id).hidden_field_keys
+        is_readable = can_read_record(member, record) and not is_hidden
+    if not is_readable:
+        raise build_unavailable_error("Attachment", attachment_id)
+    return attachment

@@ -27,6 +27,8 @@ class ErrorCode(StrEnum):
 
     # Attachments
     ATTACHMENT_MISSING = auto()
+    IMAGE_INVALID = auto()
+    IMAGE_TOO_LARGE = auto()
 
     # Workflows
     WORKFLOW_INVALID = auto()

@@ -1,0 +1,1 @@
+"""The images that photo and signature fields refer to."""

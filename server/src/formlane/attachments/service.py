@@ -1,0 +1,98 @@
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from formlane.access.guards import build_unavailable_error
+from formlane.access.rules import Member
+from formlane.attachments.images import decode_image, encode_image
+from formlane.attachments.models import Attachment
+from formlane.attachments.storage import ImageVariant, delete_files, write_file
+from formlane.core.clock import get_current_time
+from formlane.core.database import db, run_after_commit
+from formlane.core.errors import ErrorCode, ValidationError
+from formlane.forms.definitions import FieldDef, FieldValues
+from formlane.forms.field_types import get_attachment_ids
+from formlane.records.models import Record
+
+MAX_EDGE_LENGTH = 2560
+THUMBNAIL_EDGE_LENGTH = 480
+UNLINKED_RETENTION = timedelta(days=7)
+
+
+def is_uploader(member: Member, attachment: Attachment) -> bool:
+    return attachment.uploader_id == member.user_id and attachment.workspace_id == member.workspace_id
+
+
+def insert_attachment(member: Member, attachment_id: UUID, content: bytes) -> None:
+    image = decode_image(content, MAX_EDGE_LENGTH)
+    full_image = encode_image(image)
+    image.thumbnail((THUMBNAIL_EDGE_LENGTH, THUMBNAIL_EDGE_LENGTH))
+    statement = insert(Attachment).values(
+        id=attachment_id,
+        workspace_id=member.workspace_id,
+        uploader_id=member.user_id,
+        content_type=full_image.content_type,
+    )
+    # Among concurrent uploads of one id, only the one that inserts the row writes the files.
+    if attachment := db.session.scalar(statement.on_conflict_do_nothing().returning(Attachment)):
+        write_file(attachment, ImageVariant.FULL, full_image.content)
+        write_file(attachment, ImageVariant.THUMBNAIL, encode_image(image).content)
+
+
+def store_attachment(member: Member, attachment_id: UUID, content: bytes) -> None:
+    """An attachment is immutable: a repeated upload succeeds and leaves the first content in place."""
+    if db.session.get(Attachment, attachment_id) is None:
+        insert_attachment(member, attachment_id, content)
+    if not is_uploader(member, db.session.get_one(Attachment, attachment_id)):
+        raise build_unavailable_error("Attachment", attachment_id)
+
+
+def link_attachments(member: Member, record: Record, fields: Sequence[FieldDef], values: FieldValues) -> None:
+    """Link each attachment in the validated `values` to its field of `record`. On an error, none is linked.
+
+    Only the uploader can link an attachment, and only once. Another member's attachment is reported as missing.
+    """
+    references = [
+        (attachment_id, field.key)
+        for field in fields
+        for attachment_id in get_attachment_ids(field, values.get(field.key))
+    ]
+    if not references:
+        return
+    statement = select(Attachment).where(Attachment.id.in_(dict(references))).with_for_update()
+    attachments_by_id = {attachment.id: attachment for attachment in db.session.scalars(statement)}
+
+    missing_ids = []
+    field_keys_by_attachment: dict[Attachment, str] = {}
+    for attachment_id, field_key in references:
+        attachment = attachments_by_id.get(attachment_id)
+        if attachment and (attachment.record_id, attachment.field_key) == (record.id, field_key):
+            continue
+        if attachment is None or not is_uploader(member, attachment):
+            missing_ids.append(str(attachment_id))
+        elif attachment.record_id or attachment in field_keys_by_attachment:
+            raise ValidationError(f"values.{field_key}: attachment id={attachment_id} belongs to another field")
+        else:
+            field_keys_by_attachment[attachment] = field_key
+    if missing_ids:
+        raise ValidationError(
+            f"Attachments have not been uploaded: {', '.join(missing_ids)}",
+            ErrorCode.ATTACHMENT_MISSING,
+            {"attachmentIds": missing_ids},
+        )
+
+    for attachment, field_key in field_keys_by_attachment.items():
+        attachment.record_id = record.id
+        attachment.field_key = field_key
+    db.session.flush()
+
+
+def delete_unlinked_attachments() -> None:
+    """A device whose change arrives after UNLINKED_RETENTION receives `attachment_missing` and uploads again."""
+    is_expired = Attachment.created_at < get_current_time() - UNLINKED_RETENTION
+    statement = delete(Attachment).where(Attachment.record_id.is_(None), is_expired).returning(Attachment)
+    for attachment in db.session.scalars(statement):
+        run_after_commit(delete_files, attachment)

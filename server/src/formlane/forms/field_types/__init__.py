@@ -1,0 +1,62 @@
+"""The table of field types, and the functions that dispatch through it. Each accepts a valid or a blank value."""
+
+from collections.abc import Mapping
+from typing import Any
+from uuid import UUID
+
+from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.field_types.base import FieldHandler, MergeResult
+from formlane.forms.field_types.checkbox import CheckboxHandler
+from formlane.forms.field_types.choice import ChoiceHandler
+from formlane.forms.field_types.date import DateHandler
+from formlane.forms.field_types.number import NumberHandler
+from formlane.forms.field_types.photo import PhotoHandler
+from formlane.forms.field_types.qr_value import QrValueHandler
+from formlane.forms.field_types.signature import SignatureHandler
+from formlane.forms.field_types.text import TextHandler
+from formlane.forms.field_types.user import UserHandler
+from formlane.forms.format_context import CONVENTIONS_BY_LANGUAGE, FormatContext
+
+HANDLERS_BY_TYPE: Mapping[FieldType, FieldHandler] = {
+    FieldType.TEXT: TextHandler(),
+    FieldType.NUMBER: NumberHandler(),
+    FieldType.DATE: DateHandler(),
+    FieldType.CHOICE: ChoiceHandler(),
+    FieldType.CHECKBOX: CheckboxHandler(),
+    FieldType.PHOTO: PhotoHandler(),
+    FieldType.QR_VALUE: QrValueHandler(),
+    FieldType.SIGNATURE: SignatureHandler(),
+    FieldType.USER: UserHandler(),
+}
+
+
+def is_blank(field: FieldDef, value: Any) -> bool:
+    """None, whitespace and an empty list are blank. Zero and `false` are not."""
+    return HANDLERS_BY_TYPE[field.type].is_blank(value)
+
+
+def are_values_equal(field: FieldDef, left: Any, right: Any) -> bool:
+    return HANDLERS_BY_TYPE[field.type].are_equal(left, right)
+
+
+def merge_value(field: FieldDef, base: Any, local: Any, remote: Any) -> MergeResult:
+    """Merge a device's edit from `base` to `local` into the server's value `remote`."""
+    return HANDLERS_BY_TYPE[field.type].merge_value(base, local, remote)
+
+
+def format_value(field: FieldDef, value: Any, language: str, names_by_user_id: Mapping[str, str]) -> str:
+    context = FormatContext(CONVENTIONS_BY_LANGUAGE[language], names_by_user_id)
+    return "" if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].format_value(field, value, context)
+
+
+def get_search_text(field: FieldDef, value: Any) -> str | None:
+    """Return the text before normalization, or None if search does not cover the value."""
+    return None if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].get_search_text(value)
+
+
+def get_attachment_ids(field: FieldDef, value: Any) -> list[UUID]:
+    return [] if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].get_attachment_ids(value)
+
+
+def get_user_ids(field: FieldDef, value: Any) -> list[UUID]:
+    return [] if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].get_user_ids(value)

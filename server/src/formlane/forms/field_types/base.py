@@ -1,0 +1,72 @@
+import re
+from abc import ABC, abstractmethod
+from collections.abc import Iterator
+from dataclasses import dataclass
+from typing import Any, ClassVar
+from uuid import UUID
+
+from formlane.forms.definitions import FieldDef
+from formlane.forms.format_context import FormatContext
+from formlane.forms.issues import DefinitionIssue, ValueIssue
+
+UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
+
+
+def is_canonical_uuid(value: Any) -> bool:
+    """Ids in values are compared as strings, so only the lowercase, hyphenated form is valid."""
+    return isinstance(value, str) and UUID_PATTERN.fullmatch(value) is not None
+
+
+def is_unique_string_list(value: Any) -> bool:
+    return isinstance(value, list) and all(isinstance(item, str) for item in value) and len(set(value)) == len(value)
+
+
+@dataclass(frozen=True)
+class MergeResult:
+    # The remote value if there is a conflict.
+    value: Any
+    has_conflict: bool = False
+
+
+class FieldHandler(ABC):
+    """The behaviour of one field type.
+
+    `is_blank`, `are_equal` and the `base` of `merge_value` accept any JSON value. `validate_value` receives any JSON
+    value that is not blank, and the other methods a valid one.
+    """
+
+    # A default value that the app resolves when a form opens, such as "today".
+    dynamic_default: ClassVar[str | None] = None
+    supports_default: ClassVar[bool] = True
+
+    @abstractmethod
+    def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None: ...
+
+    def validate_definition(self, field: FieldDef) -> Iterator[DefinitionIssue]:
+        yield from ()
+
+    def is_blank(self, value: Any) -> bool:
+        return value is None or value == [] or (isinstance(value, str) and not value.strip())
+
+    def satisfies_required(self, value: Any) -> bool:
+        return not self.is_blank(value)
+
+    def are_equal(self, left: Any, right: Any) -> bool:
+        return bool(left == right) or (self.is_blank(left) and self.is_blank(right))
+
+    def merge_value(self, base: Any, local: Any, remote: Any) -> MergeResult:
+        if self.are_equal(remote, base) or self.are_equal(remote, local):
+            return MergeResult(local)
+        return MergeResult(remote, has_conflict=not self.are_equal(local, base))
+
+    def format_value(self, field: FieldDef, value: Any, context: FormatContext) -> str:
+        return str(value)
+
+    def get_search_text(self, value: Any) -> str | None:
+        return None
+
+    def get_attachment_ids(self, value: Any) -> list[UUID]:
+        return []
+
+    def get_user_ids(self, value: Any) -> list[UUID]:
+        return []

@@ -1,0 +1,27 @@
+from datetime import date
+from typing import Any
+
+from formlane.forms.definitions import FieldDef
+from formlane.forms.field_types.base import FieldHandler
+from formlane.forms.format_context import FormatContext
+from formlane.forms.issues import ValueIssue, ValueIssueCode
+
+
+def is_calendar_date(value: Any) -> bool:
+    try:
+        # The comparison excludes the other ISO 8601 forms that `fromisoformat` accepts, such as "20270106".
+        return isinstance(value, str) and date.fromisoformat(value).isoformat() == value
+    except ValueError:
+        return False
+
+
+class DateHandler(FieldHandler):
+    """A calendar date as YYYY-MM-DD. It has no time zone."""
+
+    dynamic_default = "today"
+
+    def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
+        return None if is_calendar_date(value) else ValueIssue(field.key, ValueIssueCode.INVALID_DATE)
+
+    def format_value(self, field: FieldDef, value: str, context: FormatContext) -> str:
+        return context.conventions.date_template.format(date.fromisoformat(value))

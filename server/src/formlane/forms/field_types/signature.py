@@ -1,0 +1,22 @@
+from typing import Any
+from uuid import UUID
+
+from formlane.forms.definitions import FieldDef
+from formlane.forms.field_types.base import FieldHandler, is_canonical_uuid
+from formlane.forms.format_context import FormatContext
+from formlane.forms.issues import ValueIssue, ValueIssueCode
+
+
+class SignatureHandler(FieldHandler):
+    """The attachment id of the drawn image."""
+
+    supports_default = False
+
+    def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
+        return None if is_canonical_uuid(value) else ValueIssue(field.key, ValueIssueCode.INVALID_TYPE)
+
+    def format_value(self, field: FieldDef, value: str, context: FormatContext) -> str:
+        return context.conventions.yes
+
+    def get_attachment_ids(self, value: str) -> list[UUID]:
+        return [UUID(value)]

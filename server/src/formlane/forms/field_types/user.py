@@ -1,0 +1,22 @@
+from typing import Any
+from uuid import UUID
+
+from formlane.forms.definitions import FieldDef
+from formlane.forms.field_types.base import FieldHandler, is_canonical_uuid
+from formlane.forms.format_context import FormatContext
+from formlane.forms.issues import ValueIssue, ValueIssueCode
+
+
+class UserHandler(FieldHandler):
+    """A user id. The caller checks `get_user_ids` against the workspace's members."""
+
+    dynamic_default = "me"
+
+    def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
+        return None if is_canonical_uuid(value) else ValueIssue(field.key, ValueIssueCode.INVALID_TYPE)
+
+    def format_value(self, field: FieldDef, value: str, context: FormatContext) -> str:
+        return context.names_by_user_id.get(value, "")
+
+    def get_user_ids(self, value: str) -> list[UUID]:
+        return [UUID(value)]
