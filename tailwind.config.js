@@ -1,4 +1,5 @@
 const { mapKeys, mapValues } = require('es-toolkit');
+const { platformSelect } = require('nativewind/theme');
 
 const colors = require('./constants/colors.json');
 
@@ -11,13 +12,24 @@ function createCssVariables(palette) {
   return mapKeys(mapValues(palette, convertToRgbChannels), (_, name) => `--color-${name}`);
 }
 
+/** The browser needs a fallback for the scripts that Inter lacks. iOS and Android accept a single family. */
+function createFontStack(fontFamily) {
+  return platformSelect({ default: fontFamily, web: `${fontFamily}, system-ui, sans-serif` });
+}
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./{app,components,constants}/**/*.{ts,tsx}'],
+  content: ['./{app,components,constants,hooks}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Android selects a bundled font by family name only, so `font-medium` and its siblings set the family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Android selects a bundled font by family name only, so `font-medium` and its siblings set the family.
+    fontWeight: false,
+    // These declare CSS variables, and NativeWind remounts a view that gains a variable after its first render.
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',
@@ -29,6 +41,8 @@ module.exports = {
       heading: ['22px', { lineHeight: '28px', letterSpacing: '-0.4px' }],
       subheading: ['20px', { lineHeight: '26px', letterSpacing: '-0.2px' }],
       body: ['16px', '22px'],
+      // A line height misaligns the text of a single-line input on iOS.
+      input: '16px',
       secondary: ['15px', '21px'],
       label: ['14px', '19px'],
       meta: ['13px', '18px'],
@@ -37,10 +51,10 @@ module.exports = {
     },
     extend: {
       fontFamily: {
-        normal: 'Inter-Regular',
-        medium: 'Inter-Medium',
-        semibold: 'Inter-SemiBold',
-        bold: 'Inter-Bold',
+        normal: createFontStack('Inter-Regular'),
+        medium: createFontStack('Inter-Medium'),
+        semibold: createFontStack('Inter-SemiBold'),
+        bold: createFontStack('Inter-Bold'),
       },
       borderRadius: { badge: '8px', field: '12px', button: '14px', card: '16px', sheet: '26px' },
     },

@@ -16,3 +16,10 @@ export function parseCalendarDate(calendarDate: string): Date {
 export function serializeCalendarDate(date: Date): string {
   return lightFormat(date, 'yyyy-MM-dd');
 }
+
+/** Limits `calendarDate` to the optional bounds. `YYYY-MM-DD` strings sort chronologically. */
+export function clampCalendarDate(calendarDate: string, minimumDate?: string, maximumDate?: string): string {
+  if (minimumDate && calendarDate < minimumDate) return minimumDate;
+  if (maximumDate && calendarDate > maximumDate) return maximumDate;
+  return calendarDate;
+}

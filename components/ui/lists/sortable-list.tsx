@@ -1,0 +1,128 @@
+import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import DraggableFlatList, { type DraggableFlatListProps, type RenderItemParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+
+import { Icon } from '@/components/ui/icon';
+import { GUTTER, ROW_GAP } from '@/constants/layout';
+import { triggerHaptic } from '@/lib/platform/haptics';
+import { moveItem } from '@/lib/ui/move-item';
+
+/** Exceeds the platforms' touch slop, so that scrolling and swiping back take precedence while no row is dragged. */
+const IDLE_ACTIVATION_DISTANCE = 24;
+
+const DRAGGED_ROW_STYLE = { opacity: 0.92, transform: [{ scale: 1.02 }] };
+
+/** A move is undefined at the corresponding end of the list. */
+type RowMoves = { moveUp?: () => void; moveDown?: () => void };
+
+export type SortableItemInfo<Item> = RowMoves & { item: Item; index: number; isDragging: boolean };
+export type SortableListRef<Item> = FlatList<Item>;
+
+const SortableRowContext = createContext<(RowMoves & { startDrag: () => void }) | null>(null);
+
+type SortableListProps<Item> = Omit<
+  DraggableFlatListProps<Item>,
+  'data' | 'keyExtractor' | 'renderItem' | 'onDragBegin' | 'onDragEnd'
+> & {
+  ref?: Ref<SortableListRef<Item>>;
+  items: Item[];
+  getKey: (item: Item) => string;
+  /** The row must contain a DragHandle. */
+  renderItem: (info: SortableItemInfo<Item>) => ReactNode;
+  onReorder: (items: Item[], move: { fromIndex: number; toIndex: number }) => void;
+  rowGap?: number;
+};
+
+/** A scrolling list whose rows can be reordered, for the body of a Screen with `isScrollable={false}`. */
+export function SortableList<Item>({
+  items,
+  getKey,
+  renderItem,
+  onReorder,
+  rowGap = ROW_GAP,
+  containerStyle,
+  contentContainerStyle,
+  ...listProps
+}: SortableListProps<Item>) {
+  const [isDragActive, setIsDragActive] = useState(false);
+
+  function reorderItems(fromIndex: number, toIndex: number) {
+    if (fromIndex !== toIndex) onReorder(moveItem(items, fromIndex, toIndex), { fromIndex, toIndex });
+  }
+
+  function renderRow({ item, getIndex, drag, isActive }: RenderItemParams<Item>) {
+    const index = getIndex() ?? 0;
+    const moveUp = index > 0 ? () => reorderItems(index, index - 1) : undefined;
+    const moveDown = index < items.length - 1 ? () => reorderItems(index, index + 1) : undefined;
+
+    return (
+      <SortableRowContext value={{ startDrag: drag, moveUp, moveDown }}>
+        <View style={[{ paddingBottom: rowGap }, isActive && DRAGGED_ROW_STYLE]}>
+          {renderItem({ item, index, isDragging: isActive, moveUp, moveDown })}
+        </View>
+      </SortableRowContext>
+    );
+  }
+
+  return (
+    <DraggableFlatList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderRow}
+      activationDistance={isDragActive ? 1 : IDLE_ACTIVATION_DISTANCE}
+      keyboardShouldPersistTaps="handled"
+      onDragBegin={() => {
+        setIsDragActive(true);
+        triggerHaptic('impact');
+      }}
+      onPlaceholderIndexChange={() => triggerHaptic('selection')}
+      onDragEnd={({ from, to }) => {
+        setIsDragActive(false);
+        reorderItems(from, to);
+      }}
+      containerStyle={[{ flexGrow: 1, flexShrink: 1, marginHorizontal: -GUTTER }, containerStyle]}
+      contentContainerStyle={[{ flexGrow: 1, paddingHorizontal: GUTTER }, contentContainerStyle]}
+      {...listProps}
+    />
+  );
+}
+
+/**
+ * Starts the drag of its SortableList row. Screen readers get move actions, and a keyboard gets the arrow keys.
+ * `label` names the row. Render it beside the row's press target, not inside it.
+ */
+export function DragHandle({ label }: { label: string }) {
+  const { t } = useTranslation();
+  const row = useContext(SortableRowContext);
+  if (!row) throw new Error(`DragHandle with label=${label} must be rendered inside a SortableList row.`);
+
+  const moves = [
+    { name: 'moveUp', label: t('actions.moveUp'), key: 'ArrowUp', applyMove: row.moveUp },
+    { name: 'moveDown', label: t('actions.moveDown'), key: 'ArrowDown', applyMove: row.moveDown },
+  ].filter((move) => move.applyMove);
+
+  function handleKeyDown(event: KeyboardEvent) {
+    const move = moves.find(({ key }) => key === event.key);
+    if (!move) return;
+    event.preventDefault();
+    move.applyMove?.();
+  }
+
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={t('field.reorder', { label })}
+      accessibilityActions={moves.map((move) => ({ name: move.name, label: move.label }))}
+      onAccessibilityAction={(event) => moves.find(({ name }) => name === event.nativeEvent.actionName)?.applyMove?.()}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={row.startDrag}
+      className="-mx-2 h-11 w-11 items-center justify-center rounded-field web:cursor-grab web:touch-none web:select-none"
+      {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
+    >
+      <Icon name="drag-indicator" tone="muted" />
+    </View>
+  );
+}

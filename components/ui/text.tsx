@@ -1,0 +1,46 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { mergeClassNames } from '@/lib/ui/class-names';
+
+const VARIANT_CLASS_NAMES = {
+  figure: 'font-bold text-figure',
+  title: 'font-bold text-title',
+  heading: 'font-bold text-heading',
+  subheading: 'font-semibold text-subheading',
+  body: 'font-normal text-body',
+  bodyMedium: 'font-medium text-body',
+  bodyStrong: 'font-semibold text-body',
+  secondary: 'font-normal text-secondary',
+  label: 'font-medium text-label',
+  meta: 'font-normal text-meta',
+  caption: 'font-semibold text-caption',
+  micro: 'font-medium text-micro',
+};
+
+const TONE_CLASS_NAMES = {
+  foreground: 'text-foreground',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  success: 'text-success',
+  danger: 'text-danger',
+  info: 'text-info',
+  warning: 'text-warning',
+  white: 'text-white',
+};
+
+export type TextVariant = keyof typeof VARIANT_CLASS_NAMES;
+export type TextTone = keyof typeof TONE_CLASS_NAMES;
+export type TextProps = NativeTextProps & { variant?: TextVariant; tone?: TextTone };
+
+/** These scale less with the system text size, so that a long word still fits on one line. */
+const DISPLAY_VARIANTS: TextVariant[] = ['figure', 'title', 'heading'];
+
+export function Text({ variant = 'body', tone = 'foreground', className, ...props }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? 1.5 : 2}
+      className={mergeClassNames(VARIANT_CLASS_NAMES[variant], TONE_CLASS_NAMES[tone], className)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+/** Returns a copy of `items` with the element at `fromIndex` moved to `toIndex`. */
+export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
+  const reorderedItems = [...items];
+  const movedItems = reorderedItems.splice(fromIndex, 1);
+  reorderedItems.splice(toIndex, 0, ...movedItems);
+  return reorderedItems;
+}

@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+
+export type Toast = {
+  message: string;
+  /** Defaults to `success`. */
+  tone?: 'success' | 'danger' | 'info';
+  onUndo?: () => void;
+};
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Shows `toast` above the current screen or sheet, replacing the previous one. */
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}
