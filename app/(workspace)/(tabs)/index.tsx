@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/layout/screen';
+
+export default function HomeRoute() {
+  const { t } = useTranslation();
+  return <Screen title={t('tabs.home')} />;
+}

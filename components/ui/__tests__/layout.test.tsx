@@ -1,0 +1,127 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar } from '@/components/navigation/tab-bar';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/layout/screen';
+import { ScreenBannerContext } from '@/components/ui/layout/screen-banner-context';
+import { Text } from '@/components/ui/text';
+import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
+import { usePreferencesStore } from '@/stores/preferences-store';
+import { renderRoutes, renderWithProviders } from '@/tests/render';
+
+function renderWithHistory(element: ReactElement) {
+  renderRoutes({ index: () => null, editor: () => element });
+  act(() => router.push('/editor'));
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('Screen', () => {
+  it('renders the banner of ScreenBannerContext', () => {
+    renderWithProviders(
+      <ScreenBannerContext value={<Text>Offline</Text>}>
+        <Screen title="Records" />
+      </ScreenBannerContext>,
+    );
+
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+  });
+
+  it('navigates back through the history', async () => {
+    renderWithHistory(<Screen back={{ fallbackHref: '/records' }} />);
+
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('navigates to fallbackHref when there is no history', async () => {
+    renderWithProviders(<Screen back={{ fallbackHref: '/records' }} />);
+
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/records');
+  });
+
+  it('uses the preferred language', async () => {
+    renderWithProviders(<Screen back={{}} />);
+
+    act(() => usePreferencesStore.getState().setLanguage('de'));
+
+    expect(await screen.findByRole('button', { name: 'Zurück' })).toBeOnTheScreen();
+  });
+});
+
+describe('useUnsavedChangesGuard', () => {
+  function UnsavedEditor() {
+    const { allowNavigation } = useUnsavedChangesGuard(true);
+
+    function saveChanges() {
+      allowNavigation();
+      router.back();
+    }
+
+    return <Screen back={{}} footer={<Button label="Save" onPress={saveChanges} />} />;
+  }
+
+  it('prevents navigation when the user cancels', async () => {
+    renderWithHistory(<UnsavedEditor />);
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(screen).toHavePathname('/editor');
+  });
+
+  it('resumes navigation when the user confirms', async () => {
+    renderWithHistory(<UnsavedEditor />);
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(screen).toHavePathname('/'));
+  });
+
+  it('skips the confirmation after allowNavigation', async () => {
+    renderWithHistory(<UnsavedEditor />);
+
+    await pressButton('Save');
+
+    expect(screen).toHavePathname('/');
+  });
+});
+
+describe('TabBar', () => {
+  function renderTabs() {
+    renderRoutes({
+      '(tabs)/_layout': () => (
+        <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+          <Tabs.Screen name="index" options={{ title: 'Home' }} />
+          <Tabs.Screen name="inbox" options={{ title: 'Inbox', tabBarBadge: 3 }} />
+        </Tabs>
+      ),
+      '(tabs)/index': () => null,
+      '(tabs)/inbox': () => null,
+    });
+  }
+
+  it('navigates to the pressed tab', async () => {
+    renderTabs();
+
+    await userEvent.press(screen.getByRole('tab', { name: /Inbox/ }));
+
+    expect(screen).toHavePathname('/inbox');
+  });
+
+  it('includes tabBarBadge in the accessible name', () => {
+    renderTabs();
+
+    expect(screen.getByRole('tab', { selected: false })).toHaveAccessibleName('Inbox, 3 new');
+  });
+});

@@ -1,0 +1,181 @@
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { useState, type ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { MenuSheet } from '@/components/ui/sheets/menu-sheet';
+import { OptionSheet } from '@/components/ui/sheets/option-sheet';
+import { Sheet } from '@/components/ui/sheets/sheet';
+import { Text } from '@/components/ui/text';
+import { confirmAction } from '@/stores/confirmation-store';
+import { showToast } from '@/stores/toast-store';
+import { renderWithProviders } from '@/tests/render';
+
+const MEMBERS = [
+  { value: 'jose', label: 'José Ruiz' },
+  { value: 'tom', label: 'Tom Weber' },
+];
+
+function OpenSheet({ children }: { children?: ReactNode }) {
+  const [isOpen, setIsOpen] = useState(true);
+  return (
+    <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Step">
+      {children}
+    </Sheet>
+  );
+}
+
+function MenuWithEditor({ onShare = jest.fn() }) {
+  const [isMenuOpen, setIsMenuOpen] = useState(true);
+  const [isEditorOpen, setIsEditorOpen] = useState(false);
+  const actions = [
+    { label: 'Edit', onPress: () => setIsEditorOpen(true) },
+    { label: 'Share', onPress: onShare },
+  ];
+  return (
+    <>
+      <MenuSheet isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} title="Menu" actions={actions} />
+      <Sheet isOpen={isEditorOpen} onClose={() => setIsEditorOpen(false)}>
+        <Text>Editor</Text>
+      </Sheet>
+    </>
+  );
+}
+
+function DeleteButton({ onResult = jest.fn() }) {
+  return (
+    <Button
+      label="Remove"
+      onPress={() => void confirmAction({ title: 'Delete the step?', confirmLabel: 'Delete' }).then(onResult)}
+    />
+  );
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('Sheet', () => {
+  it('closes on a backdrop press', async () => {
+    renderWithProviders(<OpenSheet />);
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Step')).toBeNull();
+  });
+
+  it('closes on the hardware back button', () => {
+    renderWithProviders(<OpenSheet />);
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.queryByText('Step')).toBeNull();
+  });
+
+  it('opens directly after another sheet closes', async () => {
+    renderWithProviders(<MenuWithEditor />);
+
+    await pressButton('Edit');
+
+    expect(await screen.findByText('Editor')).toBeOnTheScreen();
+  });
+});
+
+describe('MenuSheet', () => {
+  it('runs an action only after its modal is unmounted', async () => {
+    const countModals = jest.fn(() => screen.UNSAFE_queryAllByType(Modal).length);
+    renderWithProviders(<MenuWithEditor onShare={countModals} />);
+
+    await pressButton('Share');
+
+    await waitFor(() => expect(countModals).toHaveReturnedWith(0));
+  });
+});
+
+describe('OptionSheet', () => {
+  const commonProps = { isOpen: true, title: 'Members', options: MEMBERS, onClose: jest.fn() };
+
+  it('filters options regardless of case and accents', async () => {
+    renderWithProviders(<OptionSheet {...commonProps} isSearchable value={null} onChange={jest.fn()} />);
+
+    await userEvent.type(screen.getByLabelText('Search'), 'JOSE');
+
+    expect(screen.getByRole('radio')).toHaveTextContent('José Ruiz');
+  });
+
+  it('reports a single choice', async () => {
+    const onChange = jest.fn();
+    renderWithProviders(<OptionSheet {...commonProps} value={null} onChange={onChange} />);
+
+    await userEvent.press(screen.getByRole('radio', { name: 'Tom Weber' }));
+
+    expect(onChange).toHaveBeenCalledWith('tom');
+  });
+
+  it('adds to a multiple choice', async () => {
+    const onValuesChange = jest.fn();
+    renderWithProviders(<OptionSheet {...commonProps} isMultiple values={['jose']} onValuesChange={onValuesChange} />);
+
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Tom Weber' }));
+
+    expect(onValuesChange).toHaveBeenCalledWith(['jose', 'tom']);
+  });
+});
+
+describe('confirmAction', () => {
+  it.each([
+    [true, 'Delete'],
+    [false, 'Cancel'],
+  ])('resolves to %s on %s', async (expected, buttonName) => {
+    const onResult = jest.fn();
+    renderWithProviders(<DeleteButton onResult={onResult} />);
+
+    await pressButton('Remove');
+    await pressButton(buttonName);
+
+    await waitFor(() => expect(onResult).toHaveBeenCalledWith(expected));
+  });
+
+  it('nests its modal in the open sheet', async () => {
+    renderWithProviders(
+      <OpenSheet>
+        <DeleteButton />
+      </OpenSheet>,
+    );
+    const sheet = screen.UNSAFE_getByType(Modal);
+
+    await pressButton('Remove');
+
+    expect(within(sheet).getByText('Delete the step?')).toBeOnTheScreen();
+  });
+});
+
+describe('showToast', () => {
+  it('calls onUndo', async () => {
+    const onUndo = jest.fn();
+    renderWithProviders(<Text>Form</Text>);
+    act(() => showToast({ message: 'Field removed', onUndo }));
+
+    await pressButton('Undo');
+
+    expect(onUndo).toHaveBeenCalledTimes(1);
+  });
+
+  it('is dismissed after a timeout', () => {
+    renderWithProviders(<Text>Form</Text>);
+    act(() => showToast({ message: 'Saved' }));
+    const toast = screen.getByText('Saved');
+
+    act(() => jest.advanceTimersByTime(3000));
+
+    expect(toast).not.toBeOnTheScreen();
+  });
+
+  it('renders in the modal of an open sheet', () => {
+    renderWithProviders(<OpenSheet />);
+
+    act(() => showToast({ message: 'Saved' }));
+
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText('Saved')).toBeOnTheScreen();
+  });
+});
