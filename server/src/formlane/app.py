@@ -12,11 +12,15 @@ from formlane.core.task_queue import init_task_queue
 from formlane.health import routes as health_routes
 from formlane.live.sockets import AsyncMode, init_sockets
 from formlane.mail.mailer import Mailer
+from formlane.members import routes as member_routes
+from formlane.security import routes as security_routes
 from formlane.snapshots import routes as snapshot_routes
 
 BLUEPRINTS = [
     attachment_routes.blueprint,
     health_routes.blueprint,
+    member_routes.blueprint,
+    security_routes.blueprint,
     snapshot_routes.blueprint,
 ]
 

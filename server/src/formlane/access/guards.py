@@ -45,10 +45,14 @@ def require_workspace_admin(workspace_id: UUID) -> Member:
     return member
 
 
+def check_workspace_owner(member: Member) -> None:
+    if not member.is_owner:
+        raise ForbiddenError(f"user_id={member.user_id} is not the owner of workspace_id={member.workspace_id}")
+
+
 def require_workspace_owner(workspace_id: UUID) -> Member:
     member = require_member(workspace_id)
-    if not member.is_owner:
-        raise ForbiddenError(f"user_id={member.user_id} is not the owner of workspace_id={workspace_id}")
+    check_workspace_owner(member)
     return member
 
 

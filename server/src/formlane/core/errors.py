@@ -20,7 +20,11 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = auto()
 
     # Members and security
+    ALREADY_MEMBER = auto()
+    INVITE_EXPIRED = auto()
     INVITE_INVALID = auto()
+    OWNER_PROTECTED = auto()
+    ROLE_NAME_TAKEN = auto()
 
     # Processes and forms
     PROCESS_ARCHIVED = auto()

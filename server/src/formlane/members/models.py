@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -14,7 +15,7 @@ class MembershipStatus(StrEnum):
 
 
 class Membership(Base):
-    """`user_id` is NULL while the status is `invited`."""
+    """While the status is `invited`, the row is an invite: `user_id` is NULL and the invite columns are set."""
 
     __tablename__ = "memberships"
     __table_args__ = (UniqueConstraint("workspace_id", "user_id"),)
@@ -24,5 +25,9 @@ class Membership(Base):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     role_id: Mapped[UUID] = mapped_column(ForeignKey("roles.id"), index=True)
     status: Mapped[MembershipStatus]
+    invite_code: Mapped[str | None] = mapped_column(unique=True)
+    invite_email: Mapped[str | None]
+    invite_expires_at: Mapped[datetime | None]
+    invited_by: Mapped[UUID | None]
     created_at: Mapped[CreationTime]
     updated_at: Mapped[UpdateTime]

@@ -1,6 +1,6 @@
-from marshmallow import fields
+from marshmallow import fields, validate
 
-from formlane.core.schemas import ResponseSchema
+from formlane.core.schemas import BaseSchema, NameField, ResponseSchema
 from formlane.members.models import MembershipStatus
 
 
@@ -13,3 +13,36 @@ class MemberProfileSchema(ResponseSchema):
     display_name = fields.String()
     avatar_url = fields.String(allow_none=True)
     is_deleted = fields.Boolean()
+
+
+class MembershipSchema(ResponseSchema):
+    """An active member as workspace admins see them, with the email address."""
+
+    id = fields.UUID()
+    user_id = fields.UUID()
+    role_id = fields.UUID()
+    display_name = fields.String()
+    avatar_url = fields.String(allow_none=True)
+    email = fields.String()
+
+
+class ChangeMemberRoleSchema(BaseSchema):
+    role_id = fields.UUID(required=True)
+
+
+class InviteSchema(ResponseSchema):
+    id = fields.UUID()
+    role_id = fields.UUID()
+    invite_code = fields.String()
+    email = fields.String(attribute="invite_email", allow_none=True)
+    expires_at = fields.DateTime(attribute="invite_expires_at")
+
+
+class CreateInviteSchema(BaseSchema):
+    workspace_id = fields.UUID(required=True)
+    role_id = fields.UUID(required=True)
+    email = fields.Email(allow_none=True, validate=validate.Length(max=254))
+
+
+class AcceptInviteSchema(BaseSchema):
+    invite_code = NameField(required=True)

@@ -1,10 +1,11 @@
+from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from formlane.access.rules import Scope
-from formlane.core.models import Base, CreationTime, PrimaryKey, UpdateTime
+from formlane.access.rules import ProcessAccess, Scope
+from formlane.core.models import Base, CreationTime, PrimaryKey, TypedJson, UpdateTime
 
 
 class Role(Base):
@@ -14,6 +15,8 @@ class Role(Base):
     workspace_id: Mapped[UUID] = mapped_column(ForeignKey("workspaces.id", ondelete="CASCADE"), index=True)
     name: Mapped[str]
     is_admin: Mapped[bool] = mapped_column(default=False)
+    # The first Publish of a process proposes `create` for this role. It marks Participant, whatever its name.
+    is_default_submitter: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
     updated_at: Mapped[UpdateTime]
 
@@ -32,3 +35,41 @@ class Permission(Base):
     admin: Mapped[bool] = mapped_column(default=False)
     hidden_field_keys: Mapped[list[str]] = mapped_column(default=list)
     updated_at: Mapped[UpdateTime]
+
+
+class SecurityEventType(StrEnum):
+    ROLE_CREATED = "roleCreated"
+    ROLE_RENAMED = "roleRenamed"
+    ROLE_DELETED = "roleDeleted"
+    ROLE_ADMIN_GRANTED = "roleAdminGranted"
+    ROLE_ADMIN_REVOKED = "roleAdminRevoked"
+    PERMISSION_CHANGED = "permissionChanged"
+    FIELDS_HIDDEN = "fieldsHidden"
+    FIELDS_UNHIDDEN = "fieldsUnhidden"
+    INVITE_CREATED = "inviteCreated"
+    INVITE_REVOKED = "inviteRevoked"
+    MEMBER_JOINED = "memberJoined"
+    MEMBER_ROLE_CHANGED = "memberRoleChanged"
+    MEMBER_REMOVED = "memberRemoved"
+    MEMBER_LEFT = "memberLeft"
+    OWNERSHIP_TRANSFERRED = "ownershipTransferred"
+
+
+class SecurityEvent(Base):
+    """Holds names as they were at the time. Users are held by id, so that account deletion erases their names."""
+
+    __tablename__ = "security_events"
+    __table_args__ = (Index(None, "workspace_id", "sequence_number"),)
+
+    id: Mapped[PrimaryKey]
+    sequence_number: Mapped[int] = mapped_column(Identity())
+    workspace_id: Mapped[UUID] = mapped_column(ForeignKey("workspaces.id", ondelete="CASCADE"))
+    type: Mapped[SecurityEventType]
+    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    subject_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    role_name: Mapped[str | None]
+    previous_role_name: Mapped[str | None]
+    process_name: Mapped[str | None]
+    access: Mapped[ProcessAccess | None] = mapped_column(TypedJson(ProcessAccess))
+    field_labels: Mapped[list[str]] = mapped_column(default=list)
+    created_at: Mapped[CreationTime]

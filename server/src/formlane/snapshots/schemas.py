@@ -1,11 +1,10 @@
 from marshmallow import fields
 
-from formlane.access.rules import Scope
 from formlane.core.schemas import ResponseSchema
 from formlane.forms.schemas import FormVersionSchema
 from formlane.members.schemas import MemberProfileSchema
 from formlane.processes.schemas import ProcessSchema
-from formlane.security.schemas import RoleSchema
+from formlane.security.schemas import ProcessAccessSchema, RoleSchema
 from formlane.workflows.schemas import WorkflowVersionSchema
 from formlane.workspaces.schemas import WorkspaceSchema
 
@@ -16,16 +15,6 @@ class CurrentMemberSchema(ResponseSchema):
     is_owner = fields.Boolean()
     is_admin = fields.Boolean()
     access_version = fields.String()
-
-
-class ProcessAccessSchema(ResponseSchema):
-    """The caller's effective permission. It does not name hidden fields: they are absent from the forms."""
-
-    create = fields.Boolean()
-    read = fields.Enum(Scope, by_value=fields.String)
-    edit = fields.Enum(Scope, by_value=fields.String)
-    act = fields.Boolean()
-    admin = fields.Boolean()
 
 
 class WorkspaceSnapshotSchema(ResponseSchema):

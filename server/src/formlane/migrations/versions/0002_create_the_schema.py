@@ -91,6 +91,7 @@ def upgrade() -> None:
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("is_admin", sa.Boolean(), nullable=False),
+        sa.Column("is_default_submitter", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -99,6 +100,56 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_roles")),
     )
     op.create_index(op.f("ix_roles_workspace_id"), "roles", ["workspace_id"], unique=False)
+    op.create_table(
+        "security_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "roleCreated",
+                "roleRenamed",
+                "roleDeleted",
+                "roleAdminGranted",
+                "roleAdminRevoked",
+                "permissionChanged",
+                "fieldsHidden",
+                "fieldsUnhidden",
+                "inviteCreated",
+                "inviteRevoked",
+                "memberJoined",
+                "memberRoleChanged",
+                "memberRemoved",
+                "memberLeft",
+                "ownershipTransferred",
+                name="securityeventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_user_id", sa.Uuid(), nullable=True),
+        sa.Column("role_name", sa.Text(), nullable=True),
+        sa.Column("previous_role_name", sa.Text(), nullable=True),
+        sa.Column("process_name", sa.Text(), nullable=True),
+        sa.Column("access", postgresql.JSONB(), nullable=True),
+        sa.Column("field_labels", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_security_events_actor_id")),
+        sa.ForeignKeyConstraint(["subject_user_id"], ["users.id"], name=op.f("fk_security_events_subject_user_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_security_events_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_security_events")),
+    )
+    op.create_index(
+        op.f("ix_security_events_workspace_id_sequence_number"),
+        "security_events",
+        ["workspace_id", "sequence_number"],
+        unique=False,
+    )
     op.create_table(
         "form_versions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -127,6 +178,10 @@ def upgrade() -> None:
             sa.Enum("invited", "active", "removed", name="membershipstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("invite_code", sa.Text(), nullable=True),
+        sa.Column("invite_email", sa.Text(), nullable=True),
+        sa.Column("invite_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("invited_by", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["role_id"], ["roles.id"], name=op.f("fk_memberships_role_id")),
@@ -135,6 +190,7 @@ def upgrade() -> None:
             ["workspace_id"], ["workspaces.id"], name=op.f("fk_memberships_workspace_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_memberships_invite_code")),
         sa.UniqueConstraint("workspace_id", "user_id", name=op.f("uq_memberships_workspace_id_user_id")),
     )
     op.create_index(op.f("ix_memberships_role_id"), "memberships", ["role_id"], unique=False)
@@ -268,6 +324,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_memberships_role_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_table("form_versions")
+    op.drop_index(op.f("ix_security_events_workspace_id_sequence_number"), table_name="security_events")
+    op.drop_table("security_events")
     op.drop_index(op.f("ix_roles_workspace_id"), table_name="roles")
     op.drop_table("roles")
     op.drop_table("processes")

@@ -1,0 +1,97 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from formlane.access.guards import (
+    check_workspace_admin,
+    check_workspace_owner,
+    require_entity,
+    require_member,
+    require_workspace_admin,
+    require_workspace_owner,
+)
+from formlane.accounts.authentication import get_current_user_id
+from formlane.core.api import Blueprint
+from formlane.core.schemas import WorkspaceQuerySchema
+from formlane.members import invites, schemas, service
+from formlane.members.models import Membership
+from formlane.workspaces.change_counter import lock_change_counter
+from formlane.workspaces.models import Workspace
+from formlane.workspaces.schemas import WorkspaceSchema
+
+blueprint = Blueprint("members")
+
+
+@blueprint.get("/members")
+@blueprint.arguments(WorkspaceQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, schemas.MembershipSchema(many=True))
+def list_members(workspace_id: UUID) -> Sequence[service.MembershipRow]:
+    """List the active members with their email addresses."""
+    require_workspace_admin(workspace_id)
+    return service.list_memberships(workspace_id)
+
+
+@blueprint.put("/members/<uuid:membership_id>")
+@blueprint.arguments(schemas.ChangeMemberRoleSchema, as_kwargs=True)
+@blueprint.response(204)
+def change_member_role(membership_id: UUID, role_id: UUID) -> None:
+    """Give a member another role."""
+    member, _membership = require_entity(Membership, membership_id)
+    check_workspace_admin(member)
+    lock_change_counter(member.workspace_id)
+    service.change_member_role(member, membership_id, role_id)
+
+
+@blueprint.delete("/members/<uuid:membership_id>")
+@blueprint.response(204)
+def remove_member(membership_id: UUID) -> None:
+    """Remove a member other than the owner. Their records stay."""
+    member, _membership = require_entity(Membership, membership_id)
+    check_workspace_admin(member)
+    lock_change_counter(member.workspace_id)
+    service.remove_member(member, membership_id)
+
+
+@blueprint.post("/workspaces/<uuid:workspace_id>/leave")
+@blueprint.response(204)
+def leave_workspace(workspace_id: UUID) -> None:
+    """End the caller's membership. The owner transfers the workspace first."""
+    member = require_member(workspace_id)
+    lock_change_counter(workspace_id)
+    service.leave_workspace(member)
+
+
+@blueprint.get("/invites")
+@blueprint.arguments(WorkspaceQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, schemas.InviteSchema(many=True))
+def list_invites(workspace_id: UUID) -> Sequence[Membership]:
+    """List the invites that have been neither accepted nor revoked, newest first."""
+    require_workspace_owner(workspace_id)
+    return invites.list_invites(workspace_id)
+
+
+@blueprint.post("/invites")
+@blueprint.arguments(schemas.CreateInviteSchema, as_kwargs=True)
+@blueprint.response(201, schemas.InviteSchema)
+def create_invite(workspace_id: UUID, role_id: UUID, email: str | None = None) -> Membership:
+    """Create a single-use invite code, and send it to `email` if that is given."""
+    member = require_workspace_owner(workspace_id)
+    lock_change_counter(workspace_id)
+    return invites.create_invite(member, role_id, email)
+
+
+@blueprint.delete("/invites/<uuid:invite_id>")
+@blueprint.response(204)
+def revoke_invite(invite_id: UUID) -> None:
+    """Make an invite code unusable."""
+    member, _invite = require_entity(Membership, invite_id)
+    check_workspace_owner(member)
+    lock_change_counter(member.workspace_id)
+    invites.revoke_invite(member, invite_id)
+
+
+@blueprint.post("/invites/accept")
+@blueprint.arguments(schemas.AcceptInviteSchema, as_kwargs=True)
+@blueprint.response(200, WorkspaceSchema)
+def accept_invite(invite_code: str) -> Workspace:
+    """Join a workspace. The code is accepted in any letter case, with or without spaces."""
+    return invites.accept_invite(get_current_user_id(), invite_code)

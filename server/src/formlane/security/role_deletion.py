@@ -1,0 +1,102 @@
+"""Deletes a role after moving everything that refers to it to a replacement role."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+
+from formlane.access.members import build_process_access
+from formlane.access.rules import Member
+from formlane.core.database import db
+from formlane.core.request_parsing import build_field_error
+from formlane.live.events import LiveEvent, publish_workspace_event
+from formlane.members.models import Membership
+from formlane.processes.models import Process
+from formlane.records.models import Record
+from formlane.security.definitions import add_assignee_access
+from formlane.security.grants import get_assignee_role_ids
+from formlane.security.log import log_security_event
+from formlane.security.models import Permission, Role, SecurityEventType
+from formlane.security.permissions import build_base_grant, find_permission, list_process_permissions, save_permission
+from formlane.security.roles import get_role
+from formlane.workflows.definitions import Step
+from formlane.workflows.models import Workflow, WorkflowVersion
+from formlane.workspaces.models import ChangeCounter
+
+
+def replace_step_assignees(steps: Sequence[Step], role: Role, replacement: Role) -> list[Step]:
+    return [
+        replace(step, assignee_role_id=replacement.id) if step.assignee_role_id == role.id else step for step in steps
+    ]
+
+
+def reassign_draft_steps(role: Role, replacement: Role) -> None:
+    for workflow in db.session.scalars(select(Workflow).join(Process).where(Process.workspace_id == role.workspace_id)):
+        if role.id in get_assignee_role_ids(workflow.steps):
+            workflow.steps = replace_step_assignees(workflow.steps, role, replacement)
+            # An editor that is still open must not save the deleted role back.
+            workflow.revision += 1
+
+
+def reassign_published_steps(role: Role, replacement: Role) -> set[UUID]:
+    """Rewrite every version, because open records finish on their own. Return the ids of the affected processes."""
+    process_ids = set()
+    statement = select(WorkflowVersion).join(Process, Process.id == WorkflowVersion.process_id)
+    for version in db.session.scalars(statement.where(Process.workspace_id == role.workspace_id)):
+        if role.id in get_assignee_role_ids(version.steps):
+            version.steps = replace_step_assignees(version.steps, role, replacement)
+            process_ids.add(version.process_id)
+    return process_ids
+
+
+def can_role_act(process_permissions: Sequence[Permission], role: Role) -> bool:
+    permission = find_permission(process_permissions, role.id)
+    return role.is_admin or (permission is not None and build_process_access(permission).act)
+
+
+def transfer_act_permission(member: Member, process: Process, role: Role, replacement: Role) -> None:
+    permissions = list_process_permissions(process.id)
+    if can_role_act(permissions, role) and not can_role_act(permissions, replacement):
+        save_permission(member, process, add_assignee_access(build_base_grant(permissions, replacement.id)))
+
+
+def reassign_records(counter: ChangeCounter, role: Role, replacement: Role) -> None:
+    """Move the records that wait for `role`. The replacement gains no access to those that `role` has finished."""
+    assigned_records = (
+        select(Record.id, func.row_number().over(order_by=Record.sequence_number).label("row_number"))
+        .where(Record.workspace_id == role.workspace_id, Record.assignee_role_id == role.id)
+        .subquery()
+    )
+    statement = (
+        update(Record)
+        .where(Record.id == assigned_records.c.id)
+        .values(
+            assignee_role_id=replacement.id,
+            assignee_ids=func.array_replace(Record.assignee_ids, role.id, replacement.id),
+            all_assignee_ids=func.array_replace(Record.all_assignee_ids, role.id, replacement.id),
+            sequence_number=assigned_records.c.row_number + counter.sequence_number,
+        )
+        .returning(Record.id)
+        .execution_options(synchronize_session=False)
+    )
+    counter.sequence_number += len(db.session.scalars(statement).all())
+    publish_workspace_event(role.workspace_id, LiveEvent.RECORDS_CHANGED)
+
+
+def delete_role(member: Member, counter: ChangeCounter, role_id: UUID, replacement_role_id: UUID) -> None:
+    role = get_role(member.workspace_id, role_id)
+    replacement = get_role(member.workspace_id, replacement_role_id)
+    if replacement.id == role.id:
+        raise build_field_error({"replacementRoleId": ["Must differ from the id of the deleted role."]})
+
+    db.session.execute(update(Membership).where(Membership.role_id == role.id).values(role_id=replacement.id))
+    reassign_draft_steps(role, replacement)
+    for process_id in reassign_published_steps(role, replacement):
+        transfer_act_permission(member, db.session.get_one(Process, process_id), role, replacement)
+    reassign_records(counter, role, replacement)
+    if role.is_default_submitter:
+        replacement.is_default_submitter = True
+
+    db.session.delete(role)
+    log_security_event(member, SecurityEventType.ROLE_DELETED, previous_role_name=role.name, role_name=replacement.name)

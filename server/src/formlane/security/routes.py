@@ -1,0 +1,85 @@
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from formlane.access.guards import (
+    check_workspace_admin,
+    require_entity,
+    require_member,
+    require_process_admin,
+    require_workspace_admin,
+)
+from formlane.core.api import Blueprint
+from formlane.core.schemas import WorkspaceQuerySchema
+from formlane.security import grants, log, permissions, role_deletion, roles, schemas
+from formlane.security.definitions import PermissionGrant
+from formlane.security.models import Permission, Role
+from formlane.workspaces.change_counter import lock_change_counter
+
+blueprint = Blueprint("security")
+
+
+@blueprint.get("/roles")
+@blueprint.arguments(WorkspaceQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, schemas.RoleSchema(many=True))
+def list_roles(workspace_id: UUID) -> Sequence[Role]:
+    """List the workspace's roles."""
+    require_member(workspace_id)
+    return roles.list_roles(workspace_id)
+
+
+@blueprint.put("/roles/<uuid:role_id>")
+@blueprint.arguments(schemas.SaveRoleSchema)
+@blueprint.response(200, schemas.RoleSchema)
+def save_role(body: dict[str, Any], role_id: UUID) -> Role:
+    """Create a role, rename it or switch its admin rights."""
+    member = require_workspace_admin(body["workspace_id"])
+    lock_change_counter(member.workspace_id)
+    return roles.save_role(member, role_id, body["name"], body.get("is_admin"))
+
+
+@blueprint.delete("/roles/<uuid:role_id>")
+@blueprint.arguments(schemas.DeleteRoleQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(204)
+def delete_role(role_id: UUID, replacement_role_id: UUID) -> None:
+    """Delete a role. Its members, invites, workflow steps and open records move to the replacement role."""
+    member, _role = require_entity(Role, role_id)
+    check_workspace_admin(member)
+    counter = lock_change_counter(member.workspace_id)
+    role_deletion.delete_role(member, counter, role_id, replacement_role_id)
+
+
+@blueprint.get("/permissions")
+@blueprint.arguments(WorkspaceQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, schemas.PermissionSchema(many=True))
+def list_permissions(workspace_id: UUID) -> list[Permission]:
+    """List every role's permissions on the processes that the caller administers."""
+    return permissions.list_administered_permissions(require_member(workspace_id))
+
+
+@blueprint.put("/permissions")
+@blueprint.arguments(schemas.SavePermissionSchema, as_kwargs=True)
+@blueprint.response(200, schemas.PermissionSchema)
+def save_permission(process_id: UUID, grant: PermissionGrant) -> Permission:
+    """Replace one role's permission on one process."""
+    member, process = require_process_admin(process_id)
+    lock_change_counter(member.workspace_id)
+    permissions.check_hidden_field_keys(process, [grant])
+    return permissions.save_permission(member, process, grant)
+
+
+@blueprint.get("/processes/<uuid:process_id>/access-review")
+@blueprint.response(200, schemas.AccessReviewEntrySchema(many=True))
+def get_access_review(process_id: UUID) -> list[grants.AccessReviewEntry]:
+    """Propose each role's permission for publishing the saved workflow draft."""
+    _member, process = require_process_admin(process_id)
+    return grants.review_draft_access(process)
+
+
+@blueprint.get("/security-events")
+@blueprint.arguments(schemas.SecurityEventQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, schemas.SecurityEventPageSchema)
+def list_security_events(workspace_id: UUID, cursor: UUID | None = None) -> log.SecurityEventPage:
+    """List changes to roles, permissions and members, newest first."""
+    require_workspace_admin(workspace_id)
+    return log.list_security_events(workspace_id, cursor)
