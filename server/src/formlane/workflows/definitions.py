@@ -1,7 +1,9 @@
 """The shape of a workflow. Drafts and versions store these dataclasses as JSON, so a new attribute needs a default."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from enum import StrEnum
+from typing import Protocol
 from uuid import UUID
 
 
@@ -35,3 +37,39 @@ class Transition:
     action: Action
     to_step_id: str
     condition: str | None = None
+
+
+class WorkflowGraph(Protocol):
+    """A draft, a published version or a `WorkflowDefinition`."""
+
+    @property
+    def start_step_id(self) -> str | None: ...
+    @property
+    def steps(self) -> Sequence[Step]: ...
+    @property
+    def transitions(self) -> Sequence[Transition]: ...
+
+
+@dataclass(frozen=True)
+class WorkflowDefinition:
+    start_step_id: str | None
+    steps: list[Step]
+    transitions: list[Transition]
+
+
+def get_definition(workflow: WorkflowGraph) -> WorkflowDefinition:
+    return WorkflowDefinition(workflow.start_step_id, list(workflow.steps), list(workflow.transitions))
+
+
+def get_step(workflow: WorkflowGraph, step_id: str | None) -> Step:
+    for step in workflow.steps:
+        if step.id == step_id:
+            return step
+    raise LookupError(f"The workflow has no step with step_id={step_id!r}")
+
+
+def get_record_status(step: Step, action: Action) -> RecordStatus:
+    """Return the status of a record that `action` has moved to `step`."""
+    if not step.terminal:
+        return RecordStatus.OPEN
+    return RecordStatus.REJECTED if action == Action.REJECT else RecordStatus.DONE

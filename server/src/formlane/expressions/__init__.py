@@ -1,0 +1,1 @@
+"""The condition language: parsing, type checking and evaluation."""

@@ -1,0 +1,42 @@
+"""Transition selection. Every condition of the workflow must parse."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from typing import Any
+
+from formlane.expressions.definitions import get_referenced_keys
+from formlane.expressions.evaluation import evaluate_expression
+from formlane.expressions.parser import parse_expression
+from formlane.workflows.definitions import Action, Transition, WorkflowGraph
+
+
+@dataclass(frozen=True)
+class TransitionSelection:
+    # None if no transition matches.
+    transition: Transition | None
+    # The transitions listed before it, whose conditions are false.
+    skipped_transitions: list[Transition]
+
+    @property
+    def read_field_keys(self) -> set[str]:
+        """The keys that decided the selection, including those of the false conditions."""
+        return {
+            key
+            for transition in [*self.skipped_transitions, self.transition]
+            if transition and transition.condition
+            for key in get_referenced_keys(parse_expression(transition.condition))
+        }
+
+
+def select_transition(
+    workflow: WorkflowGraph, step_id: str, action: Action, values: Mapping[str, Any]
+) -> TransitionSelection:
+    """Select the first transition of `step_id` and `action`, in listed order, whose condition is true or absent."""
+    skipped_transitions: list[Transition] = []
+    for transition in workflow.transitions:
+        if transition.from_step_id != step_id or transition.action != action:
+            continue
+        if not transition.condition or evaluate_expression(parse_expression(transition.condition), values):
+            return TransitionSelection(transition, skipped_transitions)
+        skipped_transitions.append(transition)
+    return TransitionSelection(None, skipped_transitions)
