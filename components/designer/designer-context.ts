@@ -1,0 +1,15 @@
+import { createContext } from 'react';
+
+export type DesignerTabName = 'form' | 'workflow' | 'notifications';
+
+type DesignerContextValue = {
+  tabNames: DesignerTabName[];
+  /** The tab that renders the consumer. Inactive tabs stay mounted, so it is not always the visible one. */
+  tabName: DesignerTabName;
+  selectTab: (tabName: DesignerTabName) => void;
+  hasUnsavedForm: boolean;
+  setHasUnsavedForm: (hasUnsavedForm: boolean) => void;
+};
+
+/** Null for a tab that is rendered outside ProcessDesigner. */
+export const DesignerContext = createContext<DesignerContextValue | null>(null);

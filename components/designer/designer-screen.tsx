@@ -1,0 +1,54 @@
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DesignerContext } from '@/components/designer/designer-context';
+import { ProcessStatusBadge } from '@/components/processes/process-status-badge';
+import { Badge } from '@/components/ui/badge';
+import { Banner } from '@/components/ui/feedback/banner';
+import { SegmentedControl } from '@/components/ui/inputs/segmented-control';
+import { Screen, type ScreenProps } from '@/components/ui/layout/screen';
+import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
+import type { Process } from '@/lib/api/generated';
+
+type DesignerScreenProps = Omit<ScreenProps, 'back' | 'title'> & {
+  process: Process;
+  /** Replaces the status badge, and makes leaving the designer ask for confirmation. */
+  hasUnsavedChanges?: boolean;
+};
+
+/** The frame that each designer tab renders with its own header `actions`. */
+export function DesignerScreen({ process, hasUnsavedChanges = false, children, ...screenProps }: DesignerScreenProps) {
+  const { t } = useTranslation(['designer', 'common']);
+  const designer = useContext(DesignerContext);
+  useUnsavedChangesGuard(hasUnsavedChanges);
+
+  return (
+    <Screen
+      back={{ label: t('common:tabs.processes'), fallbackHref: '/processes' }}
+      title={process.name}
+      titleAccessory={
+        hasUnsavedChanges ? (
+          <Badge tone="warning" label={t('unsavedChanges')} />
+        ) : (
+          <ProcessStatusBadge status={process.status} />
+        )
+      }
+      {...screenProps}
+    >
+      {designer && (
+        <SegmentedControl
+          role="tab"
+          label={t('tabs.label')}
+          options={designer.tabNames.map((tabName) => ({ value: tabName, label: t(`tabs.${tabName}`) }))}
+          value={designer.tabName}
+          onChange={designer.selectTab}
+          className="-my-[3px]"
+        />
+      )}
+      {designer?.hasUnsavedForm && designer.tabName !== 'form' && (
+        <Banner tone="warning" message={t('unsavedForm')} onPress={() => designer.selectTab('form')} />
+      )}
+      {children}
+    </Screen>
+  );
+}
