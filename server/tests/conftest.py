@@ -6,6 +6,7 @@ from dev.server.storage import reset_storage
 from formlane.app import create_app
 from formlane.core.database import db
 from formlane.core.models import Base
+from formlane.core.rate_limits import limiter
 from tests.support.factory import Factory
 from tests.support.recording_mailer import RecordingMailer
 
@@ -35,6 +36,7 @@ def app(migrated_app):
     migrated_app.extensions["celery"].set_default()
     migrated_app.extensions["celery"].set_current()
     yield migrated_app
+    limiter.reset()
     with migrated_app.app_context(), db.engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(table.delete())

@@ -2,29 +2,37 @@
 
 from flask import Flask
 
+from formlane.accounts import routes as account_routes
 from formlane.accounts.authentication import init_authentication
 from formlane.attachments import routes as attachment_routes
 from formlane.attachments.tasks import delete_unlinked_attachments
 from formlane.core.api import init_api
 from formlane.core.database import init_database
+from formlane.core.rate_limits import init_rate_limits
+from formlane.core.response_headers import init_response_headers
 from formlane.core.settings import Settings
 from formlane.core.task_queue import init_task_queue
 from formlane.health import routes as health_routes
 from formlane.live.sockets import AsyncMode, init_sockets
 from formlane.mail.mailer import Mailer
+from formlane.mail.tasks import send_pending_emails
 from formlane.members import routes as member_routes
 from formlane.security import routes as security_routes
 from formlane.snapshots import routes as snapshot_routes
+from formlane.workspaces import routes as workspace_routes
 
 BLUEPRINTS = [
+    account_routes.blueprint,
     attachment_routes.blueprint,
     health_routes.blueprint,
     member_routes.blueprint,
     security_routes.blueprint,
     snapshot_routes.blueprint,
+    workspace_routes.blueprint,
 ]
 
 INTERVAL_SECONDS_BY_TASK_NAME: dict[str, float] = {
+    send_pending_emails.name: 15,
     delete_unlinked_attachments.name: 3600,
 }
 
@@ -35,6 +43,8 @@ def create_app(settings: Settings, mailer: Mailer, async_mode: AsyncMode = "thre
     app.extensions["mailer"] = mailer
     init_database(app, settings)
     init_authentication(app, settings)
+    init_rate_limits(app, settings)
+    init_response_headers(app, settings)
     init_api(app, BLUEPRINTS)
     init_task_queue(app, settings, INTERVAL_SECONDS_BY_TASK_NAME)
     init_sockets(app, settings, async_mode)

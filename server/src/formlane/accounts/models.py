@@ -30,3 +30,13 @@ class AuthSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     created_at: Mapped[CreationTime]
     expires_at: Mapped[datetime]
+
+
+class PasswordResetCode(Base):
+    """An account has at most one code. Using it deletes the row."""
+
+    __tablename__ = "password_reset_codes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]

@@ -17,7 +17,12 @@ class ErrorCode(StrEnum):
     VERSION_CONFLICT = auto()
 
     # Accounts and workspaces
+    ACCOUNT_OWNS_WORKSPACES = auto()
+    EMAIL_TAKEN = auto()
     INVALID_CREDENTIALS = auto()
+    PASSWORD_INCORRECT = auto()
+    RESET_CODE_INVALID = auto()
+    WORKSPACE_NAME_MISMATCH = auto()
 
     # Members and security
     ALREADY_MEMBER = auto()

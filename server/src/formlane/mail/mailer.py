@@ -11,8 +11,13 @@ class Email:
     body: str
 
 
+class DeliveryError(Exception):
+    """The mail server is unreachable or refused the email."""
+
+
 class Mailer(Protocol):
-    def send_email(self, email: Email) -> None: ...
+    def send_email(self, email: Email) -> None:
+        """Raise DeliveryError unless the mail server accepts `email`."""
 
 
 def get_mailer() -> Mailer:

@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from formlane.core.schemas import ResponseSchema
+from formlane.core.schemas import BaseSchema, NameField, ResponseSchema
 
 
 class WorkspaceSchema(ResponseSchema):
@@ -9,3 +9,14 @@ class WorkspaceSchema(ResponseSchema):
     owner_id = fields.UUID()
     created_at = fields.DateTime()
     archived = fields.Boolean()
+
+
+class WorkspaceSummarySchema(WorkspaceSchema):
+    """A workspace with the caller's role in it."""
+
+    role_name = fields.String()
+    member_count = fields.Integer()
+
+
+class WorkspaceInputSchema(BaseSchema):
+    name = NameField(required=True)

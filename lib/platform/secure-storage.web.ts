@@ -1,0 +1,13 @@
+// A browser has no keychain. localStorage is private to the app's origin and survives a reload while offline.
+
+export async function readSecret(key: string): Promise<string | null> {
+  return localStorage.getItem(key);
+}
+
+export async function writeSecret(key: string, value: string): Promise<void> {
+  localStorage.setItem(key, value);
+}
+
+export async function deleteSecret(key: string): Promise<void> {
+  localStorage.removeItem(key);
+}

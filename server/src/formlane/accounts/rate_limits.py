@@ -1,0 +1,37 @@
+"""Limits for each account stop guessing. Limits for each client address are sized for a large office."""
+
+from hashlib import sha256
+
+from flask import request
+
+from formlane.accounts.authentication import get_current_user_id
+from formlane.accounts.schemas import normalize_email
+from formlane.core.rate_limits import is_failed_attempt, limiter
+
+
+def get_email_key() -> str:
+    """Limits are checked before the body is validated, so it can be any bytes."""
+    try:
+        body = request.get_json(force=True, silent=True)
+    except RecursionError:
+        body = None
+    email = body.get("email") if isinstance(body, dict) else None
+    return sha256(normalize_email(email if isinstance(email, str) else "").encode()).hexdigest()
+
+
+def get_user_key() -> str:
+    return str(get_current_user_id())
+
+
+limit_requests_by_address = limiter.limit("2000 per hour")
+limit_failures_by_address = limiter.limit("300 per 15 minutes", deduct_when=is_failed_attempt)
+limit_password_failures_by_email = limiter.limit(
+    "10 per 15 minutes", key_func=get_email_key, deduct_when=is_failed_attempt
+)
+limit_password_failures_by_user = limiter.limit(
+    "10 per 15 minutes", key_func=get_user_key, deduct_when=is_failed_attempt
+)
+limit_reset_requests_by_email = limiter.limit("5 per hour", key_func=get_email_key)
+limit_reset_failures_by_email = limiter.limit(
+    "10 per 15 minutes; 30 per day", key_func=get_email_key, deduct_when=is_failed_attempt
+)
