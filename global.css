@@ -6,5 +6,10 @@
   outline-offset: -2px;
 }
 
+input::placeholder,
+textarea::placeholder {
+  color: rgb(var(--color-muted));
+}
+
 @tailwind components;
 @tailwind utilities;

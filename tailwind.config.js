@@ -1,5 +1,4 @@
 const { mapKeys, mapValues } = require('es-toolkit');
-const { platformSelect } = require('nativewind/theme');
 
 const colors = require('./constants/colors.json');
 
@@ -12,9 +11,9 @@ function createCssVariables(palette) {
   return mapKeys(mapValues(palette, convertToRgbChannels), (_, name) => `--color-${name}`);
 }
 
-/** The browser needs a fallback for the scripts that Inter lacks. iOS and Android accept a single family. */
+/** The browser needs a fallback for the scripts that Inter lacks. iOS and Android use only the first family. */
 function createFontStack(fontFamily) {
-  return platformSelect({ default: fontFamily, web: `${fontFamily}, system-ui, sans-serif` });
+  return [fontFamily, 'system-ui', 'sans-serif'];
 }
 
 /** @type {import('tailwindcss').Config} */

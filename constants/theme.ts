@@ -12,7 +12,7 @@ export const TONES = {
   danger: { color: 'danger', backgroundClassName: 'bg-danger-tint' },
   info: { color: 'info', backgroundClassName: 'bg-info-tint' },
   warning: { color: 'warning', backgroundClassName: 'bg-warning-tint' },
-  neutral: { color: 'muted', backgroundClassName: 'bg-muted/10' },
+  neutral: { color: 'muted', backgroundClassName: 'bg-fill/10' },
 } as const;
 
 export type Tone = keyof typeof TONES;

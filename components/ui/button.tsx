@@ -9,7 +9,7 @@ const VARIANTS = {
   approve: { className: 'bg-approve', tone: 'white' },
   tinted: { className: 'bg-accent-tint', tone: 'accent' },
   danger: { className: 'bg-danger-tint', tone: 'danger' },
-  neutral: { className: 'bg-muted/15', tone: 'foreground' },
+  neutral: { className: 'bg-fill/15', tone: 'foreground' },
   plain: { className: 'min-h-11 min-w-11 px-0', tone: 'accent' },
 } as const;
 

@@ -22,7 +22,7 @@ export function ProgressBar({ progress, label, className }: ProgressBarProps) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      className={mergeClassNames('h-1.5 overflow-hidden rounded-full bg-muted/15', className)}
+      className={mergeClassNames('h-1.5 overflow-hidden rounded-full bg-fill/15', className)}
     >
       <View style={{ width: `${percentage}%` }} className="h-full rounded-full bg-brand" />
     </View>

@@ -26,7 +26,7 @@ export function Skeleton({ className }: { className?: string }) {
   return (
     <View aria-hidden className={mergeClassNames('h-4 overflow-hidden rounded-badge', className)}>
       <Animated.View style={[{ flex: 1 }, pulseStyle]}>
-        <View className="flex-1 bg-muted/20" />
+        <View className="flex-1 bg-fill/20" />
       </Animated.View>
     </View>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import DraggableFlatList, { type DraggableFlatListProps, type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
 import { GUTTER, ROW_GAP } from '@/constants/layout';
@@ -46,6 +47,7 @@ export function SortableList<Item>({
   contentContainerStyle,
   ...listProps
 }: SortableListProps<Item>) {
+  const insets = useSafeAreaInsets();
   const [isDragActive, setIsDragActive] = useState(false);
 
   function reorderItems(fromIndex: number, toIndex: number) {
@@ -83,7 +85,10 @@ export function SortableList<Item>({
         reorderItems(from, to);
       }}
       containerStyle={[{ flexGrow: 1, flexShrink: 1, marginHorizontal: -GUTTER }, containerStyle]}
-      contentContainerStyle={[{ flexGrow: 1, paddingHorizontal: GUTTER }, contentContainerStyle]}
+      contentContainerStyle={[
+        { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: insets.bottom },
+        contentContainerStyle,
+      ]}
       {...listProps}
     />
   );

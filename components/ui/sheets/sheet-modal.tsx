@@ -1,5 +1,5 @@
 import { memo, useContext, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, Modal } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/ui/feedback/toast-host';
@@ -32,6 +32,7 @@ export function SheetModal({ id, isOpen, onClose, label, header, children }: She
   const openModal = useModalStack((state) => state.openModal);
   const closeModal = useModalStack((state) => state.closeModal);
   const isMounted = useModalStack((state) => state.mountedIds.includes(id));
+  const isTopmost = useModalStack((state) => state.mountedIds.at(-1) === id);
   const isVisible = useModalStack(
     (state) => state.dismissingId !== id && getVisibleModalIds(state.requests).includes(id),
   );
@@ -53,6 +54,8 @@ export function SheetModal({ id, isOpen, onClose, label, header, children }: She
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      // In the browser, stacked modals are DOM siblings. iOS and Android hide a covered modal themselves.
+      aria-hidden={Platform.OS === 'web' && !isTopmost}
       onRequestClose={() => onClose()}
     >
       <ParentModalIdContext value={id}>
