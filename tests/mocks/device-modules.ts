@@ -41,6 +41,7 @@ jest.mock('expo-camera', () => ({
 }));
 
 jest.mock('expo-image-picker', () => ({
+  CameraType: { back: 'back' },
   launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
   requestCameraPermissionsAsync: jest.fn(async () => mockGrantedPermission),
@@ -52,7 +53,7 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {
     manipulate: jest.fn((uri: string) => {
       const size = { width: 800, height: 600 };
-      const image = { ...size, saveAsync: async () => ({ ...size, uri }), release: jest.fn() };
+      const image = { ...size, saveAsync: async () => ({ ...size, uri, base64: btoa(uri) }), release: jest.fn() };
       return { resize: jest.fn().mockReturnThis(), renderAsync: async () => image, release: jest.fn() };
     }),
   },

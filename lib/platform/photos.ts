@@ -1,0 +1,44 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+export const MAX_MEGAPIXEL_COUNT = 64;
+
+/** Small print on a photographed A4 page stays legible at this size. */
+const MAX_EDGE_LENGTH = 2048;
+const JPEG_QUALITY = 0.8;
+
+export type PhotoSource = 'camera' | 'library';
+export type PickedPhoto = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'width' | 'height'>;
+
+/** The system's library picker needs no permission. */
+export async function requestPhotoPermission(source: PhotoSource): Promise<boolean> {
+  return source === 'library' || (await ImagePicker.requestCameraPermissionsAsync()).granted;
+}
+
+/** Returns an empty array if the user cancels. Browsers and some Android pickers ignore `selectionLimit`. */
+export async function pickPhotos(source: PhotoSource, selectionLimit: number): Promise<PickedPhoto[]> {
+  const { assets } =
+    source === 'camera'
+      ? await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back })
+      : await ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: selectionLimit > 1, selectionLimit });
+  return assets ?? [];
+}
+
+export function exceedsPixelLimit({ width, height }: PickedPhoto): boolean {
+  return width * height > MAX_MEGAPIXEL_COUNT * 1_000_000;
+}
+
+/** Returns `photo` as an upright, reduced JPEG without metadata, in base64. The server cannot decode HEIC. */
+export async function convertPhoto({ uri, width, height }: PickedPhoto): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > MAX_EDGE_LENGTH) {
+    context.resize(width > height ? { width: MAX_EDGE_LENGTH } : { height: MAX_EDGE_LENGTH });
+  }
+  // Both objects hold a decoded bitmap, which the garbage collector would free too late for a batch of photos.
+  const image = await context.renderAsync().finally(() => context.release());
+  const { base64 } = await image
+    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true })
+    .finally(() => image.release());
+  if (!base64) throw new Error(`The image manipulator returned no base64 data for uri=${uri}.`);
+  return base64;
+}
