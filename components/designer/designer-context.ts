@@ -8,7 +8,8 @@ type DesignerContextValue = {
   tabName: DesignerTabName;
   selectTab: (tabName: DesignerTabName) => void;
   hasUnsavedForm: boolean;
-  setHasUnsavedForm: (hasUnsavedForm: boolean) => void;
+  /** Resolves to false, and shows the reason on the Form tab, if the form cannot be saved. */
+  saveForm: () => Promise<boolean>;
 };
 
 /** Null for a tab that is rendered outside ProcessDesigner. */

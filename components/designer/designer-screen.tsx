@@ -46,7 +46,11 @@ export function DesignerScreen({ process, hasUnsavedChanges = false, children, .
         />
       )}
       {designer?.hasUnsavedForm && designer.tabName !== 'form' && (
-        <Banner tone="warning" message={t('unsavedForm')} onPress={() => designer.selectTab('form')} />
+        <Banner
+          tone="warning"
+          message={t('unsavedForm')}
+          action={{ label: t('saveForm'), onPress: designer.saveForm }}
+        />
       )}
       {children}
     </Screen>

@@ -12,22 +12,28 @@ from formlane.core.rate_limits import init_rate_limits
 from formlane.core.response_headers import init_response_headers
 from formlane.core.settings import Settings
 from formlane.core.task_queue import init_task_queue
+from formlane.forms import routes as form_routes
 from formlane.health import routes as health_routes
 from formlane.live.sockets import AsyncMode, init_sockets
 from formlane.mail.mailer import Mailer
 from formlane.mail.tasks import send_pending_emails
 from formlane.members import routes as member_routes
+from formlane.processes import routes as process_routes
 from formlane.security import routes as security_routes
 from formlane.snapshots import routes as snapshot_routes
+from formlane.templates import routes as template_routes
 from formlane.workspaces import routes as workspace_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
     attachment_routes.blueprint,
+    form_routes.blueprint,
     health_routes.blueprint,
     member_routes.blueprint,
+    process_routes.blueprint,
     security_routes.blueprint,
     snapshot_routes.blueprint,
+    template_routes.blueprint,
     workspace_routes.blueprint,
 ]
 

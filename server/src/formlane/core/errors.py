@@ -32,6 +32,8 @@ class ErrorCode(StrEnum):
     ROLE_NAME_TAKEN = auto()
 
     # Processes and forms
+    FIELD_TYPE_CHANGED = auto()
+    FIELD_USED_BY_WORKFLOW = auto()
     PROCESS_ARCHIVED = auto()
 
     # Attachments

@@ -1,12 +1,13 @@
 from typing import Any
 
-from marshmallow import fields, post_dump, post_load, validate
+from marshmallow import ValidationError, fields, post_dump, post_load, pre_load, validate
 
 from formlane.access.reader import get_hidden_field_keys
 from formlane.core.schemas import BaseSchema, CounterField, NameField, ResponseSchema
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.models import FormVersion
 
+MAX_FIELD_COUNT = 100
 MAX_OPTION_COUNT = 50
 
 
@@ -59,3 +60,33 @@ class FormVersionSchema(ResponseSchema):
         if data["titleFieldKey"] in hidden_keys:
             data["titleFieldKey"] = None
         return data
+
+
+class FormInputSchema(BaseSchema):
+    base_version = CounterField(required=True, metadata={"description": "The current version, or 0 if there is none."})
+    field_definitions = fields.List(
+        fields.Nested(FieldDefSchema), data_key="fields", required=True, metadata={"maxItems": MAX_FIELD_COUNT}
+    )
+    title_field_key = FieldKeyField(allow_none=True)
+    hidden_role_ids_by_field_key = fields.Dict(
+        keys=FieldKeyField(),
+        values=fields.List(fields.UUID()),
+        metadata={"description": "Hides each listed field from exactly its roles. Other fields are unchanged."},
+    )
+
+    @pre_load
+    def check_field_count(self, data: Any, **_kwargs: Any) -> Any:
+        """A length validator would run only after every element of an oversized list has been loaded."""
+        if isinstance(data, dict) and isinstance(data.get("fields"), list) and len(data["fields"]) > MAX_FIELD_COUNT:
+            raise ValidationError(f"Must have at most {MAX_FIELD_COUNT} fields.", "fields")
+        return data
+
+
+class FormDesignSchema(ResponseSchema):
+    """What a process's admin needs in order to edit its form."""
+
+    form_version = fields.Nested(FormVersionSchema, allow_none=True)
+    hidden_role_ids_by_field_key = fields.Dict(keys=fields.String(), values=fields.List(fields.UUID()))
+    published_type_by_field_key = fields.Dict(
+        keys=fields.String(), values=fields.Enum(FieldType, by_value=fields.String)
+    )

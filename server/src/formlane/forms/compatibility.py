@@ -1,0 +1,60 @@
+"""Checks a new form against what its process has already published."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import func, or_, select
+
+from formlane.core.database import db
+from formlane.core.errors import ErrorCode, ValidationError
+from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.models import FormVersion
+from formlane.processes.models import Process
+from formlane.workflows.condition_validation import validate_conditions
+from formlane.workflows.models import WorkflowVersion
+
+
+def get_published_types(process: Process) -> dict[str, FieldType]:
+    """Get the type of each key in a form version that was current at, or after, the first Publish."""
+    if process.current_workflow_version_id is None:
+        return {}
+    first_published_at = select(func.min(WorkflowVersion.published_at)).where(WorkflowVersion.process_id == process.id)
+    statement = select(FormVersion.fields).where(
+        FormVersion.process_id == process.id,
+        or_(FormVersion.replaced_at.is_(None), FormVersion.replaced_at >= first_published_at.scalar_subquery()),
+    )
+    return {field.key: field.type for fields in db.session.scalars(statement) for field in fields}
+
+
+def check_published_types(process: Process, fields: Sequence[FieldDef]) -> None:
+    published_types = get_published_types(process)
+    for field in fields:
+        if published_types.get(field.key, field.type) != field.type:
+            raise ValidationError(
+                f"key={field.key} was published with type={published_types[field.key]}, not type={field.type}",
+                ErrorCode.FIELD_TYPE_CHANGED,
+                {"fieldKey": field.key},
+            )
+
+
+def check_workflow_dependencies(process: Process, fields: Sequence[FieldDef]) -> None:
+    """Refuse `fields` if a condition of the published workflow would be invalid with them."""
+    if process.current_workflow_version_id is None:
+        return
+    workflow = db.session.get_one(WorkflowVersion, process.current_workflow_version_id)
+    issues = validate_conditions(workflow, fields)
+    dependencies = dict.fromkeys(
+        (step.name, issue.parameters["expression_issue"])
+        for step in workflow.steps
+        for issue in issues
+        if issue.step_id == step.id
+    )
+    if dependencies:
+        details = [
+            {"stepName": step_name, "fieldKey": issue.field_key, "option": issue.option}
+            for step_name, issue in dependencies
+        ]
+        raise ValidationError(
+            f"The published workflow depends on fields or options that the form lacks: {details}",
+            ErrorCode.FIELD_USED_BY_WORKFLOW,
+            {"dependencies": details},
+        )

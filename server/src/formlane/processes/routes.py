@@ -1,0 +1,78 @@
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from formlane.access.guards import check_workspace_admin, require_member, require_process_admin
+from formlane.core.api import Blueprint
+from formlane.core.database import db
+from formlane.core.languages import get_request_language
+from formlane.core.request_parsing import build_field_error
+from formlane.core.schemas import WorkspaceQuerySchema
+from formlane.processes import service
+from formlane.processes.locks import lock_process
+from formlane.processes.models import Process
+from formlane.processes.schemas import OpenRecordCountsSchema, ProcessCopyInputSchema, ProcessInputSchema, ProcessSchema
+from formlane.workspaces.change_counter import lock_change_counter
+
+blueprint = Blueprint("processes")
+
+
+@blueprint.get("/processes")
+@blueprint.arguments(WorkspaceQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, ProcessSchema(many=True))
+def list_processes(workspace_id: UUID) -> Sequence[Process]:
+    """List the processes that the caller administers or has been granted."""
+    return service.list_processes(require_member(workspace_id))
+
+
+@blueprint.get("/processes/open-record-counts")
+@blueprint.arguments(WorkspaceQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, OpenRecordCountsSchema)
+def get_open_record_counts(workspace_id: UUID) -> dict[str, Any]:
+    """Count the open records that the caller may read in each process."""
+    return {"count_by_process_id": service.count_open_records(require_member(workspace_id))}
+
+
+@blueprint.put("/processes/<uuid:process_id>")
+@blueprint.arguments(ProcessInputSchema, as_kwargs=True)
+@blueprint.response(200, ProcessSchema)
+def save_process(process_id: UUID, workspace_id: UUID, **attributes: Any) -> Process:
+    """Create a draft process with the default workflow, or change a process's name, icon and colour."""
+    member = require_member(workspace_id)
+    lock_change_counter(workspace_id)
+    if db.session.get(Process, process_id) is None:
+        check_workspace_admin(member)
+        return service.create_process(member, process_id, get_request_language(), **attributes)
+    _, process = require_process_admin(process_id)
+    if process.workspace_id != workspace_id:
+        raise build_field_error({"workspaceId": ["Must be the workspace of the process."]})
+    return service.update_process(process, **attributes)
+
+
+@blueprint.post("/processes/<uuid:process_id>/duplicate")
+@blueprint.arguments(ProcessCopyInputSchema, as_kwargs=True)
+@blueprint.response(201, ProcessSchema)
+def duplicate_process(process_id: UUID, name: str) -> Process:
+    """Copy a process, without its records, into a new draft."""
+    member, process = require_process_admin(process_id)
+    check_workspace_admin(member)
+    lock_process(process)
+    return service.duplicate_process(member, process, name)
+
+
+@blueprint.post("/processes/<uuid:process_id>/archive")
+@blueprint.response(200, ProcessSchema)
+def archive_process(process_id: UUID) -> Process:
+    """Stop new records. Open records continue."""
+    _, process = require_process_admin(process_id)
+    lock_process(process)
+    return service.archive_process(process)
+
+
+@blueprint.post("/processes/<uuid:process_id>/restore")
+@blueprint.response(200, ProcessSchema)
+def restore_process(process_id: UUID) -> Process:
+    """Return an archived process to its previous status."""
+    _, process = require_process_admin(process_id)
+    lock_process(process)
+    return service.restore_process(process)

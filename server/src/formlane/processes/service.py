@@ -1,0 +1,122 @@
+from collections.abc import Sequence
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, select
+from sqlalchemy.exc import IntegrityError
+
+from formlane.access.predicates import build_readable_predicate, build_visible_process_predicate
+from formlane.access.rules import Member
+from formlane.core.clock import get_current_time
+from formlane.core.database import db
+from formlane.core.errors import ConflictError
+from formlane.core.languages import Language
+from formlane.forms.service import create_form_version, find_current_form_version
+from formlane.live.events import LiveEvent, publish_workspace_event
+from formlane.processes.models import Process, ProcessColor, ProcessStatus
+from formlane.processes.prefixes import build_unique_prefix
+from formlane.records.models import Record
+from formlane.security.grants import copy_permissions
+from formlane.workflows.defaults import create_default_workflow
+from formlane.workflows.definitions import RecordStatus
+from formlane.workflows.models import Workflow
+
+
+def list_processes(member: Member) -> Sequence[Process]:
+    statement = select(Process).where(build_visible_process_predicate(member)).order_by(Process.name, Process.id)
+    return db.session.scalars(statement).all()
+
+
+def count_open_records(member: Member) -> dict[UUID, int]:
+    """Count, by process id, the open records that `member` may read."""
+    statement = (
+        select(Record.process_id, func.count())
+        .where(build_readable_predicate(member), Record.status == RecordStatus.OPEN)
+        .group_by(Record.process_id)
+    )
+    return dict(db.session.execute(statement).all())
+
+
+def choose_prefix(workspace_id: UUID, process_id: UUID, name: str) -> str:
+    statement = select(Process.record_number_prefix).where(
+        Process.workspace_id == workspace_id, Process.id != process_id
+    )
+    return build_unique_prefix(name, set(db.session.scalars(statement)))
+
+
+def insert_process(
+    member: Member, process_id: UUID, name: str, icon: str | None = None, color: ProcessColor | None = None
+) -> Process:
+    """Insert a draft process. The caller adds its workflow."""
+    process = Process(
+        id=process_id,
+        workspace_id=member.workspace_id,
+        name=name,
+        icon=icon,
+        color=color,
+        record_number_prefix=choose_prefix(member.workspace_id, process_id, name),
+    )
+    db.session.add(process)
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        # The workspace's lock does not exclude a request that inserts the same id into another workspace.
+        raise ConflictError(f"process_id={process_id} was inserted by a concurrent request") from error
+    publish_workspace_event(member.workspace_id, LiveEvent.WORKSPACE_CHANGED)
+    return process
+
+
+def create_process(
+    member: Member,
+    process_id: UUID,
+    language: Language,
+    name: str,
+    icon: str | None = None,
+    color: ProcessColor | None = None,
+) -> Process:
+    process = insert_process(member, process_id, name, icon, color)
+    create_default_workflow(member, process, language)
+    return process
+
+
+def update_process(process: Process, name: str, icon: str | None = None, color: ProcessColor | None = None) -> Process:
+    # Record numbers are quoted and printed, so the prefix follows the name only until the first one is issued.
+    if name != process.name and process.record_counter == 0:
+        process.record_number_prefix = choose_prefix(process.workspace_id, process.id, name)
+    process.name = name
+    process.icon = icon or process.icon
+    process.color = color or process.color
+    process.edited_at = get_current_time()
+    publish_workspace_event(process.workspace_id, LiveEvent.WORKSPACE_CHANGED)
+    return process
+
+
+def duplicate_process(member: Member, source: Process, name: str) -> Process:
+    """Create a draft with the current form, the draft workflow and the permissions of `source`."""
+    process = insert_process(member, uuid4(), name, source.icon, source.color)
+    if form_version := find_current_form_version(source):
+        create_form_version(member, process, form_version.fields, form_version.title_field_key)
+    workflow = db.session.scalars(select(Workflow).where(Workflow.process_id == source.id)).one()
+    db.session.add(
+        Workflow(
+            process_id=process.id,
+            start_step_id=workflow.start_step_id,
+            steps=workflow.steps,
+            transitions=workflow.transitions,
+        )
+    )
+    copy_permissions(member, source, process)
+    return process
+
+
+def archive_process(process: Process) -> Process:
+    process.status = ProcessStatus.ARCHIVED
+    process.archived_at = process.archived_at or get_current_time()
+    publish_workspace_event(process.workspace_id, LiveEvent.WORKSPACE_CHANGED)
+    return process
+
+
+def restore_process(process: Process) -> Process:
+    process.status = ProcessStatus.PUBLISHED if process.current_workflow_version_id else ProcessStatus.DRAFT
+    process.archived_at = None
+    publish_workspace_event(process.workspace_id, LiveEvent.WORKSPACE_CHANGED)
+    return process

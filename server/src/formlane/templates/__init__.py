@@ -1,0 +1,1 @@
+"""Ready-made processes, stored as TOML files in data/."""
