@@ -1,0 +1,10 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+
+import { startSync } from '@/stores/sync/start-sync';
+
+export function SyncProvider({ children }: { children: ReactNode }) {
+  // A layout effect runs before the effects of the screens, which need the account to be open.
+  useLayoutEffect(startSync, []);
+
+  return children;
+}

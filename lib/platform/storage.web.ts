@@ -1,0 +1,46 @@
+// In a browser, AsyncStorage uses localStorage, which holds only 5 MB.
+import { zip } from 'es-toolkit';
+import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
+
+import { createExclusiveRunner } from '@/lib/platform/exclusive-runner';
+import type { KeyValueStorage } from '@/lib/platform/key-value-storage';
+
+const DATABASE_NAME = 'formlane';
+
+const withStore = createStore(DATABASE_NAME, 'values');
+const tabChannel = new BroadcastChannel(DATABASE_NAME);
+const runExclusiveInTab = createExclusiveRunner();
+
+function createPrefixRange(prefix: string): IDBKeyRange {
+  return IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+}
+
+export const storage: KeyValueStorage = {
+  readValues: (keys) => getMany(keys, withStore),
+  readByPrefix: (prefix) =>
+    withStore('readonly', async (store) => {
+      const range = createPrefixRange(prefix);
+      const [keys, values] = await Promise.all([
+        promisifyRequest(store.getAllKeys(range)),
+        promisifyRequest<string[]>(store.getAll(range)),
+      ]);
+      return zip(keys.map(String), values);
+    }),
+  writeEntries: (entries) => setMany(entries, withStore),
+  removeKeys: (keys) => delMany(keys, withStore),
+  removeByPrefix: (prefix) =>
+    withStore('readwrite', (store) => {
+      store.delete(createPrefixRange(prefix));
+      return promisifyRequest(store.transaction);
+    }),
+  async runExclusive(task) {
+    // Web Locks exist only in secure contexts.
+    const result = await (navigator.locks ? navigator.locks.request(DATABASE_NAME, task) : runExclusiveInTab(task));
+    tabChannel.postMessage(null);
+    return result;
+  },
+  subscribeToOtherTabs(listener) {
+    tabChannel.addEventListener('message', listener);
+    return () => tabChannel.removeEventListener('message', listener);
+  },
+};

@@ -1,0 +1,37 @@
+import type {
+  FormVersion,
+  MemberProfile,
+  Process,
+  Step,
+  WorkflowVersion,
+  WorkspaceSnapshot,
+} from '@/lib/api/generated';
+
+type OptionalId = string | null | undefined;
+
+export function findProcess(snapshot: WorkspaceSnapshot, processId: OptionalId): Process | undefined {
+  return snapshot.processes.find((process) => process.id === processId);
+}
+
+export function findFormVersion(snapshot: WorkspaceSnapshot, formVersionId: OptionalId): FormVersion | undefined {
+  return snapshot.formVersions.find((formVersion) => formVersion.id === formVersionId);
+}
+
+export function findWorkflowVersion(
+  snapshot: WorkspaceSnapshot,
+  workflowVersionId: OptionalId,
+): WorkflowVersion | undefined {
+  return snapshot.workflowVersions.find((workflowVersion) => workflowVersion.id === workflowVersionId);
+}
+
+export function findStep(
+  snapshot: WorkspaceSnapshot,
+  workflowVersionId: OptionalId,
+  stepId: OptionalId,
+): Step | undefined {
+  return findWorkflowVersion(snapshot, workflowVersionId)?.steps.find((step) => step.id === stepId);
+}
+
+export function findMember(snapshot: WorkspaceSnapshot, userId: OptionalId): MemberProfile | undefined {
+  return snapshot.members.find((member) => member.userId === userId);
+}
