@@ -36,3 +36,9 @@ def test_list_omits_a_workspace_after_removal(factory, workspace):
     factory.save_rows(member.membership)
 
     assert member.client.get("/api/workspaces").json == []
+
+
+def test_default_roles_are_named_in_the_request_language(client):
+    client.post("/api/workspaces", json={"name": "Werkstatt"}, headers={"Accept-Language": "de"})
+
+    assert client.get("/api/workspaces").json[0]["roleName"] == "Gestalter"

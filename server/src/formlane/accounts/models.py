@@ -40,3 +40,14 @@ class PasswordResetCode(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
     code_hash: Mapped[str]
     expires_at: Mapped[datetime]
+
+
+class Avatar(Base):
+    """Small enough for the database, where deleting an account erases it in the same transaction."""
+
+    __tablename__ = "avatars"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), unique=True)
+    content: Mapped[bytes]
+    content_type: Mapped[str]

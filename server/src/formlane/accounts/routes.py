@@ -1,4 +1,8 @@
-from formlane.accounts import password_reset, rate_limits, service
+from uuid import UUID
+
+from flask import Response
+
+from formlane.accounts import deletion, password_reset, profile, rate_limits, service
 from formlane.accounts.authentication import allow_anonymous, get_current_session_id, get_current_user_id
 from formlane.accounts.models import User
 from formlane.accounts.schemas import (
@@ -7,9 +11,11 @@ from formlane.accounts.schemas import (
     PasswordChangeSchema,
     PasswordResetRequestSchema,
     PasswordResetSchema,
+    ProfileInputSchema,
     SessionSchema,
     UserSchema,
 )
+from formlane.attachments.transfer import IMAGE_REQUEST_BODY, IMAGE_RESPONSES, read_image_body
 from formlane.core.api import Blueprint
 from formlane.core.database import db
 from formlane.core.languages import get_request_language
@@ -74,6 +80,21 @@ def get_account() -> User:
     return db.session.get_one(User, get_current_user_id())
 
 
+@blueprint.patch("/account")
+@blueprint.arguments(ProfileInputSchema, as_kwargs=True)
+@blueprint.response(200, UserSchema)
+def update_account(display_name: str) -> User:
+    """Change the caller's name."""
+    return profile.rename_user(service.lock_user(get_current_user_id()), display_name)
+
+
+@blueprint.delete("/account")
+@blueprint.response(204)
+def delete_account() -> None:
+    """Erase the caller's name, email and avatar, and revoke every session. Refused while they own a workspace."""
+    deletion.delete_account(service.lock_user(get_current_user_id()))
+
+
 @blueprint.put("/account/password")
 @rate_limits.limit_password_failures_by_user
 @blueprint.arguments(PasswordChangeSchema, as_kwargs=True)
@@ -82,3 +103,27 @@ def change_password(current_password: str, new_password: str) -> None:
     """Change the password and revoke the caller's other sessions."""
     user = service.lock_user(get_current_user_id())
     service.change_password(user, get_current_session_id(), current_password, new_password)
+
+
+@blueprint.put("/account/avatar")
+@blueprint.doc(requestBody=IMAGE_REQUEST_BODY)
+@blueprint.response(200, UserSchema)
+def replace_avatar() -> User:
+    """Set the caller's avatar from a JPEG, PNG or WebP image."""
+    content = read_image_body()
+    return profile.replace_avatar(service.lock_user(get_current_user_id()), content)
+
+
+@blueprint.delete("/account/avatar")
+@blueprint.response(200, UserSchema)
+def delete_avatar() -> User:
+    """Remove the caller's avatar."""
+    return profile.delete_avatar(service.lock_user(get_current_user_id()))
+
+
+@blueprint.get("/avatars/<uuid:avatar_id>")
+@blueprint.doc(responses=IMAGE_RESPONSES)
+def get_avatar(avatar_id: UUID) -> Response:
+    """Download the image at a user's `avatarUrl`."""
+    avatar = profile.get_avatar(avatar_id)
+    return Response(avatar.content, mimetype=avatar.content_type)

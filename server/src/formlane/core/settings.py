@@ -28,6 +28,13 @@ def get_required_variable(environment: Mapping[str, str], name: str) -> str:
     return environment[name]
 
 
+def get_integer_variable(environment: Mapping[str, str], name: str, default: int) -> int:
+    value = environment.get(name) or str(default)
+    if not value.isdecimal():
+        raise SettingsError(f"Environment variable {name} must be a non-negative integer, received {value!r}.")
+    return int(value)
+
+
 def load_settings(environment: Mapping[str, str]) -> Settings:
     return Settings(
         database_url=get_required_variable(environment, "DATABASE_URL"),

@@ -1,16 +1,33 @@
 from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import Row
 
+from formlane.access.guards import require_workspace_admin, require_workspace_owner
+from formlane.access.rules import Member
 from formlane.accounts.authentication import get_current_user_id
 from formlane.accounts.service import lock_user
 from formlane.core.api import Blueprint
+from formlane.core.languages import get_request_language
 from formlane.workspaces import service
+from formlane.workspaces.change_counter import lock_change_counter
 from formlane.workspaces.models import Workspace
-from formlane.workspaces.schemas import WorkspaceInputSchema, WorkspaceSchema, WorkspaceSummarySchema
+from formlane.workspaces.schemas import (
+    OwnershipTransferSchema,
+    WorkspaceInputSchema,
+    WorkspaceSchema,
+    WorkspaceSummarySchema,
+)
 
 blueprint = Blueprint("workspaces")
+
+
+def lock_owned_workspace(workspace_id: UUID) -> Member:
+    require_workspace_owner(workspace_id)
+    lock_change_counter(workspace_id)
+    # A transfer may have committed while this request waited for the lock.
+    return require_workspace_owner(workspace_id)
 
 
 @blueprint.get("/workspaces")
@@ -26,4 +43,31 @@ def list_workspaces() -> Sequence[Row[*tuple[Any, ...]]]:
 def create_workspace(name: str) -> Workspace:
     """Create a workspace that the caller owns, with the roles Builder, Participant and Viewer."""
     owner = lock_user(get_current_user_id())
-    return service.create_workspace(owner.id, name)
+    return service.create_workspace(owner.id, name, get_request_language())
+
+
+@blueprint.patch("/workspaces/<uuid:workspace_id>")
+@blueprint.arguments(WorkspaceInputSchema, as_kwargs=True)
+@blueprint.response(200, WorkspaceSchema)
+def rename_workspace(workspace_id: UUID, name: str) -> Workspace:
+    """Change the name of a workspace."""
+    require_workspace_admin(workspace_id)
+    lock_change_counter(workspace_id)
+    return service.rename_workspace(workspace_id, name)
+
+
+@blueprint.put("/workspaces/<uuid:workspace_id>/owner")
+@blueprint.arguments(OwnershipTransferSchema, as_kwargs=True)
+@blueprint.response(200, WorkspaceSchema)
+def transfer_ownership(workspace_id: UUID, user_id: UUID) -> Workspace:
+    """Make another active member the owner."""
+    return service.transfer_ownership(lock_owned_workspace(workspace_id), user_id)
+
+
+@blueprint.delete("/workspaces/<uuid:workspace_id>")
+@blueprint.arguments(WorkspaceInputSchema, location="query", as_kwargs=True)
+@blueprint.response(204)
+def delete_workspace(workspace_id: UUID, name: str) -> None:
+    """Permanently delete a workspace with all of its data. `name` must repeat its name."""
+    lock_owned_workspace(workspace_id)
+    service.delete_workspace(workspace_id, name)

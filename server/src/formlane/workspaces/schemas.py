@@ -20,3 +20,7 @@ class WorkspaceSummarySchema(WorkspaceSchema):
 
 class WorkspaceInputSchema(BaseSchema):
     name = NameField(required=True)
+
+
+class OwnershipTransferSchema(BaseSchema):
+    user_id = fields.UUID(required=True)
