@@ -7,6 +7,7 @@ from formlane.app import create_app
 from formlane.core.database import db
 from formlane.core.models import Base
 from formlane.core.rate_limits import limiter
+from tests.support.expense_team import create_expense_team
 from tests.support.factory import Factory
 from tests.support.recording_mailer import RecordingMailer
 
@@ -60,3 +61,8 @@ def workspace(factory):
 @pytest.fixture
 def owner(factory, workspace):
     return factory.create_owner(workspace)
+
+
+@pytest.fixture
+def team(factory, workspace):
+    return create_expense_team(factory, workspace, record_number_prefix="EXP")

@@ -19,8 +19,11 @@ from formlane.mail.mailer import Mailer
 from formlane.mail.tasks import send_pending_emails
 from formlane.members import routes as member_routes
 from formlane.processes import routes as process_routes
+from formlane.records import routes as record_routes
+from formlane.search import routes as search_routes
 from formlane.security import routes as security_routes
 from formlane.snapshots import routes as snapshot_routes
+from formlane.sync import routes as sync_routes
 from formlane.templates import routes as template_routes
 from formlane.workspaces import routes as workspace_routes
 
@@ -34,6 +37,9 @@ BLUEPRINTS = [
     security_routes.blueprint,
     snapshot_routes.blueprint,
     template_routes.blueprint,
+    record_routes.blueprint,
+    search_routes.blueprint,
+    sync_routes.blueprint,
     workspace_routes.blueprint,
 ]
 

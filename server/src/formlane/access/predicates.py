@@ -20,23 +20,24 @@ def build_process_predicate(member: Member, is_included: Callable[[ProcessAccess
     return Record.process_id.in_(process_ids) if process_ids else false()
 
 
-def build_readable_predicate(member: Member) -> Predicate:
-    """Select the records that `member` may read, without deleted ones."""
-    return and_(
-        Record.workspace_id == member.workspace_id,
-        ~Record.deleted,
-        or_(
-            build_process_predicate(member, lambda access: access.read == Scope.ALL),
-            and_(
-                build_process_predicate(member, lambda access: access.read == Scope.OWN),
-                Record.submitter_id == member.user_id,
-            ),
-            and_(
-                build_process_predicate(member, lambda access: access.read == Scope.OWN and access.act),
-                Record.all_assignee_ids.overlap(member.assignee_ids),
-            ),
+def build_read_scope_predicate(member: Member) -> Predicate:
+    """Select, among the workspace's records, those that the member's `read` permissions cover, deleted or not."""
+    return or_(
+        build_process_predicate(member, lambda access: access.read == Scope.ALL),
+        and_(
+            build_process_predicate(member, lambda access: access.read == Scope.OWN),
+            Record.submitter_id == member.user_id,
+        ),
+        and_(
+            build_process_predicate(member, lambda access: access.read == Scope.OWN and access.act),
+            Record.all_assignee_ids.overlap(member.assignee_ids),
         ),
     )
+
+
+def build_readable_predicate(member: Member) -> Predicate:
+    """Select the records that `member` may read, without deleted ones."""
+    return and_(Record.workspace_id == member.workspace_id, ~Record.deleted, build_read_scope_predicate(member))
 
 
 def build_deleted_predicate(member: Member) -> Predicate:

@@ -45,7 +45,14 @@ class ErrorCode(StrEnum):
     WORKFLOW_INVALID = auto()
 
     # Records
+    ACTION_NOT_ALLOWED = auto()
+    FIELD_LOCKED = auto()
+    FORM_VERSION_OUTDATED = auto()
     NO_MATCHING_TRANSITION = auto()
+    RECORD_NOT_DELETABLE = auto()
+    RECORD_NOT_EDITABLE = auto()
+    RECORD_TOO_LARGE = auto()
+    USER_NOT_MEMBER = auto()
 
 
 class ApiError(Exception):

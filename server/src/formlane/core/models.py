@@ -6,7 +6,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 import msgspec
-from sqlalchemy import DateTime, Dialect, Enum, MetaData, Text, TypeDecorator, Uuid
+from sqlalchemy import DateTime, Dialect, Enum, MetaData, Table, Text, TypeDecorator, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -37,6 +37,10 @@ class Base(DeclarativeBase):
             enum.Enum, native_enum=False, length=32, values_callable=lambda members: [item.value for item in members]
         ),
     }
+
+
+def get_table(model: type[Base]) -> Table:
+    return Base.metadata.tables[model.__tablename__]
 
 
 class TypedJson(TypeDecorator[Any]):

@@ -1,5 +1,7 @@
 """The request boundary: refuses input that is malformed or that PostgreSQL cannot store."""
 
+import math
+import re
 from typing import Any, NoReturn
 
 import marshmallow
@@ -12,6 +14,7 @@ from formlane.core.errors import InvalidRequestError, ValidationError
 
 MAX_JSON_BYTE_COUNT = 5 * 1024 * 1024
 MAX_JSON_DEPTH = 32
+UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
 
 class MsgspecJsonProvider(JSONProvider):
@@ -38,10 +41,13 @@ def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> dict[str, lis
 
 
 def check_storable_value(value: Any, path: tuple[str | int, ...] = ()) -> None:
-    """Raise ValidationError if `value` contains a NUL character or is nested deeper than MAX_JSON_DEPTH."""
+    """Raise ValidationError if jsonb cannot hold `value` or if it is nested deeper than MAX_JSON_DEPTH."""
     if isinstance(value, str):
-        if "\x00" in value:
-            raise build_field_error({".".join(map(str, path)): ["Must not contain the NUL character."]})
+        if UNSTORABLE_CHARACTER_PATTERN.search(value):
+            raise build_field_error({".".join(map(str, path)): ["Must not contain NUL or a lone surrogate."]})
+    elif isinstance(value, float):
+        if not math.isfinite(value):
+            raise build_field_error({".".join(map(str, path)): ["Must be a finite number."]})
     elif isinstance(value, dict | list):
         if len(path) >= MAX_JSON_DEPTH:
             raise build_field_error({".".join(map(str, path)): [f"Exceeds the nesting depth of {MAX_JSON_DEPTH}."]})

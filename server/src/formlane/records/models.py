@@ -2,16 +2,42 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from formlane.core.models import Base, CreationTime, PrimaryKey
+from formlane.core.models import Base, CreationTime, PrimaryKey, TypedJson
+from formlane.records.definitions import HistoryAction, ValueChange
 from formlane.workflows.definitions import RecordStatus
+
+
+def build_gin_index(column_name: str, operator_class: str = "array_ops") -> Index:
+    # Each lookup scans the whole pending list, which by default grows to 4,096 kB.
+    return Index(
+        None,
+        column_name,
+        postgresql_using="gin",
+        postgresql_ops={column_name: operator_class},
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
 
 
 class Record(Base):
     __tablename__ = "records"
-    __table_args__ = (Index(None, "workspace_id", "sequence_number", unique=True),)
+    __table_args__ = (
+        Index(None, "workspace_id", "sequence_number", unique=True),
+        Index(None, "workspace_id", "record_number"),
+        Index(None, "workspace_id", "updated_at", "id"),
+        Index(None, "workspace_id", "created_at", "id"),
+        Index(None, "workspace_id", "due_at", "id"),
+        Index(None, "process_id", "updated_at", "id"),
+        Index(None, "submitter_id", "updated_at", "id"),
+        Index("ix_records_open", "workspace_id", "updated_at", "id", postgresql_where=text("status = 'open'")),
+        Index("ix_records_deleted", "workspace_id", "updated_at", "id", postgresql_where=text("deleted")),
+        build_gin_index("assignee_ids"),
+        build_gin_index("all_assignee_ids"),
+        build_gin_index("values", "jsonb_path_ops"),
+        build_gin_index("search_text", "gin_trgm_ops"),
+    )
 
     id: Mapped[PrimaryKey]
     workspace_id: Mapped[UUID]
@@ -20,7 +46,11 @@ class Record(Base):
     workflow_version_id: Mapped[UUID]
     record_number: Mapped[str]
     submitter_id: Mapped[UUID]
+    # A blank value has no key.
     values: Mapped[dict[str, Any]]
+    # One line of normalized text for each item of `search_keys`.
+    search_text: Mapped[str] = mapped_column(default="")
+    search_keys: Mapped[list[str]] = mapped_column(default=list)
 
     status: Mapped[RecordStatus]
     current_step_id: Mapped[str]
@@ -42,3 +72,23 @@ class Record(Base):
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime]
     deleted: Mapped[bool] = mapped_column(default=False)
+
+
+class HistoryEntry(Base):
+    """One row for each revision of a record. HistoryEntryData describes the columns."""
+
+    __tablename__ = "history_entries"
+
+    record_id: Mapped[UUID] = mapped_column(ForeignKey("records.id", ondelete="CASCADE"), primary_key=True)
+    revision: Mapped[int] = mapped_column(primary_key=True)
+    id: Mapped[UUID]
+    user_id: Mapped[UUID]
+    action: Mapped[HistoryAction]
+    at: Mapped[datetime]
+    change_id: Mapped[UUID | None]
+    from_step_id: Mapped[str | None]
+    to_step_id: Mapped[str | None]
+    from_step_entered_at: Mapped[datetime | None]
+    on_behalf_of_id: Mapped[UUID | None]
+    comment: Mapped[str | None]
+    value_changes: Mapped[list[ValueChange]] = mapped_column(TypedJson(list[ValueChange]))

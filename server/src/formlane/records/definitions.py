@@ -1,0 +1,82 @@
+"""Records as plain data. Reads return these dataclasses and writes replace them, so neither pays for ORM objects."""
+
+from dataclasses import dataclass, field
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID, uuid4
+
+from formlane.forms.definitions import FieldValues
+from formlane.workflows.definitions import RecordStatus
+
+
+class HistoryAction(StrEnum):
+    CREATE = "create"
+    UPDATE = "update"
+    APPROVE = "approve"
+    REJECT = "reject"
+    COMPLETE = "complete"
+    COMMENT = "comment"
+    DELETE = "delete"
+    RESTORE = "restore"
+    # An admin moved the record to another workflow version.
+    MOVE = "move"
+
+
+@dataclass(slots=True)
+class ValueChange:
+    """A blank value is None."""
+
+    key: str
+    old_value: Any
+    new_value: Any
+
+
+@dataclass(slots=True)
+class HistoryEntryData:
+    record_id: UUID
+    # The revision of the record that this entry produced.
+    revision: int
+    user_id: UUID
+    action: HistoryAction
+    at: datetime
+    id: UUID = field(default_factory=uuid4)
+    change_id: UUID | None = None
+    from_step_id: str | None = None
+    to_step_id: str | None = None
+    from_step_entered_at: datetime | None = None
+    # The assignee, a role or a user, in whose stead `user_id` acted.
+    on_behalf_of_id: UUID | None = None
+    comment: str | None = None
+    value_changes: list[ValueChange] = field(default_factory=list)
+
+
+@dataclass(slots=True)
+class RecordData:
+    """A record with all of its values, hidden ones included, and its history from oldest to newest."""
+
+    id: UUID
+    workspace_id: UUID
+    process_id: UUID
+    form_version_id: UUID
+    workflow_version_id: UUID
+    record_number: str
+    submitter_id: UUID
+    values: FieldValues
+    current_step_id: str
+    step_entered_at: datetime
+    created_at: datetime
+    updated_at: datetime
+    status: RecordStatus = RecordStatus.OPEN
+    step_entry_number: int = 0
+    due_at: datetime | None = None
+    assignee_role_id: UUID | None = None
+    assignee_ids: list[UUID] = field(default_factory=list)
+    all_assignee_ids: list[UUID] = field(default_factory=list)
+    has_approval: bool = False
+    locked_field_keys: list[str] = field(default_factory=list)
+    changed_after_approval_keys: list[str] = field(default_factory=list)
+    revision: int = 0
+    sequence_number: int = 0
+    deleted: bool = False
+    history: list[HistoryEntryData] = field(default_factory=list)

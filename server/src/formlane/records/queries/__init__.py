@@ -1,0 +1,1 @@
+"""Reads records: filters, sorts and pages."""

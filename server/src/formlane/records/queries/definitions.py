@@ -1,0 +1,67 @@
+"""What a caller can ask of the record list. Widgets store a filter as JSON, so a new attribute needs a default."""
+
+from dataclasses import dataclass, field
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from formlane.records.definitions import RecordData
+from formlane.workflows.definitions import RecordStatus
+
+
+@dataclass(frozen=True)
+class FieldValueFilter:
+    """`value` None selects blanks. A field with several values matches if one of them equals `value`."""
+
+    key: str
+    value: Any
+
+
+@dataclass(frozen=True)
+class RecordFilter:
+    """A record must meet every criterion. None, False and an empty list select everything, except for `deleted`."""
+
+    process_ids: list[UUID] = field(default_factory=list)
+    step_ids: list[str] = field(default_factory=list)
+    statuses: list[RecordStatus] = field(default_factory=list)
+    assignee_role_ids: list[UUID] = field(default_factory=list)
+    submitter_ids: list[UUID] = field(default_factory=list)
+    created_from: datetime | None = None
+    created_before: datetime | None = None
+    my_tasks: bool = False
+    submitted_by_me: bool = False
+    overdue: bool = False
+    unassigned: bool = False
+    deleted: bool = False
+    search_text: str | None = None
+    record_number: str | None = None
+    qr_value: str | None = None
+    field_value: FieldValueFilter | None = None
+
+
+class SortKey(StrEnum):
+    UPDATED_AT = "updatedAt"
+    CREATED_AT = "createdAt"
+    DUE_AT = "dueAt"
+    FIELD = "field"
+
+
+class SortDirection(StrEnum):
+    ASCENDING = "asc"
+    DESCENDING = "desc"
+
+
+@dataclass(frozen=True)
+class RecordSort:
+    """Blanks come last in both directions, and the record id breaks ties."""
+
+    by: SortKey = SortKey.UPDATED_AT
+    direction: SortDirection = SortDirection.DESCENDING
+    field_key: str = ""
+
+
+@dataclass(frozen=True)
+class RecordPage:
+    records: list[RecordData]
+    next_cursor: str | None

@@ -1,0 +1,116 @@
+"""Turns a RecordFilter into SQL. Lists, widgets and exports share it, so their numbers agree."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+from uuid import UUID
+
+from sqlalchemy import and_, false, or_
+
+from formlane.access.members import list_members
+from formlane.access.predicates import (
+    Predicate,
+    build_deleted_predicate,
+    build_process_predicate,
+    build_readable_predicate,
+    build_task_predicate,
+)
+from formlane.access.rules import Member
+from formlane.core.clock import get_current_time
+from formlane.forms.definitions import FieldType
+from formlane.records.models import Record
+from formlane.records.queries.definitions import FieldValueFilter, RecordFilter
+from formlane.records.queries.visible_fields import list_visible_fields, require_visible_field
+from formlane.search.normalization import normalize_text
+from formlane.search.predicates import build_search_predicate
+from formlane.workflows.definitions import RecordStatus
+
+
+def build_filter_predicate(member: Member, record_filter: RecordFilter) -> Predicate:
+    """Select the records that match `record_filter` and that `member` may read."""
+    return and_(
+        build_deleted_predicate(member) if record_filter.deleted else build_readable_predicate(member),
+        *build_column_predicates(record_filter),
+        *build_work_predicates(member, record_filter),
+        *build_value_predicates(member, record_filter),
+    )
+
+
+def build_column_predicates(record_filter: RecordFilter) -> Iterator[Predicate]:
+    if record_filter.process_ids:
+        yield Record.process_id.in_(record_filter.process_ids)
+    if record_filter.step_ids:
+        yield Record.current_step_id.in_(record_filter.step_ids)
+    if record_filter.statuses:
+        yield Record.status.in_(record_filter.statuses)
+    if record_filter.assignee_role_ids:
+        yield Record.assignee_ids.overlap(record_filter.assignee_role_ids)
+    if record_filter.submitter_ids:
+        yield Record.submitter_id.in_(record_filter.submitter_ids)
+    if record_filter.created_from:
+        yield Record.created_at >= record_filter.created_from
+    if record_filter.created_before:
+        yield Record.created_at < record_filter.created_before
+    if record_filter.record_number is not None:
+        yield Record.record_number == record_filter.record_number.strip().upper()
+
+
+def build_work_predicates(member: Member, record_filter: RecordFilter) -> Iterator[Predicate]:
+    if record_filter.my_tasks:
+        yield build_task_predicate(member)
+    if record_filter.submitted_by_me:
+        yield Record.submitter_id == member.user_id
+    if record_filter.overdue:
+        # A closed record has no due date.
+        yield Record.due_at < get_current_time()
+    if record_filter.unassigned:
+        yield build_unassigned_predicate(member)
+
+
+def build_value_predicates(member: Member, record_filter: RecordFilter) -> Iterator[Predicate]:
+    if search_text := normalize_text(record_filter.search_text or ""):
+        yield build_search_predicate(member, search_text)
+    if record_filter.qr_value is not None:
+        yield build_qr_value_predicate(member, record_filter.process_ids, record_filter.qr_value)
+    if record_filter.field_value:
+        yield build_field_value_predicate(member, record_filter.process_ids, record_filter.field_value)
+
+
+def build_unassigned_predicate(member: Member) -> Predicate:
+    """Select, in the processes that `member` administers, the open records on which no assignee may act."""
+    admin_ids: set[UUID] = set()
+    actor_ids_by_process_id: dict[UUID, set[UUID]] = defaultdict(set)
+    for candidate in list_members(member.workspace_id):
+        if candidate.is_admin:
+            admin_ids.update(candidate.assignee_ids)
+        for process_id, access in candidate.access_by_process_id.items():
+            if access.act:
+                actor_ids_by_process_id[process_id].update(candidate.assignee_ids)
+    has_actor = or_(
+        Record.assignee_ids.overlap(list(admin_ids)),
+        *(
+            and_(Record.process_id == process_id, Record.assignee_ids.overlap(list(actor_ids)))
+            for process_id, actor_ids in actor_ids_by_process_id.items()
+        ),
+    )
+    is_administered = build_process_predicate(member, lambda access: access.admin)
+    return and_(Record.status == RecordStatus.OPEN, is_administered, ~has_actor)
+
+
+def build_qr_value_predicate(member: Member, process_ids: list[UUID], qr_value: str) -> Predicate:
+    qr_fields = {
+        (process_id, field.key)
+        for process_id, field in list_visible_fields(member, process_ids)
+        if field.type == FieldType.QR_VALUE
+    }
+    matches = [
+        and_(Record.process_id == process_id, Record.values.contains({key: qr_value})) for process_id, key in qr_fields
+    ]
+    return or_(false(), *matches)
+
+
+def build_field_value_predicate(member: Member, process_ids: list[UUID], field_value: FieldValueFilter) -> Predicate:
+    key, value = field_value.key, field_value.value
+    has_field = Record.process_id.in_(require_visible_field(member, process_ids, key, "filter.fieldValue.key"))
+    if value is None:
+        return and_(has_field, ~Record.values.has_key(key))
+    return and_(has_field, or_(Record.values.contains({key: value}), Record.values.contains({key: [value]})))

@@ -1,0 +1,77 @@
+"""Sorts the record list and pages through it by keyset."""
+
+import operator
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, asc, case, desc, func, literal, or_, tuple_
+from sqlalchemy.dialects.postgresql import JSONB
+
+from formlane.access.predicates import Predicate
+from formlane.access.rules import Member
+from formlane.core.cursors import decode_cursor, encode_cursor
+from formlane.core.database import db
+from formlane.records.definitions import RecordData
+from formlane.records.models import Record
+from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort, SortDirection, SortKey
+from formlane.records.queries.filters import build_filter_predicate
+from formlane.records.queries.loading import RECORD_TABLE, RECORDS_STATEMENT
+from formlane.records.queries.visible_fields import require_visible_field
+from formlane.search.predicates import build_normalized_value
+
+COLUMN_BY_SORT_KEY = {
+    SortKey.UPDATED_AT: RECORD_TABLE.c.updated_at,
+    SortKey.CREATED_AT: RECORD_TABLE.c.created_at,
+    SortKey.DUE_AT: RECORD_TABLE.c.due_at,
+}
+NULLABLE_SORT_KEYS = {SortKey.DUE_AT, SortKey.FIELD}
+# The cursor holds the sort value, so a long text sorts by its prefix.
+SORT_PREFIX_LENGTH = 100
+
+
+def build_sort_value(member: Member, process_ids: list[UUID], sort: RecordSort) -> ColumnElement[Any]:
+    if sort.by != SortKey.FIELD:
+        return COLUMN_BY_SORT_KEY[sort.by]
+    has_field = Record.process_id.in_(require_visible_field(member, process_ids, sort.field_key, "sort.fieldKey"))
+    # Text sorts by its normalized form. Other values sort as jsonb, which compares numbers numerically.
+    text_prefix = func.to_jsonb(func.left(build_normalized_value(sort.field_key), SORT_PREFIX_LENGTH))
+    return case((has_field, func.coalesce(text_prefix, Record.values[sort.field_key], type_=JSONB)))
+
+
+def build_order(sort_value: ColumnElement[Any], sort: RecordSort) -> list[ColumnElement[Any]]:
+    apply_direction = asc if sort.direction == SortDirection.ASCENDING else desc
+    value_order = apply_direction(sort_value)
+    # NULLS LAST prevents a backward index scan, even on a NOT NULL column.
+    return [value_order.nulls_last() if sort.by in NULLABLE_SORT_KEYS else value_order, apply_direction(Record.id)]
+
+
+def build_cursor_predicate(sort_value: ColumnElement[Any], sort: RecordSort, cursor: str) -> Predicate:
+    position_type = tuple[Any, UUID] if sort.by == SortKey.FIELD else tuple[datetime | None, UUID]
+    last_value, last_id = decode_cursor(cursor, position_type, "cursor")
+    is_after = operator.gt if sort.direction == SortDirection.ASCENDING else operator.lt
+    if last_value is None:
+        return and_(sort_value.is_(None), is_after(Record.id, last_id))
+    last_position = tuple_(literal(last_value, sort_value.type), literal(last_id))
+    is_later: Predicate = is_after(tuple_(sort_value, Record.id), last_position)
+    return or_(is_later, sort_value.is_(None)) if sort.by in NULLABLE_SORT_KEYS else is_later
+
+
+def load_record_page(
+    member: Member, record_filter: RecordFilter, sort: RecordSort, limit: int, cursor: str | None = None
+) -> RecordPage:
+    sort_value = build_sort_value(member, record_filter.process_ids, sort)
+    statement = (
+        RECORDS_STATEMENT.add_columns(sort_value.label("sort_value"))
+        .where(build_filter_predicate(member, record_filter))
+        .order_by(*build_order(sort_value, sort))
+        .limit(limit + 1)
+    )
+    if cursor:
+        statement = statement.where(build_cursor_predicate(sort_value, sort, cursor))
+    rows = db.session.execute(statement).all()
+    records = [RecordData(*row[:-1]) for row in rows[:limit]]
+    if len(rows) <= limit:
+        return RecordPage(records, next_cursor=None)
+    last_row = rows[limit - 1]
+    return RecordPage(records, encode_cursor((last_row.sort_value, last_row.id)))

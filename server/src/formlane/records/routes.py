@@ -1,0 +1,44 @@
+from uuid import UUID
+
+from formlane.access.guards import require_member, require_record
+from formlane.core.api import Blueprint
+from formlane.records.definitions import RecordData
+from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort
+from formlane.records.queries.loading import load_records_by_id
+from formlane.records.queries.paging import load_record_page
+from formlane.records.queries.schemas import RecordPageSchema, RecordQuerySchema
+from formlane.records.schemas import ProcessRecordSchema
+from formlane.records.writes import operations
+from formlane.records.writes.batch import Author, open_record_batch
+from formlane.workspaces.change_counter import lock_change_counter
+
+blueprint = Blueprint("records")
+
+
+@blueprint.post("/records/query")
+@blueprint.arguments(RecordQuerySchema, as_kwargs=True)
+@blueprint.response(200, RecordPageSchema)
+def query_records(
+    workspace_id: UUID, record_filter: RecordFilter, sort: RecordSort, limit: int, cursor: str | None
+) -> RecordPage:
+    """Get one page of the readable records that match a filter."""
+    return load_record_page(require_member(workspace_id), record_filter, sort, limit, cursor)
+
+
+@blueprint.get("/records/<uuid:record_id>")
+@blueprint.response(200, ProcessRecordSchema)
+def get_record(record_id: UUID) -> RecordData:
+    """Get a record with its history."""
+    require_record(record_id)
+    return load_records_by_id([record_id])[0]
+
+
+@blueprint.post("/records/<uuid:record_id>/restore")
+@blueprint.response(200, ProcessRecordSchema)
+def restore_record(record_id: UUID) -> RecordData:
+    """Undo the deletion of a record. For admins of its process."""
+    _, stored_record = require_record(record_id)
+    counter = lock_change_counter(stored_record.workspace_id)
+    author = Author(require_member(stored_record.workspace_id))
+    with open_record_batch(counter, record_ids=[record_id]) as batch:
+        return operations.restore_record(batch, author, record_id)

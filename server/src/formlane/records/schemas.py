@@ -1,0 +1,103 @@
+"""Every record leaves the server through ProcessRecordSchema, which strips the reader's hidden fields."""
+
+from functools import cached_property
+from typing import Any
+
+from marshmallow import fields
+
+from formlane.access.reader import get_hidden_field_keys
+from formlane.core.schemas import ResponseSchema
+from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
+from formlane.workflows.definitions import RecordStatus
+
+
+class AttributeSchema(ResponseSchema):
+    """For objects that are dumped by the hundred, where a call to each field would take most of the request's time."""
+
+    @cached_property
+    def attribute_names_by_key(self) -> dict[str, str]:
+        return {field.data_key or name: name for name, field in self.dump_fields.items()}
+
+    def copy_attributes(self, source: object) -> dict[str, Any]:
+        """Copy the declared attributes unconverted. The JSON encoder handles UUIDs, datetimes and enums."""
+        return {key: getattr(source, name) for key, name in self.attribute_names_by_key.items()}
+
+
+class ValueChangeSchema(AttributeSchema):
+    key = fields.String()
+    old_value = fields.Raw(allow_none=True)
+    new_value = fields.Raw(allow_none=True)
+
+
+class HistoryEntrySchema(AttributeSchema):
+    id = fields.UUID()
+    record_id = fields.UUID()
+    user_id = fields.UUID()
+    action = fields.Enum(HistoryAction, by_value=fields.String)
+    from_step_id = fields.String(allow_none=True)
+    to_step_id = fields.String(allow_none=True)
+    comment = fields.String(allow_none=True)
+    at = fields.DateTime()
+    value_changes = fields.List(fields.Nested(ValueChangeSchema))
+    on_behalf_of_id = fields.UUID(
+        allow_none=True, metadata={"description": "The assigned role or user in whose stead an admin acted."}
+    )
+    change_id = fields.UUID(allow_none=True, metadata={"description": "The PendingChange that produced the entry."})
+
+
+VALUE_CHANGE_SCHEMA = ValueChangeSchema()
+HISTORY_ENTRY_SCHEMA = HistoryEntrySchema()
+
+
+def dump_visible_history(history: list[HistoryEntryData], hidden_keys: frozenset[str]) -> list[dict[str, Any]]:
+    visible_entries = []
+    for entry in history:
+        value_changes = [
+            VALUE_CHANGE_SCHEMA.copy_attributes(change)
+            for change in entry.value_changes
+            if change.key not in hidden_keys
+        ]
+        if value_changes or entry.action != HistoryAction.UPDATE:
+            visible_entries.append(HISTORY_ENTRY_SCHEMA.copy_attributes(entry) | {"valueChanges": value_changes})
+    return visible_entries
+
+
+class ProcessRecordSchema(AttributeSchema):
+    """A record. The name avoids TypeScript's built-in `Record`."""
+
+    id = fields.UUID()
+    workspace_id = fields.UUID()
+    process_id = fields.UUID()
+    form_version_id = fields.UUID()
+    workflow_version_id = fields.UUID()
+    record_number = fields.String()
+    submitter_id = fields.UUID()
+    values = fields.Dict(keys=fields.String())
+    status = fields.Enum(RecordStatus, by_value=fields.String)
+    current_step_id = fields.String()
+    step_entry_number = fields.Integer()
+    step_entered_at = fields.DateTime()
+    due_at = fields.DateTime(allow_none=True)
+    assignee_role_id = fields.UUID(allow_none=True)
+    assignee_ids = fields.List(fields.UUID())
+    all_assignee_ids = fields.List(fields.UUID())
+    has_approval = fields.Boolean()
+    locked_field_keys = fields.List(fields.String())
+    changed_after_approval_keys = fields.List(fields.String())
+    revision = fields.Integer()
+    created_at = fields.DateTime()
+    updated_at = fields.DateTime()
+    deleted = fields.Boolean()
+    history = fields.List(fields.Nested(HistoryEntrySchema), metadata={"description": "Oldest first."})
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        return [self.dump_record(record) for record in obj] if many or self.many else self.dump_record(obj)
+
+    def dump_record(self, record: RecordData) -> dict[str, Any]:
+        hidden_keys = get_hidden_field_keys(record.process_id)
+        return self.copy_attributes(record) | {
+            "values": {key: value for key, value in record.values.items() if key not in hidden_keys},
+            "lockedFieldKeys": [key for key in record.locked_field_keys if key not in hidden_keys],
+            "changedAfterApprovalKeys": [key for key in record.changed_after_approval_keys if key not in hidden_keys],
+            "history": dump_visible_history(record.history, hidden_keys),
+        }

@@ -1,0 +1,116 @@
+"""The unit of work for records: load everything once, apply operations in memory, write in bulk."""
+
+import copy
+from collections.abc import Collection, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from functools import cached_property
+from uuid import UUID
+
+from formlane.access.guards import build_unavailable_error
+from formlane.access.rules import Member, can_read_record
+from formlane.core.clock import get_current_time
+from formlane.core.database import db
+from formlane.forms.definitions import FieldDef
+from formlane.live.events import LiveEvent, publish_workspace_event
+from formlane.outbox.service import EVENT_TYPES_BY_HISTORY_ACTION, build_event_row
+from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
+from formlane.records.queries.loading import load_records_by_id
+from formlane.records.writes import storage
+from formlane.workspaces.models import ChangeCounter
+
+
+@dataclass(frozen=True)
+class Author:
+    """The member whose permissions apply to an operation, and the PendingChange that requested it, if any."""
+
+    member: Member
+    change_id: UUID | None = None
+
+    def build_entry(self, record: RecordData, action: HistoryAction) -> HistoryEntryData:
+        return HistoryEntryData(
+            record_id=record.id,
+            revision=record.revision + 1,
+            user_id=self.member.user_id,
+            action=action,
+            at=get_current_time(),
+            change_id=self.change_id,
+        )
+
+
+class RecordBatch:
+    """An operation edits a copy of a record and calls `add_revision` last, so one that raises leaves no trace."""
+
+    def __init__(self, counter: ChangeCounter, records: list[RecordData], definitions: storage.Definitions) -> None:
+        self.counter = counter
+        self.definitions = definitions
+        self.record_by_id = {record.id: record for record in records}
+        self._stored_record_ids = set(self.record_by_id)
+        self._history_entries: list[HistoryEntryData] = []
+        self._outbox_events: list[storage.TableRow] = []
+
+    @cached_property
+    def active_user_ids(self) -> Collection[UUID | None]:
+        return storage.load_active_user_ids(self.counter.workspace_id)
+
+    def get_fields(self, record: RecordData) -> list[FieldDef]:
+        return self.definitions.form_version_by_id[record.form_version_id].fields
+
+    def find_readable_record(self, member: Member, record_id: UUID) -> RecordData | None:
+        record = self.record_by_id.get(record_id)
+        return record if record and can_read_record(member, record) else None
+
+    def copy_readable_record(self, member: Member, record_id: UUID) -> RecordData:
+        """The copy is shallow: assign new lists and dicts to it rather than modifying its own."""
+        record = self.find_readable_record(member, record_id)
+        if record is None:
+            raise build_unavailable_error("Record", record_id)
+        return copy.copy(record)
+
+    def add_revision(self, record: RecordData, entry: HistoryEntryData) -> RecordData:
+        self.counter.sequence_number += 1
+        record.sequence_number = self.counter.sequence_number
+        record.revision = entry.revision
+        record.updated_at = entry.at
+        record.history = [*record.history, entry]
+        self.record_by_id[record.id] = record
+        self._history_entries.append(entry)
+        if entry.action in EVENT_TYPES_BY_HISTORY_ACTION:
+            self._outbox_events.append(build_event_row(record, entry))
+        return record
+
+    def save_revisions(self) -> None:
+        if not self._history_entries:
+            return
+        records = [self.record_by_id[record_id] for record_id in {entry.record_id for entry in self._history_entries}]
+        rows = [storage.build_record_row(record, self.get_fields(record)) for record in records]
+        storage.save_rows(
+            new_records=[row for row in rows if row["id"] not in self._stored_record_ids],
+            changed_records=[row for row in rows if row["id"] in self._stored_record_ids],
+            history_entries=self._history_entries,
+            outbox_events=self._outbox_events,
+        )
+        db.session.flush()
+        publish_workspace_event(self.counter.workspace_id, LiveEvent.RECORDS_CHANGED)
+
+
+@contextmanager
+def open_record_batch(
+    counter: ChangeCounter, record_ids: Collection[UUID], form_version_ids: Collection[UUID] = ()
+) -> Iterator[RecordBatch]:
+    """Load a batch, and save it when the block ends without an exception. The caller commits.
+
+    `counter` comes from `lock_change_counter`. `record_ids` names every record that the block changes or creates,
+    and `form_version_ids` the form versions of the new ones.
+    """
+    records = load_records_by_id(record_ids)
+    definitions = storage.load_definitions(
+        counter.workspace_id,
+        form_version_ids={record.form_version_id for record in records}.union(form_version_ids),
+        workflow_version_ids={record.workflow_version_id for record in records},
+    )
+    batch = RecordBatch(counter, records, definitions)
+    # A query inside the block would otherwise write the counters before they have their final values.
+    with db.session.no_autoflush:
+        yield batch
+    batch.save_revisions()

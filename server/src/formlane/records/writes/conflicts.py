@@ -1,0 +1,80 @@
+"""Detects that a record changed in a way that the author of a change has not seen."""
+
+from collections.abc import Set
+from dataclasses import dataclass
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from formlane.forms.definitions import FieldValues
+from formlane.records.definitions import HistoryEntryData, RecordData
+
+
+class ConflictReason(StrEnum):
+    # Both sides edited the same field.
+    SAME_FIELD = "sameField"
+    # The other reasons apply to actions.
+    VALUES_CHANGED = "valuesChanged"
+    STEP_CHANGED = "stepChanged"
+    STEP_REENTERED = "stepReentered"
+
+
+@dataclass(frozen=True)
+class FieldConflict:
+    key: str
+    local_value: Any
+    remote_value: Any
+    changed_by: UUID
+    changed_at: datetime
+
+
+@dataclass(frozen=True)
+class ChangeConflict:
+    reason: ConflictReason
+    fields: list[FieldConflict]
+    changed_by: UUID
+    changed_at: datetime
+
+
+class ChangeConflictError(Exception):
+    def __init__(self, conflict: ChangeConflict) -> None:
+        super().__init__(f"The change conflicts with the record: reason={conflict.reason}")
+        self.conflict = conflict
+
+
+def get_last_edit(record: RecordData, key: str) -> HistoryEntryData:
+    """Return the entry that gave the field `key` its current value."""
+    edits = (entry for entry in reversed(record.history) if any(change.key == key for change in entry.value_changes))
+    return next(edits, record.history[0])
+
+
+def build_value_conflict(reason: ConflictReason, record: RecordData, local_values: FieldValues) -> ChangeConflict:
+    """The conflict reveals the record's value for each key of `local_values`, so none of them may be hidden."""
+    fields = []
+    for key, local_value in local_values.items():
+        entry = get_last_edit(record, key)
+        fields.append(FieldConflict(key, local_value, record.values.get(key), entry.user_id, entry.at))
+    latest_field = max(fields, key=lambda field: field.changed_at)
+    return ChangeConflict(reason, fields, latest_field.changed_by, latest_field.changed_at)
+
+
+def check_seen_values(record: RecordData, base_revision: int, user_id: UUID, hidden_keys: Set[str]) -> None:
+    """Raise ChangeConflictError if a user other than `user_id` changed a visible field after `base_revision`."""
+    seen_values: FieldValues = {}
+    for entry in record.history:
+        if entry.revision > base_revision and entry.user_id != user_id:
+            for change in entry.value_changes:
+                if change.key not in hidden_keys:
+                    seen_values.setdefault(change.key, change.old_value)
+    if seen_values:
+        raise ChangeConflictError(build_value_conflict(ConflictReason.VALUES_CHANGED, record, seen_values))
+
+
+def check_step_entry(record: RecordData, step_id: str, step_entry_number: int) -> None:
+    """Raise ChangeConflictError if `record` has left `step_id` since `step_entry_number`, even if it has returned."""
+    if (record.current_step_id, record.step_entry_number) == (step_id, step_entry_number):
+        return
+    reason = ConflictReason.STEP_REENTERED if record.current_step_id == step_id else ConflictReason.STEP_CHANGED
+    entry = next(entry for entry in reversed(record.history) if entry.to_step_id)
+    raise ChangeConflictError(ChangeConflict(reason, [], entry.user_id, entry.at))

@@ -1,0 +1,129 @@
+"""Submits a new record."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from formlane.access.guards import build_unavailable_error
+from formlane.access.rules import Member
+from formlane.core.clock import get_current_time
+from formlane.core.errors import ErrorCode, ValidationError
+from formlane.expressions.definitions import get_referenced_keys
+from formlane.expressions.parser import parse_expression
+from formlane.forms.definitions import FieldValues
+from formlane.forms.field_types import are_values_equal, is_blank
+from formlane.forms.models import FormVersion
+from formlane.processes.models import Process, ProcessStatus
+from formlane.records.definitions import HistoryAction, RecordData
+from formlane.records.writes.batch import Author, RecordBatch
+from formlane.records.writes.operations import update_record
+from formlane.records.writes.steps import enter_step
+from formlane.records.writes.values import check_values, check_values_size, get_visible_fields, resolve_references
+from formlane.workflows.definitions import get_step
+from formlane.workflows.models import WorkflowVersion
+
+REPLACED_FORM_VERSION_LIFETIME = timedelta(days=30)
+
+
+@dataclass(frozen=True)
+class Submission:
+    record_id: UUID
+    process_id: UUID
+    form_version_id: UUID
+    values: FieldValues
+    # When a device queued the record. None means now.
+    queued_at: datetime | None = None
+
+
+def get_definitions(
+    batch: RecordBatch, member: Member, submission: Submission
+) -> tuple[Process, FormVersion, WorkflowVersion]:
+    process = batch.definitions.process_by_id.get(submission.process_id)
+    form_version = batch.definitions.form_version_by_id.get(submission.form_version_id)
+    if (
+        process is None
+        or process.current_workflow_version_id is None
+        or form_version is None
+        or form_version.process_id != process.id
+        or not member.get_access(process.id).create
+    ):
+        raise build_unavailable_error("Process", submission.process_id)
+    return process, form_version, batch.definitions.workflow_version_by_id[process.current_workflow_version_id]
+
+
+def check_process_status(process: Process, queued_at: datetime | None) -> None:
+    was_queued_before_archiving = queued_at and process.archived_at and queued_at <= process.archived_at
+    if process.status == ProcessStatus.ARCHIVED and not was_queued_before_archiving:
+        raise ValidationError(f"process_id={process.id} is archived", ErrorCode.PROCESS_ARCHIVED)
+
+
+def check_form_version(form_version: FormVersion, workflow_version: WorkflowVersion) -> None:
+    if form_version.replaced_at is None:
+        return
+    condition_keys = {
+        key
+        for transition in workflow_version.transitions
+        if transition.condition
+        for key in get_referenced_keys(parse_expression(transition.condition))
+    }
+    is_expired = form_version.replaced_at + REPLACED_FORM_VERSION_LIFETIME < get_current_time()
+    if is_expired or not condition_keys <= {field.key for field in form_version.fields}:
+        raise ValidationError(
+            f"form_version_id={form_version.id} has expired or lacks a field that the current workflow reads",
+            ErrorCode.FORM_VERSION_OUTDATED,
+        )
+
+
+def resubmit_record(batch: RecordBatch, author: Author, record: RecordData, submission: Submission) -> RecordData:
+    """A draft that survived its own submission is sent again under the same record id. Its differences are an edit."""
+    member = author.member
+    origin = (record.workspace_id, record.process_id, record.submitter_id)
+    if origin != (member.workspace_id, submission.process_id, member.user_id):
+        raise build_unavailable_error("Record", record.id)
+    fields = get_visible_fields(batch, member, record)
+    check_values(fields, submission.values)
+    first_values = record.values | {
+        change.key: change.old_value for entry in reversed(record.history) for change in entry.value_changes
+    }
+    edited_values = {
+        field.key: submission.values.get(field.key)
+        for field in fields
+        if not are_values_equal(field, submission.values.get(field.key), first_values.get(field.key))
+    }
+    return update_record(batch, author, record.id, edited_values, first_values) if edited_values else record
+
+
+def create_record(batch: RecordBatch, author: Author, submission: Submission) -> RecordData:
+    if existing_record := batch.record_by_id.get(submission.record_id):
+        return resubmit_record(batch, author, existing_record, submission)
+    process, form_version, workflow_version = get_definitions(batch, author.member, submission)
+    check_process_status(process, submission.queued_at)
+    check_form_version(form_version, workflow_version)
+
+    created_at = get_current_time()
+    record = RecordData(
+        id=submission.record_id,
+        workspace_id=process.workspace_id,
+        process_id=process.id,
+        form_version_id=form_version.id,
+        workflow_version_id=workflow_version.id,
+        record_number=f"{process.record_number_prefix}-{process.record_counter + 1}",
+        submitter_id=author.member.user_id,
+        values={},
+        current_step_id=workflow_version.start_step_id,
+        step_entered_at=created_at,
+        created_at=created_at,
+        updated_at=created_at,
+    )
+    fields, values = get_visible_fields(batch, author.member, record), submission.values
+    check_values(fields, values)
+    record.values = {field.key: values[field.key] for field in fields if not is_blank(field, values.get(field.key))}
+    check_values_size(record.values)
+    resolve_references(batch, author.member, record, record.values)
+
+    process.record_counter += 1
+    enter_step(record, get_step(workflow_version, workflow_version.start_step_id), created_at)
+    entry = author.build_entry(record, HistoryAction.CREATE)
+    entry.at = created_at
+    entry.to_step_id = record.current_step_id
+    return batch.add_revision(record, entry)

@@ -1,0 +1,100 @@
+"""The statements behind a RecordBatch. Their number does not depend on the size of the batch."""
+
+import dataclasses
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import any_, bindparam, or_, select
+
+from formlane.core.bulk_statements import build_bulk_insert, build_bulk_update
+from formlane.core.database import db
+from formlane.forms.definitions import FieldDef
+from formlane.forms.models import FormVersion
+from formlane.members.models import Membership, MembershipStatus
+from formlane.outbox.models import OutboxEvent
+from formlane.processes.models import Process
+from formlane.records.definitions import HistoryEntryData, RecordData
+from formlane.records.models import HistoryEntry, Record
+from formlane.search.documents import LINE_SEPARATOR, build_search_document
+from formlane.workflows.models import WorkflowVersion
+
+TableRow = dict[str, Any]
+
+RECORD_COLUMN_NAMES = [field.name for field in dataclasses.fields(RecordData) if field.name != "history"]
+
+DEFINITIONS_STATEMENT = (
+    select(Process, FormVersion, WorkflowVersion)
+    .join(FormVersion, FormVersion.process_id == Process.id)
+    .join(WorkflowVersion, WorkflowVersion.process_id == Process.id)
+    .where(
+        Process.workspace_id == bindparam("workspace_id"),
+        FormVersion.id == any_(bindparam("form_version_ids")),
+        or_(
+            WorkflowVersion.id == Process.current_workflow_version_id,
+            WorkflowVersion.id == any_(bindparam("workflow_version_ids")),
+        ),
+    )
+    # The session may hold a copy that was read before the change counter was locked.
+    .execution_options(populate_existing=True)
+)
+
+SAVE_STATEMENT = select(1).add_cte(
+    build_bulk_insert(Record, "new_records").cte(),
+    build_bulk_update(Record, "changed_records").cte(),
+    build_bulk_insert(HistoryEntry, "history_entries").cte(),
+    build_bulk_insert(OutboxEvent, "outbox_events").cte(),
+)
+
+
+@dataclass(frozen=True)
+class Definitions:
+    process_by_id: dict[UUID, Process]
+    form_version_by_id: dict[UUID, FormVersion]
+    workflow_version_by_id: dict[UUID, WorkflowVersion]
+
+
+def load_definitions(
+    workspace_id: UUID, form_version_ids: Collection[UUID], workflow_version_ids: Collection[UUID]
+) -> Definitions:
+    """Also loads each process's current workflow version. Omits other workspaces and unpublished processes."""
+    parameters = {
+        "workspace_id": workspace_id,
+        "form_version_ids": list(form_version_ids),
+        "workflow_version_ids": list(workflow_version_ids),
+    }
+    rows = db.session.execute(DEFINITIONS_STATEMENT, parameters).all()
+    return Definitions(
+        process_by_id={process.id: process for process, _, _ in rows},
+        form_version_by_id={form_version.id: form_version for _, form_version, _ in rows},
+        workflow_version_by_id={workflow_version.id: workflow_version for _, _, workflow_version in rows},
+    )
+
+
+def load_active_user_ids(workspace_id: UUID) -> set[UUID | None]:
+    statement = select(Membership.user_id).where(
+        Membership.workspace_id == workspace_id, Membership.status == MembershipStatus.ACTIVE
+    )
+    return set(db.session.scalars(statement))
+
+
+def build_record_row(record: RecordData, fields: Sequence[FieldDef]) -> TableRow:
+    document = build_search_document(record, fields)
+    row = {name: getattr(record, name) for name in RECORD_COLUMN_NAMES}
+    return row | {"search_keys": list(document), "search_text": LINE_SEPARATOR.join(document.values())}
+
+
+def save_rows(
+    new_records: list[TableRow],
+    changed_records: list[TableRow],
+    history_entries: list[HistoryEntryData],
+    outbox_events: list[TableRow],
+) -> None:
+    parameters = {
+        "new_records": new_records,
+        "changed_records": changed_records,
+        "history_entries": history_entries,
+        "outbox_events": outbox_events,
+    }
+    db.session.execute(SAVE_STATEMENT, parameters)

@@ -1,0 +1,79 @@
+"""The checks that apply to every write of field values."""
+
+from collections.abc import Sequence
+
+import msgspec
+
+from formlane.access.rules import Member, can_edit_record, get_editable_field_keys
+from formlane.attachments.service import link_attachments
+from formlane.core.errors import ErrorCode, ForbiddenError, PayloadTooLargeError, ValidationError
+from formlane.core.request_parsing import build_field_error
+from formlane.forms.definitions import FieldDef, FieldValues
+from formlane.forms.field_types import get_user_ids
+from formlane.forms.validation import validate_values
+from formlane.records.definitions import RecordData, ValueChange
+from formlane.records.writes.batch import RecordBatch
+from formlane.records.writes.conflicts import ChangeConflictError, ConflictReason, build_value_conflict
+from formlane.records.writes.merging import apply_value_changes, merge_values
+
+MAX_VALUES_BYTE_COUNT = 1024 * 1024
+
+
+def get_visible_fields(batch: RecordBatch, member: Member, record: RecordData) -> list[FieldDef]:
+    hidden_keys = member.get_access(record.process_id).hidden_field_keys
+    return [field for field in batch.get_fields(record) if field.key not in hidden_keys]
+
+
+def check_values(fields: Sequence[FieldDef], values: FieldValues) -> None:
+    if issues := validate_values(fields, values):
+        raise build_field_error({f"payload.values.{issue.key}": [issue.message] for issue in issues})
+
+
+def check_values_size(values: FieldValues) -> None:
+    if len(msgspec.json.encode(values)) > MAX_VALUES_BYTE_COUNT:
+        raise PayloadTooLargeError(
+            f"The record's values exceed the limit of {MAX_VALUES_BYTE_COUNT} bytes",
+            ErrorCode.RECORD_TOO_LARGE,
+            {"maxByteCount": MAX_VALUES_BYTE_COUNT},
+        )
+
+
+def resolve_references(batch: RecordBatch, member: Member, record: RecordData, new_values: FieldValues) -> None:
+    """Check the users and link the attachments that `new_values` name. Nothing may fail after the links are made."""
+    fields = [field for field in batch.get_fields(record) if field.key in new_values]
+    for field in fields:
+        for user_id in get_user_ids(field, new_values[field.key]):
+            if user_id not in batch.active_user_ids:
+                raise ValidationError(
+                    f"values.{field.key}: user_id={user_id} is not an active member of the workspace",
+                    ErrorCode.USER_NOT_MEMBER,
+                    {"fieldKeys": [field.key]},
+                )
+    link_attachments(member, record, fields, new_values)
+
+
+def edit_values(
+    batch: RecordBatch, member: Member, record: RecordData, values: FieldValues, base_values: FieldValues
+) -> list[ValueChange]:
+    """Merge the edit from `base_values` to `values` into `record`, and return what changed."""
+    if not can_edit_record(member, record):
+        message = f"role_id={member.role_id} lacks permission 'edit' on record_id={record.id} in its current state"
+        raise ForbiddenError(message, ErrorCode.RECORD_NOT_EDITABLE)
+    fields = [field for field in get_visible_fields(batch, member, record) if field.key in values]
+    check_values(fields, values)
+
+    merge = merge_values(fields, base_values, values, record.values)
+    changed_keys = {change.key for change in merge.changes}
+    written_keys = changed_keys.union(merge.conflicting_keys)
+    if locked_keys := sorted(written_keys - get_editable_field_keys(member, record, written_keys)):
+        message = f"A transition's condition has read the fields {locked_keys} of record_id={record.id}"
+        raise ForbiddenError(message, ErrorCode.FIELD_LOCKED, {"fieldKeys": locked_keys})
+    if merge.conflicting_keys:
+        local_values = {key: values[key] for key in merge.conflicting_keys}
+        raise ChangeConflictError(build_value_conflict(ConflictReason.SAME_FIELD, record, local_values))
+
+    record.values = apply_value_changes(record.values, merge.changes)
+    check_values_size(record.values)
+    if record.has_approval:
+        record.changed_after_approval_keys = sorted(changed_keys.union(record.changed_after_approval_keys))
+    return merge.changes

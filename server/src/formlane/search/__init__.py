@@ -1,0 +1,1 @@
+"""Substring search that ignores case and accents."""

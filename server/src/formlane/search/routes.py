@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from formlane.access.guards import require_member
+from formlane.core.api import Blueprint
+from formlane.search import service
+from formlane.search.schemas import SearchQuerySchema, SearchResultsSchema
+
+blueprint = Blueprint("search")
+
+
+@blueprint.get("/search")
+@blueprint.arguments(SearchQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, SearchResultsSchema)
+def search_workspace(workspace_id: UUID, query: str, limit: int) -> service.SearchResults:
+    """Find the readable records, processes and members that contain a text."""
+    return service.search_workspace(require_member(workspace_id), query, limit)

@@ -1,0 +1,91 @@
+"""The change feed: the records of a member's sync scope, in commit order."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Annotated, NamedTuple
+from uuid import UUID
+
+import msgspec
+from sqlalchemy import and_, bindparam, or_, select
+
+from formlane.access.predicates import Predicate, build_read_scope_predicate
+from formlane.access.rules import Member, can_read_record
+from formlane.core.clock import get_current_time
+from formlane.core.cursors import decode_cursor, encode_cursor
+from formlane.core.database import db
+from formlane.records.definitions import RecordData
+from formlane.records.models import Record
+from formlane.records.queries.loading import RECORDS_STATEMENT, load_records
+from formlane.workflows.definitions import RecordStatus
+from formlane.workspaces.models import ChangeCounter
+
+FIRST_SYNC_PERIOD = timedelta(days=30)
+
+LATEST_SEQUENCE_NUMBER_STATEMENT = select(ChangeCounter.sequence_number).where(
+    ChangeCounter.workspace_id == bindparam("workspace_id")
+)
+
+SequenceNumber = Annotated[int, msgspec.Meta(ge=0, le=2**63 - 1)]
+
+
+class FeedCursor(NamedTuple):
+    access_version: str
+    # The device has every change up to this number.
+    sequence_number: SequenceNumber
+    # The workspace's latest number when the device's first sync began.
+    first_sync_number: SequenceNumber
+
+
+@dataclass(frozen=True)
+class FeedPage:
+    records: list[RecordData]
+    removed_record_ids: list[UUID]
+    cursor: str
+    has_more: bool
+    requires_cache_reset: bool = False
+
+
+def build_sync_scope_predicate(member: Member) -> Predicate:
+    return or_(Record.submitter_id == member.user_id, Record.all_assignee_ids.overlap(member.assignee_ids))
+
+
+def build_feed_predicate(member: Member, cursor: FeedCursor) -> Predicate:
+    is_after_first_sync = Record.sequence_number > cursor.first_sync_number
+    is_current = or_(
+        is_after_first_sync,
+        Record.status == RecordStatus.OPEN,
+        Record.updated_at > get_current_time() - FIRST_SYNC_PERIOD,
+    )
+    return and_(
+        Record.workspace_id == member.workspace_id,
+        build_read_scope_predicate(member),
+        or_(
+            and_(~Record.deleted, build_sync_scope_predicate(member), is_current),
+            # A device also caches the readable records that it has listed, so deletions are not limited to the scope.
+            and_(Record.deleted, is_after_first_sync),
+        ),
+    )
+
+
+def load_feed_page(member: Member, since: str | None, limit: int) -> FeedPage:
+    # The counter commits together with the records, so every change up to this number is visible from here on.
+    parameters = {"workspace_id": member.workspace_id}
+    latest_number = db.session.execute(LATEST_SEQUENCE_NUMBER_STATEMENT, parameters).scalar_one()
+    first_cursor = FeedCursor(member.access_version, sequence_number=0, first_sync_number=latest_number)
+    cursor = decode_cursor(since, FeedCursor, "since") if since else first_cursor
+    if cursor.access_version != member.access_version or cursor.sequence_number > latest_number:
+        return FeedPage([], [], encode_cursor(first_cursor), has_more=True, requires_cache_reset=True)
+    if cursor.sequence_number == latest_number:
+        return FeedPage([], [], encode_cursor(cursor), has_more=False)
+
+    is_unseen = Record.sequence_number.between(cursor.sequence_number + 1, latest_number)
+    statement = RECORDS_STATEMENT.where(is_unseen, build_feed_predicate(member, cursor))
+    records = load_records(statement.order_by(Record.sequence_number).limit(limit + 1))
+    has_more, records = len(records) > limit, records[:limit]
+    next_number = records[-1].sequence_number if has_more else latest_number
+    return FeedPage(
+        records=[record for record in records if can_read_record(member, record)],
+        removed_record_ids=[record.id for record in records if not can_read_record(member, record)],
+        cursor=encode_cursor(cursor._replace(sequence_number=next_number)),
+        has_more=has_more,
+    )
