@@ -75,6 +75,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_workspaces_owner_id"), "workspaces", ["owner_id"], unique=False)
     op.create_table(
+        "applied_changes",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("change_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "applied", "merged", "conflict", "failed", "blocked", name="changestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_applied_changes_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "user_id", "change_id", name=op.f("pk_applied_changes")),
+    )
+    op.create_table(
         "change_counters",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), nullable=False),
@@ -257,6 +275,8 @@ def upgrade() -> None:
         sa.Column("record_number", sa.Text(), nullable=False),
         sa.Column("submitter_id", sa.Uuid(), nullable=False),
         sa.Column("values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column(
             "status",
             sa.Enum("open", "done", "rejected", name="recordstatus", native_enum=False, length=32),
@@ -283,7 +303,75 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_records")),
     )
     op.create_index(
+        op.f("ix_records_all_assignee_ids"),
+        "records",
+        ["all_assignee_ids"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"all_assignee_ids": "array_ops"},
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.create_index(
+        op.f("ix_records_assignee_ids"),
+        "records",
+        ["assignee_ids"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"assignee_ids": "array_ops"},
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.create_index(
+        "ix_records_deleted",
+        "records",
+        ["workspace_id", "updated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("deleted"),
+    )
+    op.create_index(
+        "ix_records_open",
+        "records",
+        ["workspace_id", "updated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_records_process_id_updated_at_id"), "records", ["process_id", "updated_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_records_search_text"),
+        "records",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.create_index(
+        op.f("ix_records_submitter_id_updated_at_id"), "records", ["submitter_id", "updated_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_records_values"),
+        "records",
+        ["values"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"values": "jsonb_path_ops"},
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.create_index(
+        op.f("ix_records_workspace_id_created_at_id"), "records", ["workspace_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_records_workspace_id_due_at_id"), "records", ["workspace_id", "due_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_records_workspace_id_record_number"), "records", ["workspace_id", "record_number"], unique=False
+    )
+    op.create_index(
         op.f("ix_records_workspace_id_sequence_number"), "records", ["workspace_id", "sequence_number"], unique=True
+    )
+    op.create_index(
+        op.f("ix_records_workspace_id_updated_at_id"), "records", ["workspace_id", "updated_at", "id"], unique=False
     )
     op.create_table(
         "workflow_versions",
@@ -340,15 +428,118 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_attachments_record_id"), "attachments", ["record_id"], unique=False)
     op.create_index(op.f("ix_attachments_workspace_id"), "attachments", ["workspace_id"], unique=False)
+    op.create_table(
+        "history_entries",
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "create",
+                "update",
+                "approve",
+                "reject",
+                "complete",
+                "comment",
+                "delete",
+                "restore",
+                "move",
+                name="historyaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("change_id", sa.Uuid(), nullable=True),
+        sa.Column("from_step_id", sa.Text(), nullable=True),
+        sa.Column("to_step_id", sa.Text(), nullable=True),
+        sa.Column("from_step_entered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("on_behalf_of_id", sa.Uuid(), nullable=True),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("value_changes", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["record_id"], ["records.id"], name=op.f("fk_history_entries_record_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("record_id", "revision", name=op.f("pk_history_entries")),
+    )
+    op.create_table(
+        "outbox_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("event_types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum("approve", "reject", "complete", name="action", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("from_step_id", sa.Text(), nullable=True),
+        sa.Column("step_id", sa.Text(), nullable=False),
+        sa.Column("step_entry_number", sa.Integer(), nullable=False),
+        sa.Column("assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["record_id"], ["records.id"], name=op.f("fk_outbox_events_record_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_events")),
+    )
+    op.create_index(op.f("ix_outbox_events_created_at"), "outbox_events", ["created_at"], unique=False)
+    op.create_index(op.f("ix_outbox_events_record_id"), "outbox_events", ["record_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_outbox_events_record_id"), table_name="outbox_events")
+    op.drop_index(op.f("ix_outbox_events_created_at"), table_name="outbox_events")
+    op.drop_table("outbox_events")
+    op.drop_table("history_entries")
     op.drop_index(op.f("ix_attachments_workspace_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_record_id"), table_name="attachments")
     op.drop_table("attachments")
     op.drop_table("workflows")
     op.drop_table("workflow_versions")
+    op.drop_index(op.f("ix_records_workspace_id_updated_at_id"), table_name="records")
     op.drop_index(op.f("ix_records_workspace_id_sequence_number"), table_name="records")
+    op.drop_index(op.f("ix_records_workspace_id_record_number"), table_name="records")
+    op.drop_index(op.f("ix_records_workspace_id_due_at_id"), table_name="records")
+    op.drop_index(op.f("ix_records_workspace_id_created_at_id"), table_name="records")
+    op.drop_index(
+        op.f("ix_records_values"),
+        table_name="records",
+        postgresql_using="gin",
+        postgresql_ops={"values": "jsonb_path_ops"},
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.drop_index(op.f("ix_records_submitter_id_updated_at_id"), table_name="records")
+    op.drop_index(
+        op.f("ix_records_search_text"),
+        table_name="records",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.drop_index(op.f("ix_records_process_id_updated_at_id"), table_name="records")
+    op.drop_index("ix_records_open", table_name="records", postgresql_where=sa.text("status = 'open'"))
+    op.drop_index("ix_records_deleted", table_name="records", postgresql_where=sa.text("deleted"))
+    op.drop_index(
+        op.f("ix_records_assignee_ids"),
+        table_name="records",
+        postgresql_using="gin",
+        postgresql_ops={"assignee_ids": "array_ops"},
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.drop_index(
+        op.f("ix_records_all_assignee_ids"),
+        table_name="records",
+        postgresql_using="gin",
+        postgresql_ops={"all_assignee_ids": "array_ops"},
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
     op.drop_table("records")
     op.drop_index(op.f("ix_permissions_process_id"), table_name="permissions")
     op.drop_table("permissions")
@@ -362,6 +553,7 @@ def downgrade() -> None:
     op.drop_table("roles")
     op.drop_table("processes")
     op.drop_table("change_counters")
+    op.drop_table("applied_changes")
     op.drop_index(op.f("ix_workspaces_owner_id"), table_name="workspaces")
     op.drop_table("workspaces")
     op.drop_table("password_reset_codes")
