@@ -25,6 +25,7 @@ from formlane.security import routes as security_routes
 from formlane.snapshots import routes as snapshot_routes
 from formlane.sync import routes as sync_routes
 from formlane.templates import routes as template_routes
+from formlane.workflows import routes as workflow_routes
 from formlane.workspaces import routes as workspace_routes
 
 BLUEPRINTS = [
@@ -40,6 +41,7 @@ BLUEPRINTS = [
     record_routes.blueprint,
     search_routes.blueprint,
     sync_routes.blueprint,
+    workflow_routes.blueprint,
     workspace_routes.blueprint,
 ]
 

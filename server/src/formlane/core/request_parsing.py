@@ -11,6 +11,7 @@ from flask.json.provider import JSONProvider
 from webargs.flaskparser import FlaskParser
 
 from formlane.core.errors import InvalidRequestError, ValidationError
+from formlane.core.schemas import OptionalBodySchema
 
 MAX_JSON_BYTE_COUNT = 5 * 1024 * 1024
 MAX_JSON_DEPTH = 32
@@ -66,6 +67,8 @@ def decode_json_body(request: Request) -> Any:
 
 class RequestParser(FlaskParser):
     def load_json(self, req: Request, schema: marshmallow.Schema) -> Any:
+        if isinstance(schema, OptionalBodySchema) and not req.get_data():
+            return {}
         body = decode_json_body(req)
         check_storable_value(body)
         return body

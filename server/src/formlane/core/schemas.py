@@ -30,6 +30,14 @@ class ResponseSchema(BaseSchema):
         field_obj.required = True
 
 
+class OptionalBodySchema(BaseSchema):
+    """A request body that may be omitted, as may each of its keys."""
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        super().on_bind_field(field_name, field_obj)
+        field_obj.required = False
+
+
 class NameField(fields.String):
     """Text of 1 to `max_length` characters, after surrounding whitespace is removed."""
 

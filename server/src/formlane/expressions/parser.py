@@ -53,6 +53,13 @@ def parse_expression(text: str) -> Expression:
     return build_expression(tree, depth=0)
 
 
+def try_parse_expression(text: str) -> Expression | None:
+    try:
+        return parse_expression(text)
+    except ExpressionSyntaxError:
+        return None
+
+
 def build_syntax_error(text: str, position: int, expected_terminals: set[str]) -> ExpressionSyntaxError:
     character = text[position : position + 1]
     if "KEY" in expected_terminals:

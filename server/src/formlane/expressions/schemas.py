@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from formlane.core.schemas import BaseSchema
+from formlane.core.schemas import BaseSchema, ResponseSchema
 from formlane.expressions.definitions import Operator
 from formlane.expressions.parser import SyntaxErrorReason
 from formlane.expressions.type_checking import ExpressionIssueCode
@@ -12,7 +12,7 @@ class ExpressionSchema(BaseSchema):
     operator = fields.Enum(Operator, by_value=fields.String, required=True)
     operands = fields.List(fields.Nested(lambda: ExpressionSchema()))
     field_key = fields.String()
-    value = fields.Raw(metadata={"type": ["string", "number", "boolean"]})
+    value = fields.Raw(metadata={"type": ["string", "number", "boolean", "null"]})
 
 
 class ExpressionIssueSchema(BaseSchema):
@@ -22,3 +22,12 @@ class ExpressionIssueSchema(BaseSchema):
     reason = fields.Enum(SyntaxErrorReason, by_value=fields.String, allow_none=True)
     position = fields.Integer(allow_none=True, metadata={"description": "A zero-based index in code points."})
     limit = fields.Integer(allow_none=True)
+
+
+class CheckConditionSchema(BaseSchema):
+    condition = fields.String(required=True)
+
+
+class ConditionCheckSchema(ResponseSchema):
+    expression = fields.Nested(ExpressionSchema, allow_none=True)
+    issues = fields.List(fields.Nested(ExpressionIssueSchema))
