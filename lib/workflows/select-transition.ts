@@ -1,0 +1,32 @@
+import { union } from 'es-toolkit';
+
+import type { PublishedTransition, WorkflowVersion } from '@/lib/api/generated';
+import { evaluateExpression } from '@/lib/expressions/evaluate-expression';
+import { getReferencedKeys } from '@/lib/expressions/referenced-keys';
+import type { Action } from '@/lib/workflows/actions';
+
+export type TransitionSelection =
+  /** `readFieldKeys` includes the keys of the false conditions before `transition`. */
+  | { status: 'matched'; transition: PublishedTransition; readFieldKeys: string[] }
+  | { status: 'none' }
+  /** The selection depends on a field that is hidden from the member. */
+  | { status: 'decidedByServer' };
+
+/** Selects the first transition of `stepId` and `action`, in listed order, whose condition is true or absent. */
+export function selectTransition(
+  workflowVersion: WorkflowVersion,
+  stepId: string,
+  action: Action,
+  values: Readonly<Record<string, unknown>>,
+): TransitionSelection {
+  let readFieldKeys: string[] = [];
+  for (const transition of workflowVersion.transitions) {
+    if (transition.fromStepId !== stepId || transition.action !== action) continue;
+    if (transition.hasHiddenCondition) return { status: 'decidedByServer' };
+
+    const { expression } = transition;
+    if (expression) readFieldKeys = union(readFieldKeys, getReferencedKeys(expression));
+    if (!expression || evaluateExpression(expression, values)) return { status: 'matched', transition, readFieldKeys };
+  }
+  return { status: 'none' };
+}
