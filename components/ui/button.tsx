@@ -10,6 +10,7 @@ const VARIANTS = {
   tinted: { className: 'bg-accent-tint', tone: 'accent' },
   danger: { className: 'bg-danger-tint', tone: 'danger' },
   neutral: { className: 'bg-fill/15', tone: 'foreground' },
+  overlay: { className: 'bg-white/20', tone: 'white' },
   plain: { className: 'min-h-11 min-w-11 px-0', tone: 'accent' },
 } as const;
 

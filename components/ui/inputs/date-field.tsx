@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/lists/list-row';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 
-type DateRowProps = Omit<DateTriggerProps, 'children'> & { placeholder?: string };
+type DateRowProps = Omit<DateTriggerProps, 'children'> & { placeholder?: string; isRequired?: boolean };
 
 function ClearButton({ label, onPress }: { label: string; onPress: () => void }) {
   const { t } = useTranslation();
@@ -67,7 +67,7 @@ export function DateField({
 }
 
 /** The date picker as a row of a ListGroup. */
-export function DateRow({ placeholder, ...triggerProps }: DateRowProps) {
+export function DateRow({ placeholder, isRequired, ...triggerProps }: DateRowProps) {
   const { label, value, onClear, isDisabled } = triggerProps;
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormatter();
@@ -78,6 +78,7 @@ export function DateRow({ placeholder, ...triggerProps }: DateRowProps) {
       <DateTrigger {...triggerProps}>
         <ListRow
           title={label}
+          isRequired={isRequired}
           value={value ? formatCalendarDate(value) : (placeholder ?? t('field.choose'))}
           hasChevron={!isClearable}
           className={isClearable ? 'pr-11' : undefined}

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { useContext, useState, type ReactNode, type Ref } from 'react';
+import { useContext, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -14,6 +14,7 @@ import { ScreenTitle, type ScreenTitleProps } from '@/components/ui/layout/scree
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, TAB_BAR_OVERLAP } from '@/constants/layout';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import { useRefreshControl } from '@/hooks/ui/use-refresh-control';
+import { ScrollToViewContext, useScrollContainer } from '@/hooks/ui/use-scroll-container';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
 const MAX_WIDTH_CLASS_NAMES = { narrow: 'max-w-[480px]', regular: 'max-w-[760px]', wide: 'max-w-[1240px]' };
@@ -62,6 +63,10 @@ export function Screen({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !isWideLayout;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<ScreenScrollRef>(null);
+  const bodyRef = useRef<View>(null);
+  const scrollToView = useScrollContainer(scrollViewRef, bodyRef);
+  useImperativeHandle(scrollRef, () => scrollViewRef.current as ScreenScrollRef);
 
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const bodyBottomInset = footer ? 0 : bottomInset;
@@ -70,9 +75,13 @@ export function Screen({
   const title = <ScreenTitle {...titleProps} />;
 
   const body = (
-    <View className={mergeClassNames(columnClassName, 'gap-3 pt-0.5', isScrollable ? 'grow' : 'flex-1')}>
+    <View
+      ref={bodyRef}
+      collapsable={false}
+      className={mergeClassNames(columnClassName, 'gap-3 pt-0.5', isScrollable ? 'grow' : 'flex-1')}
+    >
       {leading ? title : null}
-      {children}
+      <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
     </View>
   );
 
@@ -99,7 +108,7 @@ export function Screen({
       <View className="flex-1">
         {isScrollable ? (
           <KeyboardAwareScrollView
-            ref={scrollRef}
+            ref={scrollViewRef}
             bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight - bottomInset : 0)}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"

@@ -10,6 +10,8 @@ import { mergeClassNames } from '@/lib/ui/class-names';
 
 type ListRowProps = AccessibilityProps & {
   title: string;
+  /** Marks a row that is a required input. */
+  isRequired?: boolean;
   subtitle?: string;
   /** Muted text at the end of the row. */
   value?: string;
@@ -30,6 +32,7 @@ type ListRowProps = AccessibilityProps & {
 
 export function ListRow({
   title,
+  isRequired,
   subtitle,
   value,
   icon,
@@ -57,6 +60,11 @@ export function ListRow({
       <View className="flex-1">
         <Text variant={leading ? 'bodyMedium' : 'body'} tone={isDestructive ? 'danger' : 'foreground'}>
           {title}
+          {isRequired && (
+            <Text aria-hidden tone="danger">
+              {'\u00a0*'}
+            </Text>
+          )}
         </Text>
         {subtitle ? (
           <Text variant="meta" tone="muted">
@@ -94,7 +102,10 @@ export function ListRow({
   );
 }
 
-type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'isDisabled' | 'className'> & {
+type SwitchRowProps = Pick<
+  ListRowProps,
+  'title' | 'isRequired' | 'subtitle' | 'icon' | 'leading' | 'isDisabled' | 'className'
+> & {
   value: boolean;
   onChange: (value: boolean) => void;
 };

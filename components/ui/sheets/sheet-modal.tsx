@@ -1,11 +1,11 @@
-import { memo, useContext, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/ui/feedback/toast-host';
 import { SheetPanel } from '@/components/ui/sheets/sheet-panel';
-import { ParentModalIdContext, useModalStack } from '@/hooks/ui/use-modal-stack';
-import { getVisibleModalIds } from '@/stores/modal-stack-store';
+import { useModalPresence } from '@/hooks/ui/use-modal-presence';
+import { ParentModalIdContext } from '@/hooks/ui/use-modal-stack';
 
 /** Retains its last `children` while `isFrozen`, so that a closing sheet does not collapse when its data is cleared. */
 const FreezableContent = memo(
@@ -28,21 +28,7 @@ type SheetModalProps = {
 
 /** The native modal under a sheet, mounted when the modal stack allows it. Features use Sheet instead. */
 export function SheetModal({ id, isOpen, onClose, label, header, children }: SheetModalProps) {
-  const parentId = useContext(ParentModalIdContext);
-  const openModal = useModalStack((state) => state.openModal);
-  const closeModal = useModalStack((state) => state.closeModal);
-  const isMounted = useModalStack((state) => state.mountedIds.includes(id));
-  const isTopmost = useModalStack((state) => state.mountedIds.at(-1) === id);
-  const isVisible = useModalStack(
-    (state) => state.dismissingId !== id && getVisibleModalIds(state.requests).includes(id),
-  );
-
-  useLayoutEffect(() => {
-    if (!isOpen) return;
-    if (Keyboard.isVisible()) Keyboard.dismiss();
-    openModal({ id, parentId });
-    return () => closeModal(id);
-  }, [isOpen, id, parentId, openModal, closeModal]);
+  const { isMounted, isVisible, isAriaHidden } = useModalPresence(id, isOpen);
 
   if (!isMounted) return null;
   const isClosing = !isOpen || !isVisible;
@@ -54,8 +40,7 @@ export function SheetModal({ id, isOpen, onClose, label, header, children }: She
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      // In the browser, stacked modals are DOM siblings. iOS and Android hide a covered modal themselves.
-      aria-hidden={Platform.OS === 'web' && !isTopmost}
+      aria-hidden={isAriaHidden}
       onRequestClose={() => onClose()}
     >
       <ParentModalIdContext value={id}>

@@ -2,12 +2,14 @@ import { useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
 
 import { GUTTER } from '@/constants/layout';
+import { ScrollToViewContext, useScrollContainer } from '@/hooks/ui/use-scroll-container';
 
 /** The scrolling body of a sheet. It keeps the focused input visible when the keyboard reduces its height. */
 export function SheetScrollView({ children }: { children: ReactNode }) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
+  const scrollToView = useScrollContainer(scrollViewRef, contentRef);
 
   function revealFocusedInput(event: LayoutChangeEvent) {
     if (Platform.OS === 'web' || !contentRef.current) return;
@@ -33,7 +35,7 @@ export function SheetScrollView({ children }: { children: ReactNode }) {
       className="grow-0"
     >
       <View ref={contentRef} collapsable={false} className="gap-4 px-4 pb-4 pt-1">
-        {children}
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>
     </ScrollView>
   );

@@ -1,0 +1,33 @@
+import { useContext, useLayoutEffect } from 'react';
+import { Keyboard, Platform } from 'react-native';
+
+import { ParentModalIdContext, useModalStack } from '@/hooks/ui/use-modal-stack';
+import { getVisibleModalIds } from '@/stores/modal-stack-store';
+
+type ModalPresence = {
+  isMounted: boolean;
+  isVisible: boolean;
+  /** In the browser, stacked modals are DOM siblings. iOS and Android hide a covered modal themselves. */
+  isAriaHidden: boolean;
+};
+
+/** Registers the modal `id` with the modal stack while `isOpen`. It stays mounted during its exit animation. */
+export function useModalPresence(id: string, isOpen: boolean): ModalPresence {
+  const parentId = useContext(ParentModalIdContext);
+  const openModal = useModalStack((state) => state.openModal);
+  const closeModal = useModalStack((state) => state.closeModal);
+  const isMounted = useModalStack((state) => state.mountedIds.includes(id));
+  const isTopmost = useModalStack((state) => state.mountedIds.at(-1) === id);
+  const isVisible = useModalStack(
+    (state) => state.dismissingId !== id && getVisibleModalIds(state.requests).includes(id),
+  );
+
+  useLayoutEffect(() => {
+    if (!isOpen) return;
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    openModal({ id, parentId });
+    return () => closeModal(id);
+  }, [isOpen, id, parentId, openModal, closeModal]);
+
+  return { isMounted, isVisible, isAriaHidden: Platform.OS === 'web' && !isTopmost };
+}
