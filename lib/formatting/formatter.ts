@@ -6,7 +6,7 @@ import {
   formatWeekday,
   type Timestamp,
 } from '@/lib/formatting/dates';
-import { formatNumber, formatPercent } from '@/lib/formatting/numbers';
+import { formatCurrency, formatNumber, formatPercent } from '@/lib/formatting/numbers';
 import { formatDayHeading, formatRelativeTime } from '@/lib/formatting/relative-times';
 
 export type Formatter = ReturnType<typeof createFormatter>;
@@ -16,6 +16,8 @@ export function createFormatter(locale: string) {
   return {
     locale,
     formatNumber: (value: number, fractionDigits?: number) => formatNumber(value, locale, fractionDigits),
+    formatCurrency: (value: number, currency: string, fractionDigits?: number) =>
+      formatCurrency(value, locale, currency, fractionDigits),
     formatPercent: (ratio: number) => formatPercent(ratio, locale),
     formatCalendarDate: (calendarDate: string) => formatCalendarDate(calendarDate, locale),
     formatDate: (timestamp: Timestamp) => formatDate(timestamp, locale),

@@ -19,6 +19,16 @@ export function formatNumber(value: number, locale: string, fractionDigits?: num
   }).format(value);
 }
 
+/** Formats `value` in `currency` (ISO 4217). Without `fractionDigits`, it has at least the currency's decimals. */
+export function formatCurrency(value: number, locale: string, currency: string, fractionDigits?: number): string {
+  return getNumberFormat(locale, {
+    style: 'currency',
+    currency,
+    ...(fractionDigits !== undefined && { minimumFractionDigits: fractionDigits }),
+    maximumFractionDigits: fractionDigits ?? MAX_FRACTION_DIGITS,
+  }).format(value);
+}
+
 /** Formats `ratio` (0 to 1) as a whole percentage. */
 export function formatPercent(ratio: number, locale: string): string {
   return getNumberFormat(locale, { style: 'percent' }).format(ratio);

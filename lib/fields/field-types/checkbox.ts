@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import type { FieldHandler } from '@/lib/fields/field-handler';
+import { reportIssue } from '@/lib/fields/value-issues';
+import { i18n } from '@/lib/i18n/i18n';
+
+export const checkboxHandler: FieldHandler<boolean> = {
+  createSchema: () => z.boolean(reportIssue('invalidType')),
+  formatValue: (_field, value) => i18n.t(value ? 'fields:values.yes' : 'fields:values.no'),
+  satisfiesRequired: (value) => value === true,
+  // A blank checkbox and `false` both appear unchecked.
+  toComparable: (value) => value || null,
+  // An untouched checkbox is stored as `false`, because every comparison with a blank value is false in a condition.
+  resolveDefault: (field) => field.defaultValue ?? false,
+};

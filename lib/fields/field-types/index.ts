@@ -1,0 +1,22 @@
+import type { FieldHandler, FieldType } from '@/lib/fields/field-handler';
+import { checkboxHandler } from '@/lib/fields/field-types/checkbox';
+import { choiceHandler } from '@/lib/fields/field-types/choice';
+import { dateHandler } from '@/lib/fields/field-types/date';
+import { numberHandler } from '@/lib/fields/field-types/number';
+import { photoHandler } from '@/lib/fields/field-types/photo';
+import { qrValueHandler } from '@/lib/fields/field-types/qr-value';
+import { signatureHandler } from '@/lib/fields/field-types/signature';
+import { textHandler } from '@/lib/fields/field-types/text';
+import { userHandler } from '@/lib/fields/field-types/user';
+
+export const FIELD_HANDLERS: Record<FieldType, FieldHandler> = {
+  text: textHandler,
+  number: numberHandler,
+  date: dateHandler,
+  choice: choiceHandler,
+  checkbox: checkboxHandler,
+  photo: photoHandler,
+  qrValue: qrValueHandler,
+  signature: signatureHandler,
+  user: userHandler,
+};

@@ -1,0 +1,40 @@
+import { compact, isNil } from 'es-toolkit';
+import { z } from 'zod';
+
+import type { FieldDef } from '@/lib/api/generated';
+import type { FieldHandler } from '@/lib/fields/field-handler';
+import { reportIssue } from '@/lib/fields/value-issues';
+import type { Formatter } from '@/lib/formatting/formatter';
+import { i18n } from '@/lib/i18n/i18n';
+
+/** A double represents every integer up to this magnitude exactly. */
+const MAX_MAGNITUDE = 1e15;
+
+function summarizeRange(field: FieldDef, { formatNumber }: Formatter): string | undefined {
+  const [min, max] = [field.min, field.max].map((bound) => (isNil(bound) || isNaN(bound) ? '' : formatNumber(bound)));
+  if (min && max) return i18n.t('fields:summary.range', { min, max });
+  if (min) return i18n.t('fields:summary.min', { min });
+  return max && i18n.t('fields:summary.max', { max });
+}
+
+export const numberHandler: FieldHandler<number> = {
+  createSchema({ min, max, decimalCount }) {
+    const minimum = Math.max(min ?? -Infinity, -MAX_MAGNITUDE);
+    const maximum = Math.min(max ?? Infinity, MAX_MAGNITUDE);
+    const schema = z
+      .number(reportIssue('invalidNumber'))
+      .refine((value) => value >= minimum, reportIssue('tooSmall', minimum))
+      .refine((value) => value <= maximum, reportIssue('tooLarge', maximum));
+    if (isNil(decimalCount)) return schema;
+    return schema.refine(
+      (value) => Number(value.toFixed(decimalCount)) === value,
+      reportIssue('tooManyDecimals', decimalCount),
+    );
+  },
+  formatValue({ currency, unit, decimalCount }, value, { formatter }) {
+    if (currency) return formatter.formatCurrency(value, currency, decimalCount ?? undefined);
+    const digits = formatter.formatNumber(value, decimalCount ?? undefined);
+    return unit ? `${digits} ${unit}` : digits;
+  },
+  summarizeProperties: (field, formatter) => compact([field.currency ?? field.unit, summarizeRange(field, formatter)]),
+};

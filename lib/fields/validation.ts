@@ -1,0 +1,41 @@
+/** The server repeats the value rules, checked by the same test vectors. */
+
+import type { FieldDef } from '@/lib/api/generated';
+import type { DefinitionErrors } from '@/lib/fields/field-handler';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
+import type { ValueIssue, ValueIssueCode } from '@/lib/fields/value-issues';
+import { type FieldValues, getDefaultValue, isBlank } from '@/lib/fields/values';
+import { i18n } from '@/lib/i18n/i18n';
+
+/** The validity of a default does not depend on the user whom it resolves to. */
+const NIL_USER_ID = '00000000-0000-0000-0000-000000000000';
+
+export function validateValue(field: FieldDef, value: unknown): ValueIssue | undefined {
+  const handler = FIELD_HANDLERS[field.type];
+  const isMissing = isBlank(value) || handler.satisfiesRequired?.(value) === false;
+  if (field.required && isMissing) return { key: field.key, code: 'required' };
+  if (isBlank(value)) return undefined;
+
+  const issue = handler.createSchema(field).safeParse(value).error?.issues[0];
+  if (!issue) return undefined;
+  const limit = issue.code === 'custom' ? issue.params?.limit : undefined;
+  return { key: field.key, code: issue.message as ValueIssueCode, limit };
+}
+
+/** Returns at most one issue for each of `fields`, in their order. */
+export function validateValues(fields: readonly FieldDef[], values: FieldValues): ValueIssue[] {
+  return fields.flatMap((field) => validateValue(field, values[field.key]) ?? []);
+}
+
+/** Checks the attributes that depend on the field's type. The result is empty if they are valid. */
+export function validateDefinition(field: FieldDef): DefinitionErrors {
+  const errors = FIELD_HANDLERS[field.type].validateDefinition?.(field) ?? {};
+  if ((field.min ?? -Infinity) > (field.max ?? Infinity)) errors.max = i18n.t('fields:definitionErrors.maxBelowMin');
+  for (const attribute of ['min', 'max'] as const) {
+    if (Number.isNaN(field[attribute])) errors[attribute] = i18n.t('fields:issues.invalidNumber');
+  }
+  if (validateValue({ ...field, required: false }, getDefaultValue(field, NIL_USER_ID))) {
+    errors.defaultValue = i18n.t('fields:definitionErrors.invalidDefault');
+  }
+  return errors;
+}

@@ -1,0 +1,57 @@
+import { isEqual } from 'es-toolkit';
+
+import type { FieldDef } from '@/lib/api/generated';
+import type { FormatContext } from '@/lib/fields/field-handler';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
+
+/** Values by field key. In a form or a draft, a number field holds a string while its text is not a valid number. */
+export type FieldValues = Record<string, unknown>;
+
+/** Null, undefined, whitespace and an empty array are blank. Zero and `false` are not. */
+export function isBlank(value: unknown): boolean {
+  if (typeof value === 'string') return value.trim() === '';
+  // An absent key that objects inherit, such as "constructor", is read as the inherited member.
+  if (typeof value === 'function' || value === Object.prototype) return true;
+  return value === null || value === undefined || (Array.isArray(value) && value.length === 0);
+}
+
+/** Returns the values of `fields` that are not blank. */
+export function pickFilledValues(fields: readonly FieldDef[], values: FieldValues): FieldValues {
+  const fieldKeys = new Set(fields.map((field) => field.key));
+  return Object.fromEntries(Object.entries(values).filter(([key, value]) => fieldKeys.has(key) && !isBlank(value)));
+}
+
+export function getDefaultValue(field: FieldDef, userId: string): unknown {
+  return FIELD_HANDLERS[field.type].resolveDefault?.(field, userId) ?? field.defaultValue;
+}
+
+export function getDefaultValues(fields: readonly FieldDef[], userId: string): FieldValues {
+  const entries = fields.map((field) => [field.key, getDefaultValue(field, userId)]);
+  return pickFilledValues(fields, Object.fromEntries(entries));
+}
+
+function getComparableValue(field: FieldDef, value: unknown): unknown {
+  if (isBlank(value)) return null;
+  const { toComparable } = FIELD_HANDLERS[field.type];
+  return toComparable ? toComparable(value) : value;
+}
+
+export function areValuesEqual(field: FieldDef, left: unknown, right: unknown): boolean {
+  return isEqual(getComparableValue(field, left), getComparableValue(field, right));
+}
+
+/** Returns an empty string for a blank `value`. */
+export function formatFieldValue(field: FieldDef, value: unknown, context: FormatContext): string {
+  return isBlank(value) ? '' : FIELD_HANDLERS[field.type].formatValue(field, value, context);
+}
+
+/** Returns the text before normalization, or undefined if search does not cover `value`. */
+export function getSearchText(field: FieldDef, value: unknown): string | undefined {
+  return isBlank(value) ? undefined : FIELD_HANDLERS[field.type].getSearchText?.(value);
+}
+
+export function getAttachmentIds(fields: readonly FieldDef[], values: FieldValues): string[] {
+  return fields
+    .filter((field) => !isBlank(values[field.key]))
+    .flatMap((field) => FIELD_HANDLERS[field.type].getAttachmentIds?.(values[field.key]) ?? []);
+}
