@@ -12,4 +12,7 @@ config.resolver.blockList = [
   ...IGNORED_DIRECTORIES.map((directory) => new RegExp(`^${escapeRegExp(path.join(__dirname, directory, path.sep))}`)),
 ];
 
+// The browser's QR decoder.
+config.resolver.assetExts.push('wasm');
+
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

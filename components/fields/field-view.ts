@@ -1,0 +1,42 @@
+import type { ReactNode, Ref } from 'react';
+import type { TextInput } from 'react-native';
+
+import type { IconName } from '@/components/ui/icon';
+import type { FieldProps } from '@/components/ui/inputs/field-frame';
+import type { FieldDef } from '@/lib/api/generated';
+import type { DefinitionErrors } from '@/lib/fields/field-handler';
+
+export type FieldInputProps<Value> = {
+  field: FieldDef;
+  value: Value | null;
+  onChange(value: Value | null): void;
+  error?: string;
+  /** Attached to the text input, if there is one, which is focused when it has the form's first error. */
+  textInputRef?: Ref<TextInput>;
+  /** Makes the form's submission wait for `task`. */
+  registerTask?: (task: Promise<void>) => void;
+};
+
+export type FieldDisplayProps<Value> = { field: FieldDef; value: Value };
+
+export type FieldPropertiesProps = {
+  field: FieldDef;
+  errors: DefinitionErrors;
+  onChange: (changes: Partial<FieldDef>) => void;
+};
+
+/** The components of one field type. They are declared as methods so that one table can hold every `Value`. */
+export interface FieldView<Value = unknown> {
+  icon: IconName;
+  /** The input is a list row. Consecutive rows share one card. */
+  isRow?: boolean;
+  Input(props: FieldInputProps<Value>): ReactNode;
+  /** Shows a value that is not blank. Defaults to the formatted text. */
+  Display?(props: FieldDisplayProps<Value>): ReactNode;
+  /** Edits the attributes that depend on the type. */
+  Properties?(props: FieldPropertiesProps): ReactNode;
+}
+
+export function getFrameProps(field: FieldDef, error: string | undefined): FieldProps {
+  return { label: field.label, isRequired: field.required, help: field.helpText ?? undefined, error };
+}

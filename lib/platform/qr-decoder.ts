@@ -1,0 +1,2 @@
+/** iOS and Android have a built-in decoder, which needs no configuration. */
+export function configureQrDecoder(): void {}
