@@ -10,9 +10,14 @@ from sqlalchemy import select
 
 from formlane.access.guards import require_member
 from formlane.access.rules import Member
+from formlane.accounts.models import User
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.core.errors import ConflictError, ErrorCode, ValidationError
+from formlane.core.languages import Language
+from formlane.core.settings import get_settings
+from formlane.mail.service import enqueue_email
+from formlane.members.emails import InviteDetails, build_invite_email
 from formlane.members.models import Membership, MembershipStatus
 from formlane.members.service import get_membership
 from formlane.security.log import log_security_event
@@ -32,19 +37,30 @@ def list_invites(workspace_id: UUID) -> Sequence[Membership]:
     return db.session.scalars(statement.order_by(Membership.created_at.desc())).all()
 
 
-def create_invite(member: Member, role_id: UUID, email: str | None) -> Membership:
+def create_invite(member: Member, role_id: UUID, email: str | None, language: Language) -> Membership:
     role = get_role(member.workspace_id, role_id)
+    invite_code = "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
     invite = Membership(
         workspace_id=member.workspace_id,
         role_id=role.id,
         status=MembershipStatus.INVITED,
-        invite_code="".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH)),
+        invite_code=invite_code,
         invite_email=email,
         invite_expires_at=get_current_time() + INVITE_LIFETIME,
         invited_by=member.user_id,
     )
     db.session.add(invite)
     log_security_event(member, SecurityEventType.INVITE_CREATED, role_name=role.name)
+    if email:
+        details = InviteDetails(
+            inviter_name=db.session.get_one(User, member.user_id).display_name,
+            workspace_name=db.session.get_one(Workspace, member.workspace_id).name,
+            role_name=role.name,
+            invite_code=invite_code,
+            lifetime_days=INVITE_LIFETIME.days,
+            public_url=get_settings().public_url,
+        )
+        enqueue_email(build_invite_email(email, details, language))
     return invite
 
 

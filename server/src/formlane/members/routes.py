@@ -11,6 +11,8 @@ from formlane.access.guards import (
 )
 from formlane.accounts.authentication import get_current_user_id
 from formlane.core.api import Blueprint
+from formlane.core.languages import get_request_language
+from formlane.core.rate_limits import is_failed_attempt, limiter
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.members import invites, schemas, service
 from formlane.members.models import Membership
@@ -19,6 +21,10 @@ from formlane.workspaces.models import Workspace
 from formlane.workspaces.schemas import WorkspaceSchema
 
 blueprint = Blueprint("members")
+
+
+def get_user_limit_key() -> str:
+    return str(get_current_user_id())
 
 
 @blueprint.get("/members")
@@ -70,13 +76,14 @@ def list_invites(workspace_id: UUID) -> Sequence[Membership]:
 
 
 @blueprint.post("/invites")
+@limiter.limit("500 per hour", key_func=get_user_limit_key)
 @blueprint.arguments(schemas.CreateInviteSchema, as_kwargs=True)
 @blueprint.response(201, schemas.InviteSchema)
 def create_invite(workspace_id: UUID, role_id: UUID, email: str | None = None) -> Membership:
     """Create a single-use invite code, and send it to `email` if that is given."""
     member = require_workspace_owner(workspace_id)
     lock_change_counter(workspace_id)
-    return invites.create_invite(member, role_id, email)
+    return invites.create_invite(member, role_id, email, get_request_language())
 
 
 @blueprint.delete("/invites/<uuid:invite_id>")
@@ -90,6 +97,8 @@ def revoke_invite(invite_id: UUID) -> None:
 
 
 @blueprint.post("/invites/accept")
+@limiter.limit("10 per 15 minutes", key_func=get_user_limit_key, deduct_when=is_failed_attempt)
+@limiter.limit("300 per 15 minutes", deduct_when=is_failed_attempt)
 @blueprint.arguments(schemas.AcceptInviteSchema, as_kwargs=True)
 @blueprint.response(200, WorkspaceSchema)
 def accept_invite(invite_code: str) -> Workspace:

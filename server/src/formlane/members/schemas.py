@@ -1,5 +1,6 @@
-from marshmallow import fields, validate
+from marshmallow import fields
 
+from formlane.accounts.schemas import EmailField
 from formlane.core.schemas import BaseSchema, NameField, ResponseSchema
 from formlane.members.models import MembershipStatus
 
@@ -41,7 +42,7 @@ class InviteSchema(ResponseSchema):
 class CreateInviteSchema(BaseSchema):
     workspace_id = fields.UUID(required=True)
     role_id = fields.UUID(required=True)
-    email = fields.Email(allow_none=True, validate=validate.Length(max=254))
+    email = EmailField(allow_none=True)
 
 
 class AcceptInviteSchema(BaseSchema):
