@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccessReviewList } from '@/components/security/permissions/access-review-list';
+import { QueryContent } from '@/components/security/query-content';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheets/sheet';
+import { useAccessReview } from '@/hooks/security/use-security-queries';
+import type { RolePermission } from '@/lib/api/generated';
+
+type AccessReviewSheetProps = {
+  processId: string;
+  isOpen: boolean;
+  isPublishing: boolean;
+  onClose: () => void;
+  /** Receives the permissions that are proposed or edited, for the body of the publish request. */
+  onConfirm: (permissions: RolePermission[]) => void;
+};
+
+/** Reviews access for the workflow draft as it is saved on the server, so save the draft before opening this. */
+export function AccessReviewSheet({ processId, isOpen, isPublishing, onClose, onConfirm }: AccessReviewSheetProps) {
+  const { t } = useTranslation('security');
+  const review = useAccessReview(processId, isOpen);
+  const [editsByRoleId, setEditsByRoleId] = useState<Record<string, RolePermission>>();
+  if (!isOpen && editsByRoleId) setEditsByRoleId(undefined);
+
+  const entries = (review.data ?? []).map((entry) => {
+    const permission = editsByRoleId?.[entry.permission.roleId];
+    return permission ? { ...entry, permission, isProposed: true } : entry;
+  });
+  const changedPermissions = entries.filter((entry) => entry.isProposed).map((entry) => entry.permission);
+  const hasProposal = review.data?.some((entry) => entry.isProposed);
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('review.title')}
+      subtitle={review.data && t(hasProposal ? 'review.proposed' : 'review.unchanged')}
+      footer={
+        <Button
+          label={t('review.confirm')}
+          isLoading={isPublishing}
+          // A cached review can describe an earlier draft.
+          isDisabled={!review.isSuccess || review.isFetching}
+          onPress={() => onConfirm(changedPermissions)}
+        />
+      }
+    >
+      <QueryContent query={review}>
+        {() => (
+          <AccessReviewList
+            processId={processId}
+            entries={entries}
+            onChange={(permission) => setEditsByRoleId({ ...editsByRoleId, [permission.roleId]: permission })}
+          />
+        )}
+      </QueryContent>
+    </Sheet>
+  );
+}
