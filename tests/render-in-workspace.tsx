@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup } from '@testing-library/react-native';
 import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
@@ -6,7 +7,7 @@ import { WorkspaceGate } from '@/components/workspaces/workspace-gate';
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { connectApiClient, useAuthStore } from '@/stores/auth-store';
 import { startSync } from '@/stores/sync/start-sync';
-import { syncNow } from '@/stores/sync/sync-client';
+import { syncClient, syncNow } from '@/stores/sync/sync-client';
 import { openWorkspace } from '@/stores/workspace-store';
 import { buildSnapshot, TIMESTAMP } from '@/tests/factories';
 import { renderRoutes } from '@/tests/render';
@@ -16,7 +17,11 @@ type RenderOptions = { server?: FakeApiServer; initialUrl?: string };
 let stopSync: (() => void) | undefined;
 
 beforeEach(() => AsyncStorage.clear());
-afterEach(() => stopSync?.());
+afterEach(() => {
+  cleanup();
+  stopSync?.();
+  syncClient.setConnected(true);
+});
 
 /** Signs the snapshot's member in, opens the workspace and syncs it with `server`. */
 export async function signInToWorkspace(server: FakeApiServer) {

@@ -28,6 +28,7 @@ export async function uploadAttachment(
   workspaceId: string,
   attachmentId: string,
   onProgress?: (ratio: number) => void,
+  signal?: AbortSignal,
 ): Promise<void> {
   const bytes = await localImages.readBytes(attachmentId);
   if (!bytes) return;
@@ -37,6 +38,7 @@ export async function uploadAttachment(
     body: bytes,
     timeout: TRANSFER_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+    signal,
   });
 }
 

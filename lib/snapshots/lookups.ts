@@ -1,4 +1,5 @@
 import type {
+  FieldDef,
   FormVersion,
   MemberProfile,
   Process,
@@ -15,6 +16,11 @@ export function findProcess(snapshot: WorkspaceSnapshot, processId: OptionalId):
 
 export function findFormVersion(snapshot: WorkspaceSnapshot, formVersionId: OptionalId): FormVersion | undefined {
   return snapshot.formVersions.find((formVersion) => formVersion.id === formVersionId);
+}
+
+/** Returns the fields that the member can see, and none for an unknown `formVersionId`. */
+export function getFormFields(snapshot: WorkspaceSnapshot, formVersionId: OptionalId): FieldDef[] {
+  return findFormVersion(snapshot, formVersionId)?.fields ?? [];
 }
 
 export function findWorkflowVersion(

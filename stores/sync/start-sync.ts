@@ -1,5 +1,10 @@
+import { AppState } from 'react-native';
+
 import { queryClient } from '@/lib/api/query-client';
+import { clearDownloadedImages } from '@/lib/attachments/attachments';
 import { subscribeToConnectivity } from '@/lib/platform/connectivity';
+import { storage } from '@/lib/platform/storage';
+import { logCacheError } from '@/lib/sync/cache-scope';
 import { persistQueries } from '@/lib/sync/query-persistence';
 import { useAuthStore } from '@/stores/auth-store';
 import { syncClient } from '@/stores/sync/sync-client';
@@ -19,6 +24,7 @@ function followSession(): () => void {
       stopPersistingQueries?.();
       queryClient.clear();
       void syncClient.closeAccount();
+      clearDownloadedImages().catch(logCacheError);
     }
     openUserId = userId;
     if (userId) {
@@ -32,11 +38,23 @@ function followSession(): () => void {
   return () => {
     unsubscribe();
     stopPersistingQueries?.();
+    syncClient.releaseAccount();
   };
 }
 
 /** Connects the sync client to the session and the device, until the returned function is called. */
 export function startSync(): () => void {
-  const stopFunctions = [followSession(), subscribeToConnectivity(syncClient.engine.setConnected)];
-  return () => stopFunctions.forEach((stop) => stop());
+  const stopFollowingSession = followSession();
+  const unsubscribeFromConnectivity = subscribeToConnectivity(syncClient.setConnected);
+  const unsubscribeFromOtherTabs = storage.subscribeToOtherTabs?.(syncClient.reloadQueue);
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void syncClient.syncNow();
+  });
+
+  return () => {
+    appStateSubscription.remove();
+    unsubscribeFromOtherTabs?.();
+    unsubscribeFromConnectivity();
+    stopFollowingSession();
+  };
 }

@@ -1,11 +1,30 @@
 import { client } from '@/lib/api/generated/client.gen';
+import { clearDownloadedImages, deleteLocalAttachment, uploadAttachment } from '@/lib/attachments/attachments';
+import { createId } from '@/lib/platform/ids';
 import { storage } from '@/lib/platform/storage';
+import { systemClock } from '@/lib/sync/clock';
+import { redactDrafts } from '@/lib/sync/drafts';
+import { invalidateLiveQueries, resetWorkspaceQueries } from '@/lib/sync/query-invalidation';
 import { createSyncClient } from '@/stores/sync/create-sync-client';
 
+async function dropServerData(): Promise<void> {
+  const { scope, snapshot } = syncClient.workspaces.store.getState();
+  resetWorkspaceQueries();
+  await Promise.all([clearDownloadedImages(), scope && redactDrafts(storage, scope, snapshot)]);
+}
+
 /** The app's instance of the sync code. */
-export const syncClient = createSyncClient({ storage, client });
+export const syncClient = createSyncClient({
+  storage,
+  client,
+  clock: systemClock,
+  createId,
+  uploadAttachment,
+  deleteLocalAttachment,
+  onSynced: invalidateLiveQueries,
+  onCacheReset: dropServerData,
+});
 
-export const useSyncStatusStore = syncClient.engine.store;
+export const useSyncStatusStore = syncClient.scheduler.store;
 
-/** Sends the queue and refreshes the open workspace. It never rejects: a failure shows in `useSyncStatusStore`. */
-export const syncNow = syncClient.engine.syncNow;
+export const { syncNow } = syncClient;

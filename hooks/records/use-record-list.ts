@@ -1,0 +1,72 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useLocalRecords } from '@/hooks/records/use-local-records';
+import { useIsOnline } from '@/hooks/sync/use-is-online';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { parseApiError } from '@/lib/api/errors';
+import { queryRecords, type RecordFilter, type RecordQuery, type RecordSort } from '@/lib/api/generated';
+import { createRecordPredicate } from '@/lib/records/filter-records';
+import { mergeRecordPages, type RecordListPage } from '@/lib/records/merge-record-pages';
+import { DEFAULT_RECORD_SORT, sortRecords } from '@/lib/records/sort-records';
+import { fetchAndCacheRecords, getReceiptTime, useRecordStore } from '@/stores/record-store';
+import { syncNow } from '@/stores/sync/sync-client';
+
+async function fetchPage(body: RecordQuery, signal: AbortSignal): Promise<RecordListPage> {
+  const requestedAt = Date.now();
+  const { data } = await fetchAndCacheRecords(
+    () => queryRecords({ body, signal }),
+    (response) => response.data.records,
+  );
+  return {
+    items: data.records.map(({ id, revision }) => ({ id, revision })),
+    nextCursor: data.nextCursor,
+    requestedAt,
+  };
+}
+
+/**
+ * Returns the records that match `filter`, with pending changes applied: the server's pages once they have arrived,
+ * and the cache until then and while offline. `filter` and `sort` should keep their identity between renders.
+ */
+export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_RECORD_SORT) {
+  const snapshot = useSnapshot();
+  const workspaceId = snapshot.workspace.id;
+  const isOnline = useIsOnline();
+  const isCacheLoaded = useRecordStore((state) => state.isLoaded);
+  const recordsById = useLocalRecords();
+
+  const query = useInfiniteQuery({
+    queryKey: ['records', workspaceId, 'list', filter, sort],
+    queryFn: ({ pageParam, signal }) => fetchPage({ workspaceId, filter, sort, cursor: pageParam }, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: isOnline,
+  });
+  const isUnreachable = !isOnline || parseApiError(query.error).isNetworkError;
+  const pages = isUnreachable ? undefined : query.data?.pages;
+
+  const records = useMemo(() => {
+    const isMatch = createRecordPredicate(snapshot, filter);
+    if (pages) return mergeRecordPages({ pages, recordsById, isMatch, getReceiptTime, sort });
+    return sortRecords([...recordsById.values()].filter(isMatch), sort);
+  }, [snapshot, filter, sort, pages, recordsById]);
+
+  const hasNextPage = pages !== undefined && query.hasNextPage;
+
+  return {
+    records,
+    isLoading: records.length === 0 && !pages && (!isCacheLoaded || query.isLoading),
+    /** Whether `records` can be incomplete because the server cannot be reached. */
+    isOffline: isUnreachable,
+    error: isUnreachable ? null : query.error,
+    hasNextPage,
+    isFetchingNextPage: query.isFetchingNextPage,
+    fetchNextPage: () => void (hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
+    /** Also starts a sync, for pull to refresh. */
+    refetch() {
+      void syncNow();
+      return query.refetch();
+    },
+  };
+}

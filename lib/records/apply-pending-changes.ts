@@ -1,0 +1,41 @@
+import { groupBy } from 'es-toolkit';
+
+import type { ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
+import { applyChange } from '@/lib/records/apply-change';
+import type { LocalRecord } from '@/lib/records/local-record';
+import type { QueueEntry } from '@/lib/sync/queue/queue-entry';
+
+/**
+ * Returns what the screen shows for one record, given its queue entries in order. A conflicting or failed change is
+ * not applied, except for a `create`, without which the record would vanish.
+ */
+export function applyPendingChanges(
+  snapshot: WorkspaceSnapshot,
+  serverRecord: ProcessRecord | undefined,
+  entries: readonly QueueEntry[],
+): LocalRecord | undefined {
+  if (entries.length === 0) return serverRecord;
+  let record: LocalRecord | undefined = serverRecord;
+  for (const { status, change, createdAt } of entries) {
+    if (status === 'pending' || change.op === 'create') record = applyChange(snapshot, record, change, createdAt);
+  }
+  const syncStatus = entries.find(({ status }) => status !== 'pending')?.status ?? 'pending';
+  return record && { ...record, syncStatus };
+}
+
+/** Applies the workspace's entries to all of its records. A record without entries keeps its identity. */
+export function applyQueue(
+  snapshot: WorkspaceSnapshot,
+  serverRecordsById: ReadonlyMap<string, ProcessRecord>,
+  entries: readonly QueueEntry[],
+): ReadonlyMap<string, LocalRecord> {
+  const workspaceEntries = entries.filter((entry) => entry.workspaceId === snapshot.workspace.id);
+  if (workspaceEntries.length === 0) return serverRecordsById;
+
+  const recordsById = new Map<string, LocalRecord>(serverRecordsById);
+  for (const [recordId, recordEntries] of Object.entries(groupBy(workspaceEntries, ({ change }) => change.entityId))) {
+    const record = applyPendingChanges(snapshot, serverRecordsById.get(recordId), recordEntries);
+    if (record) recordsById.set(recordId, record);
+  }
+  return recordsById;
+}

@@ -1,0 +1,59 @@
+// The filters of server/src/formlane/records/queries/filters.py, for cached records.
+import { getProcessAccess } from '@/lib/access/process-access';
+import { canActOnRecord, canReadRecord, isAssignee } from '@/lib/access/record-access';
+import type { FieldValueFilter, ProcessRecord, RecordFilter, WorkspaceSnapshot } from '@/lib/api/generated';
+import { isBlank } from '@/lib/fields/values';
+import { findSearchMatch } from '@/lib/search/match-record';
+import { normalizeText } from '@/lib/search/normalize-text';
+import { getFormFields } from '@/lib/snapshots/lookups';
+
+/** An absent or empty list selects everything. */
+function isSelected<Value>(selectedValues: Value[] | undefined, value: Value): boolean {
+  return !selectedValues?.length || selectedValues.includes(value);
+}
+
+/** The snapshot lacks the permissions of other roles, so this finds only assignees without an active member. */
+function isUnassigned(snapshot: WorkspaceSnapshot, record: ProcessRecord): boolean {
+  const hasAssignee = snapshot.members.some(
+    ({ status, userId, roleId }) =>
+      status === 'active' && (record.assigneeIds.includes(userId) || record.assigneeIds.includes(roleId)),
+  );
+  return record.status === 'open' && getProcessAccess(snapshot, record.processId).admin && !hasAssignee;
+}
+
+function hasQrValue(snapshot: WorkspaceSnapshot, record: ProcessRecord, qrValue: string): boolean {
+  const fields = getFormFields(snapshot, record.formVersionId);
+  return fields.some((field) => field.type === 'qrValue' && record.values[field.key] === qrValue);
+}
+
+function hasFieldValue(record: ProcessRecord, { key, value }: FieldValueFilter): boolean {
+  const recordValue = record.values[key];
+  if (value === null) return isBlank(recordValue);
+  return Array.isArray(recordValue) ? recordValue.includes(value) : recordValue === value;
+}
+
+/** Returns a predicate that selects the readable records that match `filter`. */
+export function createRecordPredicate(snapshot: WorkspaceSnapshot, filter: RecordFilter, now = Date.now()) {
+  const { assigneeRoleIds, createdFrom, createdBefore, qrValue, fieldValue } = filter;
+  const searchText = normalizeText(filter.searchText ?? '');
+  const recordNumber = filter.recordNumber?.trim().toUpperCase();
+
+  return (record: ProcessRecord): boolean =>
+    record.deleted === (filter.deleted ?? false) &&
+    canReadRecord(snapshot, record) &&
+    isSelected(filter.processIds, record.processId) &&
+    isSelected(filter.stepIds, record.currentStepId) &&
+    isSelected(filter.statuses, record.status) &&
+    isSelected(filter.submitterIds, record.submitterId) &&
+    (!assigneeRoleIds?.length || assigneeRoleIds.some((roleId) => record.assigneeIds.includes(roleId))) &&
+    (!createdFrom || Date.parse(record.createdAt) >= Date.parse(createdFrom)) &&
+    (!createdBefore || Date.parse(record.createdAt) < Date.parse(createdBefore)) &&
+    (!filter.myTasks || (isAssignee(snapshot, record) && canActOnRecord(snapshot, record))) &&
+    (!filter.submittedByMe || record.submitterId === snapshot.currentMember.userId) &&
+    (!filter.overdue || (record.dueAt !== null && Date.parse(record.dueAt) < now)) &&
+    (!filter.unassigned || isUnassigned(snapshot, record)) &&
+    (recordNumber === undefined || record.recordNumber === recordNumber) &&
+    (typeof qrValue !== 'string' || hasQrValue(snapshot, record, qrValue)) &&
+    (!fieldValue || hasFieldValue(record, fieldValue)) &&
+    (!searchText || findSearchMatch(snapshot, record, searchText) !== undefined);
+}

@@ -1,0 +1,40 @@
+import { pick } from 'es-toolkit';
+import { z } from 'zod';
+
+import type { WorkspaceSnapshot } from '@/lib/api/generated';
+import type { KeyValueStorage, StorageEntry } from '@/lib/platform/key-value-storage';
+import { getFormFields } from '@/lib/snapshots/lookups';
+import type { CacheScope } from '@/lib/sync/cache-scope';
+import { defineStorageFormat } from '@/lib/sync/storage-format';
+import { getDraftPrefix } from '@/lib/sync/storage-keys';
+
+const valuesSchema = z.record(z.string(), z.unknown());
+
+const draftSchema = z.object({
+  recordId: z.string(),
+  formVersionId: z.string(),
+  values: valuesSchema,
+  /** Present in the draft of an edit, whose `values` and `baseValues` are stored with only the changed keys. */
+  baseValues: valuesSchema.optional(),
+});
+
+export type Draft = z.infer<typeof draftSchema>;
+
+export const draftFormat = defineStorageFormat(1, draftSchema);
+
+/** Removes the base values of fields that `snapshot` does not have. Null means that no field is visible. */
+export async function redactDrafts(
+  storage: KeyValueStorage,
+  scope: CacheScope,
+  snapshot: WorkspaceSnapshot | null,
+): Promise<void> {
+  const redactedEntries: StorageEntry[] = [];
+  for (const [key, text] of await storage.readByPrefix(getDraftPrefix(scope))) {
+    const draft = draftFormat.parse(text);
+    if (!draft?.baseValues) continue;
+    const visibleKeys = snapshot ? getFormFields(snapshot, draft.formVersionId).map((field) => field.key) : [];
+    if (Object.keys(draft.baseValues).every((fieldKey) => visibleKeys.includes(fieldKey))) continue;
+    redactedEntries.push([key, draftFormat.serialize({ ...draft, baseValues: pick(draft.baseValues, visibleKeys) })]);
+  }
+  await storage.writeEntries(redactedEntries);
+}

@@ -1,0 +1,44 @@
+// A draft's id is the process id for a new record, and the record id for an edit.
+import { getAttachmentIds } from '@/lib/fields/values';
+import { storage } from '@/lib/platform/storage';
+import { getFormFields } from '@/lib/snapshots/lookups';
+import { draftFormat, type Draft } from '@/lib/sync/drafts';
+import { pickChangedValues } from '@/lib/sync/queue/entry-content';
+import { getDraftPrefix } from '@/lib/sync/storage-keys';
+import { syncClient } from '@/stores/sync/sync-client';
+import { useWorkspaceStore } from '@/stores/workspace-store';
+
+function getDraftKey(draftId: string): string {
+  const { scope } = useWorkspaceStore.getState();
+  if (!scope) throw new Error(`No workspace is open for draftId=${draftId}`);
+  return getDraftPrefix(scope) + draftId;
+}
+
+/** Rejects if the device cannot store `draft`. Writes take effect in call order, so a call per keystroke is safe. */
+export async function saveDraft(draftId: string, draft: Draft): Promise<void> {
+  const { values, baseValues } = draft;
+  const storedDraft = baseValues ? { ...draft, ...pickChangedValues({ values, baseValues }) } : draft;
+  await storage.writeEntries([[getDraftKey(draftId), draftFormat.serialize(storedDraft)]]);
+}
+
+/** Ignores the draft of a new record that was submitted, which a kill right after the submission leaves behind. */
+export async function loadDraft(draftId: string): Promise<Draft | null> {
+  const [text] = await storage.readValues([getDraftKey(draftId)]);
+  const draft = draftFormat.parse(text);
+  if (!draft || draft.baseValues) return draft ?? null;
+  await syncClient.records.waitUntilLoaded();
+  return syncClient.recordCommands.findSubmittedValues(draft.recordId) ? null : draft;
+}
+
+/** Deletes the draft, and those of its photos and signatures that no queued change names. */
+export async function deleteDraft(draftId: string): Promise<void> {
+  const key = getDraftKey(draftId);
+  const { snapshot, scope } = useWorkspaceStore.getState();
+  const [text] = await storage.readValues([key]);
+  await storage.removeKeys([key]);
+  const draft = draftFormat.parse(text);
+  if (!draft || !snapshot || scope?.signal.aborted) return;
+  await syncClient.queue.releaseAttachments(
+    getAttachmentIds(getFormFields(snapshot, draft.formVersionId), draft.values),
+  );
+}
