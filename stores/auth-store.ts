@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { deleteStoredSession, readStoredSession, writeStoredSession } from '@/lib/accounts/session-storage';
 import { getApiOrigin } from '@/lib/api/base-url';
 import { buildAuthorizationHeaders, createApiClient } from '@/lib/api/client';
-import type { Session, User } from '@/lib/api/generated';
+import { revokeSession, type Session, type User } from '@/lib/api/generated';
 
 /** `unauthorized`: the server refused the token. */
 export type SignOutReason = 'requested' | 'unauthorized' | 'accountDeleted';
@@ -39,6 +39,12 @@ export async function startSession(session: Session): Promise<void> {
 export async function endSession(signOutReason: SignOutReason): Promise<void> {
   useAuthStore.setState({ status: 'signedOut', token: null, user: null, signOutReason });
   await deleteStoredSession();
+}
+
+/** Works offline: the token is erased from the device without waiting for the server to revoke it. */
+export async function signOut(): Promise<void> {
+  void revokeSession({ headers: getAuthorizationHeaders(), throwOnError: false });
+  await endSession('requested');
 }
 
 /** Ignores `user` if that account has signed out in the meantime. */

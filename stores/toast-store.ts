@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { getErrorMessage } from '@/lib/api/errors';
+
 export type Toast = {
   message: string;
   /** Defaults to `success`. */
@@ -12,6 +14,10 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 /** Shows `toast` above the current screen or sheet, replacing the previous one. */
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: 'danger', message: getErrorMessage(error) });
 }
 
 export function dismissToast(): void {

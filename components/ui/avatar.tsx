@@ -10,6 +10,7 @@ import { getInitials } from '@/lib/ui/initials';
 const SIZES = {
   small: { className: 'h-[26px] w-[26px]', textVariant: 'micro' },
   medium: { className: 'h-10 w-10', textVariant: 'secondary' },
+  tile: { className: 'h-11 w-11 rounded-field', textVariant: 'body' },
   large: { className: 'h-20 w-20', textVariant: 'title' },
 } as const;
 

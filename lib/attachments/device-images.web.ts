@@ -1,10 +1,7 @@
 import { clear, createStore, del, get, set } from 'idb-keyval';
 
+import { decodeBase64 } from '@/lib/attachments/base64';
 import type { ImageStore } from '@/lib/attachments/image-store';
-
-function decodeBase64(base64: string): ArrayBuffer {
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)).buffer;
-}
 
 function createImageStore(databaseName: string): ImageStore {
   const store = createStore(databaseName, 'images');

@@ -29,10 +29,13 @@ export function exceedsPixelLimit({ width, height }: PickedPhoto): boolean {
 }
 
 /** Returns `photo` as an upright, reduced JPEG without metadata, in base64. The server cannot decode HEIC. */
-export async function convertPhoto({ uri, width, height }: PickedPhoto): Promise<string> {
+export async function convertPhoto(
+  { uri, width, height }: PickedPhoto,
+  maxEdgeLength = MAX_EDGE_LENGTH,
+): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_EDGE_LENGTH) {
-    context.resize(width > height ? { width: MAX_EDGE_LENGTH } : { height: MAX_EDGE_LENGTH });
+  if (Math.max(width, height) > maxEdgeLength) {
+    context.resize(width > height ? { width: maxEdgeLength } : { height: maxEdgeLength });
   }
   // Both objects hold a decoded bitmap, which the garbage collector would free too late for a batch of photos.
   const image = await context.renderAsync().finally(() => context.release());

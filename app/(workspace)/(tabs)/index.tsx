@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/layout/screen';
+import { HomeHeader } from '@/components/workspaces/home-header';
 
 export default function HomeRoute() {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.home')} />;
+  return <Screen headerLeading={<HomeHeader />} title={t('tabs.home')} />;
 }

@@ -1,0 +1,1 @@
+export { CredentialsScreen as default } from '@/components/accounts/credentials-screen';

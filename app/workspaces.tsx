@@ -1,0 +1,1 @@
+export { WorkspaceListScreen as default } from '@/components/workspaces/workspace-list-screen';

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { AccountFormScreen } from '@/components/accounts/account-form-screen';
+import { EMAIL_INPUT_PROPS } from '@/components/accounts/input-props';
+import { FormSubmit } from '@/components/ui/inputs/form-submit';
+import { FormTextField } from '@/components/ui/inputs/form-text-field';
+import { useRequestForm } from '@/hooks/ui/use-request-form';
+import { resetRequestSchema } from '@/lib/accounts/form-schemas';
+import { requestPasswordReset } from '@/lib/api/generated';
+
+type ResetRequestScreenProps = { initialEmail: string; onCodeSent: (email: string) => void };
+
+export function ResetRequestScreen({ initialEmail, onCodeSent }: ResetRequestScreenProps) {
+  const { t } = useTranslation('accounts');
+  const form = useRequestForm({
+    schema: resetRequestSchema,
+    defaultValues: { email: initialEmail },
+    async sendRequest(body) {
+      await requestPasswordReset({ body });
+      onCodeSent(body.email);
+    },
+  });
+
+  return (
+    <AccountFormScreen title={t('resetRequest.title')} description={t('resetRequest.description')}>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('fields.email')}
+        enterKeyHint="send"
+        onSubmitEditing={form.submitForm}
+        {...EMAIL_INPUT_PROPS}
+      />
+      <FormSubmit form={form} label={t('resetRequest.submit')} />
+    </AccountFormScreen>
+  );
+}

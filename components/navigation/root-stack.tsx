@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+
+import { useDeferredLink } from '@/hooks/accounts/use-deferred-link';
+import { useAuthStore } from '@/stores/auth-store';
+
+/** When the session starts or ends, the history is replaced with the first screen of the group that becomes available. */
+export function RootStack() {
+  const isSignedIn = useAuthStore((state) => state.status === 'signedIn');
+  useDeferredLink(isSignedIn);
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="workspaces" />
+        <Stack.Screen name="(workspace)" />
+        <Stack.Screen name="settings/index" />
+        <Stack.Screen name="settings/delete-account" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

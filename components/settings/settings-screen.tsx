@@ -1,0 +1,81 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NameSheet } from '@/components/accounts/name-sheet';
+import { AvatarEditor } from '@/components/settings/avatar-editor';
+import { ChangePasswordSheet } from '@/components/settings/change-password-sheet';
+import { PreferenceList } from '@/components/settings/preference-list';
+import { Card } from '@/components/ui/card';
+import { Screen } from '@/components/ui/layout/screen';
+import { ListGroup } from '@/components/ui/lists/list-group';
+import { ListRow } from '@/components/ui/lists/list-row';
+import { Text } from '@/components/ui/text';
+import { useAccount } from '@/hooks/accounts/use-account';
+import { updateAccount } from '@/lib/api/generated';
+import { setCurrentUser, signOut } from '@/stores/auth-store';
+import { confirmAction } from '@/stores/confirmation-store';
+
+async function saveDisplayName(displayName: string) {
+  const { data: user } = await updateAccount({ body: { displayName } });
+  await setCurrentUser(user);
+}
+
+export function SettingsScreen() {
+  const { t } = useTranslation(['settings', 'accounts', 'common']);
+  const router = useRouter();
+  const user = useAccount();
+  const [openSheet, setOpenSheet] = useState<'name' | 'password' | null>(null);
+  if (!user) return null;
+
+  async function confirmSignOut() {
+    const isConfirmed = await confirmAction({
+      title: t('signOut.confirmTitle'),
+      message: t('signOut.message'),
+      confirmLabel: t('signOut.action'),
+    });
+    if (isConfirmed) await signOut();
+  }
+
+  return (
+    <Screen back={{}} title={t('title')}>
+      <Card className="flex-row items-center gap-4 p-4">
+        <AvatarEditor user={user} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="subheading">{user.displayName}</Text>
+          <Text variant="secondary" tone="muted">
+            {user.email}
+          </Text>
+        </View>
+      </Card>
+      <ListGroup caption={t('profile')}>
+        <ListRow icon="person" title={t('name.title')} onPress={() => setOpenSheet('name')} />
+        <ListRow icon="lock" title={t('password.title')} onPress={() => setOpenSheet('password')} />
+      </ListGroup>
+      <PreferenceList />
+      <ListGroup caption={t('account')}>
+        <ListRow icon="logout" title={t('signOut.action')} hasChevron={false} onPress={confirmSignOut} />
+        <ListRow
+          isDestructive
+          hasChevron
+          icon="delete"
+          title={t('deletion.title')}
+          onPress={() => router.navigate('/settings/delete-account')}
+        />
+      </ListGroup>
+
+      <NameSheet
+        isOpen={openSheet === 'name'}
+        onClose={() => setOpenSheet(null)}
+        title={t('name.title')}
+        subtitle={t('name.description')}
+        label={t('accounts:fields.name')}
+        initialName={user.displayName}
+        submitLabel={t('common:actions.save')}
+        saveName={saveDisplayName}
+      />
+      <ChangePasswordSheet isOpen={openSheet === 'password'} onClose={() => setOpenSheet(null)} />
+    </Screen>
+  );
+}
