@@ -1,17 +1,18 @@
 from formlane.access.rules import Member
 from formlane.core.database import db
+from formlane.core.languages import Language
 from formlane.processes.models import Process
 from formlane.workflows.definitions import Action, Step, Transition
 from formlane.workflows.models import Workflow
 
 STEP_NAMES_BY_LANGUAGE = {
-    "en": ("Review", "Approved", "Rejected"),
-    "de": ("Prüfung", "Genehmigt", "Abgelehnt"),
-    "es": ("Revisión", "Aprobado", "Rechazado"),
+    Language.ENGLISH: ("Review", "Approved", "Rejected"),
+    Language.GERMAN: ("Prüfung", "Genehmigt", "Abgelehnt"),
+    Language.SPANISH: ("Revisión", "Aprobado", "Rechazado"),
 }
 
 
-def create_default_workflow(member: Member, process: Process, language: str = "en") -> Workflow:
+def create_default_workflow(member: Member, process: Process, language: Language) -> Workflow:
     """Create a valid draft at revision 0, with one review step that is assigned to the role of `member`."""
     review_name, approved_name, rejected_name = STEP_NAMES_BY_LANGUAGE[language]
     workflow = Workflow(

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -9,6 +10,16 @@ from formlane.expressions.type_checking import validate_expression
 from formlane.processes.locks import lock_process
 from formlane.workflows import service
 from formlane.workflows.draft_schemas import PublishWorkflowSchema, SaveWorkflowSchema, WorkflowDraftSchema
+from formlane.workflows.impact import service as impact_service
+from formlane.workflows.impact.schemas import (
+    MoveRecordsSchema,
+    MoveResultSchema,
+    OutdatedRecordGroupSchema,
+    ReplaySchema,
+    SimulateWorkflowSchema,
+    SimulationSchema,
+)
+from formlane.workflows.impact.simulation import Simulation, simulate_actions
 from formlane.workflows.models import WorkflowVersion
 from formlane.workflows.schemas import WorkflowVersionSchema
 
@@ -60,3 +71,37 @@ def check_condition(body: dict[str, Any], process_id: UUID) -> dict[str, Any]:
         "expression": try_parse_expression(body["condition"]),
         "issues": validate_expression(body["condition"], service.get_current_fields(process)),
     }
+
+
+@blueprint.post("/workflows/<uuid:process_id>/simulate")
+@blueprint.arguments(SimulateWorkflowSchema)
+@blueprint.response(200, SimulationSchema)
+def simulate_workflow(body: dict[str, Any], process_id: UUID) -> Simulation:
+    """Take `actions` on the draft with `values`, and get each selected transition. Nothing is stored."""
+    _, process = require_process_admin(process_id)
+    return simulate_actions(service.get_valid_draft(process), body["values"], body["actions"])
+
+
+@blueprint.get("/workflows/<uuid:process_id>/replay")
+@blueprint.response(200, ReplaySchema)
+def replay_records(process_id: UUID) -> impact_service.Replay:
+    """Get the recent records whose path through the draft differs from their path through the published version."""
+    return impact_service.replay_records(*require_process_admin(process_id))
+
+
+@blueprint.get("/workflows/<uuid:process_id>/outdated-records")
+@blueprint.response(200, OutdatedRecordGroupSchema(many=True))
+def count_outdated_records(process_id: UUID) -> Sequence[Any]:
+    """Count the open records on older versions, by version and step."""
+    _, process = require_process_admin(process_id)
+    return impact_service.count_outdated_records(process)
+
+
+@blueprint.post("/workflows/<uuid:process_id>/outdated-records/move")
+@blueprint.arguments(MoveRecordsSchema)
+@blueprint.response(200, MoveResultSchema)
+def move_outdated_records(body: dict[str, Any], process_id: UUID) -> impact_service.MoveResult:
+    """Move open records at the mapped steps to the current version. Repeat the request while `hasMore` is true."""
+    member, process = require_process_admin(process_id)
+    lock_process(process)
+    return impact_service.move_outdated_records(member, process, body["step_mapping"])

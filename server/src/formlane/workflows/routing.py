@@ -1,6 +1,6 @@
 """Transition selection. Every condition of the workflow must parse."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from typing import Any
 
@@ -20,12 +20,12 @@ class TransitionSelection:
     @property
     def read_field_keys(self) -> set[str]:
         """The keys that decided the selection, including those of the false conditions."""
-        return {
-            key
-            for transition in [*self.skipped_transitions, self.transition]
-            if transition and transition.condition
-            for key in get_referenced_keys(parse_expression(transition.condition))
-        }
+        return get_condition_keys(filter(None, [*self.skipped_transitions, self.transition]))
+
+
+def get_condition_keys(transitions: Iterable[Transition]) -> set[str]:
+    conditions = [transition.condition for transition in transitions if transition.condition]
+    return {key for condition in conditions for key in get_referenced_keys(parse_expression(condition))}
 
 
 def select_transition(

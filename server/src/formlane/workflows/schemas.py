@@ -25,7 +25,8 @@ class StepSchema(BaseSchema):
 
     @post_load
     def build_step(self, data: dict[str, Any], **_kwargs: Any) -> Step:
-        return Step(**data | {"actions": list(dict.fromkeys(data.get("actions", [])))})
+        data["actions"] = list(dict.fromkeys(data.get("actions", [])))
+        return Step(**data)
 
 
 class TransitionSchema(BaseSchema):

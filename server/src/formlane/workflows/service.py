@@ -14,7 +14,7 @@ from formlane.core.request_parsing import build_field_error
 from formlane.expressions.definitions import Expression
 from formlane.expressions.parser import try_parse_expression
 from formlane.forms.definitions import FieldDef
-from formlane.forms.models import FormVersion
+from formlane.forms.service import find_current_form_version
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.members.models import Membership, MembershipStatus
 from formlane.processes.models import Process, ProcessStatus
@@ -46,8 +46,8 @@ def find_published_version(process: Process) -> WorkflowVersion | None:
 
 
 def get_current_fields(process: Process) -> list[FieldDef]:
-    version_id = process.current_form_version_id
-    return db.session.get_one(FormVersion, version_id).fields if version_id else []
+    form_version = find_current_form_version(process)
+    return form_version.fields if form_version else []
 
 
 def count_members_by_role(workspace_id: UUID) -> dict[UUID, int]:
