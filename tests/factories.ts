@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type {
+  FieldDef,
   FormVersion,
   HistoryEntry,
   MemberProfile,
@@ -55,6 +56,10 @@ export function buildProcess(overrides: Partial<Process> = {}): Process {
     editedAt: TIMESTAMP,
     ...overrides,
   };
+}
+
+export function buildField(overrides: Partial<FieldDef> = {}): FieldDef {
+  return { key: 'answer', label: 'Answer', type: 'text', ...overrides };
 }
 
 export function buildFormVersion(overrides: Partial<FormVersion> = {}): FormVersion {

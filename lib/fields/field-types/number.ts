@@ -17,7 +17,7 @@ function summarizeRange(field: FieldDef, { formatNumber }: Formatter): string | 
   return max && i18n.t('fields:summary.max', { max });
 }
 
-export const numberHandler: FieldHandler<number> = {
+export const numberHandler: FieldHandler<number | string> = {
   createSchema({ min, max, decimalCount }) {
     const minimum = Math.max(min ?? -Infinity, -MAX_MAGNITUDE);
     const maximum = Math.min(max ?? Infinity, MAX_MAGNITUDE);
@@ -32,6 +32,8 @@ export const numberHandler: FieldHandler<number> = {
     );
   },
   formatValue({ currency, unit, decimalCount }, value, { formatter }) {
+    // A draft holds the typed text while that is not a valid number.
+    if (typeof value === 'string') return value;
     if (currency) return formatter.formatCurrency(value, currency, decimalCount ?? undefined);
     const digits = formatter.formatNumber(value, decimalCount ?? undefined);
     return unit ? `${digits} ${unit}` : digits;

@@ -1,0 +1,84 @@
+import type { FieldDef } from '@/lib/api/generated';
+import { summarizeField } from '@/lib/fields/definitions';
+import { parseOptionList } from '@/lib/fields/field-types/choice';
+import {
+  areValuesEqual,
+  type FieldValues,
+  formatFieldValue,
+  getAttachmentIds,
+  getDefaultValues,
+  isBlank,
+} from '@/lib/fields/values';
+import { createFormatter } from '@/lib/formatting/formatter';
+import { buildField, buildSnapshot, OTHER_USER_ID, USER_ID } from '@/tests/factories';
+
+const formatter = createFormatter('en-GB');
+
+describe('getDefaultValues', () => {
+  beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 23, 59) }));
+  afterEach(() => jest.useRealTimers());
+
+  it.each<[Partial<FieldDef>, FieldValues]>([
+    [{ type: 'date', defaultValue: 'today' }, { answer: '2027-01-06' }],
+    [{ type: 'user', defaultValue: 'me' }, { answer: USER_ID }],
+    [{ type: 'text', defaultValue: 'today' }, { answer: 'today' }],
+    [{ type: 'number', defaultValue: 0 }, { answer: 0 }],
+    [{ type: 'checkbox' }, { answer: false }],
+    [{ type: 'text', defaultValue: null }, {}],
+  ])('resolves %j to %j', (attributes, expected) => {
+    expect(getDefaultValues([buildField(attributes)], USER_ID)).toEqual(expected);
+  });
+});
+
+it.each<[Partial<FieldDef>, unknown, string]>([
+  [{ type: 'number', decimalCount: 2 }, 800, '800.00'],
+  [{ type: 'number', unit: 'bar' }, 1250.5, '1,250.5 bar'],
+  [{ type: 'number', currency: 'EUR' }, 12.5, '€12.50'],
+  [{ type: 'number', currency: 'EUR' }, 1.799, '€1.799'],
+  [{ type: 'number' }, '12,,5', '12,,5'],
+  [{ type: 'date' }, '2022-06-07', '7 Jun 2022'],
+  [{ type: 'choice', multiple: true }, ['Good', 'Worn'], 'Good, Worn'],
+  [{ type: 'checkbox' }, false, 'No'],
+  [{ type: 'photo' }, ['a', 'b'], '2 photos'],
+  [{ type: 'user' }, OTHER_USER_ID, 'Tom Weber'],
+  [{ type: 'text' }, null, ''],
+])('formats a value of %j, %j, as %j', (attributes, value, expected) => {
+  expect(formatFieldValue(buildField(attributes), value, { formatter, snapshot: buildSnapshot() })).toBe(expected);
+});
+
+it.each<[Partial<FieldDef>, unknown, unknown, boolean]>([
+  [{ type: 'text' }, '', undefined, true],
+  [{ type: 'checkbox' }, false, null, true],
+  [{ type: 'choice', multiple: true }, ['a', 'b'], ['b', 'a'], true],
+  [{ type: 'number' }, 0, null, false],
+  [{ type: 'qrValue' }, '012345', '12345', false],
+])('compares values of %j, %j and %j, as %j', (attributes, left, right, expected) => {
+  expect(areValuesEqual(buildField(attributes), left, right)).toBe(expected);
+});
+
+it.each(['constructor', '__proto__'])('treats the absent key %s as blank', (key) => {
+  const values: FieldValues = {};
+
+  expect(isBlank(values[key])).toBe(true);
+});
+
+it('collects the attachment ids of photos and signatures', () => {
+  const fields = (['photo', 'signature', 'user'] as const).map((type) => buildField({ key: type, type }));
+
+  expect(getAttachmentIds(fields, { photo: ['a', 'b'], signature: 'c', user: 'd' })).toEqual(['a', 'b', 'c']);
+});
+
+it('parses a pasted list of options', () => {
+  expect(parseOptionList('• Good\r\n\n- Worn, but usable \n-5 °C\tLost')).toEqual([
+    'Good',
+    'Worn, but usable',
+    '-5 °C',
+    'Lost',
+  ]);
+});
+
+it('summarizes a field in one line', () => {
+  const field = buildField({ type: 'number', required: true, min: 0, max: 10_000 });
+
+  expect(summarizeField(field, formatter)).toBe('Number · Required · 0 to 10,000');
+});
