@@ -15,7 +15,6 @@ from formlane.core.database import db, run_after_commit
 from formlane.core.errors import ErrorCode, ValidationError
 from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import get_attachment_ids
-from formlane.records.models import Record
 
 MAX_EDGE_LENGTH = 2560
 THUMBNAIL_EDGE_LENGTH = 480
@@ -50,8 +49,8 @@ def store_attachment(member: Member, attachment_id: UUID, content: bytes) -> Non
         raise build_unavailable_error("Attachment", attachment_id)
 
 
-def link_attachments(member: Member, record: Record, fields: Sequence[FieldDef], values: FieldValues) -> None:
-    """Link each attachment in the validated `values` to its field of `record`. On an error, none is linked.
+def link_attachments(member: Member, record_id: UUID, fields: Sequence[FieldDef], values: FieldValues) -> None:
+    """Link each attachment in the validated `values` to its field of the record. On an error, none is linked.
 
     Only the uploader can link an attachment, and only once. Another member's attachment is reported as missing.
     """
@@ -69,7 +68,7 @@ def link_attachments(member: Member, record: Record, fields: Sequence[FieldDef],
     field_keys_by_attachment: dict[Attachment, str] = {}
     for attachment_id, field_key in references:
         attachment = attachments_by_id.get(attachment_id)
-        if attachment and (attachment.record_id, attachment.field_key) == (record.id, field_key):
+        if attachment and (attachment.record_id, attachment.field_key) == (record_id, field_key):
             continue
         if attachment is None or not is_uploader(member, attachment):
             missing_ids.append(str(attachment_id))
@@ -85,7 +84,7 @@ def link_attachments(member: Member, record: Record, fields: Sequence[FieldDef],
         )
 
     for attachment, field_key in field_keys_by_attachment.items():
-        attachment.record_id = record.id
+        attachment.record_id = record_id
         attachment.field_key = field_key
     db.session.flush()
 

@@ -49,7 +49,7 @@ def resolve_references(batch: RecordBatch, member: Member, record: RecordData, n
                     ErrorCode.USER_NOT_MEMBER,
                     {"fieldKeys": [field.key]},
                 )
-    link_attachments(member, record, fields, new_values)
+    link_attachments(member, record.id, fields, new_values)
 
 
 def edit_values(
