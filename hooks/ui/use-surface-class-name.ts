@@ -1,8 +1,12 @@
-import { useContext } from 'react';
+import { createContext, useContext } from 'react';
 
 import { ParentModalIdContext } from '@/hooks/ui/use-modal-stack';
 
-/** Returns the background class that contrasts with the enclosing screen or sheet. */
+/** True inside a panel that has the card colour, as a sheet does. */
+export const IsOnCardContext = createContext(false);
+
+/** Returns the background class that contrasts with the enclosing screen, panel or sheet. */
 export function useSurfaceClassName(): 'bg-card' | 'bg-inset' {
-  return useContext(ParentModalIdContext) === null ? 'bg-card' : 'bg-inset';
+  const isInSheet = useContext(ParentModalIdContext) !== null;
+  return useContext(IsOnCardContext) || isInSheet ? 'bg-inset' : 'bg-card';
 }

@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/ui/layout/screen';
+import { ProcessListScreen } from '@/components/processes/process-list-screen';
 
 export default function ProcessesRoute() {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.processes')} />;
+  return <ProcessListScreen />;
 }

@@ -90,3 +90,4 @@ class FormDesignSchema(ResponseSchema):
     published_type_by_field_key = fields.Dict(
         keys=fields.String(), values=fields.Enum(FieldType, by_value=fields.String)
     )
+    process_admin_role_ids = fields.List(fields.UUID())

@@ -14,6 +14,7 @@ from formlane.forms.validation import validate_definitions
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.processes.models import Process
 from formlane.security.grants import get_hidden_role_ids, set_hidden_fields
+from formlane.security.permissions import list_process_permissions
 
 
 @dataclass(frozen=True)
@@ -21,6 +22,7 @@ class FormDesign:
     form_version: FormVersion | None
     hidden_role_ids_by_field_key: dict[str, list[UUID]]
     published_type_by_field_key: dict[str, FieldType]
+    process_admin_role_ids: list[UUID]
 
 
 def find_current_form_version(process: Process) -> FormVersion | None:
@@ -29,7 +31,12 @@ def find_current_form_version(process: Process) -> FormVersion | None:
 
 
 def build_form_design(process: Process) -> FormDesign:
-    return FormDesign(find_current_form_version(process), get_hidden_role_ids(process), get_published_types(process))
+    return FormDesign(
+        form_version=find_current_form_version(process),
+        hidden_role_ids_by_field_key=get_hidden_role_ids(process),
+        published_type_by_field_key=get_published_types(process),
+        process_admin_role_ids=[row.role_id for row in list_process_permissions(process.id) if row.admin],
+    )
 
 
 def check_base_version(process: Process, base_version: int) -> None:

@@ -1,0 +1,106 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FieldCard } from '@/components/designer/canvas/field-card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { SortableList, type SortableItemInfo } from '@/components/ui/lists/sortable-list';
+import { Text } from '@/components/ui/text';
+import { ROW_GAP } from '@/constants/layout';
+import type { CanvasViewport } from '@/hooks/designer/use-canvas-viewport';
+import type { FormEditor } from '@/hooks/designer/use-form-editor';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { getHiddenRoleIds, type DraftField } from '@/lib/designer/form-draft';
+import { getRoleName } from '@/lib/snapshots/names';
+import { mergeClassNames } from '@/lib/ui/class-names';
+
+const DROP_INDICATOR_CLASS_NAME = 'mb-2 rounded-card border-[1.5px] border-dashed border-primary bg-accent-tint';
+
+function EmptyCanvas({ isDropTarget }: { isDropTarget: boolean }) {
+  const { t } = useTranslation('designer');
+
+  return (
+    <View
+      className={mergeClassNames(
+        DROP_INDICATOR_CLASS_NAME,
+        'mb-4 flex-1 items-center justify-center gap-1 overflow-hidden p-4',
+        !isDropTarget && 'border-border bg-transparent',
+      )}
+    >
+      <IconTile icon="touch-app" size="large" className="mb-2" />
+      <Text variant="bodyStrong" className="text-center">
+        {t('canvas.emptyTitle')}
+      </Text>
+      <Text variant="secondary" tone="muted" className="text-center">
+        {t('canvas.emptyMessage')}
+      </Text>
+    </View>
+  );
+}
+
+type FormCanvasProps = {
+  editor: FormEditor;
+  viewport: CanvasViewport;
+  /** The index at which the field that is dragged from the palette would be inserted. */
+  dropIndex: number | null;
+  footer: ReactNode;
+};
+
+export function FormCanvas({ editor, viewport, dropIndex, footer }: FormCanvasProps) {
+  const { t } = useTranslation('designer');
+  const snapshot = useSnapshot();
+  const { draft, selectedField } = editor;
+  const { attachContainer, attachList } = viewport;
+  const dropIndicator = <View className={mergeClassNames(DROP_INDICATOR_CLASS_NAME, 'h-[58px]')} />;
+
+  function revealSelectedField() {
+    if (selectedField && dropIndex === null) viewport.scrollRowIntoView(draft.fields.indexOf(selectedField));
+  }
+
+  const handleSelectionChange = useEffectEvent(revealSelectedField);
+  useEffect(() => handleSelectionChange(), [selectedField?.id]);
+
+  function renderField({ item: field }: SortableItemInfo<DraftField>) {
+    const hiddenRoleNames = getHiddenRoleIds(field, editor.design).map((roleId) => getRoleName(snapshot, roleId));
+    return (
+      <>
+        {dropIndex === draft.fields.indexOf(field) && dropIndicator}
+        <View onLayout={(event) => viewport.setRowHeight(field.id, event.nativeEvent.layout.height + ROW_GAP)}>
+          <FieldCard
+            field={field}
+            hiddenRoleNames={hiddenRoleNames.sort().join(', ')}
+            error={Object.values(editor.errorsByFieldId.get(field.id) ?? {})[0]}
+            isTitle={field.id === draft.titleFieldId}
+            isSelected={field === selectedField}
+            onSelect={editor.selectField}
+          />
+        </View>
+      </>
+    );
+  }
+
+  return (
+    <View ref={attachContainer} role="group" aria-label={t('canvas.label')} collapsable={false} className="flex-1">
+      {draft.fields.length === 0 ? (
+        <EmptyCanvas isDropTarget={dropIndex !== null} />
+      ) : (
+        <SortableList
+          ref={attachList}
+          items={draft.fields}
+          getKey={(field) => field.id}
+          renderItem={renderField}
+          renderPlaceholder={() => <View className={mergeClassNames(DROP_INDICATOR_CLASS_NAME, 'mx-4 flex-1')} />}
+          onReorder={(fields) => editor.setDraft({ ...draft, fields })}
+          onScrollOffsetChange={viewport.setScrollOffset}
+          onContentSizeChange={revealSelectedField}
+          ListFooterComponent={
+            <>
+              {dropIndex === draft.fields.length && dropIndicator}
+              {footer}
+            </>
+          }
+        />
+      )}
+    </View>
+  );
+}

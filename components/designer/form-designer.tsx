@@ -1,0 +1,111 @@
+import { useContext, useEffect, useImperativeHandle, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormCanvas } from '@/components/designer/canvas/form-canvas';
+import { DesignerContext } from '@/components/designer/designer-context';
+import { DesignerScreen } from '@/components/designer/designer-screen';
+import { DragPreview } from '@/components/designer/palette/drag-preview';
+import { PaletteColumn } from '@/components/designer/palette/palette-column';
+import { PaletteDock } from '@/components/designer/palette/palette-dock';
+import { PropertiesPanel } from '@/components/designer/properties/properties-panel';
+import { PropertiesSheet } from '@/components/designer/properties/properties-sheet';
+import { HistorySheet } from '@/components/designer/sheets/history-sheet';
+import { PreviewSheet } from '@/components/designer/sheets/preview-sheet';
+import { SaveError } from '@/components/designer/sheets/save-error';
+import { Button } from '@/components/ui/button';
+import { Banner } from '@/components/ui/feedback/banner';
+import { IconButton } from '@/components/ui/icon-button';
+import { useCanvasViewport } from '@/hooks/designer/use-canvas-viewport';
+import { useFormEditor } from '@/hooks/designer/use-form-editor';
+import { useFormSave } from '@/hooks/designer/use-form-save';
+import { usePaletteDrag } from '@/hooks/designer/use-palette-drag';
+import { useIsOnline } from '@/hooks/sync/use-is-online';
+import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
+import type { FormDesign, Process } from '@/lib/api/generated';
+
+export type FormDesignerHandle = { saveDraft: () => Promise<boolean> };
+
+export type FormDesignerProps = {
+  ref: Ref<FormDesignerHandle>;
+  process: Process;
+  design: FormDesign;
+  onUnsavedChange: (hasUnsavedChanges: boolean) => void;
+};
+
+export function FormDesigner({ ref, process, design, onUnsavedChange }: FormDesignerProps) {
+  const { t } = useTranslation(['designer', 'common']);
+  const designer = useContext(DesignerContext);
+  const isOnline = useIsOnline();
+  const isWideLayout = useIsWideLayout();
+  const editor = useFormEditor(design);
+  const { checkDraft, saveDraft, isSaving, saveError, clearSaveError } = useFormSave(process, editor);
+  const viewport = useCanvasViewport(editor.draft.fields);
+  const drag = usePaletteDrag(viewport, editor.addField);
+  const [openSheet, setOpenSheet] = useState<'preview' | 'history' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  useImperativeHandle(ref, () => ({ saveDraft }));
+  useEffect(() => onUnsavedChange(editor.hasChanges), [editor.hasChanges, onUnsavedChange]);
+
+  const canvasFooter = (
+    <View className="min-h-16 gap-1 pb-4 pt-1">
+      {process.status === 'draft' && !editor.hasChanges && (
+        <Button variant="tinted" label={t('canvas.nextStep')} onPress={() => designer?.selectTab('workflow')} />
+      )}
+      {design.formVersion && (
+        <Button
+          variant="plain"
+          size="compact"
+          icon="history"
+          label={t('history.title')}
+          onPress={() => setOpenSheet('history')}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <View className="flex-1">
+      <DesignerScreen
+        process={process}
+        hasUnsavedChanges={editor.hasChanges}
+        isScrollable={false}
+        maxWidth="wide"
+        actions={
+          <>
+            <IconButton
+              icon="visibility"
+              label={t('preview.title')}
+              isDisabled={editor.draft.fields.length === 0}
+              onPress={() => checkDraft() && setOpenSheet('preview')}
+            />
+            <Button
+              size="pill"
+              label={t('common:actions.save')}
+              isDisabled={!editor.hasChanges || editor.draft.fields.length === 0}
+              isLoading={isSaving}
+              onPress={saveDraft}
+            />
+          </>
+        }
+      >
+        {!isOnline && !saveError && <Banner tone="warning" icon="cloud-off" message={t('offline.cannotSave')} />}
+        <SaveError error={saveError} editor={editor} onRetry={saveDraft} onClose={clearSaveError} />
+        <View className={isWideLayout ? 'flex-1 flex-row gap-4' : 'flex-1'}>
+          {isWideLayout && <PaletteColumn drag={drag} onAdd={editor.addField} />}
+          <FormCanvas editor={editor} viewport={viewport} dropIndex={drag.dropIndex} footer={canvasFooter} />
+          {isWideLayout ? (
+            <PropertiesPanel process={process} editor={editor} />
+          ) : (
+            <PaletteDock drag={drag} onAdd={editor.addField} />
+          )}
+        </View>
+      </DesignerScreen>
+      {drag.draggedType && <DragPreview type={drag.draggedType} pointer={drag.pointer} />}
+      {!isWideLayout && <PropertiesSheet process={process} editor={editor} />}
+      <PreviewSheet editor={editor} isOpen={openSheet === 'preview'} onClose={closeSheet} />
+      <HistorySheet processId={process.id} editor={editor} isOpen={openSheet === 'history'} onClose={closeSheet} />
+    </View>
+  );
+}

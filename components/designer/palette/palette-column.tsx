@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { PaletteTile, type PaletteProps } from '@/components/designer/palette/palette-tile';
+import { FIELD_TYPES } from '@/components/fields/field-views';
+import { Card } from '@/components/ui/card';
+import { SectionCaption } from '@/components/ui/section-caption';
+import { Text } from '@/components/ui/text';
+
+/** The palette of the wide layout. */
+export function PaletteColumn(props: PaletteProps) {
+  const { t } = useTranslation('designer');
+
+  return (
+    <View className="w-[19%] min-w-[160px]">
+      <ScrollView contentContainerClassName="pb-4">
+        <Card className="gap-2 p-3">
+          <SectionCaption>{t('palette.caption')}</SectionCaption>
+          {FIELD_TYPES.map((type) => (
+            <PaletteTile key={type} type={type} isInScrollView {...props} />
+          ))}
+          <Text variant="meta" tone="muted">
+            {t('palette.hint')}
+          </Text>
+        </Card>
+      </ScrollView>
+    </View>
+  );
+}

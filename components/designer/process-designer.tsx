@@ -1,0 +1,66 @@
+import { useRouter } from 'expo-router';
+import { useRef, useState, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DesignerContext, type DesignerTabName } from '@/components/designer/designer-context';
+import type { FormDesignerHandle } from '@/components/designer/form-designer';
+import { FormTab } from '@/components/designer/form-tab';
+import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
+import { Screen } from '@/components/ui/layout/screen';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { getProcessAccess } from '@/lib/access/process-access';
+import type { Process } from '@/lib/api/generated';
+import { findProcess } from '@/lib/snapshots/lookups';
+
+/** The tabs after Form. */
+const TABS: { name: DesignerTabName; Component: ComponentType<{ process: Process }> }[] = [];
+
+const TAB_NAMES: DesignerTabName[] = ['form', ...TABS.map((tab) => tab.name)];
+
+export function ProcessDesigner({ processId, tab }: { processId: string; tab: string | undefined }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const snapshot = useSnapshot();
+  const formRef = useRef<FormDesignerHandle>(null);
+  const [hasUnsavedForm, setHasUnsavedForm] = useState(false);
+
+  // A visited tab stays mounted, so that it keeps its unsaved changes.
+  const activeTabName = TAB_NAMES.find((name) => name === tab) ?? 'form';
+  const [visitedTabNames, setVisitedTabNames] = useState([activeTabName]);
+  if (!visitedTabNames.includes(activeTabName)) setVisitedTabNames([...visitedTabNames, activeTabName]);
+
+  const process = findProcess(snapshot, processId);
+  if (!process || !getProcessAccess(snapshot, processId).admin) {
+    return (
+      <Screen back={{ label: t('tabs.processes'), fallbackHref: '/processes' }}>
+        <ForbiddenState />
+      </Screen>
+    );
+  }
+
+  function selectTab(tabName: DesignerTabName) {
+    router.setParams({ tab: tabName });
+  }
+
+  async function saveForm(): Promise<boolean> {
+    if (!hasUnsavedForm || (await formRef.current?.saveDraft())) return true;
+    selectTab('form');
+    return false;
+  }
+
+  return visitedTabNames.map((tabName) => {
+    const Component = TABS.find(({ name }) => name === tabName)?.Component;
+    return (
+      <View key={tabName} style={{ flex: 1, display: tabName === activeTabName ? 'flex' : 'none' }}>
+        <DesignerContext value={{ tabNames: TAB_NAMES, tabName, selectTab, hasUnsavedForm, saveForm }}>
+          {Component ? (
+            <Component process={process} />
+          ) : (
+            <FormTab ref={formRef} process={process} onUnsavedChange={setHasUnsavedForm} />
+          )}
+        </DesignerContext>
+      </View>
+    );
+  });
+}

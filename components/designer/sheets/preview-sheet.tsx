@@ -1,0 +1,93 @@
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FieldForm } from '@/components/fields/field-form';
+import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/divider';
+import { Chip, ChipRow } from '@/components/ui/inputs/chip';
+import { FieldFrame } from '@/components/ui/inputs/field-frame';
+import { Sheet } from '@/components/ui/sheets/sheet';
+import type { FormEditor } from '@/hooks/designer/use-form-editor';
+import { useFieldForm, type FieldFormController } from '@/hooks/fields/use-field-form';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { listRestrictableRoles } from '@/lib/designer/form-design';
+import { getHiddenRoleIds } from '@/lib/designer/form-draft';
+import { getDefaultValues } from '@/lib/fields/values';
+import { triggerHaptic } from '@/lib/platform/haptics';
+import { showToast } from '@/stores/toast-store';
+
+/** Mounted only while the sheet is open, so that every preview starts with the default values. */
+function PreviewForm({ editor, ref }: { editor: FormEditor; ref: Ref<FieldFormController> }) {
+  const { t } = useTranslation('designer');
+  const snapshot = useSnapshot();
+  const { draft, design } = editor;
+  const roles = listRestrictableRoles(snapshot.roles, design);
+  const [roleId, setRoleId] = useState(roles[0]?.id);
+
+  const hasHiddenFields = draft.fields.some((field) => getHiddenRoleIds(field, design).length > 0);
+  const fields = draft.fields
+    .filter((field) => !getHiddenRoleIds(field, design).some((hiddenRoleId) => hiddenRoleId === roleId))
+    .map((field) => field.definition);
+  const initialValues = getDefaultValues(
+    draft.fields.map((field) => field.definition),
+    snapshot.currentMember.userId,
+  );
+  const form = useFieldForm({ fields, initialValues, isTemporary: true });
+  useImperativeHandle(ref, () => form);
+
+  return (
+    <>
+      {hasHiddenFields && (
+        <FieldFrame label={t('preview.role')}>
+          <ChipRow>
+            {roles.map((role) => (
+              <Chip
+                key={role.id}
+                role="radio"
+                label={role.name}
+                isSelected={role.id === roleId}
+                onPress={() => setRoleId(role.id)}
+              />
+            ))}
+          </ChipRow>
+          <Divider className="mb-1 mt-2.5" />
+        </FieldFrame>
+      )}
+      <FieldForm form={form} fields={fields} />
+    </>
+  );
+}
+
+type PreviewSheetProps = { editor: FormEditor; isOpen: boolean; onClose: () => void };
+
+export function PreviewSheet({ editor, isOpen, onClose }: PreviewSheetProps) {
+  const { t } = useTranslation(['designer', 'common']);
+  const formRef = useRef<FieldFormController>(null);
+
+  function reportValidForm() {
+    triggerHaptic('success');
+    showToast({ message: t('preview.valid') });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('preview.title')}
+      subtitle={t('preview.subtitle')}
+      footer={
+        <View className="flex-row gap-2 pt-2">
+          <Button variant="neutral" label={t('common:actions.close')} onPress={onClose} className="flex-1" />
+          <Button
+            label={t('preview.submit')}
+            onPress={() => formRef.current?.submit(reportValidForm)}
+            className="flex-1"
+          />
+        </View>
+      }
+    >
+      <PreviewForm ref={formRef} editor={editor} />
+    </Sheet>
+  );
+}

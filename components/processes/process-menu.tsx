@@ -1,0 +1,96 @@
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+
+import { MenuSheet, type MenuAction } from '@/components/ui/sheets/menu-sheet';
+import { useProcessMutation } from '@/hooks/processes/use-process-mutation';
+import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
+import { useIsOnline } from '@/hooks/sync/use-is-online';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { getErrorMessage } from '@/lib/api/errors';
+import { archiveProcess, duplicateProcess, restoreProcess, type Process } from '@/lib/api/generated';
+import { buildCopyName } from '@/lib/processes/process-names';
+import { showToast, type Toast } from '@/stores/toast-store';
+
+type ProcessMenuProps = {
+  /** Null closes the menu. */
+  process: Process | null;
+  onClose: () => void;
+  onEditDetails: (process: Process) => void;
+};
+
+export function ProcessMenu({ process, onClose, onEditDetails }: ProcessMenuProps) {
+  const { t } = useTranslation(['processes', 'common']);
+  const { isAdmin } = useSnapshot().currentMember;
+  const isOffline = !useIsOnline();
+  const { openDesigner, openRecords } = useProcessNavigation();
+  const { mutateAsync } = useProcessMutation();
+
+  function changeProcess(sendRequest: () => Promise<{ data: Process }>, successToast: Toast) {
+    mutateAsync(sendRequest).then(
+      () => showToast(successToast),
+      (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
+    );
+  }
+
+  function handleDuplicate({ id: processId, name: sourceName }: Process) {
+    const name = buildCopyName(sourceName, t('menu.copySuffix'));
+    changeProcess(() => duplicateProcess({ path: { processId }, body: { name } }), {
+      message: t('menu.duplicated', { name }),
+    });
+  }
+
+  function handleRestore({ id: processId, name }: Process) {
+    changeProcess(() => restoreProcess({ path: { processId } }), { message: t('menu.restored', { name }) });
+  }
+
+  function handleArchive(target: Process) {
+    changeProcess(() => archiveProcess({ path: { processId: target.id } }), {
+      message: t('menu.archived', { name: target.name }),
+      onUndo: () => handleRestore(target),
+    });
+  }
+
+  function listActions(target: Process): MenuAction[] {
+    return compact<MenuAction | false>([
+      { icon: 'design-services', label: t('menu.design'), onPress: () => openDesigner(target) },
+      target.currentWorkflowVersionId !== null && {
+        icon: 'checklist',
+        label: t('menu.records'),
+        onPress: () => openRecords(target),
+      },
+      {
+        icon: 'edit',
+        label: t('common:actions.rename'),
+        description: t('menu.details'),
+        isDisabled: isOffline,
+        onPress: () => onEditDetails(target),
+      },
+      isAdmin && {
+        icon: 'content-copy',
+        label: t('common:actions.duplicate'),
+        description: t('menu.duplicateDescription'),
+        isDisabled: isOffline,
+        onPress: () => handleDuplicate(target),
+      },
+      target.status === 'archived'
+        ? { icon: 'unarchive', label: t('menu.restore'), isDisabled: isOffline, onPress: () => handleRestore(target) }
+        : {
+            icon: 'archive',
+            label: t('menu.archive'),
+            description: t('menu.archiveDescription'),
+            isDisabled: isOffline,
+            onPress: () => handleArchive(target),
+          },
+    ]);
+  }
+
+  return (
+    <MenuSheet
+      isOpen={process !== null}
+      onClose={onClose}
+      title={process?.name ?? ''}
+      subtitle={isOffline ? t('menu.offline') : undefined}
+      actions={process ? listActions(process) : []}
+    />
+  );
+}

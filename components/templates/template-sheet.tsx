@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { TemplateContents } from '@/components/templates/template-contents';
+import { Button } from '@/components/ui/button';
+import { Banner } from '@/components/ui/feedback/banner';
+import { Sheet } from '@/components/ui/sheets/sheet';
+import { Text } from '@/components/ui/text';
+import { useProcessMutation } from '@/hooks/processes/use-process-mutation';
+import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { getErrorMessage } from '@/lib/api/errors';
+import { createProcessFromTemplate, type Template, type TemplateGallery } from '@/lib/api/generated';
+
+type TemplateSheetProps = Pick<TemplateGallery, 'rolesByKey'> & {
+  /** Null closes the sheet. */
+  template: Template | null;
+  onClose: () => void;
+};
+
+export function TemplateSheet({ template, rolesByKey, onClose }: TemplateSheetProps) {
+  const { t } = useTranslation('processes');
+  const workspaceId = useSnapshot().workspace.id;
+  const { openDesigner } = useProcessNavigation();
+  const { mutate, isPending, error, reset: clearError } = useProcessMutation();
+
+  function closeSheet() {
+    clearError();
+    onClose();
+  }
+
+  function createProcess(templateId: string) {
+    mutate(() => createProcessFromTemplate({ body: { workspaceId, templateId } }), {
+      onSuccess(process) {
+        onClose();
+        openDesigner(process, 'workflow');
+      },
+    });
+  }
+
+  return (
+    <Sheet
+      isOpen={template !== null}
+      onClose={closeSheet}
+      title={template?.name}
+      subtitle={template?.description}
+      footer={
+        template && (
+          <>
+            {error ? (
+              <Banner tone="danger" message={getErrorMessage(error)} />
+            ) : (
+              <Text variant="meta" tone="muted" className="pt-1 text-center">
+                {t('templates.editable')}
+              </Text>
+            )}
+            <Button label={t('templates.use')} isLoading={isPending} onPress={() => createProcess(template.id)} />
+          </>
+        )
+      }
+    >
+      {template && <TemplateContents template={template} rolesByKey={rolesByKey} />}
+    </Sheet>
+  );
+}

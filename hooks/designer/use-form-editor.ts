@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FieldDef, FormDesign } from '@/lib/api/generated';
+import {
+  buildFieldCopy,
+  buildNewField,
+  insertField,
+  MAX_FIELD_COUNT,
+  removeField,
+  setDefinition,
+  setKey,
+  setRoleHidden,
+} from '@/lib/designer/draft-edits';
+import { validateDraft } from '@/lib/designer/draft-validation';
+import { createFormDraft, hasDraftChanges, type DraftField, type FormDraft } from '@/lib/designer/form-draft';
+import type { FieldType } from '@/lib/fields/field-handler';
+import { triggerHaptic } from '@/lib/platform/haptics';
+import { showToast } from '@/stores/toast-store';
+
+export type FormEditor = ReturnType<typeof useFormEditor>;
+
+/** The draft of a form, its selected field and the edits that the designer offers. */
+export function useFormEditor(design: FormDesign) {
+  const { t } = useTranslation('designer');
+  const [draft, setDraft] = useState(() => createFormDraft(design.formVersion));
+  const [selectedFieldId, selectField] = useState<string | null>(null);
+  const hasChanges = useMemo(() => hasDraftChanges(draft, design), [draft, design]);
+  const errorsByFieldId = useMemo(() => validateDraft(draft, design), [draft, design]);
+
+  const isOutdated = (design.formVersion?.version ?? 0) > (draft.baseVersion?.version ?? 0);
+  if (isOutdated && !hasChanges) setDraft(createFormDraft(design.formVersion));
+
+  function insertAndSelectField(field: DraftField, index: number) {
+    if (draft.fields.length >= MAX_FIELD_COUNT) {
+      triggerHaptic('error');
+      showToast({ tone: 'danger', message: t('canvas.fieldLimit', { count: MAX_FIELD_COUNT }) });
+      return;
+    }
+    triggerHaptic('impact');
+    setDraft((current) => insertField(current, field, index));
+    selectField(field.id);
+  }
+
+  return {
+    design,
+    draft,
+    setDraft,
+    hasChanges,
+    errorsByFieldId,
+    selectedField: draft.fields.find((field) => field.id === selectedFieldId),
+    selectField,
+    addField(type: FieldType, index = draft.fields.length) {
+      insertAndSelectField(buildNewField(type, draft, design), index);
+    },
+    duplicateField(field: DraftField) {
+      showToast({ message: t('canvas.duplicated') });
+      insertAndSelectField(buildFieldCopy(field, draft, design), draft.fields.indexOf(field) + 1);
+    },
+    deleteField(field: DraftField) {
+      const index = draft.fields.indexOf(field);
+      setDraft((current) => removeField(current, field.id));
+      selectField(null);
+      showToast({
+        message: t('canvas.deleted', { label: field.definition.label || t('canvas.untitled') }),
+        onUndo: () => setDraft((current) => insertField(current, field, index)),
+      });
+    },
+    setDefinition(fieldId: string, definition: FieldDef) {
+      setDraft((current) => setDefinition(current, fieldId, definition, design));
+    },
+    setKey(fieldId: string, key: string) {
+      setDraft((current) => setKey(current, fieldId, key));
+    },
+    setRoleHidden(fieldId: string, roleId: string, isHidden: boolean) {
+      setDraft((current) => setRoleHidden(current, fieldId, roleId, isHidden));
+    },
+    setTitleField(titleFieldId: string | null) {
+      setDraft((current) => ({ ...current, titleFieldId }));
+    },
+    /** Replaces the whole draft and shows `message` with Undo. */
+    replaceDraft(nextDraft: FormDraft, message: string) {
+      setDraft(nextDraft);
+      selectField(null);
+      showToast({ message, onUndo: () => setDraft(draft) });
+    },
+  };
+}
