@@ -44,6 +44,12 @@ def app(migrated_app):
 
 
 @pytest.fixture
+def deferred_tasks(app, monkeypatch):
+    """Tasks go to the broker, where no worker takes them, instead of running inside the request."""
+    monkeypatch.setitem(app.extensions["celery"].conf, "task_always_eager", False)
+
+
+@pytest.fixture
 def mailer(app):
     return app.extensions["mailer"]
 

@@ -49,25 +49,31 @@ def store_attachment(member: Member, attachment_id: UUID, content: bytes) -> Non
         raise build_unavailable_error("Attachment", attachment_id)
 
 
+def lock_unlinked_attachments(member: Member) -> Sequence[Attachment]:
+    """Protect the member's uploads from clean-up. While the result is referenced, linking one costs no statement."""
+    statement = select(Attachment).where(
+        Attachment.workspace_id == member.workspace_id,
+        Attachment.uploader_id == member.user_id,
+        Attachment.record_id.is_(None),
+    )
+    return db.session.scalars(statement.with_for_update()).all()
+
+
 def link_attachments(member: Member, record_id: UUID, fields: Sequence[FieldDef], values: FieldValues) -> None:
     """Link each attachment in the validated `values` to its field of the record. On an error, none is linked.
 
     Only the uploader can link an attachment, and only once. Another member's attachment is reported as missing.
+    The caller has called `lock_unlinked_attachments`, and flushes the links of all its records together.
     """
     references = [
         (attachment_id, field.key)
         for field in fields
         for attachment_id in get_attachment_ids(field, values.get(field.key))
     ]
-    if not references:
-        return
-    statement = select(Attachment).where(Attachment.id.in_(dict(references))).with_for_update()
-    attachments_by_id = {attachment.id: attachment for attachment in db.session.scalars(statement)}
-
     missing_ids = []
     field_keys_by_attachment: dict[Attachment, str] = {}
     for attachment_id, field_key in references:
-        attachment = attachments_by_id.get(attachment_id)
+        attachment = db.session.get(Attachment, attachment_id)
         if attachment and (attachment.record_id, attachment.field_key) == (record_id, field_key):
             continue
         if attachment is None or not is_uploader(member, attachment):
@@ -86,7 +92,6 @@ def link_attachments(member: Member, record_id: UUID, fields: Sequence[FieldDef]
     for attachment, field_key in field_keys_by_attachment.items():
         attachment.record_id = record_id
         attachment.field_key = field_key
-    db.session.flush()
 
 
 def delete_unlinked_attachments() -> None:

@@ -11,8 +11,9 @@ from kombu.exceptions import OperationalError
 from formlane.core.database import commit_transaction, run_after_commit
 from formlane.core.settings import Settings
 
-# Without timeouts, an unresponsive Redis blocks a request for more than 40 seconds.
-REDIS_TIMEOUT_OPTIONS = {"socket_timeout": 1, "socket_connect_timeout": 1}
+# Without timeouts, an unresponsive Redis blocks a request for more than 40 seconds. A record write can time out
+# three times: once for its task and twice for its live event.
+REDIS_TIMEOUT_OPTIONS = {"socket_timeout": 0.3, "socket_connect_timeout": 0.3}
 
 logger = logging.getLogger(__name__)
 

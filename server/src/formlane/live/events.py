@@ -24,7 +24,7 @@ def get_user_room(user_id: UUID) -> str:
 
 
 def emit_event(room: str, event: LiveEvent) -> None:
-    current_app.extensions["socketio"].emit(event.value, to=room)
+    current_app.extensions["live_event_publisher"].emit(event.value, data=None, to=room)
 
 
 def publish_workspace_event(workspace_id: UUID, event: LiveEvent) -> None:

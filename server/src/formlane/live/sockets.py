@@ -15,6 +15,7 @@ from formlane.access.members import find_member
 from formlane.accounts.authentication import is_session_revoked
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.core.settings import Settings
+from formlane.core.task_queue import REDIS_TIMEOUT_OPTIONS
 from formlane.live.events import get_user_room, get_workspace_room
 
 AsyncMode = Literal["threading", "gevent"]
@@ -40,10 +41,15 @@ def accept_connection(auth: Any = None) -> bool:
 
 
 def init_sockets(app: Flask, settings: Settings, async_mode: AsyncMode) -> None:
+    channel = f"{settings.redis_key_prefix}:socketio"
+    # The subscriber below waits indefinitely, so publishing has its own connection with timeouts.
+    app.extensions["live_event_publisher"] = RedisManager(
+        settings.redis_url, channel, write_only=True, redis_options=dict(REDIS_TIMEOUT_OPTIONS)
+    )
     socketio = SocketIO(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode=async_mode,
-        client_manager=RedisManager(settings.redis_url, channel=f"{settings.redis_key_prefix}:socketio"),
+        client_manager=RedisManager(settings.redis_url, channel),
         # Without HTTP polling, a load balancer needs no sticky sessions.
         transports=["websocket"],
         # The token is sent explicitly and there is no cookie, so a page on another origin gains nothing.

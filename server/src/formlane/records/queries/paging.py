@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, asc, case, desc, func, literal, or_, tuple_
+from sqlalchemy import ColumnElement, and_, case, func, literal, or_, tuple_
 from sqlalchemy.dialects.postgresql import JSONB
 
 from formlane.access.predicates import Predicate
@@ -40,10 +40,11 @@ def build_sort_value(member: Member, process_ids: list[UUID], sort: RecordSort) 
 
 
 def build_order(sort_value: ColumnElement[Any], sort: RecordSort) -> list[ColumnElement[Any]]:
-    apply_direction = asc if sort.direction == SortDirection.ASCENDING else desc
-    value_order = apply_direction(sort_value)
+    is_ascending = sort.direction == SortDirection.ASCENDING
+    value_order = sort_value.asc() if is_ascending else sort_value.desc()
+    id_order = Record.id.asc() if is_ascending else Record.id.desc()
     # NULLS LAST prevents a backward index scan, even on a NOT NULL column.
-    return [value_order.nulls_last() if sort.by in NULLABLE_SORT_KEYS else value_order, apply_direction(Record.id)]
+    return [value_order.nulls_last() if sort.by in NULLABLE_SORT_KEYS else value_order, id_order]
 
 
 def build_cursor_predicate(sort_value: ColumnElement[Any], sort: RecordSort, cursor: str) -> Predicate:

@@ -9,6 +9,8 @@ from uuid import UUID
 
 from formlane.access.guards import build_unavailable_error
 from formlane.access.rules import Member, can_read_record
+from formlane.attachments.models import Attachment
+from formlane.attachments.service import lock_unlinked_attachments
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.forms.definitions import FieldDef
@@ -48,10 +50,15 @@ class RecordBatch:
         self._stored_record_ids = set(self.record_by_id)
         self._history_entries: list[HistoryEntryData] = []
         self._outbox_events: list[storage.TableRow] = []
+        self._uploads_by_user_id: dict[UUID, Collection[Attachment]] = {}
 
     @cached_property
     def active_user_ids(self) -> Collection[UUID | None]:
         return storage.load_active_user_ids(self.counter.workspace_id)
+
+    def lock_uploads(self, member: Member) -> None:
+        if member.user_id not in self._uploads_by_user_id:
+            self._uploads_by_user_id[member.user_id] = lock_unlinked_attachments(member)
 
     def get_fields(self, record: RecordData) -> list[FieldDef]:
         return self.definitions.form_version_by_id[record.form_version_id].fields

@@ -9,7 +9,7 @@ from formlane.attachments.service import link_attachments
 from formlane.core.errors import ErrorCode, ForbiddenError, PayloadTooLargeError, ValidationError
 from formlane.core.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef, FieldValues
-from formlane.forms.field_types import get_user_ids
+from formlane.forms.field_types import get_attachment_ids, get_user_ids
 from formlane.forms.validation import validate_values
 from formlane.records.definitions import RecordData, ValueChange
 from formlane.records.writes.batch import RecordBatch
@@ -49,7 +49,9 @@ def resolve_references(batch: RecordBatch, member: Member, record: RecordData, n
                     ErrorCode.USER_NOT_MEMBER,
                     {"fieldKeys": [field.key]},
                 )
-    link_attachments(member, record.id, fields, new_values)
+    if any(get_attachment_ids(field, new_values[field.key]) for field in fields):
+        batch.lock_uploads(member)
+        link_attachments(member, record.id, fields, new_values)
 
 
 def edit_values(

@@ -1,0 +1,106 @@
+import itertools
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select
+
+from formlane.access.predicates import build_deleted_predicate, build_readable_predicate, build_task_predicate
+from formlane.access.rules import (
+    ADMIN_ACCESS,
+    Member,
+    ProcessAccess,
+    Scope,
+    can_act_on_record,
+    can_read_record,
+    is_assignee,
+)
+from formlane.core.database import db
+from formlane.records.models import Record
+from tests.support.expense_team import create_expense_team
+from tests.support.records import (
+    act_on_record,
+    apply_change,
+    build_comment_change,
+    delete_record,
+    get_record,
+    send_change,
+    submit_record,
+)
+
+ACCESSES = [
+    ProcessAccess(create=True),
+    *(ProcessAccess(read=read, act=act) for read in (Scope.OWN, Scope.ALL) for act in (False, True)),
+    ADMIN_ACCESS,
+]
+
+
+@pytest.fixture
+def members(factory, workspace, team, owner):
+    """Every combination of identity and access, over records in every state, process and workspace."""
+    for submitter, amount, is_deleted in itertools.product([team.submitter, owner], [None, 40, 800], [False, True]):
+        record = submit_record(submitter, team.process, amount=amount)
+        if amount:
+            act_on_record(team.manager, record)
+        if is_deleted:
+            delete_record(owner, record)
+    submit_record(owner, factory.create_process(workspace))
+    foreign_team = create_expense_team(factory, factory.create_workspace())
+    submit_record(foreign_team.submitter, foreign_team.process)
+    actors = [team.submitter, team.manager, team.director]
+    return [
+        Member(actor.user.id, workspace.id, actor.role.id, False, is_admin, {team.process.id: access})
+        for actor, access, is_admin in itertools.product(actors, ACCESSES, [False, True])
+    ]
+
+
+def select_records(*predicates):
+    return set(db.session.scalars(select(Record).where(*predicates)))
+
+
+def test_read_predicates_agree_with_the_access_rules(app, members):
+    with app.app_context():
+        records = select_records()
+        for member in members:
+            selected_records = select_records(build_readable_predicate(member) | build_deleted_predicate(member))
+
+            assert selected_records == {record for record in records if can_read_record(member, record)}, member
+
+
+def test_task_predicate_agrees_with_the_access_rules(app, members):
+    with app.app_context():
+        records = select_records()
+        for member in members:
+            tasks = {record for record in records if is_assignee(member, record) and can_act_on_record(member, record)}
+
+            assert select_records(build_readable_predicate(member), build_task_predicate(member)) == tasks, member
+
+
+def test_missing_and_unreadable_records_give_the_same_response(team):
+    record, missing_id = submit_record(team.submitter, team.process), str(uuid4())
+
+    unreadable_response = team.director.client.get(f"/api/records/{record['id']}")
+    missing_response = team.director.client.get(f"/api/records/{missing_id}")
+
+    assert unreadable_response.status_code == missing_response.status_code == 403
+    assert unreadable_response.text.replace(record["id"], missing_id) == missing_response.text
+
+
+def test_former_assignee_still_reads_the_record(team):
+    record = act_on_record(team.manager, submit_record(team.submitter, team.process, amount=800))
+    act_on_record(team.director, record)
+
+    assert get_record(team.director, record)["status"] == "done"
+
+
+def test_reader_comments_on_a_record(team):
+    record = submit_record(team.submitter, team.process)
+
+    apply_change(team.add_member(read=Scope.ALL), build_comment_change(record["id"], "Which project?"))
+
+    assert get_record(team.submitter, record)["history"][-1]["comment"] == "Which project?"
+
+
+def test_comment_on_an_unreadable_record_is_refused_without_the_record(team):
+    result = send_change(team.director, build_comment_change(submit_record(team.submitter, team.process)["id"]))
+
+    assert (result["error"]["code"], result.get("record")) == ("forbidden", None)

@@ -1,0 +1,59 @@
+"""Each count includes one statement for the session and one for the member."""
+
+import pytest
+
+from tests.support.records import (
+    build_action_change,
+    build_create_change,
+    build_update_change,
+    get_feed,
+    get_record,
+    query_records,
+    search_workspace,
+    send_changes,
+)
+from tests.support.statements import capture_statements
+
+pytestmark = pytest.mark.usefixtures("deferred_tasks")
+
+
+@pytest.fixture(params=[1, 100], ids=["1 record", "100 records"])
+def records(request, team):
+    changes = [build_create_change(team.process, title="Taxi") for _ in range(request.param)]
+    return [result["record"] for result in send_changes(team.submitter, *changes)]
+
+
+def count_statements(send_request, *arguments):
+    with capture_statements() as statements:
+        send_request(*arguments)
+    return len(statements)
+
+
+def test_create_statement_count(team, records):
+    assert count_statements(send_changes, team.submitter, *(build_create_change(team.process) for _ in records)) == 11
+
+
+def test_update_statement_count(team, records):
+    changes = [build_update_change(record, amount=1) for record in records]
+
+    assert count_statements(send_changes, team.submitter, *changes) == 10
+
+
+def test_action_statement_count(team, records):
+    assert count_statements(send_changes, team.manager, *map(build_action_change, records)) == 10
+
+
+def test_list_statement_count(team, records):
+    assert count_statements(query_records, team.manager) == 3
+
+
+def test_detail_statement_count(team, records):
+    assert count_statements(get_record, team.manager, records[0]) == 4
+
+
+def test_feed_statement_count(team, records):
+    assert count_statements(get_feed, team.manager) == 4
+
+
+def test_search_statement_count(team, records):
+    assert count_statements(search_workspace, team.manager, "taxi") == 5

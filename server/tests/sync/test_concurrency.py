@@ -1,0 +1,94 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+
+from sqlalchemy import text, update
+
+from formlane.core.database import db
+from formlane.security.models import Permission
+from formlane.workspaces.change_counter import lock_change_counter
+from tests.support.records import (
+    build_action_change,
+    build_create_change,
+    get_feed,
+    get_ids,
+    get_record,
+    query_records,
+    send_change,
+    submit_record,
+)
+
+BLOCKED_COUNT_STATEMENT = text(
+    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
+
+
+def wait_until_blocked(connection_count, timeout_seconds=10):
+    deadline = time.monotonic() + timeout_seconds
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        while connection.scalar(BLOCKED_COUNT_STATEMENT) < connection_count:
+            assert time.monotonic() < deadline, f"Fewer than {connection_count} connections wait for a lock"
+            time.sleep(0.01)
+
+
+@contextmanager
+def block_changes(app, *requests):
+    """Hold each `(actor, change)` at the change counter during the block. The yielded list then has the results."""
+    results = []
+    with ThreadPoolExecutor() as executor, app.app_context():
+        lock_change_counter(requests[0][0].membership.workspace_id)
+        futures = [executor.submit(send_change, actor, change) for actor, change in requests]
+        wait_until_blocked(len(requests))
+        yield results
+        db.session.commit()
+    results.extend(future.result() for future in futures)
+
+
+def send_simultaneously(app, *requests):
+    with block_changes(app, *requests) as results:
+        pass
+    return results
+
+
+def test_two_members_approving_at_the_same_instant_take_one_transition(app, factory, workspace, team):
+    managers = [team.manager, factory.create_member(workspace, team.manager.role)]
+    record = submit_record(team.submitter, team.process, amount=800)
+
+    results = send_simultaneously(app, *((manager, build_action_change(record)) for manager in managers))
+
+    assert sorted(result["status"] for result in results) == ["applied", "conflict"]
+    assert [entry["action"] for entry in get_record(team.manager, record)["history"]] == ["create", "approve"]
+
+
+def test_retry_that_overlaps_the_first_attempt_applies_once(app, team):
+    request = (team.submitter, build_create_change(team.process))
+
+    results = send_simultaneously(app, request, request)
+
+    assert [result["status"] for result in results] == ["applied", "applied"]
+    assert [record["revision"] for record in query_records(team.submitter)] == [1]
+
+
+def test_permission_revoked_while_a_change_waits_for_the_lock_is_enforced(app, team):
+    with block_changes(app, (team.submitter, build_create_change(team.process))) as results:
+        db.session.execute(update(Permission).values(create=False))
+
+    assert results[0]["error"]["code"] == "forbidden"
+
+
+def test_feed_skips_no_record_with_eight_concurrent_writers(factory, workspace, team):
+    def submit_records(writer):
+        return [submit_record(writer, team.process)["id"] for _ in range(25)]
+
+    writers = [factory.create_member(workspace, team.submitter.role) for _ in range(8)]
+    received_ids, cursor, is_complete = [], None, False
+
+    with ThreadPoolExecutor(len(writers)) as executor:
+        futures = [executor.submit(submit_records, writer) for writer in writers]
+        while not is_complete:
+            have_writers_finished = all(future.done() for future in futures)
+            page = get_feed(team.manager, cursor, limit=7)
+            received_ids += get_ids(page["records"])
+            cursor, is_complete = page["cursor"], have_writers_finished and not page["hasMore"]
+
+    assert sorted(received_ids) == sorted(record_id for future in futures for record_id in future.result())
