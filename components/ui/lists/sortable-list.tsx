@@ -1,19 +1,35 @@
-import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
+import { createContext, useContext, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import DraggableFlatList, { type DraggableFlatListProps, type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
 import { GUTTER, ROW_GAP } from '@/constants/layout';
+import { useListDrag } from '@/hooks/ui/use-list-drag';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { moveItem } from '@/lib/ui/move-item';
 
 /** Exceeds the platforms' touch slop, so that scrolling and swiping back take precedence while no row is dragged. */
 const IDLE_ACTIVATION_DISTANCE = 24;
 
+/** No distance is negative, so this disables the library's autoscroll in favour of `useListDrag`. */
+const AUTOSCROLL_THRESHOLD = -1;
+
 const DRAGGED_ROW_STYLE = { opacity: 0.92, transform: [{ scale: 1.02 }] };
+
+/** The default spring takes about a second to settle, and the list ignores the next drag until it has. */
+const SPRING_CONFIG = { mass: 0.4, stiffness: 500, damping: 26, overshootClamping: true, energyThreshold: 1e-4 };
+
+/**
+ * The library expects row offsets that exclude scrolling. On the web, `measureLayout` subtracts the scroll position
+ * of every `offsetParent`, so the scroll view must not be one.
+ */
+const SCROLL_VIEW_STYLE = Platform.select<ViewStyle>({ web: { position: 'static', transform: 'none' } });
+
+/** On the web, the scroll view's gesture handler cancels a drag that starts quickly. The browser scrolls without it. */
+const SCROLL_GESTURE_PROPS = Platform.select({ web: { enabled: false } });
 
 /** A move is undefined at the corresponding end of the list. */
 type RowMoves = { moveUp?: () => void; moveDown?: () => void };
@@ -25,7 +41,7 @@ const SortableRowContext = createContext<(RowMoves & { startDrag: () => void }) 
 
 type SortableListProps<Item> = Omit<
   DraggableFlatListProps<Item>,
-  'data' | 'keyExtractor' | 'renderItem' | 'onDragBegin' | 'onDragEnd'
+  'data' | 'keyExtractor' | 'renderItem' | 'onDragBegin' | 'onDragEnd' | 'onAnimValInit' | 'onViewableItemsChanged'
 > & {
   ref?: Ref<SortableListRef<Item>>;
   items: Item[];
@@ -38,17 +54,22 @@ type SortableListProps<Item> = Omit<
 
 /** A scrolling list whose rows can be reordered, for the body of a Screen with `isScrollable={false}`. */
 export function SortableList<Item>({
+  ref,
   items,
   getKey,
   renderItem,
   onReorder,
   rowGap = ROW_GAP,
+  style,
   containerStyle,
   contentContainerStyle,
   ...listProps
 }: SortableListProps<Item>) {
   const insets = useSafeAreaInsets();
-  const [isDragActive, setIsDragActive] = useState(false);
+  const listRef = useRef<SortableListRef<Item>>(null);
+  const { isDragActive, setAnimatedValues, expandViewableRange, beginDrag, endDrag } = useListDrag(listRef);
+
+  useImperativeHandle(ref, () => listRef.current!, []);
 
   function reorderItems(fromIndex: number, toIndex: number) {
     if (fromIndex !== toIndex) onReorder(moveItem(items, fromIndex, toIndex), { fromIndex, toIndex });
@@ -70,18 +91,24 @@ export function SortableList<Item>({
 
   return (
     <DraggableFlatList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={renderRow}
       activationDistance={isDragActive ? 1 : IDLE_ACTIVATION_DISTANCE}
+      autoscrollThreshold={AUTOSCROLL_THRESHOLD}
+      animationConfig={SPRING_CONFIG}
+      style={[SCROLL_VIEW_STYLE, style]}
       keyboardShouldPersistTaps="handled"
+      onAnimValInit={setAnimatedValues}
+      onViewableItemsChanged={expandViewableRange}
       onDragBegin={() => {
-        setIsDragActive(true);
+        beginDrag();
         triggerHaptic('impact');
       }}
       onPlaceholderIndexChange={() => triggerHaptic('selection')}
       onDragEnd={({ from, to }) => {
-        setIsDragActive(false);
+        endDrag(from !== to);
         reorderItems(from, to);
       }}
       containerStyle={[{ flexGrow: 1, flexShrink: 1, marginHorizontal: -GUTTER }, containerStyle]}
@@ -89,6 +116,7 @@ export function SortableList<Item>({
         { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: insets.bottom },
         contentContainerStyle,
       ]}
+      {...SCROLL_GESTURE_PROPS}
       {...listProps}
     />
   );
