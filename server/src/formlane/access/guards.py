@@ -12,6 +12,7 @@ from formlane.core.database import db
 from formlane.core.errors import ForbiddenError
 from formlane.processes.models import Process
 from formlane.records.models import Record
+from formlane.workspaces.change_counter import lock_change_counter
 
 
 class WorkspaceEntity(Protocol):
@@ -32,6 +33,13 @@ def require_member(workspace_id: UUID) -> Member:
         raise build_unavailable_error("Workspace", workspace_id)
     set_reader(member)
     return member
+
+
+def require_locked_member(workspace_id: UUID) -> Member:
+    """Lock the change counter and then load the caller, whose rights may have been revoked during the wait."""
+    require_member(workspace_id)
+    lock_change_counter(workspace_id)
+    return require_member(workspace_id)
 
 
 def check_workspace_admin(member: Member) -> None:

@@ -5,7 +5,7 @@ from formlane.access.guards import (
     check_workspace_admin,
     check_workspace_owner,
     require_entity,
-    require_member,
+    require_locked_member,
     require_workspace_admin,
     require_workspace_owner,
 )
@@ -16,7 +16,6 @@ from formlane.core.rate_limits import is_failed_attempt, limiter
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.members import invites, schemas, service
 from formlane.members.models import Membership
-from formlane.workspaces.change_counter import lock_change_counter
 from formlane.workspaces.models import Workspace
 from formlane.workspaces.schemas import WorkspaceSchema
 
@@ -41,9 +40,9 @@ def list_members(workspace_id: UUID) -> Sequence[service.MembershipRow]:
 @blueprint.response(204)
 def change_member_role(membership_id: UUID, role_id: UUID) -> None:
     """Give a member another role."""
-    member, _membership = require_entity(Membership, membership_id)
+    _, membership = require_entity(Membership, membership_id)
+    member = require_locked_member(membership.workspace_id)
     check_workspace_admin(member)
-    lock_change_counter(member.workspace_id)
     service.change_member_role(member, membership_id, role_id)
 
 
@@ -51,9 +50,9 @@ def change_member_role(membership_id: UUID, role_id: UUID) -> None:
 @blueprint.response(204)
 def remove_member(membership_id: UUID) -> None:
     """Remove a member other than the owner. Their records stay."""
-    member, _membership = require_entity(Membership, membership_id)
+    _, membership = require_entity(Membership, membership_id)
+    member = require_locked_member(membership.workspace_id)
     check_workspace_admin(member)
-    lock_change_counter(member.workspace_id)
     service.remove_member(member, membership_id)
 
 
@@ -61,9 +60,7 @@ def remove_member(membership_id: UUID) -> None:
 @blueprint.response(204)
 def leave_workspace(workspace_id: UUID) -> None:
     """End the caller's membership. The owner transfers the workspace first."""
-    member = require_member(workspace_id)
-    lock_change_counter(workspace_id)
-    service.leave_workspace(member)
+    service.leave_workspace(require_locked_member(workspace_id))
 
 
 @blueprint.get("/invites")
@@ -81,8 +78,8 @@ def list_invites(workspace_id: UUID) -> Sequence[Membership]:
 @blueprint.response(201, schemas.InviteSchema)
 def create_invite(workspace_id: UUID, role_id: UUID, email: str | None = None) -> Membership:
     """Create a single-use invite code, and send it to `email` if that is given."""
-    member = require_workspace_owner(workspace_id)
-    lock_change_counter(workspace_id)
+    member = require_locked_member(workspace_id)
+    check_workspace_owner(member)
     return invites.create_invite(member, role_id, email, get_request_language())
 
 
@@ -90,9 +87,9 @@ def create_invite(workspace_id: UUID, role_id: UUID, email: str | None = None) -
 @blueprint.response(204)
 def revoke_invite(invite_id: UUID) -> None:
     """Make an invite code unusable."""
-    member, _invite = require_entity(Membership, invite_id)
+    _, invite = require_entity(Membership, invite_id)
+    member = require_locked_member(invite.workspace_id)
     check_workspace_owner(member)
-    lock_change_counter(member.workspace_id)
     invites.revoke_invite(member, invite_id)
 
 

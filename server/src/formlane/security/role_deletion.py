@@ -22,7 +22,7 @@ from formlane.security.permissions import build_base_grant, find_permission, lis
 from formlane.security.roles import get_role
 from formlane.workflows.definitions import Step
 from formlane.workflows.models import Workflow, WorkflowVersion
-from formlane.workspaces.models import ChangeCounter
+from formlane.workspaces.change_counter import lock_change_counter
 
 
 def replace_step_assignees(steps: Sequence[Step], role: Role, replacement: Role) -> list[Step]:
@@ -61,8 +61,9 @@ def transfer_act_permission(member: Member, process: Process, role: Role, replac
         save_permission(member, process, add_assignee_access(build_base_grant(permissions, replacement.id)))
 
 
-def reassign_records(counter: ChangeCounter, role: Role, replacement: Role) -> None:
+def reassign_records(role: Role, replacement: Role) -> None:
     """Move the records that wait for `role`. The replacement gains no access to those that `role` has finished."""
+    counter = lock_change_counter(role.workspace_id)
     assigned_records = (
         select(Record.id, func.row_number().over(order_by=Record.sequence_number).label("row_number"))
         .where(Record.workspace_id == role.workspace_id, Record.assignee_role_id == role.id)
@@ -84,7 +85,7 @@ def reassign_records(counter: ChangeCounter, role: Role, replacement: Role) -> N
     publish_workspace_event(role.workspace_id, LiveEvent.RECORDS_CHANGED)
 
 
-def delete_role(member: Member, counter: ChangeCounter, role_id: UUID, replacement_role_id: UUID) -> None:
+def delete_role(member: Member, role_id: UUID, replacement_role_id: UUID) -> None:
     role = get_role(member.workspace_id, role_id)
     replacement = get_role(member.workspace_id, replacement_role_id)
     if replacement.id == role.id:
@@ -94,7 +95,7 @@ def delete_role(member: Member, counter: ChangeCounter, role_id: UUID, replaceme
     reassign_draft_steps(role, replacement)
     for process_id in reassign_published_steps(role, replacement):
         transfer_act_permission(member, db.session.get_one(Process, process_id), role, replacement)
-    reassign_records(counter, role, replacement)
+    reassign_records(role, replacement)
     if role.is_default_submitter:
         replacement.is_default_submitter = True
 

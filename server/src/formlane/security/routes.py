@@ -5,15 +5,18 @@ from uuid import UUID
 from formlane.access.guards import (
     check_workspace_admin,
     require_entity,
+    require_locked_member,
     require_member,
     require_process_admin,
     require_workspace_admin,
 )
+from formlane.access.reader import set_reader
 from formlane.core.api import Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
-from formlane.security import grants, log, permissions, role_deletion, roles, schemas
+from formlane.security import grants, log, permissions, preview, role_deletion, roles, schemas
 from formlane.security.definitions import PermissionGrant
 from formlane.security.models import Permission, Role
+from formlane.security.preview_schemas import RolePreviewQuerySchema, RolePreviewSchema
 from formlane.workspaces.change_counter import lock_change_counter
 
 blueprint = Blueprint("security")
@@ -33,8 +36,8 @@ def list_roles(workspace_id: UUID) -> Sequence[Role]:
 @blueprint.response(200, schemas.RoleSchema)
 def save_role(body: dict[str, Any], role_id: UUID) -> Role:
     """Create a role, rename it or switch its admin rights."""
-    member = require_workspace_admin(body["workspace_id"])
-    lock_change_counter(member.workspace_id)
+    member = require_locked_member(body["workspace_id"])
+    check_workspace_admin(member)
     return roles.save_role(member, role_id, body["name"], body.get("is_admin"))
 
 
@@ -43,10 +46,22 @@ def save_role(body: dict[str, Any], role_id: UUID) -> Role:
 @blueprint.response(204)
 def delete_role(role_id: UUID, replacement_role_id: UUID) -> None:
     """Delete a role. Its members, invites, workflow steps and open records move to the replacement role."""
-    member, _role = require_entity(Role, role_id)
+    _, role = require_entity(Role, role_id)
+    member = require_locked_member(role.workspace_id)
     check_workspace_admin(member)
-    counter = lock_change_counter(member.workspace_id)
-    role_deletion.delete_role(member, counter, role_id, replacement_role_id)
+    role_deletion.delete_role(member, role_id, replacement_role_id)
+
+
+@blueprint.get("/processes/<uuid:process_id>/role-preview")
+@blueprint.arguments(RolePreviewQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, RolePreviewSchema)
+def get_role_preview(process_id: UUID, role_id: UUID) -> preview.RolePreview:
+    """Get the current form and the latest record as a member with the role receives them."""
+    _, process = require_process_admin(process_id)
+    role_preview = preview.build_role_preview(process, roles.get_role(process.workspace_id, role_id))
+    # The response passes through the same schemas as that member's own requests.
+    set_reader(role_preview.member)
+    return role_preview
 
 
 @blueprint.get("/permissions")
@@ -62,8 +77,10 @@ def list_permissions(workspace_id: UUID) -> list[Permission]:
 @blueprint.response(200, schemas.PermissionSchema)
 def save_permission(process_id: UUID, grant: PermissionGrant) -> Permission:
     """Replace one role's permission on one process."""
-    member, process = require_process_admin(process_id)
-    lock_change_counter(member.workspace_id)
+    _, process = require_process_admin(process_id)
+    lock_change_counter(process.workspace_id)
+    # Otherwise a request that was waiting for the lock could undo the revocation of its own rights.
+    member, _ = require_process_admin(process_id)
     permissions.check_hidden_field_keys(process, [grant])
     return permissions.save_permission(member, process, grant)
 
@@ -72,7 +89,7 @@ def save_permission(process_id: UUID, grant: PermissionGrant) -> Permission:
 @blueprint.response(200, schemas.AccessReviewEntrySchema(many=True))
 def get_access_review(process_id: UUID) -> list[grants.AccessReviewEntry]:
     """Propose each role's permission for publishing the saved workflow draft."""
-    _member, process = require_process_admin(process_id)
+    _, process = require_process_admin(process_id)
     return grants.review_draft_access(process)
 
 

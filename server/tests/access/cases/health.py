@@ -1,0 +1,3 @@
+from tests.access.request_case import Level, RequestCase
+
+CASES = [RequestCase("checkHealth", Level.ANONYMOUS)]

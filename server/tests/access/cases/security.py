@@ -1,0 +1,33 @@
+from tests.access.request_case import Level, RequestCase
+
+CASES = [
+    RequestCase("listRoles", Level.MEMBER),
+    RequestCase(
+        "saveRole",
+        Level.WORKSPACE_ADMIN,
+        path=lambda scenario: {"roleId": scenario.referenced.role.id},
+        body=lambda scenario: {"workspaceId": scenario.workspace.id, "name": "Finance", "isAdmin": True},
+        reference="roleId",
+    ),
+    RequestCase(
+        "deleteRole",
+        Level.WORKSPACE_ADMIN,
+        query=lambda scenario: {"replacementRoleId": scenario.referenced.owner.role.id},
+        reference="replacementRoleId",
+    ),
+    RequestCase("listPermissions", Level.MEMBER),
+    RequestCase(
+        "savePermission",
+        Level.PROCESS_ADMIN,
+        body=lambda scenario: {"processId": scenario.process.id, "roleId": scenario.referenced.role.id, "admin": True},
+        reference="roleId",
+    ),
+    RequestCase("getAccessReview", Level.PROCESS_ADMIN),
+    RequestCase(
+        "getRolePreview",
+        Level.PROCESS_ADMIN,
+        query=lambda scenario: {"roleId": scenario.referenced.owner.role.id},
+        reference="roleId",
+    ),
+    RequestCase("listSecurityEvents", Level.WORKSPACE_ADMIN),
+]

@@ -1,0 +1,109 @@
+"""The workspace in which every RequestCase runs. Its parts are created on first use."""
+
+from functools import cached_property
+from io import BytesIO
+from uuid import uuid4
+
+from PIL import Image
+
+from formlane.access.rules import Scope
+from formlane.forms.definitions import FieldDef, FieldType
+from formlane.workflows.definitions import Action, Transition
+from tests.access.request_case import Level
+from tests.support.factory import EXPENSE_FIELDS, EXPENSE_TRANSITIONS, build_expense_steps
+from tests.support.records import submit_record, update_record
+
+# The hidden field has the sentinel in its key, label, default, current value and previous value, and in a condition.
+SENTINEL = "ZEBRA"
+HIDDEN_KEY = "zebra_note"
+FIELDS = [
+    # As the first text field, it is also the record's title for those who see it.
+    FieldDef(HIDDEN_KEY, f"{SENTINEL} label", FieldType.TEXT, default_value=f"{SENTINEL} default"),
+    *EXPENSE_FIELDS,
+    FieldDef("receipt", "Receipt", FieldType.PHOTO, order=2),
+    FieldDef("traveller", "Traveller", FieldType.USER, order=3),
+]
+TRANSITIONS = [
+    Transition("manager", Action.APPROVE, "director", f'{HIDDEN_KEY} CONTAINS "{SENTINEL}"'),
+    *EXPENSE_TRANSITIONS,
+]
+
+
+def build_image():
+    output = BytesIO()
+    Image.new("RGB", (8, 8)).save(output, "PNG")
+    return output.getvalue()
+
+
+class Scenario:
+    def __init__(self, factory):
+        self.factory = factory
+        self.workspace = factory.create_workspace()
+        self.referenced = self
+
+    @cached_property
+    def other(self):
+        """The same scenario in another workspace."""
+        return Scenario(self.factory)
+
+    @cached_property
+    def role(self):
+        """The participant's role, to which every step is assigned."""
+        return self.factory.create_role(self.workspace)
+
+    @cached_property
+    def process(self):
+        steps = build_expense_steps(self.role, self.role)
+        return self.factory.create_process(self.workspace, FIELDS, steps, TRANSITIONS)
+
+    @cached_property
+    def owner(self):
+        return self.factory.create_owner(self.workspace)
+
+    @cached_property
+    def workspace_admin(self):
+        return self.factory.create_member(self.workspace, self.owner.role)
+
+    @cached_property
+    def process_admin(self):
+        member = self.factory.create_member(self.workspace)
+        self.factory.create_permission(member.role, self.process, admin=True)
+        return member
+
+    @cached_property
+    def participant(self):
+        rights = {"create": True, "read": Scope.ALL, "edit": Scope.ALL, "act": True}
+        self.factory.create_permission(self.role, self.process, hidden_field_keys=[HIDDEN_KEY], **rights)
+        return self.factory.create_member(self.workspace, self.role)
+
+    @cached_property
+    def member(self):
+        return self.factory.create_member(self.workspace)
+
+    @cached_property
+    def attachment_id(self):
+        attachment_id = str(uuid4())
+        self.owner.client.put(f"/api/attachments/{attachment_id}?workspaceId={self.workspace.id}", data=build_image())
+        return attachment_id
+
+    @cached_property
+    def record(self):
+        """A record that waits for the participant. Revision 2 changed its hidden field."""
+        values = {"title": "Flights", "amount": 800, "receipt": [self.attachment_id], HIDDEN_KEY: f"{SENTINEL} 1"}
+        record = submit_record(self.owner, self.process, traveller=str(self.participant.user.id), **values)
+        return update_record(self.owner, record, amount=900, **{HIDDEN_KEY: f"{SENTINEL} 2"})
+
+    def get_caller(self, level):
+        return self.member if level <= Level.MEMBER else getattr(self, level.name.lower())
+
+    def get_default_id(self, parameter_name):
+        match parameter_name:
+            case "workspaceId":
+                return self.workspace.id
+            case "processId":
+                return self.process.id
+            case "roleId":
+                return self.role.id
+            case "recordId":
+                return self.record["id"]
+        raise LookupError(f"Path parameter {parameter_name} has no default. Give the RequestCase a `path` function.")

@@ -1,0 +1,57 @@
+"""A hidden field holds a sentinel, which no response to the participant may contain."""
+
+import pytest
+
+from tests.access.request_case import load_cases
+from tests.access.scenario import HIDDEN_KEY, SENTINEL
+from tests.support.records import build_update_change, get_record, post_query, search_workspace, send_change
+
+
+@pytest.fixture(autouse=True)
+def record(scenario):
+    return scenario.record
+
+
+def contains_sentinel(response):
+    return SENTINEL.encode() in (response.data + str(response.headers).encode()).upper()
+
+
+@pytest.mark.parametrize("case", load_cases(), ids=str)
+def test_response_does_not_contain_the_sentinel(scenario, case):
+    response = scenario.participant.client.open(**case.build_request(scenario))
+
+    assert not contains_sentinel(response), response.text
+
+
+def test_admin_receives_the_sentinel(scenario, record):
+    assert contains_sentinel(scenario.process_admin.client.get(f"/api/records/{record['id']}"))
+
+
+def test_search_does_not_match_a_hidden_value(scenario):
+    assert len(search_workspace(scenario.owner, "zebr")["records"]) == 1
+    assert search_workspace(scenario.participant, "zebr")["records"] == []
+
+
+def test_filter_by_a_hidden_field_is_refused(scenario):
+    record_filter = {"processIds": [scenario.process.id], "fieldValue": {"key": HIDDEN_KEY, "value": f"{SENTINEL} 2"}}
+
+    assert post_query(scenario.participant, filter=record_filter).status_code == 403
+
+
+def test_sort_by_a_hidden_field_is_refused(scenario):
+    sort = {"by": "field", "fieldKey": HIDDEN_KEY, "direction": "asc"}
+
+    assert post_query(scenario.participant, filter={"processIds": [scenario.process.id]}, sort=sort).status_code == 403
+
+
+def test_write_to_a_hidden_field_is_refused(scenario, record):
+    result = send_change(scenario.participant, build_update_change(record, **{HIDDEN_KEY: "overwritten"}))
+
+    assert result["status"] == "failed"
+    assert get_record(scenario.owner, record)["values"] == record["values"]
+
+
+def test_attachment_of_a_hidden_field_is_forbidden(factory, scenario):
+    factory.create_permission(scenario.member.role, scenario.process, read="all", hidden_field_keys=["receipt"])
+
+    assert scenario.member.client.get(f"/api/attachments/{scenario.attachment_id}").status_code == 403
