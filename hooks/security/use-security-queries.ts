@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import { getAccessReview, listPermissions, listSecurityEvents } from '@/lib/api/generated';
+import { getAccessReview, getRolePreview, listPermissions, listSecurityEvents } from '@/lib/api/generated';
 
 /** The prefix of every query about roles, permissions, members and invites. None of them is persisted. */
 export const SECURITY_QUERY_KEY = 'security';
@@ -23,6 +23,15 @@ export function useAccessReview(processId: string, isEnabled: boolean) {
     queryKey: [SECURITY_QUERY_KEY, 'access-review', processId],
     queryFn: async () => (await getAccessReview({ path: { processId } })).data,
     enabled: isEnabled,
+  });
+}
+
+export function useRolePreview(roleId: string, processId: string) {
+  return useQuery({
+    queryKey: [SECURITY_QUERY_KEY, 'preview', roleId, processId],
+    queryFn: async () => (await getRolePreview({ path: { processId }, query: { roleId } })).data,
+    // A cached preview would briefly show a field that has been hidden since.
+    gcTime: 0,
   });
 }
 

@@ -1,19 +1,20 @@
 // The rules of server/src/formlane/access/rules.py, for offline use. test-vectors/access.json checks both.
 import { getProcessAccess } from '@/lib/access/process-access';
-import type { WorkspaceSnapshot } from '@/lib/api/generated';
+import type { ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 
 /** The properties of a record that access depends on. */
-export type RecordState = {
-  processId: string;
-  formVersionId: string;
-  submitterId: string;
-  status: string;
-  assigneeIds: readonly string[];
-  allAssigneeIds: readonly string[];
-  hasApproval: boolean;
-  lockedFieldKeys: readonly string[];
-  deleted: boolean;
-};
+type RecordState = Pick<
+  ProcessRecord,
+  | 'processId'
+  | 'formVersionId'
+  | 'submitterId'
+  | 'status'
+  | 'assigneeIds'
+  | 'allAssigneeIds'
+  | 'hasApproval'
+  | 'lockedFieldKeys'
+  | 'deleted'
+>;
 
 function includesCurrentMember({ currentMember }: WorkspaceSnapshot, assigneeIds: readonly string[]): boolean {
   return assigneeIds.includes(currentMember.userId) || assigneeIds.includes(currentMember.roleId);

@@ -3,6 +3,7 @@ import type {
   FormVersion,
   MemberProfile,
   Process,
+  Role,
   Step,
   WorkflowVersion,
   WorkspaceSnapshot,
@@ -36,6 +37,10 @@ export function findStep(
   stepId: OptionalId,
 ): Step | undefined {
   return findWorkflowVersion(snapshot, workflowVersionId)?.steps.find((step) => step.id === stepId);
+}
+
+export function findRole(snapshot: WorkspaceSnapshot, roleId: OptionalId): Role | undefined {
+  return snapshot.roles.find((role) => role.id === roleId);
 }
 
 export function findMember(snapshot: WorkspaceSnapshot, userId: OptionalId): MemberProfile | undefined {

@@ -1,6 +1,6 @@
 import type { WorkspaceSnapshot } from '@/lib/api/generated';
 import { i18n } from '@/lib/i18n/i18n';
-import { findMember } from '@/lib/snapshots/lookups';
+import { findMember, findRole } from '@/lib/snapshots/lookups';
 
 /** Returns a translated substitute for a deleted account or an unknown `userId`. */
 export function getMemberName(snapshot: WorkspaceSnapshot, userId: string | null | undefined): string {
@@ -11,5 +11,5 @@ export function getMemberName(snapshot: WorkspaceSnapshot, userId: string | null
 
 /** Returns a translated substitute for an unknown `roleId`. */
 export function getRoleName(snapshot: WorkspaceSnapshot, roleId: string | null | undefined): string {
-  return snapshot.roles.find((role) => role.id === roleId)?.name ?? i18n.t('sync:names.unknownRole');
+  return findRole(snapshot, roleId)?.name ?? i18n.t('sync:names.unknownRole');
 }

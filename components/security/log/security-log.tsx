@@ -1,0 +1,51 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SecurityEventCard } from '@/components/security/log/security-event-card';
+import { QueryContent } from '@/components/security/query-content';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { Spinner } from '@/components/ui/feedback/spinner';
+import { VirtualList } from '@/components/ui/lists/virtual-list';
+import { SectionCaption } from '@/components/ui/section-caption';
+import { refreshSecurityData } from '@/hooks/security/use-security-mutation';
+import { useSecurityEvents } from '@/hooks/security/use-security-queries';
+import { useFormatter } from '@/hooks/ui/use-formatter';
+
+export function SecurityLog() {
+  const { t } = useTranslation('security');
+  const { formatDayHeading } = useFormatter();
+  const eventsQuery = useSecurityEvents();
+
+  function loadNextPage() {
+    if (eventsQuery.hasNextPage && !eventsQuery.isFetching) void eventsQuery.fetchNextPage();
+  }
+
+  return (
+    <QueryContent query={eventsQuery}>
+      {(events) =>
+        events.length === 0 ? (
+          <EmptyState icon="history" title={t('log.emptyTitle')} message={t('log.emptyMessage')} />
+        ) : (
+          <VirtualList
+            data={events}
+            keyExtractor={(event) => event.id}
+            onRefresh={refreshSecurityData}
+            onEndReached={loadNextPage}
+            ListFooterComponent={<View className="pt-4">{eventsQuery.isFetchingNextPage && <Spinner />}</View>}
+            renderItem={({ item: event, index }) => {
+              const newerEvent = events[index - 1];
+              const isFirstOfDay = !newerEvent || !isSameDay(newerEvent.createdAt, event.createdAt);
+              return (
+                <View className="gap-2">
+                  {isFirstOfDay && <SectionCaption>{formatDayHeading(event.createdAt)}</SectionCaption>}
+                  <SecurityEventCard event={event} />
+                </View>
+              );
+            }}
+          />
+        )
+      }
+    </QueryContent>
+  );
+}
