@@ -1,45 +1,40 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useForm } from 'react-hook-form';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/button';
+import { FormSubmit } from '@/components/ui/inputs/form-submit';
 import { FormTextField } from '@/components/ui/inputs/form-text-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
-import { getErrorMessage } from '@/lib/api/errors';
-import { acceptInvite, type AcceptInvite } from '@/lib/api/generated';
+import { useRequestForm } from '@/hooks/ui/use-request-form';
+import { acceptInvite } from '@/lib/api/generated';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { showToast } from '@/stores/toast-store';
+
+const acceptInviteSchema = z.object({ inviteCode: z.string().trim().min(1) });
 
 type AcceptInviteSheetProps = { isOpen: boolean; onClose: () => void; onAccepted: (workspaceId: string) => void };
 
 function AcceptInviteForm({ onClose, onAccepted }: Omit<AcceptInviteSheetProps, 'isOpen'>) {
-  const { t } = useTranslation(['security', 'common']);
+  const { t } = useTranslation('security');
   const queryClient = useQueryClient();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(z.object({ inviteCode: z.string().trim().min(1, t('common:field.required')) })),
+  const form = useRequestForm({
+    schema: acceptInviteSchema,
     defaultValues: { inviteCode: '' },
-  });
-  const acceptance = useMutation({
-    mutationFn: (body: AcceptInvite) => acceptInvite({ body }),
-    onSuccess: async ({ data: workspace }) => {
+    fieldNameByErrorCode: { already_member: 'inviteCode', invite_expired: 'inviteCode', invite_invalid: 'inviteCode' },
+    sendRequest: async (body) => {
+      const { data: workspace } = await acceptInvite({ body });
       await queryClient.invalidateQueries({ queryKey: ['workspaces'] });
       triggerHaptic('success');
       showToast({ message: t('invites.accepted', { workspace: workspace.name }) });
       onClose();
       onAccepted(workspace.id);
     },
-    onError: (error) => setError('inviteCode', { message: getErrorMessage(error) }),
-  });
-  const submitForm = handleSubmit((values) => {
-    if (!acceptance.isPending) acceptance.mutate(values);
   });
 
   return (
     <>
       <FormTextField
-        control={control}
+        control={form.control}
         name="inviteCode"
         label={t('invites.code')}
         help={t('invites.acceptHelp')}
@@ -49,9 +44,9 @@ function AcceptInviteForm({ onClose, onAccepted }: Omit<AcceptInviteSheetProps, 
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={form.submitForm}
       />
-      <Button label={t('invites.accept')} isLoading={acceptance.isPending} onPress={submitForm} />
+      <FormSubmit form={form} label={t('invites.accept')} />
     </>
   );
 }

@@ -1,43 +1,45 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { InviteSheet } from '@/components/members/invite-sheet';
 import { RoleSelectField } from '@/components/security/role-select-field';
 import { AdminRoleWarning } from '@/components/security/roles/admin-role-warning';
-import { Button } from '@/components/ui/button';
-import { Banner } from '@/components/ui/feedback/banner';
+import { FormSubmit } from '@/components/ui/inputs/form-submit';
 import { FormTextField } from '@/components/ui/inputs/form-text-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
-import { useSecurityMutation } from '@/hooks/security/use-security-mutation';
+import { refreshSecurityData } from '@/hooks/security/use-security-mutation';
+import { useRequestForm } from '@/hooks/ui/use-request-form';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import { getErrorMessage } from '@/lib/api/errors';
-import { createInvite, type CreateInvite, type Invite } from '@/lib/api/generated';
+import { createInvite, type Invite } from '@/lib/api/generated';
+
+const inviteSchema = z.object({
+  roleId: z.string().min(1),
+  email: z
+    .string()
+    .nullable()
+    .transform((email) => email?.trim() || null)
+    .pipe(z.email().nullable()),
+});
 
 function NewInviteForm({ onCreated }: { onCreated: (invite: Invite) => void }) {
-  const { t } = useTranslation(['security', 'common']);
+  const { t } = useTranslation('security');
   const workspaceId = useSnapshot().workspace.id;
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(
-      z.object({
-        roleId: z.string().min(1, t('common:field.required')),
-        email: z
-          .string()
-          .transform((email) => email.trim() || null)
-          .pipe(z.email(t('invites.invalidEmail')).nullable()),
-      }),
-    ),
-    defaultValues: { roleId: '', email: '' },
+  const form = useRequestForm({
+    schema: inviteSchema,
+    defaultValues: { roleId: '', email: null },
+    sendRequest: async (values) => {
+      const { data: invite } = await createInvite({ body: { workspaceId, ...values } });
+      await refreshSecurityData();
+      onCreated(invite);
+    },
   });
-  const creation = useSecurityMutation(async (body: CreateInvite) => (await createInvite({ body })).data);
-  const submitForm = handleSubmit((values) => creation.mutate({ workspaceId, ...values }, { onSuccess: onCreated }));
 
   return (
     <>
       <Controller
-        control={control}
+        control={form.control}
         name="roleId"
         render={({ field: { value, onChange }, fieldState: { error } }) => (
           <>
@@ -47,7 +49,7 @@ function NewInviteForm({ onCreated }: { onCreated: (invite: Invite) => void }) {
         )}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="email"
         label={t('invites.email')}
         help={t('invites.emailHelp')}
@@ -57,8 +59,7 @@ function NewInviteForm({ onCreated }: { onCreated: (invite: Invite) => void }) {
         autoCorrect={false}
         maxLength={254}
       />
-      {creation.error && <Banner tone="danger" message={getErrorMessage(creation.error)} />}
-      <Button label={t('invites.create')} isLoading={creation.isPending} onPress={submitForm} />
+      <FormSubmit form={form} label={t('invites.create')} />
     </>
   );
 }

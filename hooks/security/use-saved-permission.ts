@@ -3,10 +3,9 @@ import { unionBy } from 'es-toolkit';
 
 import { getPermissionsQueryKey } from '@/hooks/security/use-security-queries';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import { getErrorMessage } from '@/lib/api/errors';
 import { savePermission, type Permission, type RolePermission } from '@/lib/api/generated';
 import type { PermissionChange } from '@/lib/security/permissions';
-import { showToast } from '@/stores/toast-store';
+import { showErrorToast } from '@/stores/toast-store';
 import { refreshSnapshot } from '@/stores/workspace-store';
 
 /** Saves each change immediately. The returned permission includes a change in flight, and loses it on failure. */
@@ -25,7 +24,7 @@ export function useSavedPermission(processId: string, savedPermission: RolePermi
       queryClient.setQueryData<Permission[]>(queryKey, (rows) => rows && unionBy([permission], rows, ({ id }) => id));
       if (roleId === currentMember.roleId) await refreshSnapshot();
     },
-    onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
+    onError: showErrorToast,
   });
 
   return { permission: isPending ? { ...savedPermission, ...variables } : savedPermission, changePermission: mutate };

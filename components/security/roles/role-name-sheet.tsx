@@ -1,15 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { Button } from '@/components/ui/button';
-import { FormTextField } from '@/components/ui/inputs/form-text-field';
-import { Sheet } from '@/components/ui/sheets/sheet';
-import { useSecurityMutation } from '@/hooks/security/use-security-mutation';
+import { NameSheet } from '@/components/accounts/name-sheet';
+import { refreshSecurityData } from '@/hooks/security/use-security-mutation';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import { getErrorMessage } from '@/lib/api/errors';
 import { saveRole, type Role } from '@/lib/api/generated';
 import { createId } from '@/lib/platform/ids';
 
@@ -21,55 +14,28 @@ type RoleNameSheetProps = {
   onSaved?: (roleId: string) => void;
 };
 
-function RoleNameForm({ role, onClose, onSaved }: Omit<RoleNameSheetProps, 'isOpen'>) {
+export function RoleNameSheet({ isOpen, onClose, role, onSaved }: RoleNameSheetProps) {
   const { t } = useTranslation(['security', 'common']);
   const workspaceId = useSnapshot().workspace.id;
-  // A retry after a lost response sends the same id, and so creates no second role.
-  const [roleId] = useState(() => role?.id ?? createId());
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(z.object({ name: z.string().trim().min(1, t('common:field.required')) })),
-    defaultValues: { name: role?.name ?? '' },
-  });
-  const saving = useSecurityMutation((name: string) => saveRole({ path: { roleId }, body: { workspaceId, name } }));
 
-  const submitForm = handleSubmit(({ name }) =>
-    saving.mutate(name, {
-      onSuccess: () => {
-        onClose();
-        onSaved?.(roleId);
-      },
-      onError: (error) => setError('name', { message: getErrorMessage(error) }),
-    }),
-  );
+  async function saveName(name: string) {
+    const roleId = role?.id ?? createId();
+    await saveRole({ path: { roleId }, body: { workspaceId, name } });
+    await refreshSecurityData();
+    onSaved?.(roleId);
+  }
 
   return (
-    <>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('roles.name')}
-        placeholder={t('roles.namePlaceholder')}
-        help={role ? undefined : t('roles.newHelp')}
-        maxLength={60}
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={() => submitForm()}
-      />
-      <Button
-        label={role ? t('common:actions.save') : t('roles.create')}
-        isLoading={saving.isPending}
-        onPress={submitForm}
-      />
-    </>
-  );
-}
-
-export function RoleNameSheet({ isOpen, ...formProps }: RoleNameSheetProps) {
-  const { t } = useTranslation('security');
-
-  return (
-    <Sheet isOpen={isOpen} onClose={formProps.onClose} title={t(formProps.role ? 'roles.rename' : 'roles.new')}>
-      <RoleNameForm {...formProps} />
-    </Sheet>
+    <NameSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(role ? 'roles.rename' : 'roles.new')}
+      subtitle={role ? undefined : t('roles.newHelp')}
+      label={t('roles.name')}
+      placeholder={t('roles.namePlaceholder')}
+      submitLabel={role ? t('common:actions.save') : t('roles.create')}
+      initialName={role?.name}
+      saveName={saveName}
+    />
   );
 }

@@ -8,9 +8,8 @@ import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow, SwitchRow } from '@/components/ui/lists/list-row';
 import { useSecurityMutation } from '@/hooks/security/use-security-mutation';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import { getErrorMessage } from '@/lib/api/errors';
 import { saveRole, type Role } from '@/lib/api/generated';
-import { showToast } from '@/stores/toast-store';
+import { showErrorToast } from '@/stores/toast-store';
 
 export function RoleSettings({ role }: { role: Role }) {
   const { t } = useTranslation('security');
@@ -23,7 +22,7 @@ export function RoleSettings({ role }: { role: Role }) {
 
   async function changeAdmin(isAdmin: boolean) {
     if (!(await confirmAdminChange(snapshot, { roleId: role.id, level: 'workspace', isAdmin }))) return;
-    adminChange.mutate(isAdmin, { onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }) });
+    adminChange.mutate(isAdmin, { onError: showErrorToast });
   }
 
   return (

@@ -1,16 +1,13 @@
 """The workspace in which every RequestCase runs. Its parts are created on first use."""
 
 from functools import cached_property
-from io import BytesIO
-from uuid import uuid4
-
-from PIL import Image
 
 from formlane.access.rules import Scope
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.workflows.definitions import Action, Transition
 from tests.access.request_case import Level
 from tests.support.factory import EXPENSE_FIELDS, EXPENSE_TRANSITIONS, build_expense_steps
+from tests.support.images import upload_attachment
 from tests.support.records import submit_record, update_record
 
 # The hidden field has the sentinel in its key, label, default, current value and previous value, and in a condition.
@@ -27,12 +24,6 @@ TRANSITIONS = [
     Transition("manager", Action.APPROVE, "director", f'{HIDDEN_KEY} CONTAINS "{SENTINEL}"'),
     *EXPENSE_TRANSITIONS,
 ]
-
-
-def build_image():
-    output = BytesIO()
-    Image.new("RGB", (8, 8)).save(output, "PNG")
-    return output.getvalue()
 
 
 class Scenario:
@@ -82,9 +73,7 @@ class Scenario:
 
     @cached_property
     def attachment_id(self):
-        attachment_id = str(uuid4())
-        self.owner.client.put(f"/api/attachments/{attachment_id}?workspaceId={self.workspace.id}", data=build_image())
-        return attachment_id
+        return upload_attachment(self.owner)
 
     @cached_property
     def record(self):

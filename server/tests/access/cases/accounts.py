@@ -3,8 +3,8 @@ import re
 from werkzeug.security import generate_password_hash
 
 from tests.access.request_case import Level, RequestCase
-from tests.access.scenario import build_image
 from tests.support.credentials import EMAIL, NEW_PASSWORD, PASSWORD
+from tests.support.images import build_photo
 
 
 def create_credentials(scenario):
@@ -23,7 +23,7 @@ def create_password_reset(scenario):
 
 
 def upload_avatar(scenario):
-    avatar_url = scenario.owner.client.put("/api/account/avatar", data=build_image()).json["avatarUrl"]
+    avatar_url = scenario.owner.client.put("/api/account/avatar", data=build_photo()).json["avatarUrl"]
     return {"avatarId": avatar_url.rpartition("/")[2]}
 
 
@@ -46,7 +46,7 @@ CASES = [
             "newPassword": NEW_PASSWORD,
         },
     ),
-    RequestCase("replaceAvatar", Level.ACCOUNT, body=lambda _: build_image()),
+    RequestCase("replaceAvatar", Level.ACCOUNT, body=lambda _: build_photo()),
     RequestCase("deleteAvatar", Level.ACCOUNT),
     RequestCase("getAvatar", Level.ACCOUNT, path=upload_avatar),
 ]

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from tests.access.request_case import Level, RequestCase
-from tests.access.scenario import build_image
+from tests.support.images import build_photo
 
 
 def get_receipt_path(scenario):
@@ -9,7 +9,7 @@ def get_receipt_path(scenario):
 
 
 CASES = [
-    RequestCase("putAttachment", Level.MEMBER, path=lambda _: {"attachmentId": uuid4()}, body=lambda _: build_image()),
+    RequestCase("putAttachment", Level.MEMBER, path=lambda _: {"attachmentId": uuid4()}, body=lambda _: build_photo()),
     RequestCase("getAttachment", Level.PARTICIPANT, path=get_receipt_path),
     RequestCase("getAttachmentThumbnail", Level.PARTICIPANT, path=get_receipt_path),
 ]

@@ -19,4 +19,8 @@ CASES = [
         reference="permissions",
     ),
     RequestCase("checkCondition", Level.PROCESS_ADMIN, body=lambda _: {"condition": "amount > 500"}),
+    RequestCase("simulateWorkflow", Level.PROCESS_ADMIN, body=lambda _: {"values": {}, "actions": ["approve"]}),
+    RequestCase("replayRecords", Level.PROCESS_ADMIN),
+    RequestCase("countOutdatedRecords", Level.PROCESS_ADMIN),
+    RequestCase("moveOutdatedRecords", Level.PROCESS_ADMIN, body=lambda _: {"stepMapping": {"manager": "manager"}}),
 ]
