@@ -20,6 +20,5 @@ export type Tone = keyof typeof TONES;
 /** Style objects, because NativeWind remounts a view that gains a `shadow-*` class after its first render. */
 export const SHADOWS = {
   raised: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },
-  soft: { boxShadow: '0 6px 20px rgba(17, 24, 28, 0.07)' },
   floating: { boxShadow: '0 6px 16px rgba(0, 0, 0, 0.2)' },
 } as const;

@@ -8,6 +8,7 @@ import type {
   Process,
   ProcessAccess,
   ProcessRecord,
+  Session,
   WorkflowVersion,
   WorkspaceSnapshot,
 } from '@/lib/api/generated';
@@ -30,6 +31,17 @@ export const TIMESTAMP = '2027-01-06T09:12:00Z';
 
 const ADMIN_ACCESS: ProcessAccess = { create: true, read: 'all', edit: 'all', act: true, admin: true };
 const NO_ACCESS: ProcessAccess = { create: false, read: 'none', edit: 'none', act: false, admin: false };
+
+export function buildSession(): Session {
+  const user = {
+    id: USER_ID,
+    email: 'maya@example.com',
+    displayName: 'Maya Okafor',
+    avatarUrl: null,
+    createdAt: TIMESTAMP,
+  };
+  return { token: 'token', user };
+}
 
 export function buildMember(overrides: Partial<MemberProfile> = {}): MemberProfile {
   return {

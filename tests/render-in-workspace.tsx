@@ -9,7 +9,7 @@ import { connectApiClient, useAuthStore } from '@/stores/auth-store';
 import { startSync } from '@/stores/sync/start-sync';
 import { syncClient, syncNow } from '@/stores/sync/sync-client';
 import { openWorkspace } from '@/stores/workspace-store';
-import { buildSnapshot, TIMESTAMP } from '@/tests/factories';
+import { buildSession, buildSnapshot } from '@/tests/factories';
 import { renderRoutes } from '@/tests/render';
 
 type RenderOptions = { server?: FakeApiServer; initialUrl?: string };
@@ -26,11 +26,11 @@ afterEach(() => {
 /** Signs the snapshot's member in, opens the workspace and syncs it with `server`. */
 export async function signInToWorkspace(server: FakeApiServer) {
   const { currentMember, workspace } = server.snapshot;
-  const profile = { email: 'maya@example.com', displayName: 'Maya Okafor', avatarUrl: null, createdAt: TIMESTAMP };
+  const { token, user } = buildSession();
 
   stopSync?.();
   connectApiClient(server.adapter);
-  useAuthStore.setState({ status: 'signedIn', token: 'token', user: { id: currentMember.userId, ...profile } });
+  useAuthStore.setState({ status: 'signedIn', token, user: { ...user, id: currentMember.userId } });
   stopSync = startSync();
   await openWorkspace(workspace.id);
   await syncNow();

@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/theme';
 
 const FEATURES = [
-  { key: 'submit', icon: 'edit-note', tone: 'info', className: 'mr-11' },
-  { key: 'route', icon: 'alt-route', tone: 'accent', className: 'mx-[22px]' },
-  { key: 'approve', icon: 'task-alt', tone: 'success', className: 'ml-11' },
+  { key: 'submit', icon: 'edit-note', tone: 'info', className: 'mr-7' },
+  { key: 'route', icon: 'alt-route', tone: 'accent', className: 'mx-3.5' },
+  { key: 'approve', icon: 'task-alt', tone: 'success', className: 'ml-7' },
 ] as const;
 
 const ENTER_TIMING = { duration: 420, easing: Easing.out(Easing.cubic) };
@@ -39,7 +39,7 @@ export function FeatureCards() {
     <View className="gap-2.5">
       {FEATURES.map(({ key, icon, tone, className }, index) => (
         <StaggeredEntry key={key} index={index}>
-          <Card style={SHADOWS.soft} className={`flex-row items-center gap-3 py-3 ${className}`}>
+          <Card style={SHADOWS.floating} className={`flex-row items-center gap-3 py-3 ${className}`}>
             <IconTile icon={icon} tone={tone} size="large" />
             <View className="flex-1">
               <Text variant="bodyMedium">{t(`features.${key}.title`)}</Text>

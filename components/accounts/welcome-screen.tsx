@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FeatureCards } from '@/components/accounts/feature-cards';
+import { FeatureIllustration } from '@/components/accounts/feature-illustration';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { Screen } from '@/components/ui/layout/screen';
@@ -22,14 +22,12 @@ export function WelcomeScreen() {
     <Screen maxWidth="narrow">
       <View className={mergeClassNames('grow justify-center px-2 py-2', isWideLayout ? 'gap-10' : 'gap-6')}>
         <Logo />
-        <View className={mergeClassNames('justify-center gap-10', !isWideLayout && 'grow')}>
-          {!isWideLayout && <FeatureCards />}
-          <View className="gap-3">
-            <Text role="heading" variant="figure">
-              {t('welcome.title')}
-            </Text>
-            <Text tone="muted">{t('welcome.description')}</Text>
-          </View>
+        {!isWideLayout && <FeatureIllustration className="-mx-2 grow" />}
+        <View className="gap-3">
+          <Text role="heading" variant="figure">
+            {t('welcome.title')}
+          </Text>
+          <Text tone="muted">{t('welcome.description')}</Text>
         </View>
         <View className="gap-3">
           {signOutReason === 'unauthorized' && <Banner message={t('welcome.sessionEnded')} />}

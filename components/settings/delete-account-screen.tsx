@@ -10,10 +10,12 @@ import { Screen } from '@/components/ui/layout/screen';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
 import { refreshWorkspaceList, useWorkspaceList } from '@/hooks/workspaces/use-workspace-list';
+import { eraseUnsentWork } from '@/lib/accounts/erase-unsent-work';
 import { getErrorMessage } from '@/lib/api/errors';
 import { deleteAccount } from '@/lib/api/generated';
 import { endSession, useAuthStore } from '@/stores/auth-store';
 import { confirmAction } from '@/stores/confirmation-store';
+import { usePendingChangeStore } from '@/stores/pending-change-store';
 import { openWorkspace } from '@/stores/workspace-store';
 
 const CONSEQUENCES = [
@@ -28,8 +30,14 @@ export function DeleteAccountScreen() {
   const userId = useAuthStore((state) => state.user?.id);
   const { data: workspaces = [] } = useWorkspaceList();
   const ownedWorkspaces = workspaces.filter((workspace) => workspace.ownerId === userId);
+  const unsentEntries = usePendingChangeStore((state) => state.entries);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => deleteAccount().then(() => endSession('accountDeleted')),
+    async mutationFn(deletedUserId: string) {
+      const attachmentIds = unsentEntries.flatMap((entry) => entry.attachmentIds);
+      await deleteAccount();
+      await eraseUnsentWork(deletedUserId, attachmentIds);
+      await endSession('accountDeleted');
+    },
     // The user may have become the owner of a workspace since the list was loaded.
     onError: () => void refreshWorkspaceList(),
   });
@@ -41,7 +49,7 @@ export function DeleteAccountScreen() {
       confirmLabel: t('deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) mutate();
+    if (isConfirmed && userId) mutate(userId);
   }
 
   async function showWorkspaceSettings(workspaceId: string) {
@@ -65,6 +73,9 @@ export function DeleteAccountScreen() {
       }
     >
       {error && <Banner tone="danger" message={getErrorMessage(error)} onRetry={confirmDeletion} />}
+      {unsentEntries.length > 0 && (
+        <Banner tone="warning" message={t('deletion.unsentChanges', { count: unsentEntries.length })} />
+      )}
       <ListGroup>
         {CONSEQUENCES.map(({ key, icon, tone }) => (
           <ListRow

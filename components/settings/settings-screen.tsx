@@ -16,6 +16,7 @@ import { useAccount } from '@/hooks/accounts/use-account';
 import { updateAccount } from '@/lib/api/generated';
 import { setCurrentUser, signOut } from '@/stores/auth-store';
 import { confirmAction } from '@/stores/confirmation-store';
+import { usePendingChangeStore } from '@/stores/pending-change-store';
 
 async function saveDisplayName(displayName: string) {
   const { data: user } = await updateAccount({ body: { displayName } });
@@ -30,9 +31,10 @@ export function SettingsScreen() {
   if (!user) return null;
 
   async function confirmSignOut() {
+    const unsentChangeCount = usePendingChangeStore.getState().entries.length;
     const isConfirmed = await confirmAction({
       title: t('signOut.confirmTitle'),
-      message: t('signOut.message'),
+      message: unsentChangeCount > 0 ? t('signOut.unsentChanges', { count: unsentChangeCount }) : t('signOut.message'),
       confirmLabel: t('signOut.action'),
     });
     if (isConfirmed) await signOut();

@@ -1,5 +1,4 @@
-import { Redirect } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/ui/feedback/error-state';
@@ -7,6 +6,7 @@ import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
 import { OfflineState } from '@/components/ui/feedback/offline-state';
 import { SkeletonList } from '@/components/ui/feedback/skeleton';
 import { Screen } from '@/components/ui/layout/screen';
+import { WorkspaceListRedirect } from '@/components/workspaces/workspace-list-redirect';
 import { SnapshotContext } from '@/hooks/workspaces/use-snapshot';
 import { syncNow, useSyncStatusStore } from '@/stores/sync/sync-client';
 import { closeWorkspace, useWorkspaceStore } from '@/stores/workspace-store';
@@ -26,8 +26,10 @@ function MissingSnapshotState() {
 export function WorkspaceGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation('sync');
   const { workspaceId, snapshot, isLoaded } = useWorkspaceStore();
+  const [wasWorkspaceOpen, setWasWorkspaceOpen] = useState(false);
+  if (workspaceId && !wasWorkspaceOpen) setWasWorkspaceOpen(true);
 
-  if (isLoaded && !workspaceId) return <Redirect href="/workspaces" />;
+  if (isLoaded && !workspaceId) return <WorkspaceListRedirect shouldReturn={!wasWorkspaceOpen} />;
 
   if (!snapshot) {
     return (

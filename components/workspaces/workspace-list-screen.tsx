@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/layout/screen';
 import { WorkspaceList } from '@/components/workspaces/workspace-list';
 import { refreshWorkspaceList, useWorkspaceList } from '@/hooks/workspaces/use-workspace-list';
+import { isAppPath } from '@/lib/accounts/link-paths';
 import { createWorkspace } from '@/lib/api/generated';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { openWorkspace } from '@/stores/workspace-store';
@@ -22,13 +23,14 @@ async function addWorkspace(name: string) {
 export function WorkspaceListScreen() {
   const { t } = useTranslation(['workspaces', 'common', 'settings']);
   const router = useRouter();
+  const { next } = useLocalSearchParams();
   const query = useWorkspaceList();
   const [openSheet, setOpenSheet] = useState<'create' | 'join' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   function showWorkspace(workspaceId: string) {
     void openWorkspace(workspaceId);
-    router.dismissTo('/');
+    router.dismissTo(isAppPath(next) ? next : '/');
   }
 
   const footer = (

@@ -6,6 +6,7 @@ import { closeRemovedWorkspace, refreshWorkspaceList } from '@/hooks/workspaces/
 import { leaveWorkspace, renameWorkspace, transferOwnership } from '@/lib/api/generated';
 import { getMemberName, getRoleName } from '@/lib/snapshots/names';
 import { confirmAction } from '@/stores/confirmation-store';
+import { usePendingChangeStore } from '@/stores/pending-change-store';
 import { showErrorToast, showToast } from '@/stores/toast-store';
 import { refreshSnapshot } from '@/stores/workspace-store';
 
@@ -47,9 +48,15 @@ export function useWorkspaceActions() {
   }
 
   async function confirmLeave() {
+    const unsentEntries = usePendingChangeStore
+      .getState()
+      .entries.filter((entry) => entry.workspaceId === workspace.id);
     const isConfirmed = await confirmAction({
       title: t('leave.confirmTitle', { name: workspace.name }),
-      message: t('leave.confirmMessage'),
+      message:
+        unsentEntries.length > 0
+          ? t('leave.unsentChanges', { count: unsentEntries.length })
+          : t('leave.confirmMessage'),
       confirmLabel: t('leave.submit'),
       isDestructive: true,
     });

@@ -8,3 +8,8 @@ export function getDeferredPath(url: string | null): string | null {
   const path = url.replace(LINK_PREFIX_PATTERN, '/');
   return SIGNED_OUT_PATH_PATTERN.test(path) ? null : path;
 }
+
+/** Excludes an address on another origin, which a crafted link could pass as a route parameter. */
+export function isAppPath(value: unknown): value is string {
+  return typeof value === 'string' && /^\/[a-z]/.test(value);
+}

@@ -13,4 +13,6 @@ export const getRecordPrefix = (owner: WorkspaceOwner) => `${getWorkspacePrefix(
 
 // Unsent work, which sign-out keeps.
 export const getQueuePrefix = (userId: string) => `queue/${userId}/`;
-export const getDraftPrefix = ({ userId, workspaceId }: WorkspaceOwner) => `drafts/${userId}/${workspaceId}/`;
+export const getAccountDraftPrefix = (userId: string) => `drafts/${userId}/`;
+export const getDraftPrefix = ({ userId, workspaceId }: WorkspaceOwner) =>
+  `${getAccountDraftPrefix(userId)}${workspaceId}/`;

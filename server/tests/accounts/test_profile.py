@@ -4,9 +4,11 @@ import pytest
 from PIL import Image
 from sqlalchemy import select
 
+from formlane.access.rules import Scope
 from formlane.core.database import db
 from formlane.core.models import Base
 from tests.support.credentials import EMAIL, PASSWORD, get_error, sign_in
+from tests.support.records import submit_record
 
 
 @pytest.fixture
@@ -93,6 +95,16 @@ def test_deleted_account_remains_as_a_former_member(member, owner):
 
     profile = get_member_profile(owner, member.user)
     assert (profile["displayName"], profile["status"], profile["isDeleted"]) == ("Deleted user", "removed", True)
+
+
+def test_records_of_a_deleted_account_are_kept(factory, workspace, member, owner):
+    process = factory.create_process(workspace)
+    factory.create_permission(member.role, process, create=True, read=Scope.OWN)
+    record = submit_record(member, process, title="Taxi")
+
+    member.client.delete("/api/account")
+
+    assert owner.client.get(f"/api/records/{record['id']}").json["values"] == {"title": "Taxi"}
 
 
 def test_email_of_a_deleted_account_can_register_again(client, member):

@@ -1,13 +1,11 @@
-from io import BytesIO
-from uuid import uuid4
-
 import pytest
-from PIL import Image
 from sqlalchemy import select
 
 from formlane.core.database import db
 from formlane.core.models import Base
 from tests.support.credentials import get_error
+from tests.support.images import upload_attachment
+from tests.support.records import submit_record
 
 ACCOUNT_TABLE_NAMES = {"users", "auth_sessions", "avatars", "password_reset_codes", "pending_emails"}
 
@@ -27,13 +25,6 @@ def transfer_ownership(actor, user):
 
 def delete_workspace(actor, name="Facilities"):
     return actor.client.delete(get_url(actor), query_string={"name": name})
-
-
-def upload_attachment(actor):
-    buffer = BytesIO()
-    Image.new("RGB", (8, 8)).save(buffer, "PNG")
-    url = f"/api/attachments/{uuid4()}?workspaceId={actor.membership.workspace_id}"
-    assert actor.client.put(url, data=buffer.getvalue()).status_code == 204
 
 
 def is_deleted_with_workspace(table):
@@ -87,7 +78,9 @@ def test_deletion_requires_the_exact_name(owner):
 
 
 def test_deletion_leaves_only_account_rows(app, factory, workspace, owner, admin):
-    factory.create_permission(admin.role, factory.create_process(workspace))
+    process = factory.create_process(workspace)
+    factory.create_permission(admin.role, process)
+    submit_record(owner, process, title="Taxi")
     upload_attachment(owner)
     transfer_ownership(owner, admin.user)
 

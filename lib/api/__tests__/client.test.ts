@@ -1,0 +1,78 @@
+import { FakeApiError, FakeHttpServer } from '@/dev/fake-api/fake-http-server';
+import { createApiClient } from '@/lib/api/client';
+import { getErrorMessage, parseApiError } from '@/lib/api/errors';
+import { checkHealth } from '@/lib/api/generated';
+
+function createTestClient(token: string | null) {
+  const server = new FakeHttpServer();
+  server.addRoute('GET', '/api/health', () => undefined);
+  const options = { getToken: jest.fn(() => token), onUnauthorized: jest.fn() };
+  createApiClient({ origin: 'https://formlane.example.com', adapter: server.adapter, ...options });
+  return { server, ...options };
+}
+
+const catchRequestError = () => checkHealth().catch((error: unknown) => error);
+
+test('a request has the origin, the token, the language and a timeout of 15 seconds', async () => {
+  createTestClient('token');
+
+  const { config } = await checkHealth();
+
+  expect(config).toMatchObject({
+    url: 'https://formlane.example.com/api/health',
+    timeout: 15_000,
+    headers: { Authorization: 'Bearer token', 'Accept-Language': 'en' },
+  });
+});
+
+test('a 401 for the current token is reported', async () => {
+  const { server, onUnauthorized } = createTestClient('token');
+  server.forcedError = new FakeApiError(401, 'unauthorized');
+
+  await catchRequestError();
+
+  expect(onUnauthorized).toHaveBeenCalledTimes(1);
+});
+
+test('a 401 for the token of a previous session is not reported', async () => {
+  const { server, getToken, onUnauthorized } = createTestClient('token');
+  server.forcedError = new FakeApiError(401, 'unauthorized');
+  getToken.mockReturnValueOnce('previous-token');
+
+  await catchRequestError();
+
+  expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
+test('a refused sign-in is not reported', async () => {
+  const { server, onUnauthorized } = createTestClient(null);
+  server.forcedError = new FakeApiError(401, 'invalid_credentials');
+
+  await catchRequestError();
+
+  expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
+test('a network error is not reported', async () => {
+  const { server, onUnauthorized } = createTestClient('token');
+  server.isOffline = true;
+
+  await catchRequestError();
+
+  expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
+test('parseApiError returns the status, code and details of a refusal', async () => {
+  createTestClient('token').server.forcedError = new FakeApiError(409, 'version_conflict', { version: 2 });
+
+  expect(parseApiError(await catchRequestError())).toEqual({
+    status: 409,
+    code: 'version_conflict',
+    details: { version: 2 },
+    isNetworkError: false,
+  });
+});
+
+test('getErrorMessage does not show the message of an unexpected error', () => {
+  expect(getErrorMessage(new TypeError('x is undefined'))).toBe('Something went wrong. Please try again.');
+});
