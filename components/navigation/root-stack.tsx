@@ -13,6 +13,7 @@ export function RootStack() {
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="workspaces" />
         <Stack.Screen name="(workspace)" />
+        <Stack.Screen name="sync-status" />
         <Stack.Screen name="settings/index" />
         <Stack.Screen name="settings/delete-account" />
       </Stack.Protected>

@@ -7,7 +7,7 @@ export type FieldType = FieldDef['type'];
 
 export interface FormatContext {
   formatter: Formatter;
-  snapshot: WorkspaceSnapshot;
+  snapshot: Pick<WorkspaceSnapshot, 'members'>;
 }
 
 /** A message for the Builder under each invalid attribute. */

@@ -1,5 +1,5 @@
 // In a browser, AsyncStorage uses localStorage, which holds only 5 MB.
-import { zip } from 'es-toolkit';
+import { once, zip } from 'es-toolkit';
 import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
 
 import { createExclusiveRunner } from '@/lib/platform/exclusive-runner';
@@ -10,6 +10,9 @@ const DATABASE_NAME = 'formlane';
 const withStore = createStore(DATABASE_NAME, 'values');
 const tabChannel = new BroadcastChannel(DATABASE_NAME);
 const runExclusiveInTab = createExclusiveRunner();
+
+/** Exempts the storage from eviction. Some browsers ask the user, so it waits until there is offline work. */
+const requestPersistence = once(() => void navigator.storage?.persist());
 
 function createPrefixRange(prefix: string): IDBKeyRange {
   return IDBKeyRange.bound(prefix, `${prefix}\uffff`);
@@ -26,7 +29,10 @@ export const storage: KeyValueStorage = {
       ]);
       return zip(keys.map(String), values);
     }),
-  writeEntries: (entries) => setMany(entries, withStore),
+  writeEntries(entries) {
+    if (!navigator.onLine) requestPersistence();
+    return setMany(entries, withStore);
+  },
   removeKeys: (keys) => delMany(keys, withStore),
   removeByPrefix: (prefix) =>
     withStore('readwrite', (store) => {

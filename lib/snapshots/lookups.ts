@@ -43,6 +43,9 @@ export function findRole(snapshot: WorkspaceSnapshot, roleId: OptionalId): Role 
   return snapshot.roles.find((role) => role.id === roleId);
 }
 
-export function findMember(snapshot: WorkspaceSnapshot, userId: OptionalId): MemberProfile | undefined {
+export function findMember(
+  snapshot: Pick<WorkspaceSnapshot, 'members'>,
+  userId: OptionalId,
+): MemberProfile | undefined {
   return snapshot.members.find((member) => member.userId === userId);
 }

@@ -3,7 +3,7 @@ import { i18n } from '@/lib/i18n/i18n';
 import { findMember, findRole } from '@/lib/snapshots/lookups';
 
 /** Returns a translated substitute for a deleted account or an unknown `userId`. */
-export function getMemberName(snapshot: WorkspaceSnapshot, userId: string | null | undefined): string {
+export function getMemberName(snapshot: Pick<WorkspaceSnapshot, 'members'>, userId: string | null | undefined): string {
   const member = findMember(snapshot, userId);
   if (!member) return i18n.t('sync:names.unknownMember');
   return member.isDeleted ? i18n.t('sync:names.deletedUser') : member.displayName;

@@ -33,8 +33,9 @@ export function createQueueCommands(
           ? { ...envelope, payload: { processId: entry.processId, formVersionId, values } }
           : { ...envelope, op: 'update', payload: pickChangedValues({ values, baseValues }) };
       if (change.op === 'update' && Object.keys(change.payload.values).length === 0) return null;
-      const fields = getFormFields(requireSnapshot(), formVersionId);
-      return markPending(setEntryChange({ ...entry, formVersionId }, change, fields));
+      const snapshot = requireSnapshot();
+      const definitions = { fields: getFormFields(snapshot, formVersionId), members: snapshot.members };
+      return markPending(setEntryChange({ ...entry, formVersionId }, change, definitions));
     });
   }
 
@@ -56,7 +57,7 @@ export function createQueueCommands(
     const entries = queue.store
       .getState()
       .entries.filter((entry) => entry.workspaceId === workspaceId && entry.status !== 'pending')
-      .filter((entry) => hasHiddenServerValues(entry, getVisibleKeys(entry)));
+      .filter((entry) => hasHiddenServerValues(entry, getVisibleKeys(entry)) || (isForbidden && entry.conflict));
     if (entries.length > 0)
       await updateEntries(entries, (entry) => redactEntry(entry, getVisibleKeys(entry), createId()));
   }

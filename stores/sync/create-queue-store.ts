@@ -79,7 +79,9 @@ export function createQueueStore({ storage, clock, deleteLocalAttachment }: Sync
   async function releaseAttachments(attachmentIds: string[]): Promise<void> {
     const { entries, isLoaded } = store.getState();
     if (!isLoaded) return;
-    await Promise.allSettled(difference(attachmentIds, listAttachmentIds(entries)).map(deleteLocalAttachment));
+    await Promise.allSettled(
+      difference(attachmentIds, listAttachmentIds(entries)).map((id) => deleteLocalAttachment(id)),
+    );
   }
 
   /**

@@ -36,7 +36,12 @@ export function createRecordCommands(
         lastError: null,
         conflict: null,
         conflictRevision: null,
-        labels: { processName, recordNumber, fields: getFormFields(snapshot, formVersionId) },
+        labels: {
+          processName,
+          recordNumber,
+          fields: getFormFields(snapshot, formVersionId),
+          members: snapshot.members,
+        },
       },
       change,
     );

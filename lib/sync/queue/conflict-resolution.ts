@@ -1,10 +1,19 @@
 import { omit } from 'es-toolkit';
 
-import type { PendingChange, ProcessRecord } from '@/lib/api/generated';
+import type { PendingChange, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
+import { getFormFields } from '@/lib/snapshots/lookups';
 import { setEntryChange } from '@/lib/sync/queue/entry-content';
 import { getChangeBaseValues, getChangeValues, markPending, type QueueEntry } from '@/lib/sync/queue/queue-entry';
 
 export type Resolution = 'local' | 'remote';
+
+/** Returns the field conflicts of `entry` with their definitions, in form order. */
+export function listConflictingFields(snapshot: WorkspaceSnapshot, entry: QueueEntry) {
+  return getFormFields(snapshot, entry.formVersionId).flatMap((field) => {
+    const conflict = entry.conflict?.fields.find(({ key }) => key === field.key);
+    return conflict ? { field, conflict } : [];
+  });
+}
 
 /**
  * Decides the conflict on the field `key`. The entry becomes pending with its last decision. Returns null if

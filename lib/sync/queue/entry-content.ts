@@ -1,6 +1,6 @@
 import { difference, isEqual, union } from 'es-toolkit';
 
-import type { FieldDef, PendingChange } from '@/lib/api/generated';
+import type { PendingChange } from '@/lib/api/generated';
 import { getAttachmentIds, isBlank, type FieldValues } from '@/lib/fields/values';
 import { getChangeBaseValues, getChangeValues, type QueueEntry } from '@/lib/sync/queue/queue-entry';
 
@@ -26,20 +26,21 @@ export function pickChangedValues({ values, baseValues }: ValueEdit): ValueEdit 
   };
 }
 
-/** Returns `entry` holding `change`, with the attachments that it adds and the definitions of its fields. */
+/** Returns `entry` holding `change`, with the attachments that it adds and the `definitions` that it refers to. */
 export function setEntryChange(
   entry: Omit<QueueEntry, 'change' | 'attachmentIds'>,
   change: PendingChange,
-  formFields: FieldDef[] = entry.labels.fields,
+  definitions: Pick<QueueEntry['labels'], 'fields' | 'members'> = entry.labels,
 ): QueueEntry {
   const values = getChangeValues(change);
   const keys = Object.keys(values);
-  const fields = formFields.filter((field) => keys.includes(field.key));
+  const fields = definitions.fields.filter((field) => keys.includes(field.key));
+  const members = definitions.members.filter(({ userId }) => Object.values(values).includes(userId));
   const existingAttachmentIds = getAttachmentIds(fields, getChangeBaseValues(change));
   return {
     ...entry,
     change,
     attachmentIds: difference(getAttachmentIds(fields, values), existingAttachmentIds),
-    labels: { ...entry.labels, fields },
+    labels: { ...entry.labels, fields, members },
   };
 }

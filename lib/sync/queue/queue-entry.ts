@@ -1,8 +1,8 @@
 import { isEqual, omit } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { ChangeConflict, ErrorBody, FieldDef, PendingChange } from '@/lib/api/generated';
-import { zChangeConflict, zErrorBody, zFieldDef, zPendingChange } from '@/lib/api/generated/zod.gen';
+import type { ChangeConflict, ErrorBody, FieldDef, MemberProfile, PendingChange } from '@/lib/api/generated';
+import { zChangeConflict, zErrorBody, zFieldDef, zMemberProfile, zPendingChange } from '@/lib/api/generated/zod.gen';
 import type { FieldValues } from '@/lib/fields/values';
 import { defineStorageFormat } from '@/lib/sync/storage-format';
 
@@ -28,7 +28,7 @@ export type QueueEntry = {
   /** The revision of the record whose changed values `conflict` lists. Null if it lists none. */
   conflictRevision: number | null;
   /** Copies that keep the entry readable after the member loses access to the workspace or to a field. */
-  labels: { processName: string; recordNumber: string; fields: FieldDef[] };
+  labels: { processName: string; recordNumber: string; fields: FieldDef[]; members: MemberProfile[] };
 };
 
 export const queueEntryFormat = defineStorageFormat<QueueEntry>(
@@ -49,7 +49,12 @@ export const queueEntryFormat = defineStorageFormat<QueueEntry>(
       .nullable(),
     conflict: zChangeConflict.nullable().catch(null),
     conflictRevision: z.number().nullable(),
-    labels: z.object({ processName: z.string(), recordNumber: z.string(), fields: z.array(zFieldDef) }),
+    labels: z.object({
+      processName: z.string(),
+      recordNumber: z.string(),
+      fields: z.array(zFieldDef),
+      members: z.array(zMemberProfile),
+    }),
   }),
 );
 

@@ -1,0 +1,72 @@
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ResolutionButtons } from '@/components/sync/conflicts/resolution-buttons';
+import { ComparisonTile, ValueComparison } from '@/components/sync/conflicts/value-comparison';
+import { EntryCard } from '@/components/sync/entry-card';
+import { EntryInput } from '@/components/sync/entry-input';
+import { Text } from '@/components/ui/text';
+import { useTimeLabel } from '@/hooks/sync/use-time-label';
+import type { ActionPayload, ChangeConflict, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
+import { findStep } from '@/lib/snapshots/lookups';
+import { getMemberName } from '@/lib/snapshots/names';
+import { canRepeatAction, listConflictingFields, type Resolution } from '@/lib/sync/queue/conflict-resolution';
+import type { QueueEntry } from '@/lib/sync/queue/queue-entry';
+import { discardChanges, keepAction } from '@/stores/pending-change-store';
+
+type ActionConflictCardProps = {
+  snapshot: WorkspaceSnapshot;
+  entry: QueueEntry;
+  title: string;
+  record: ProcessRecord;
+  payload: ActionPayload;
+  conflict: ChangeConflict;
+};
+
+export function ActionConflictCard({ snapshot, entry, title, record, payload, conflict }: ActionConflictCardProps) {
+  const { t } = useTranslation('sync');
+  const getTimeLabel = useTimeLabel();
+  const getStepName = (stepId: string) => findStep(snapshot, record.workflowVersionId, stepId)?.name ?? '–';
+  const changedFields = listConflictingFields(snapshot, entry);
+  const name = getMemberName(snapshot, conflict.changedBy);
+  const decision = t(`decisions.${payload.action}`);
+  const fields = changedFields.map(({ field }) => field.label).join(', ');
+
+  function resolveConflict(resolution: Resolution): Promise<void> {
+    if (resolution === 'remote') return discardChanges([entry]);
+    const decisionText = t('conflict.decisionComment', { decision, step: getStepName(payload.fromStepId) });
+    return keepAction(entry, record, compact([decisionText, payload.comment]).join('\n'));
+  }
+
+  return (
+    <EntryCard status="conflict" title={title} subtitle={t(`conflict.${conflict.reason}`, { name, fields })}>
+      {changedFields.map((changedField) => (
+        <ValueComparison
+          key={changedField.field.key}
+          snapshot={snapshot}
+          localCaption={t('conflict.seenValue')}
+          hasLabel={changedFields.length > 1}
+          {...changedField}
+        />
+      ))}
+      {changedFields.length === 0 && (
+        <View className="flex-row gap-2">
+          <ComparisonTile caption={`${t('conflict.local')} · ${getTimeLabel(entry.createdAt)}`}>
+            <Text variant="bodyStrong">
+              {t('conflict.decisionAtStep', { decision, step: getStepName(payload.fromStepId) })}
+            </Text>
+          </ComparisonTile>
+          <ComparisonTile caption={`${name} · ${getTimeLabel(conflict.changedAt)}`}>
+            <Text variant="bodyStrong">{t('conflict.currentStep', { step: getStepName(record.currentStepId) })}</Text>
+          </ComparisonTile>
+        </View>
+      )}
+      <EntryInput entry={entry} />
+      <Text variant="meta" tone="muted">
+        {t(canRepeatAction(entry.change, record) ? 'conflict.repeatHint' : 'conflict.commentHint', { decision })}
+      </Text>
+      <ResolutionButtons onResolve={resolveConflict} />
+    </EntryCard>
+  );
+}

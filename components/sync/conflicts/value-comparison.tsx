@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { EntryValue } from '@/components/sync/entry-value';
+import { Text } from '@/components/ui/text';
+import { useTimeLabel } from '@/hooks/sync/use-time-label';
+import type { FieldConflict, FieldDef, WorkspaceSnapshot } from '@/lib/api/generated';
+import { getMemberName } from '@/lib/snapshots/names';
+
+export function ComparisonTile({ caption, children }: { caption: string; children: ReactNode }) {
+  return (
+    <View className="flex-1 gap-1 rounded-field bg-inset p-3">
+      <Text variant="meta" tone="muted">
+        {caption}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+type ValueComparisonProps = {
+  snapshot: WorkspaceSnapshot;
+  field: FieldDef;
+  conflict: FieldConflict;
+  localCaption: string;
+  hasLabel: boolean;
+};
+
+/** The member's value beside the server's, with who changed it and when. */
+export function ValueComparison({ snapshot, field, conflict, localCaption, hasLabel }: ValueComparisonProps) {
+  const getTimeLabel = useTimeLabel();
+
+  return (
+    <View className="gap-2">
+      {hasLabel && <Text variant="label">{field.label}</Text>}
+      <View className="flex-row gap-2">
+        <ComparisonTile caption={localCaption}>
+          <EntryValue isEmphasized field={field} value={conflict.localValue} members={snapshot.members} />
+        </ComparisonTile>
+        <ComparisonTile
+          caption={`${getMemberName(snapshot, conflict.changedBy)} · ${getTimeLabel(conflict.changedAt)}`}
+        >
+          <EntryValue isEmphasized field={field} value={conflict.remoteValue} members={snapshot.members} />
+        </ComparisonTile>
+      </View>
+    </View>
+  );
+}

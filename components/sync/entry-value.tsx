@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { PhotoGrid } from '@/components/attachments/photo-grid';
+import { Text } from '@/components/ui/text';
+import { useFormatter } from '@/hooks/ui/use-formatter';
+import type { FieldDef, MemberProfile } from '@/lib/api/generated';
+import { formatFieldValue, getAttachmentIds } from '@/lib/fields/values';
+
+const MAX_EMPHASIZED_LENGTH = 12;
+
+type EntryValueProps = { field: FieldDef; value: unknown; members: MemberProfile[]; isEmphasized?: boolean };
+
+/** Unlike FieldValue, it needs no snapshot, so it works after removal from the workspace. */
+export function EntryValue({ field, value, members, isEmphasized = false }: EntryValueProps) {
+  const { t } = useTranslation('sync');
+  const formatter = useFormatter();
+
+  const attachmentIds = getAttachmentIds([field], { [field.key]: value });
+  if (attachmentIds.length > 0) {
+    return <PhotoGrid label={field.label} attachmentIds={attachmentIds} tileClassName="h-14 w-14" />;
+  }
+
+  const text = formatFieldValue(field, value, { formatter, snapshot: { members } });
+  const isLarge = isEmphasized && text !== '' && text.length <= MAX_EMPHASIZED_LENGTH;
+  return (
+    <Text
+      selectable
+      variant={isLarge ? 'subheading' : 'body'}
+      tone={text ? 'foreground' : 'muted'}
+      className="max-w-full"
+    >
+      {text || t('blankValue')}
+    </Text>
+  );
+}

@@ -1,0 +1,61 @@
+import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import { endSession } from '@/stores/auth-store';
+import { loadDraft, saveDraft } from '@/stores/draft-store';
+import { createRecord } from '@/stores/pending-change-store';
+import { syncNow } from '@/stores/sync/sync-client';
+import {
+  buildFormVersion,
+  buildId,
+  buildParticipantSnapshot,
+  buildSnapshot,
+  FORM_VERSION_ID,
+  OTHER_USER_ID,
+  PROCESS_ID,
+} from '@/tests/factories';
+import { signInToWorkspace } from '@/tests/sync/sign-in';
+
+jest.mock('@/lib/attachments/attachments', () => ({ clearDownloadedImages: async () => {} }));
+
+const draft = { recordId: buildId(100), formVersionId: FORM_VERSION_ID, values: { title: 'Taxi' } };
+
+let server: FakeApiServer;
+
+beforeEach(async () => {
+  server = new FakeApiServer({ snapshot: buildSnapshot() });
+  await signInToWorkspace(server);
+});
+
+it('keeps a draft across a sign-out', async () => {
+  await saveDraft(PROCESS_ID, draft);
+
+  await endSession('requested');
+  await signInToWorkspace(server);
+
+  expect(await loadDraft(PROCESS_ID)).toEqual(draft);
+});
+
+it('hides a draft from another account', async () => {
+  await saveDraft(PROCESS_ID, draft);
+
+  server.snapshot.currentMember.userId = OTHER_USER_ID;
+  await signInToWorkspace(server);
+
+  expect(await loadDraft(PROCESS_ID)).toBeNull();
+});
+
+it('ignores a draft that was submitted', async () => {
+  await saveDraft(PROCESS_ID, draft);
+
+  await createRecord({ ...draft, processId: PROCESS_ID });
+
+  expect(await loadDraft(PROCESS_ID)).toBeNull();
+});
+
+it('removes the base value of a newly hidden field', async () => {
+  await saveDraft(draft.recordId, { ...draft, baseValues: { title: 'ZEBRA' } });
+
+  server.snapshot = buildParticipantSnapshot({}, { formVersions: [buildFormVersion({ fields: [] })] });
+  await syncNow();
+
+  expect(await loadDraft(draft.recordId)).toEqual({ ...draft, baseValues: {} });
+});
