@@ -17,3 +17,7 @@ export function listAdministeredProcesses(snapshot: WorkspaceSnapshot): Process[
 export function canManageSecurity(snapshot: WorkspaceSnapshot): boolean {
   return snapshot.currentMember.isAdmin || listAdministeredProcesses(snapshot).length > 0;
 }
+
+export function canStartProcess(snapshot: WorkspaceSnapshot, process: Process): boolean {
+  return process.status === 'published' && getProcessAccess(snapshot, process.id).create;
+}

@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/ui/layout/screen';
+import { RecordListScreen } from '@/components/records/list/record-list-screen';
 
 export default function RecordsRoute() {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.records')} />;
+  return <RecordListScreen />;
 }

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { useFormatter } from '@/hooks/ui/use-formatter';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import type { FieldDef, ValueChange } from '@/lib/api/generated';
+import { formatFieldValue } from '@/lib/fields/values';
+
+/** The old and the new value of each field that an edit changed, in the order of the form. */
+export function ValueChanges({ fields, changes }: { fields: FieldDef[]; changes: ValueChange[] }) {
+  const context = { snapshot: useSnapshot(), formatter: useFormatter() };
+
+  return fields.map((field) => {
+    const change = changes.find(({ key }) => key === field.key);
+    if (!change) return null;
+    const oldText = formatFieldValue(field, change.oldValue, context);
+
+    return (
+      <View key={field.key} className="mt-1 rounded-field bg-inset px-2.5 py-2">
+        <Text variant="meta" tone="muted">
+          {field.label}
+        </Text>
+        <Text variant="label">
+          <Text variant="label" tone="muted" className={oldText ? 'font-normal line-through' : undefined}>
+            {oldText || '–'}
+          </Text>
+          {` → ${formatFieldValue(field, change.newValue, context) || '–'}`}
+        </Text>
+      </View>
+    );
+  });
+}

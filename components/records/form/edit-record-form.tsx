@@ -1,0 +1,68 @@
+import { difference, pick } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LoadedDraft } from '@/components/records/form/draft-loader';
+import { RecordForm } from '@/components/records/form/record-form';
+import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
+import { Screen } from '@/components/ui/layout/screen';
+import { useFormatter } from '@/hooks/ui/use-formatter';
+import { useGoBack } from '@/hooks/ui/use-go-back';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { getEditableFieldKeys } from '@/lib/access/record-access';
+import { getErrorCodeMessage } from '@/lib/api/errors';
+import type { LocalRecord } from '@/lib/records/local-record';
+import { getRecordTitle } from '@/lib/records/presentation/titles';
+import { startEdit } from '@/lib/records/start-edit';
+import { getFormFields } from '@/lib/snapshots/lookups';
+import { getChangeBaseValues, getChangeValues, type QueueEntry } from '@/lib/sync/queue/queue-entry';
+import { replaceFailedChange, updateRecord } from '@/stores/pending-change-store';
+
+type EditRecordFormProps = LoadedDraft & {
+  record: LocalRecord;
+  /** A refused `update`, which this form corrects and replaces. */
+  failedEntry?: QueueEntry;
+};
+
+export function EditRecordForm({ record, failedEntry, storedDraft, ...formProps }: EditRecordFormProps) {
+  const { t } = useTranslation(['records', 'common']);
+  const snapshot = useSnapshot();
+  const formatter = useFormatter();
+  const goBack = useGoBack(`/records/${record.id}`);
+  const failedEdit = failedEntry && {
+    values: getChangeValues(failedEntry.change),
+    baseValues: getChangeBaseValues(failedEntry.change),
+  };
+  // Captured when editing starts. If the record is approved meanwhile, the server refuses and the input is kept.
+  const [editableKeys] = useState(() => getEditableFieldKeys(snapshot, record));
+  const [edit] = useState(() => startEdit(record.values, editableKeys, storedDraft ?? failedEdit));
+
+  if (editableKeys.length === 0) {
+    return (
+      <Screen back={{ onPress: goBack }}>
+        <ForbiddenState message={getErrorCodeMessage('record_not_editable')} />
+      </Screen>
+    );
+  }
+
+  // A field that becomes hidden leaves the form, which must not count as clearing it.
+  const visibleKeys = getFormFields(snapshot, record.formVersionId).map((field) => field.key);
+  const baseValues = pick(edit.baseValues, visibleKeys);
+
+  return (
+    <RecordForm
+      {...formProps}
+      overline={t('form.editing')}
+      title={getRecordTitle(record, { snapshot, formatter })}
+      initialDraft={{ recordId: record.id, formVersionId: record.formVersionId, values: edit.values, baseValues }}
+      readOnlyKeys={difference(visibleKeys, editableKeys)}
+      submitLabel={t('common:actions.save')}
+      storeValues={(values) =>
+        failedEntry
+          ? replaceFailedChange(failedEntry, { values, baseValues })
+          : updateRecord(record, { values, baseValues })
+      }
+      onStored={goBack}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LoadedDraft } from '@/components/records/form/draft-loader';
+import { RecordForm } from '@/components/records/form/record-form';
+import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
+import { Screen } from '@/components/ui/layout/screen';
+import { useGoBack } from '@/hooks/ui/use-go-back';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { canStartProcess, getProcessAccess } from '@/lib/access/process-access';
+import { getErrorCodeMessage } from '@/lib/api/errors';
+import { getDefaultValues, type FieldValues } from '@/lib/fields/values';
+import { createId } from '@/lib/platform/ids';
+import { findProcess, getFormFields } from '@/lib/snapshots/lookups';
+import { getChangeValues, type QueueEntry } from '@/lib/sync/queue/queue-entry';
+import { createRecord, replaceFailedChange } from '@/stores/pending-change-store';
+import { showToast } from '@/stores/toast-store';
+
+type NewRecordFormProps = LoadedDraft & {
+  processId: string;
+  /** A refused `create`, which this form corrects and replaces. */
+  failedEntry?: QueueEntry;
+};
+
+export function NewRecordForm({ processId, failedEntry, storedDraft, ...formProps }: NewRecordFormProps) {
+  const { t } = useTranslation('records');
+  const router = useRouter();
+  const goBack = useGoBack('/records');
+  const snapshot = useSnapshot();
+  const [recordId] = useState(() => storedDraft?.recordId ?? createId());
+  const process = findProcess(snapshot, processId);
+
+  if (!process?.currentFormVersionId || !canStartProcess(snapshot, process)) {
+    return (
+      <Screen back={{ fallbackHref: '/records' }}>
+        <ForbiddenState
+          message={process?.status === 'archived' ? getErrorCodeMessage('process_archived') : undefined}
+        />
+      </Screen>
+    );
+  }
+
+  const formVersionId = process.currentFormVersionId;
+  const firstValues = failedEntry
+    ? getChangeValues(failedEntry.change)
+    : getDefaultValues(getFormFields(snapshot, formVersionId), snapshot.currentMember.userId);
+
+  /** Returns the id of the record to open, if the member should see it next. */
+  async function storeValues(values: FieldValues): Promise<string | undefined> {
+    if (failedEntry) {
+      await replaceFailedChange(failedEntry, { values, formVersionId });
+      return undefined;
+    }
+    const createdId = await createRecord({ recordId, processId, formVersionId, values });
+    return getProcessAccess(snapshot, processId).read === 'none' ? undefined : createdId;
+  }
+
+  function leaveForm(createdId: string | undefined) {
+    if (createdId) return router.replace({ pathname: '/records/[recordId]', params: { recordId: createdId } });
+    showToast({ message: t('form.submitted') });
+    goBack();
+  }
+
+  return (
+    <RecordForm
+      {...formProps}
+      title={process.name}
+      initialDraft={{ recordId, formVersionId, values: storedDraft?.values ?? firstValues }}
+      submitLabel={t('form.submit')}
+      storeValues={storeValues}
+      onStored={leaveForm}
+    />
+  );
+}

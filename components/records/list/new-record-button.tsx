@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProcessIcon } from '@/components/processes/process-icon';
+import { FloatingButton } from '@/components/ui/floating-button';
+import { OptionSheet } from '@/components/ui/sheets/option-sheet';
+import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
+import type { Process } from '@/lib/api/generated';
+
+/** Opens the form of one of `processes`, and asks which if there are several. */
+export function NewRecordButton({ processes }: { processes: Process[] }) {
+  const { t } = useTranslation('records');
+  const { startRecord } = useProcessNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function startProcess(processId: string | undefined) {
+    const process = processes.find(({ id }) => id === processId);
+    if (process) startRecord(process);
+  }
+
+  return (
+    <>
+      <FloatingButton
+        label={t('list.newRecord')}
+        onPress={() => (processes.length === 1 ? startProcess(processes[0]?.id) : setIsOpen(true))}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('list.chooseProcess')}
+        options={processes.map((process) => ({
+          value: process.id,
+          label: process.name,
+          leading: <ProcessIcon process={process} />,
+        }))}
+        value={null}
+        onChange={startProcess}
+      />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DueBadge } from '@/components/records/due-badge';
+import { Badge } from '@/components/ui/badge';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import type { LocalRecord } from '@/lib/records/local-record';
+import { findStep } from '@/lib/snapshots/lookups';
+
+const STATUS_STYLES = {
+  open: { tone: 'info' },
+  done: { tone: 'success', icon: 'check' },
+  rejected: { tone: 'danger', icon: 'close' },
+} as const;
+
+const SYNC_STATUS_STYLES = {
+  pending: { tone: 'neutral', icon: 'cloud-upload' },
+  conflict: { tone: 'warning', icon: 'call-split' },
+  failed: { tone: 'danger', icon: 'error' },
+} as const;
+
+export function StepBadge({ record, label }: { record: LocalRecord; label?: string }) {
+  const { t } = useTranslation('records');
+  const step = findStep(useSnapshot(), record.workflowVersionId, record.currentStepId);
+
+  if (record.isNextStepUnknown) return <Badge label={t('nextStepUnknown')} />;
+  return <Badge label={label ?? step?.name ?? t(`statuses.${record.status}`)} {...STATUS_STYLES[record.status]} />;
+}
+
+type RecordBadgesProps = {
+  record: LocalRecord;
+  /** Replaces the name of the current step. */
+  stepLabel?: string;
+};
+
+export function RecordBadges({ record, stepLabel }: RecordBadgesProps) {
+  const { t } = useTranslation('records');
+  const { dueAt, syncStatus } = record;
+
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      <StepBadge record={record} label={stepLabel} />
+      {dueAt && !record.deleted && !syncStatus && <DueBadge dueAt={dueAt} />}
+      {syncStatus && <Badge label={t(`syncStatuses.${syncStatus}`)} {...SYNC_STATUS_STYLES[syncStatus]} />}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { compact } from 'es-toolkit';
+import { View } from 'react-native';
+
+import { ProcessIcon } from '@/components/processes/process-icon';
+import { DueBadge } from '@/components/records/due-badge';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useRecordNavigation } from '@/hooks/records/use-record-navigation';
+import { useFormatter } from '@/hooks/ui/use-formatter';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import type { LocalRecord } from '@/lib/records/local-record';
+import { getRecordTitle } from '@/lib/records/presentation/titles';
+import { findProcess, findStep } from '@/lib/snapshots/lookups';
+
+/** A record in two lines, for a ListGroup. */
+export function RecordRow({ record }: { record: LocalRecord }) {
+  const snapshot = useSnapshot();
+  const formatter = useFormatter();
+  const { openRecord } = useRecordNavigation();
+  const process = findProcess(snapshot, record.processId);
+  const step = findStep(snapshot, record.workflowVersionId, record.currentStepId);
+
+  return (
+    <Pressable onPress={() => openRecord(record.id)} className="min-h-14 flex-row items-center gap-3 px-3.5 py-2">
+      <ProcessIcon process={process} size="medium" />
+      <View className="flex-1">
+        <Text variant="secondary" numberOfLines={1} className="font-medium">
+          {getRecordTitle(record, { snapshot, formatter })}
+        </Text>
+        <Text variant="meta" tone="muted" numberOfLines={1}>
+          {compact([record.recordNumber || process?.name, step?.name]).join(' · ')}
+        </Text>
+      </View>
+      {record.dueAt && <DueBadge dueAt={record.dueAt} isShort />}
+    </Pressable>
+  );
+}
