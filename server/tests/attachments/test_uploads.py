@@ -83,6 +83,16 @@ def test_content_that_is_not_an_accepted_image_is_refused(owner, content):
     assert (response.status_code, response.json["code"]) == (422, "image_invalid")
 
 
+def test_photo_with_damaged_metadata_is_refused(owner):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: ROTATE_CLOCKWISE_ORIENTATION, ExifTags.Base.Make: "Maker"})
+    text_tag, numeric_tag = (tag.to_bytes(2) for tag in (ExifTags.Base.Make, ExifTags.Base.ImageWidth))
+
+    response = put_attachment(owner, build_photo(exif=exif.tobytes().replace(text_tag, numeric_tag)))
+
+    assert (response.status_code, response.json["code"]) == (422, "image_invalid")
+
+
 def test_image_may_exceed_the_limit_for_json_bodies(owner):
     assert put_attachment(owner, build_photo() + bytes(6 * 1024 * 1024)).status_code == 204
 

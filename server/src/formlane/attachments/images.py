@@ -40,7 +40,10 @@ def decode_image(content: bytes, max_edge_length: int) -> Image.Image:
             source.draft(None, (max_edge_length, max_edge_length))
             ImageOps.exif_transpose(source, in_place=True)
             image = source.convert("RGBA" if source.has_transparency_data else "RGB")
-    except (OSError, SyntaxError, ValueError) as error:
+    except PayloadTooLargeError:
+        raise
+    # On damaged input Pillow raises not only OSError, but also IndexError, TypeError, struct.error and others.
+    except Exception as error:
         message = f"The content is not a complete image in one of the formats {', '.join(ACCEPTED_FORMATS)}"
         raise ValidationError(message, ErrorCode.IMAGE_INVALID) from error
     image.thumbnail((max_edge_length, max_edge_length))
