@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 /** An APP1 segment with one Exif tag, Orientation = 6: the stored pixels are displayed rotated clockwise. */
 const ORIENTATION_SEGMENT = Buffer.from(

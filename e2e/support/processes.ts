@@ -41,6 +41,18 @@ export async function buildExpenseWorkflow(workspace: TestWorkspace): Promise<Wo
   };
 }
 
+/** One step without conditions, which suits any form. */
+export async function buildReviewWorkflow(workspace: TestWorkspace): Promise<WorkflowDefinition> {
+  const assigneeRoleId = await findOrCreateRole(workspace, 'Builder');
+  return {
+    steps: [
+      { id: 'review', name: 'Review', assigneeRoleId, actions: ['approve'] },
+      { id: 'approved', name: 'Approved', terminal: true },
+    ],
+    transitions: [{ fromStepId: 'review', action: 'approve', toStepId: 'approved' }],
+  };
+}
+
 /** Creates "Expense claim" unless `options` say otherwise. The workflow starts at its first step. */
 export async function createDraftProcess(workspace: TestWorkspace, options: ProcessOptions = {}): Promise<TestProcess> {
   const { name = 'Expense claim', fields = EXPENSE_FIELDS } = options;
