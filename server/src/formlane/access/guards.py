@@ -3,6 +3,8 @@
 from typing import Protocol, TypeVar
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from formlane.access.members import find_member
 from formlane.access.reader import set_reader
 from formlane.access.rules import Member, can_read_record
@@ -10,9 +12,23 @@ from formlane.accounts.authentication import get_current_user_id
 from formlane.attachments.models import Attachment
 from formlane.core.database import db
 from formlane.core.errors import ForbiddenError
+from formlane.members.models import Membership, MembershipStatus
 from formlane.processes.models import Process
 from formlane.records.models import Record
-from formlane.workspaces.change_counter import lock_change_counter
+from formlane.workspaces.models import ChangeCounter
+
+# Because of the join, a caller outside the workspace cannot block its writers.
+MEMBER_COUNTER_LOCK_STATEMENT = (
+    select(ChangeCounter)
+    .join(Membership, Membership.workspace_id == ChangeCounter.workspace_id)
+    .where(
+        Membership.workspace_id == bindparam("workspace_id"),
+        Membership.user_id == bindparam("user_id"),
+        Membership.status == MembershipStatus.ACTIVE,
+    )
+    .with_for_update(of=ChangeCounter)
+    .execution_options(populate_existing=True)
+)
 
 
 class WorkspaceEntity(Protocol):
@@ -35,10 +51,18 @@ def require_member(workspace_id: UUID) -> Member:
     return member
 
 
+def require_locked_counter(workspace_id: UUID) -> ChangeCounter:
+    """Lock the change counter if the caller is a member of the workspace."""
+    parameters = {"workspace_id": workspace_id, "user_id": get_current_user_id()}
+    counter = db.session.scalar(MEMBER_COUNTER_LOCK_STATEMENT, parameters)
+    if counter is None:
+        raise build_unavailable_error("Workspace", workspace_id)
+    return counter
+
+
 def require_locked_member(workspace_id: UUID) -> Member:
     """Lock the change counter and then load the caller, whose rights may have been revoked during the wait."""
-    require_member(workspace_id)
-    lock_change_counter(workspace_id)
+    require_locked_counter(workspace_id)
     return require_member(workspace_id)
 
 

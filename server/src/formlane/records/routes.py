@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from formlane.access.guards import require_member, require_record
+from formlane.access.guards import require_locked_counter, require_member, require_record
 from formlane.core.api import Blueprint
 from formlane.records.definitions import RecordData
 from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort
@@ -10,7 +10,6 @@ from formlane.records.queries.schemas import RecordPageSchema, RecordQuerySchema
 from formlane.records.schemas import ProcessRecordSchema
 from formlane.records.writes import operations
 from formlane.records.writes.batch import Author, open_record_batch
-from formlane.workspaces.change_counter import lock_change_counter
 
 blueprint = Blueprint("records")
 
@@ -38,7 +37,7 @@ def get_record(record_id: UUID) -> RecordData:
 def restore_record(record_id: UUID) -> RecordData:
     """Undo the deletion of a record. For admins of its process."""
     _, stored_record = require_record(record_id)
-    counter = lock_change_counter(stored_record.workspace_id)
-    author = Author(require_member(stored_record.workspace_id))
+    counter = require_locked_counter(stored_record.workspace_id)
+    member = require_member(stored_record.workspace_id)
     with open_record_batch(counter, record_ids=[record_id]) as batch:
-        return operations.restore_record(batch, author, record_id)
+        return operations.restore_record(batch, Author(member), record_id)

@@ -4,7 +4,7 @@ from uuid import UUID
 from apispec import APISpec
 from flask import Flask, request
 
-from formlane.access.guards import require_member
+from formlane.access.guards import require_locked_counter, require_member
 from formlane.core.api import Api, Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.sync import service
@@ -17,7 +17,6 @@ from formlane.sync.schemas import (
     FeedPageSchema,
     FeedQuerySchema,
 )
-from formlane.workspaces.change_counter import lock_change_counter
 
 CHANGES_SCHEMA = {"type": "array", "items": "PendingChange", "maxItems": MAX_CHANGE_COUNT}
 
@@ -47,10 +46,8 @@ blueprint = SyncBlueprint("sync")
 @blueprint.response(200, ChangeResultSchema(many=True))
 def sync_changes(workspace_id: UUID) -> list[service.ChangeResult]:
     """Apply queued changes in order. There is one result for each change."""
-    require_member(workspace_id)
     changes = parse_changes(request.get_data())
-    counter = lock_change_counter(workspace_id)
-    # The member's permissions may have changed while the request waited for the lock.
+    counter = require_locked_counter(workspace_id)
     return service.sync_changes(counter, require_member(workspace_id), changes)
 
 

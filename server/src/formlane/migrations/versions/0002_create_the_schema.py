@@ -328,13 +328,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted"),
     )
     op.create_index(
-        "ix_records_open",
-        "records",
-        ["workspace_id", "updated_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'open'"),
-    )
-    op.create_index(
         op.f("ix_records_process_id_updated_at_id"), "records", ["process_id", "updated_at", "id"], unique=False
     )
     op.create_index(
@@ -362,6 +355,12 @@ def upgrade() -> None:
         op.f("ix_records_workspace_id_created_at_id"), "records", ["workspace_id", "created_at", "id"], unique=False
     )
     op.create_index(
+        op.f("ix_records_workspace_id_current_step_id_process_id"),
+        "records",
+        ["workspace_id", "current_step_id", "process_id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_records_workspace_id_due_at_id"), "records", ["workspace_id", "due_at", "id"], unique=False
     )
     op.create_index(
@@ -369,6 +368,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_records_workspace_id_sequence_number"), "records", ["workspace_id", "sequence_number"], unique=True
+    )
+    op.create_index(
+        op.f("ix_records_workspace_id_status_updated_at_id"),
+        "records",
+        ["workspace_id", "status", "updated_at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_records_workspace_id_updated_at_id"), "records", ["workspace_id", "updated_at", "id"], unique=False
@@ -504,9 +509,11 @@ def downgrade() -> None:
     op.drop_table("workflows")
     op.drop_table("workflow_versions")
     op.drop_index(op.f("ix_records_workspace_id_updated_at_id"), table_name="records")
+    op.drop_index(op.f("ix_records_workspace_id_status_updated_at_id"), table_name="records")
     op.drop_index(op.f("ix_records_workspace_id_sequence_number"), table_name="records")
     op.drop_index(op.f("ix_records_workspace_id_record_number"), table_name="records")
     op.drop_index(op.f("ix_records_workspace_id_due_at_id"), table_name="records")
+    op.drop_index(op.f("ix_records_workspace_id_current_step_id_process_id"), table_name="records")
     op.drop_index(op.f("ix_records_workspace_id_created_at_id"), table_name="records")
     op.drop_index(
         op.f("ix_records_values"),
@@ -524,7 +531,6 @@ def downgrade() -> None:
         postgresql_with={"gin_pending_list_limit": 512},
     )
     op.drop_index(op.f("ix_records_process_id_updated_at_id"), table_name="records")
-    op.drop_index("ix_records_open", table_name="records", postgresql_where=sa.text("status = 'open'"))
     op.drop_index("ix_records_deleted", table_name="records", postgresql_where=sa.text("deleted"))
     op.drop_index(
         op.f("ix_records_assignee_ids"),

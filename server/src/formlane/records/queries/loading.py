@@ -15,6 +15,7 @@ from formlane.records.models import HistoryEntry, Record
 
 RECORD_TABLE = get_table(Record)
 HISTORY_TABLE = get_table(HistoryEntry)
+RECORD_COLUMN_NAMES = [field.name for field in dataclasses.fields(RecordData) if field.name != "history"]
 
 HISTORY_JSON = func.json_agg(aggregate_order_by(HISTORY_TABLE.table_valued(), HISTORY_TABLE.c.revision))
 HISTORY_SUBQUERY = (
@@ -25,7 +26,7 @@ HISTORY_SUBQUERY = (
 
 # The columns are in the order of RecordData's attributes.
 RECORDS_STATEMENT = select(
-    *(RECORD_TABLE.c[field.name] for field in dataclasses.fields(RecordData) if field.name != "history"),
+    *(RECORD_TABLE.c[name] for name in RECORD_COLUMN_NAMES),
     type_coerce(HISTORY_SUBQUERY, TypedJson(list[HistoryEntryData])).label("history"),
 )
 RECORDS_BY_ID_STATEMENT = RECORDS_STATEMENT.where(RECORD_TABLE.c.id == any_(bindparam("record_ids")))

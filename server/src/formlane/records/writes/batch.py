@@ -107,7 +107,7 @@ def open_record_batch(
 ) -> Iterator[RecordBatch]:
     """Load a batch, and save it when the block ends without an exception. The caller commits.
 
-    `counter` comes from `lock_change_counter`. `record_ids` names every record that the block changes or creates,
+    This transaction has locked `counter`. `record_ids` names every record that the block changes or creates,
     and `form_version_ids` the form versions of the new ones.
     """
     records = load_records_by_id(record_ids)

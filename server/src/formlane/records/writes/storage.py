@@ -1,6 +1,5 @@
 """The statements behind a RecordBatch. Their number does not depend on the size of the batch."""
 
-import dataclasses
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from typing import Any
@@ -17,12 +16,11 @@ from formlane.outbox.models import OutboxEvent
 from formlane.processes.models import Process
 from formlane.records.definitions import HistoryEntryData, RecordData
 from formlane.records.models import HistoryEntry, Record
+from formlane.records.queries.loading import RECORD_COLUMN_NAMES
 from formlane.search.documents import LINE_SEPARATOR, build_search_document
 from formlane.workflows.models import WorkflowVersion
 
 TableRow = dict[str, Any]
-
-RECORD_COLUMN_NAMES = [field.name for field in dataclasses.fields(RecordData) if field.name != "history"]
 
 DEFINITIONS_STATEMENT = (
     select(Process, FormVersion, WorkflowVersion)
