@@ -10,7 +10,8 @@ import { useRecordNavigation } from '@/hooks/records/use-record-navigation';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { LocalRecord } from '@/lib/records/local-record';
-import { getRecordAmount, getRecordTitle } from '@/lib/records/presentation/titles';
+import { getRecordAmount } from '@/lib/records/presentation/amount';
+import { getRecordTitle } from '@/lib/records/record-title';
 import { findProcess } from '@/lib/snapshots/lookups';
 import { getMemberName } from '@/lib/snapshots/names';
 
@@ -26,7 +27,7 @@ export const RecordCard = memo(function RecordCard({ record, timestamp }: Record
   const formatter = useFormatter();
   const { openRecord } = useRecordNavigation();
   const process = findProcess(snapshot, record.processId);
-  const amount = getRecordAmount(record, { snapshot, formatter });
+  const amount = getRecordAmount(snapshot, record, formatter);
   const details = [
     record.recordNumber || process?.name,
     record.submitterId === snapshot.currentMember.userId ? t('you') : getMemberName(snapshot, record.submitterId),
@@ -39,7 +40,7 @@ export const RecordCard = memo(function RecordCard({ record, timestamp }: Record
       <View className="flex-1 gap-0.5">
         <View className="flex-row gap-3">
           <Text variant="bodyMedium" numberOfLines={2} className="flex-1">
-            {getRecordTitle(record, { snapshot, formatter })}
+            {getRecordTitle(snapshot, record)}
           </Text>
           {amount ? <Text variant="bodyMedium">{amount}</Text> : null}
         </View>

@@ -16,12 +16,11 @@ import type { LoadedRecord } from '@/components/records/record-loader';
 import { Banner } from '@/components/ui/feedback/banner';
 import { Screen } from '@/components/ui/layout/screen';
 import { SectionCaption } from '@/components/ui/section-caption';
-import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { canActOnRecord, isAssignee } from '@/lib/access/record-access';
 import { getErrorCodeMessage, getErrorMessage } from '@/lib/api/errors';
 import { describeActionOutcome } from '@/lib/records/presentation/action-outcome';
-import { getRecordTitle } from '@/lib/records/presentation/titles';
+import { getRecordTitle } from '@/lib/records/record-title';
 import { findProcess, findStep, getFormFields } from '@/lib/snapshots/lookups';
 import type { Action } from '@/lib/workflows/actions';
 import { showToast } from '@/stores/toast-store';
@@ -29,11 +28,10 @@ import { showToast } from '@/stores/toast-store';
 export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
   const { t } = useTranslation('records');
   const snapshot = useSnapshot();
-  const formatter = useFormatter();
   const [actionRequest, setActionRequest] = useState<ActionRequest>();
   const [isActionSheetOpen, setIsActionSheetOpen] = useState(false);
 
-  const title = getRecordTitle(record, { snapshot, formatter });
+  const title = getRecordTitle(snapshot, record);
   const canAct = canActOnRecord(snapshot, record) && !record.isNextStepUnknown;
   const actions = canAct ? (findStep(snapshot, record.workflowVersionId, record.currentStepId)?.actions ?? []) : [];
 

@@ -6,13 +6,12 @@ import type { LoadedDraft } from '@/components/records/form/draft-loader';
 import { RecordForm } from '@/components/records/form/record-form';
 import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
 import { Screen } from '@/components/ui/layout/screen';
-import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getEditableFieldKeys } from '@/lib/access/record-access';
 import { getErrorCodeMessage } from '@/lib/api/errors';
 import type { LocalRecord } from '@/lib/records/local-record';
-import { getRecordTitle } from '@/lib/records/presentation/titles';
+import { getRecordTitle } from '@/lib/records/record-title';
 import { startEdit } from '@/lib/records/start-edit';
 import { getFormFields } from '@/lib/snapshots/lookups';
 import { getChangeBaseValues, getChangeValues, type QueueEntry } from '@/lib/sync/queue/queue-entry';
@@ -27,7 +26,6 @@ type EditRecordFormProps = LoadedDraft & {
 export function EditRecordForm({ record, failedEntry, storedDraft, ...formProps }: EditRecordFormProps) {
   const { t } = useTranslation(['records', 'common']);
   const snapshot = useSnapshot();
-  const formatter = useFormatter();
   const goBack = useGoBack(`/records/${record.id}`);
   const failedEdit = failedEntry && {
     values: getChangeValues(failedEntry.change),
@@ -53,7 +51,7 @@ export function EditRecordForm({ record, failedEntry, storedDraft, ...formProps 
     <RecordForm
       {...formProps}
       overline={t('form.editing')}
-      title={getRecordTitle(record, { snapshot, formatter })}
+      title={getRecordTitle(snapshot, record)}
       initialDraft={{ recordId: record.id, formVersionId: record.formVersionId, values: edit.values, baseValues }}
       readOnlyKeys={difference(visibleKeys, editableKeys)}
       submitLabel={t('common:actions.save')}

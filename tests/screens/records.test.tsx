@@ -1,0 +1,150 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import RecordsRoute from '@/app/(workspace)/(tabs)/records';
+import RecordRoute from '@/app/(workspace)/records/[recordId]';
+import EditRecordRoute from '@/app/(workspace)/records/[recordId]/edit';
+import FilteredRecordsRoute from '@/app/(workspace)/records/list';
+import NewRecordRoute from '@/app/(workspace)/records/new';
+import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import { storage } from '@/lib/platform/storage';
+import { loadDraft } from '@/stores/draft-store';
+import { syncNow } from '@/stores/sync/sync-client';
+import {
+  buildId,
+  buildParticipantSnapshot,
+  buildRecord,
+  buildSnapshot,
+  buildWorkflowVersion,
+  PROCESS_ID,
+} from '@/tests/factories';
+import { selectOption } from '@/tests/pickers';
+import { renderRoutesInWorkspace } from '@/tests/render-in-workspace';
+
+const ROUTES = {
+  'records/index': RecordsRoute,
+  'records/list': FilteredRecordsRoute,
+  'records/new': NewRecordRoute,
+  'records/[recordId]/index': RecordRoute,
+  'records/[recordId]/edit': EditRecordRoute,
+};
+const NEW_RECORD_URL = `/records/new?processId=${PROCESS_ID}`;
+const record = buildRecord();
+
+async function openUrl(initialUrl: string, { snapshot = buildSnapshot(), records = [record] } = {}) {
+  const server = new FakeApiServer({ snapshot, records });
+  await renderRoutesInWorkspace(ROUTES, { server, initialUrl });
+  return server;
+}
+
+async function pressButton(name: string) {
+  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('record list', () => {
+  it('invites a submission when it is empty', async () => {
+    await openUrl('/records', { records: [] });
+
+    expect(await screen.findByText('No records yet – tap + to submit')).toBeOnTheScreen();
+  });
+
+  it('offers no new record to a role that cannot create one', async () => {
+    await openUrl('/records', { snapshot: buildParticipantSnapshot({ read: 'all' }) });
+
+    await screen.findByText('Flights to Lisbon');
+    expect(screen.queryByRole('button', { name: 'New record' })).toBeNull();
+  });
+
+  it('filters by status', async () => {
+    await openUrl('/records');
+
+    await selectOption('Status', 'Done');
+
+    expect(await screen.findByText('No matching records')).toBeOnTheScreen();
+  });
+
+  it('falls back to all records for a malformed filter parameter', async () => {
+    await openUrl('/records/list?filter=%7B');
+
+    await screen.findByText('Flights to Lisbon');
+    expect(screen).toHavePathname('/records');
+  });
+});
+
+describe('record form', () => {
+  it('sends the typed values to the server', async () => {
+    const server = await openUrl(NEW_RECORD_URL, { records: [] });
+
+    fireEvent.changeText(await screen.findByLabelText(/Title/), 'Taxi');
+    fireEvent.changeText(screen.getByLabelText(/Amount/), '18.5');
+    await pressButton('Submit');
+
+    await waitFor(() =>
+      expect(server.records.listRecords()).toMatchObject([{ values: { title: 'Taxi', amount: 18.5 } }]),
+    );
+  });
+
+  it('stores a draft while the field keeps the focus', async () => {
+    await openUrl(NEW_RECORD_URL);
+
+    fireEvent.changeText(await screen.findByLabelText(/Title/), 'Tax');
+
+    await screen.findByText('Draft saved');
+    expect(await loadDraft(PROCESS_ID)).toMatchObject({ values: { title: 'Tax' } });
+  });
+
+  it('stays open with its values if the device cannot store the change', async () => {
+    await openUrl(`/records/${record.id}/edit`);
+    fireEvent.changeText(await screen.findByLabelText(/Title/), 'Flights to Porto');
+    jest.spyOn(storage, 'writeEntries').mockRejectedValue(new Error('Disk full'));
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/could not save your change/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Flights to Porto')).toBeOnTheScreen();
+  });
+
+  it('has no input for a locked field', async () => {
+    const snapshot = buildParticipantSnapshot({ read: 'all', edit: 'all' });
+    await openUrl(`/records/${record.id}/edit`, { snapshot, records: [{ ...record, lockedFieldKeys: ['amount'] }] });
+
+    await screen.findByDisplayValue('Flights to Lisbon');
+    expect(screen.queryByDisplayValue('800')).toBeNull();
+  });
+});
+
+describe('record detail', () => {
+  it('records an approval with its comment', async () => {
+    const server = await openUrl(`/records/${record.id}`);
+
+    await pressButton('Approve');
+    fireEvent.changeText(await screen.findByLabelText('Comment (optional)'), 'Agreed');
+    await pressButton('Approve');
+    await act(syncNow);
+
+    expect(server.records.listRecords()[0].history.at(-1)).toMatchObject({ action: 'approve', comment: 'Agreed' });
+  });
+
+  it('refuses an action that matches no transition', async () => {
+    const snapshot = buildSnapshot({ workflowVersions: [buildWorkflowVersion({ transitions: [] })] });
+    await openUrl(`/records/${record.id}`, { snapshot });
+
+    await pressButton('Approve');
+
+    expect(await screen.findByText('No route for this action')).toBeOnTheScreen();
+  });
+
+  it('shows no action to a member who is not the assignee', async () => {
+    await openUrl(`/records/${record.id}`, { snapshot: buildParticipantSnapshot({ read: 'all', act: true }) });
+
+    await screen.findByText('History');
+    expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  });
+
+  it('reports an unknown record as unavailable', async () => {
+    await openUrl(`/records/${buildId(404)}`);
+
+    expect(await screen.findByText('Not available to you')).toBeOnTheScreen();
+  });
+});
