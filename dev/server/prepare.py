@@ -1,7 +1,9 @@
-"""Creates and migrates the development database, then prints how to open the app."""
+"""Creates and migrates the development database, loads the demo once, and prints how to open the app."""
 
 from flask_migrate import upgrade
 
+from dev.demo.load import load_demo_if_empty
+from dev.demo.logins import format_logins
 from dev.server.app import create_dev_app
 from dev.server.settings import load_dev_settings
 from dev.server.storage import connect_to_redis, create_database_if_missing
@@ -10,6 +12,8 @@ INSTRUCTIONS = """
 Formlane is starting.
   On a phone:    join this computer's network and scan the QR code below with Expo Go (SDK 57).
   In a browser:  {public_url}
+
+{logins}
 """
 
 
@@ -20,7 +24,8 @@ def main() -> None:
     app = create_dev_app()
     with app.app_context():
         upgrade()
-    print(INSTRUCTIONS.format(public_url=settings.public_url))
+    load_demo_if_empty(app)
+    print(INSTRUCTIONS.format(public_url=settings.public_url, logins=format_logins()))
 
 
 if __name__ == "__main__":

@@ -1,0 +1,23 @@
+from datetime import timedelta
+
+import time_machine
+from flask import Flask
+from sqlalchemy import select
+
+from dev.demo.records import create_records
+from dev.demo.workspace import create_workspace
+from formlane.accounts.models import User
+from formlane.core.clock import get_current_time
+from formlane.core.database import db
+
+WORKSPACE_AGE = timedelta(days=21)
+
+
+def load_demo_if_empty(app: Flask) -> None:
+    with app.app_context():
+        if db.session.scalar(select(User.id).limit(1)):
+            return
+    now = get_current_time()
+    with time_machine.travel(now - WORKSPACE_AGE):
+        workspace = create_workspace(app)
+    create_records(workspace, now)
