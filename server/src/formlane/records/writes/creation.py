@@ -8,8 +8,6 @@ from formlane.access.guards import build_unavailable_error
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.errors import ErrorCode, ValidationError
-from formlane.expressions.definitions import get_referenced_keys
-from formlane.expressions.parser import parse_expression
 from formlane.forms.definitions import FieldValues
 from formlane.forms.field_types import are_values_equal, is_blank
 from formlane.forms.models import FormVersion
@@ -21,6 +19,7 @@ from formlane.records.writes.steps import enter_step
 from formlane.records.writes.values import check_values, check_values_size, get_visible_fields, resolve_references
 from formlane.workflows.definitions import get_step
 from formlane.workflows.models import WorkflowVersion
+from formlane.workflows.routing import get_condition_keys
 
 REPLACED_FORM_VERSION_LIFETIME = timedelta(days=30)
 
@@ -60,12 +59,7 @@ def check_process_status(process: Process, queued_at: datetime | None) -> None:
 def check_form_version(form_version: FormVersion, workflow_version: WorkflowVersion) -> None:
     if form_version.replaced_at is None:
         return
-    condition_keys = {
-        key
-        for transition in workflow_version.transitions
-        if transition.condition
-        for key in get_referenced_keys(parse_expression(transition.condition))
-    }
+    condition_keys = get_condition_keys(workflow_version.transitions)
     is_expired = form_version.replaced_at + REPLACED_FORM_VERSION_LIFETIME < get_current_time()
     if is_expired or not condition_keys <= {field.key for field in form_version.fields}:
         raise ValidationError(
