@@ -1,7 +1,12 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const sharedConfig = {
-  moduleNameMapper: { '\\.css$': '<rootDir>/tests/mocks/stylesheet.ts', '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/tests/mocks/stylesheet.ts',
+    '^@/(.*)$': '<rootDir>/$1',
+    // The entry point that Metro uses for iOS and Android. Babel finds no worklets in the CommonJS build.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
+  },
   modulePathIgnorePatterns: ['<rootDir>/server/.venv', '<rootDir>/dist'],
   setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
   transformIgnorePatterns,
