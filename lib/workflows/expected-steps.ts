@@ -1,8 +1,7 @@
 import type { Step, WorkflowVersion } from '@/lib/api/generated';
+import type { FieldValues } from '@/lib/fields/values';
 import { getForwardAction } from '@/lib/workflows/actions';
 import { selectTransition } from '@/lib/workflows/select-transition';
-
-type Values = Readonly<Record<string, unknown>>;
 
 export type ExpectedSteps = {
   steps: Step[];
@@ -12,7 +11,7 @@ export type ExpectedSteps = {
 };
 
 /** Returns the path of a record with `values` through `currentStepId`, assuming that nobody rejects it from there. */
-export function getExpectedSteps(version: WorkflowVersion, currentStepId: string, values: Values): ExpectedSteps {
+export function getExpectedSteps(version: WorkflowVersion, currentStepId: string, values: FieldValues): ExpectedSteps {
   let stepIds = followForwardActions(version, version.startStepId, values);
   if (!stepIds.includes(currentStepId)) {
     const remainingIds = followForwardActions(version, currentStepId, values);
@@ -23,7 +22,7 @@ export function getExpectedSteps(version: WorkflowVersion, currentStepId: string
   return { steps, currentIndex: stepIds.indexOf(currentStepId), isComplete: Boolean(steps.at(-1)?.terminal) };
 }
 
-function followForwardActions(version: WorkflowVersion, firstStepId: string, values: Values): string[] {
+function followForwardActions(version: WorkflowVersion, firstStepId: string, values: FieldValues): string[] {
   const stepIds: string[] = [];
   let stepId: string | undefined = firstStepId;
   while (stepId !== undefined && !stepIds.includes(stepId)) {
@@ -33,7 +32,7 @@ function followForwardActions(version: WorkflowVersion, firstStepId: string, val
   return stepIds;
 }
 
-function findNextStepId(version: WorkflowVersion, stepId: string, values: Values): string | undefined {
+function findNextStepId(version: WorkflowVersion, stepId: string, values: FieldValues): string | undefined {
   const step = version.steps.find(({ id }) => id === stepId);
   const action = step && getForwardAction(step);
   const selection = action && selectTransition(version, stepId, action, values);

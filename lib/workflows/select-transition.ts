@@ -3,6 +3,7 @@ import { union } from 'es-toolkit';
 import type { PublishedTransition, WorkflowVersion } from '@/lib/api/generated';
 import { evaluateExpression } from '@/lib/expressions/evaluate-expression';
 import { getReferencedKeys } from '@/lib/expressions/referenced-keys';
+import type { FieldValues } from '@/lib/fields/values';
 import type { Action } from '@/lib/workflows/actions';
 
 export type TransitionSelection =
@@ -17,7 +18,7 @@ export function selectTransition(
   workflowVersion: WorkflowVersion,
   stepId: string,
   action: Action,
-  values: Readonly<Record<string, unknown>>,
+  values: FieldValues,
 ): TransitionSelection {
   let readFieldKeys: string[] = [];
   for (const transition of workflowVersion.transitions) {

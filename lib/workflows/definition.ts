@@ -1,0 +1,45 @@
+import type { Expression, Step, Transition, WorkflowDraft } from '@/lib/api/generated';
+import { i18n } from '@/lib/i18n/i18n';
+
+export const MAX_STEP_COUNT = 50;
+
+/** `expression` is the syntax tree of `condition`, if that parses. A default transition has neither. */
+export type Condition = { condition?: string | null; expression?: Expression | null };
+
+export type EditableTransition = Transition & Condition;
+
+/** The part of a workflow that the editor changes. */
+export type WorkflowDefinition = { startStepId: string | null; steps: Step[]; transitions: EditableTransition[] };
+
+export function attachExpression(draft: WorkflowDraft, transition: Transition): EditableTransition {
+  const { condition } = transition;
+  const isParsed = condition && Object.hasOwn(draft.expressionsByCondition, condition);
+  return { ...transition, expression: isParsed ? draft.expressionsByCondition[condition] : null };
+}
+
+export function getDefinition(draft: WorkflowDraft): WorkflowDefinition {
+  const transitions = draft.transitions.map((transition) => attachExpression(draft, transition));
+  return { startStepId: draft.startStepId, steps: draft.steps, transitions };
+}
+
+export function getStepName(steps: readonly Step[], stepId: string | null | undefined): string {
+  return steps.find(({ id }) => id === stepId)?.name ?? i18n.t('workflows:steps.deletedName');
+}
+
+export function listStepOptions(steps: readonly Step[]): { value: string; label: string }[] {
+  return steps.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+export function listTransitions(definition: WorkflowDefinition, stepId: string): EditableTransition[] {
+  return definition.transitions.filter(({ fromStepId }) => fromStepId === stepId);
+}
+
+/** Tells whether both transitions are candidates for the same action at the same step. */
+export function haveSameTrigger(left: Pick<Transition, 'fromStepId' | 'action'>, right: Transition): boolean {
+  return left.fromStepId === right.fromStepId && left.action === right.action;
+}
+
+/** Transitions have no id. Two with the same key are interchangeable. */
+export function getTransitionKey({ fromStepId, action, toStepId, condition }: Transition): string {
+  return JSON.stringify([fromStepId, action, toStepId, condition ?? null]);
+}
