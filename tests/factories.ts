@@ -9,6 +9,7 @@ import type {
   ProcessAccess,
   ProcessRecord,
   Session,
+  WorkflowDraft,
   WorkflowVersion,
   WorkspaceSnapshot,
 } from '@/lib/api/generated';
@@ -109,6 +110,24 @@ export function buildWorkflowVersion(overrides: Partial<WorkflowVersion> = {}): 
       { ...transition, action: 'reject', toStepId: 'rejected' },
     ],
     publishedAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+/** The steps and transitions of `buildWorkflowVersion`, without issues. */
+export function buildWorkflowDraft(overrides: Partial<WorkflowDraft> = {}): WorkflowDraft {
+  const { processId, startStepId, steps, transitions } = buildWorkflowVersion();
+  return {
+    id: buildId(10),
+    processId,
+    revision: 1,
+    startStepId,
+    steps,
+    transitions: transitions.map(({ fromStepId, action, toStepId }) => ({ fromStepId, action, toStepId })),
+    publishedAt: null,
+    issues: [],
+    expressionsByCondition: {},
+    hasUnpublishedChanges: true,
     ...overrides,
   };
 }

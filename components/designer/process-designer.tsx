@@ -8,13 +8,16 @@ import type { FormDesignerHandle } from '@/components/designer/form-designer';
 import { FormTab } from '@/components/designer/form-tab';
 import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
 import { Screen } from '@/components/ui/layout/screen';
+import { WorkflowTab } from '@/components/workflows/workflow-tab';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getProcessAccess } from '@/lib/access/process-access';
 import type { Process } from '@/lib/api/generated';
 import { findProcess } from '@/lib/snapshots/lookups';
 
 /** The tabs after Form. */
-const TABS: { name: DesignerTabName; Component: ComponentType<{ process: Process }> }[] = [];
+const TABS: { name: DesignerTabName; Component: ComponentType<{ process: Process }> }[] = [
+  { name: 'workflow', Component: WorkflowTab },
+];
 
 const TAB_NAMES: DesignerTabName[] = ['form', ...TABS.map((tab) => tab.name)];
 

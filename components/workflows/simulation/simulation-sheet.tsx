@@ -1,0 +1,91 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FieldForm } from '@/components/fields/field-form';
+import { ActionButtons } from '@/components/records/detail/action-buttons';
+import { QueryContent } from '@/components/security/query-content';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { SectionCaption } from '@/components/ui/section-caption';
+import { Sheet } from '@/components/ui/sheets/sheet';
+import { useEditorContext } from '@/components/workflows/editor-context';
+import { SimulationTimeline } from '@/components/workflows/simulation/simulation-timeline';
+import { useFieldForm } from '@/hooks/fields/use-field-form';
+import { useDebouncedValue } from '@/hooks/ui/use-debounced-value';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { simulateWorkflow } from '@/lib/api/generated';
+import { getReferencedKeys } from '@/lib/expressions/referenced-keys';
+import { getDefaultValues } from '@/lib/fields/values';
+import type { Action } from '@/lib/workflows/actions';
+
+const SIMULATION_DELAY_MS = 250;
+
+export function SimulationSheet() {
+  const { t } = useTranslation(['workflows', 'records']);
+  const { currentMember } = useSnapshot();
+  const { process, fields, draft, sheet, closeSheet } = useEditorContext();
+  const conditionKeys = Object.values(draft.expressionsByCondition).flatMap(getReferencedKeys);
+  const conditionFields = fields.filter(({ key }) => conditionKeys.includes(key));
+  const [actions, setActions] = useState<Action[]>([]);
+  const [values, setValues] = useState(() => getDefaultValues(conditionFields, currentMember.userId));
+  const form = useFieldForm({
+    fields: conditionFields,
+    initialValues: values,
+    onValuesChange: setValues,
+    isTemporary: true,
+  });
+
+  const body = { actions, values: useDebouncedValue(values, SIMULATION_DELAY_MS) };
+  const query = useQuery({
+    queryKey: ['workflow-simulation', process.id, draft.revision, body],
+    queryFn: async () => ({
+      ...(await simulateWorkflow({ path: { processId: process.id }, body })).data,
+      values: body.values,
+    }),
+    enabled: sheet.isOpen,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  const currentStep = draft.steps.find(({ id }) => id === query.data?.currentStepId);
+  // Changed values can end the path before the last of `actions`.
+  const takenActions = query.data?.actions.filter(({ transition }) => transition).map(({ action }) => action) ?? [];
+
+  const footer = currentStep?.terminal ? (
+    <Button variant="tinted" icon="replay" label={t('simulation.restart')} onPress={() => setActions([])} />
+  ) : (
+    <View className="flex-row items-center gap-2.5">
+      <IconButton
+        icon="undo"
+        label={t('simulation.undo')}
+        isDisabled={actions.length === 0}
+        onPress={() => setActions(actions.slice(0, Math.max((query.data?.actions.length ?? 0) - 1, 0)))}
+      />
+      <View className="flex-1">
+        <ActionButtons
+          actions={currentStep?.actions ?? []}
+          onPress={(action) => setActions([...takenActions, action])}
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <Sheet
+      isOpen={sheet.isOpen}
+      onClose={closeSheet}
+      title={t('simulation.title')}
+      subtitle={t('simulation.subtitle')}
+      footer={footer}
+    >
+      {conditionFields.length > 0 && <FieldForm form={form} fields={conditionFields} />}
+      <View className="gap-2">
+        <SectionCaption>{t('simulation.path')}</SectionCaption>
+        <QueryContent query={query}>
+          {(simulation) => <SimulationTimeline simulation={simulation} values={simulation.values} />}
+        </QueryContent>
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,110 @@
+import { compact, sortBy, uniqBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { DragHandle } from '@/components/ui/lists/sortable-list';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useEditorContext } from '@/components/workflows/editor-context';
+import { TransitionSummary } from '@/components/workflows/transitions/transition-summary';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import type { Step } from '@/lib/api/generated';
+import { getRoleName } from '@/lib/snapshots/names';
+import { mergeClassNames } from '@/lib/ui/class-names';
+import { listTransitions } from '@/lib/workflows/definition';
+import { isBlocking, type DescribedIssue } from '@/lib/workflows/issues';
+
+function IssueMessage({ issue }: { issue: DescribedIssue }) {
+  const tone = isBlocking(issue) ? 'danger' : 'warning';
+
+  return (
+    <View className="flex-row gap-1.5 pb-1.5">
+      <View className="pt-0.5">
+        <Icon name={isBlocking(issue) ? 'error' : 'info'} size={14} tone={tone} />
+      </View>
+      <Text variant="meta" tone={tone} className="flex-1 font-medium">
+        {issue.message}
+      </Text>
+    </View>
+  );
+}
+
+type StepCardProps = { step: Step; issues: DescribedIssue[]; isHighlighted: boolean };
+
+export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
+  const { t } = useTranslation('workflows');
+  const snapshot = useSnapshot();
+  const { definition, openSheet } = useEditorContext();
+  const transitions = listTransitions(definition, step.id);
+  const hasAlternatives = uniqBy(transitions, ({ action }) => action).length < transitions.length;
+  const summary = compact([
+    step.id === definition.startStepId && t('steps.start'),
+    step.terminal && t('steps.terminal'),
+    step.assigneeRoleId && getRoleName(snapshot, step.assigneeRoleId),
+    step.dueHours && t('steps.dueIn', { hours: step.dueHours }),
+  ]).join(' · ');
+
+  return (
+    <Card
+      role="group"
+      aria-label={isHighlighted ? t('steps.highlighted', { name: step.name }) : step.name}
+      className={mergeClassNames(
+        'mb-2 flex-1 border-[1.5px] border-transparent px-3 py-1',
+        issues.some(isBlocking) && 'border-danger',
+        isHighlighted && 'bg-danger-tint',
+      )}
+    >
+      <View className="flex-row items-center gap-2">
+        <Pressable
+          aria-label={t('steps.edit', { name: step.name, summary })}
+          onPress={() => openSheet({ type: 'step', step })}
+          className="min-h-11 flex-1 py-1.5"
+        >
+          <Text variant="bodyStrong">{step.name}</Text>
+          <Text variant="meta" tone="muted">
+            {summary}
+          </Text>
+        </Pressable>
+        <DragHandle label={step.name} />
+      </View>
+      {sortBy(issues, [(issue) => Number(!isBlocking(issue))]).map((issue, index) => (
+        <IssueMessage key={index} issue={issue} />
+      ))}
+      {transitions.map((transition, index) => (
+        <Pressable
+          key={index}
+          accessibilityHint={t('transitions.editHint')}
+          onPress={() => openSheet({ type: 'transition', step, transition })}
+          className="min-h-11 justify-center border-t border-border/50 py-1"
+        >
+          <TransitionSummary transition={transition} />
+        </Pressable>
+      ))}
+      {!step.terminal && (
+        <View className="-mb-1 flex-row flex-wrap justify-between gap-x-3 border-t border-border/50">
+          <Button
+            variant="plain"
+            size="compact"
+            icon="add"
+            label={t('transitions.add')}
+            onPress={() => openSheet({ type: 'transition', step })}
+            className="gap-1"
+          />
+          {hasAlternatives && (
+            <Button
+              variant="plain"
+              size="compact"
+              icon="swap-vert"
+              label={t('transitions.reorder')}
+              onPress={() => openSheet({ type: 'transitionOrder', step })}
+              className="gap-1"
+            />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SortableList, type SortableItemInfo, type SortableListRef } from '@/components/ui/lists/sortable-list';
+import { useEditorContext } from '@/components/workflows/editor-context';
+import { StepCard } from '@/components/workflows/steps/step-card';
+import { StepMarker } from '@/components/workflows/steps/step-marker';
+import { FLOATING_BUTTON_CLEARANCE } from '@/constants/layout';
+import type { Step } from '@/lib/api/generated';
+import { MAX_STEP_COUNT } from '@/lib/workflows/definition';
+import { isBlocking, type DescribedIssue } from '@/lib/workflows/issues';
+
+/** Each new object scrolls the list: to its step, or to the header if it has none. */
+export type StepHighlight = { stepId: string | undefined };
+
+type StepListProps = { issues: DescribedIssue[]; highlight: StepHighlight | null; header: ReactElement };
+
+export function StepList({ issues, highlight, header }: StepListProps) {
+  const { definition, workflow } = useEditorContext();
+  const { steps } = definition;
+  const insets = useSafeAreaInsets();
+  const animated = !useReducedMotion();
+  const listRef = useRef<SortableListRef<Step>>(null);
+
+  const scrollToStep = useEffectEvent((stepId: string | undefined) => {
+    const index = steps.findIndex(({ id }) => id === stepId);
+    if (index < 0) listRef.current?.scrollToOffset({ offset: 0, animated });
+    else listRef.current?.scrollToIndex({ index, viewPosition: 0.3, animated });
+  });
+  useEffect(() => {
+    if (highlight) scrollToStep(highlight.stepId);
+  }, [highlight]);
+
+  function renderStep({ item: step, isDragging }: SortableItemInfo<Step>) {
+    const stepIssues = issues.filter(({ stepId }) => stepId === step.id);
+    const isBlocked = stepIssues.some(isBlocking);
+    return (
+      <View className="flex-row gap-2.5">
+        <StepMarker
+          stepNumber={step.terminal ? null : steps.filter(({ terminal }) => !terminal).indexOf(step) + 1}
+          tone={isBlocked ? 'blocked' : 'regular'}
+          hasLineBefore={!isDragging && step !== steps[0]}
+          hasLineAfter={!isDragging && step !== steps.at(-1)}
+        />
+        <StepCard step={step} issues={stepIssues} isHighlighted={isBlocked && step.id === highlight?.stepId} />
+      </View>
+    );
+  }
+
+  return (
+    <SortableList
+      ref={listRef}
+      items={steps}
+      getKey={(step) => step.id}
+      renderItem={renderStep}
+      rowGap={0}
+      // `scrollToIndex` needs the row to have been measured.
+      initialNumToRender={MAX_STEP_COUNT}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated })
+      }
+      onReorder={(reorderedSteps) => workflow.editDefinition({ ...definition, steps: reorderedSteps })}
+      ListHeaderComponent={header}
+      contentContainerStyle={{ paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ConditionEditor } from '@/components/conditions/condition-editor';
+import { SelectField } from '@/components/ui/inputs/select-field';
+import { ActionChips } from '@/components/workflows/action-chips';
+import { useEditorContext } from '@/components/workflows/editor-context';
+import { FormSheet } from '@/components/workflows/form-sheet';
+import { useConditionEditor } from '@/hooks/conditions/use-condition-editor';
+import type { Step } from '@/lib/api/generated';
+import { haveSameTrigger, listStepOptions, type EditableTransition } from '@/lib/workflows/definition';
+import { addTransition, removeTransition, replaceTransition } from '@/lib/workflows/edit-transitions';
+import { getTransitionFormValues, suggestDefaultStepId, transitionFormSchema } from '@/lib/workflows/transition-form';
+
+export function TransitionSheet({ step, transition }: { step: Step; transition: EditableTransition | undefined }) {
+  const { t } = useTranslation('workflows', { keyPrefix: 'transitions' });
+  const { process, fields, workflow, definition, closeSheet } = useEditorContext();
+  const conditionEditor = useConditionEditor(process.id, fields, transition);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(transitionFormSchema),
+    defaultValues: getTransitionFormValues(definition, step, transition),
+  });
+  const action = useController({ control, name: 'action' }).field;
+  const target = useController({ control, name: 'toStepId' }).field;
+  const defaultTarget = useController({ control, name: 'defaultStepId' }).field;
+
+  const trigger = { fromStepId: step.id, action: action.value };
+  const otherTransitions = (transition ? removeTransition(definition, transition) : definition).transitions;
+  const hasOtherDefault = otherTransitions.some((other) => haveSameTrigger(trigger, other) && !other.condition);
+  const needsDefault = conditionEditor.hasCondition && !hasOtherDefault;
+  const defaultStepId = defaultTarget.value ?? suggestDefaultStepId(definition, transition, target.value);
+  const stepOptions = listStepOptions(definition.steps.filter(({ id }) => id !== step.id || id === target.value));
+
+  async function saveTransition() {
+    const condition = await conditionEditor.submitCondition();
+    if (!condition) return;
+    const next = { ...trigger, ...condition, toStepId: target.value };
+    let result = transition ? replaceTransition(definition, transition, next) : addTransition(definition, next);
+    if (needsDefault && defaultStepId) result = addTransition(result, { ...trigger, toStepId: defaultStepId });
+    workflow.editDefinition(result);
+    closeSheet();
+  }
+
+  function deleteTransition(deletedTransition: EditableTransition) {
+    workflow.editDefinition(removeTransition(definition, deletedTransition), t('deleted'));
+    closeSheet();
+  }
+
+  return (
+    <FormSheet
+      title={t('title', { name: step.name })}
+      submitLabel={t('save')}
+      isDirty={formState.isDirty || conditionEditor.isDirty}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={handleSubmit(saveTransition)}
+      onDelete={transition && (() => deleteTransition(transition))}
+    >
+      <ActionChips role="radio" label={t('action')} selectedActions={[action.value]} onPress={action.onChange} />
+      <ConditionEditor editor={conditionEditor} label={t('condition')} />
+      <SelectField
+        label={t('target')}
+        options={stepOptions}
+        value={target.value}
+        error={formState.errors.toStepId?.message}
+        onChange={target.onChange}
+      />
+      {needsDefault && (
+        <SelectField
+          label={t('defaultTarget')}
+          placeholder={t('noDefaultTarget')}
+          options={stepOptions}
+          value={defaultStepId}
+          onChange={defaultTarget.onChange}
+          onClear={() => defaultTarget.onChange('')}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { DesignerScreen } from '@/components/designer/designer-screen';
+import { QueryContent } from '@/components/security/query-content';
+import { EditorContext, type SheetRequest, type SheetState } from '@/components/workflows/editor-context';
+import { WorkflowEditor } from '@/components/workflows/workflow-editor';
+import { useWorkflowDraft } from '@/hooks/workflows/use-workflow-draft';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import type { Process } from '@/lib/api/generated';
+import { getFormFields } from '@/lib/snapshots/lookups';
+
+export function WorkflowTab({ process }: { process: Process }) {
+  const fields = getFormFields(useSnapshot(), process.currentFormVersionId);
+  const [sheet, setSheet] = useState<SheetState>({ key: 0, isOpen: false, request: null });
+  const workflow = useWorkflowDraft(process, sheet.isOpen);
+  const { draft, definition, query } = workflow;
+
+  if (!draft || !definition) {
+    return (
+      <DesignerScreen process={process}>
+        <QueryContent query={query}>{() => null}</QueryContent>
+      </DesignerScreen>
+    );
+  }
+
+  const openSheet = (request: SheetRequest) => setSheet(({ key }) => ({ key: key + 1, isOpen: true, request }));
+  const closeSheet = () => setSheet((current) => ({ ...current, isOpen: false }));
+
+  return (
+    <EditorContext value={{ process, fields, workflow, draft, definition, sheet, openSheet, closeSheet }}>
+      <WorkflowEditor />
+    </EditorContext>
+  );
+}
