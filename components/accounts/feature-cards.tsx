@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/theme';
 
 const FEATURES = [
-  { key: 'submit', icon: 'edit-note', tone: 'info', className: 'mr-7' },
-  { key: 'route', icon: 'alt-route', tone: 'accent', className: 'mx-3.5' },
-  { key: 'approve', icon: 'task-alt', tone: 'success', className: 'ml-7' },
+  { key: 'submit', icon: 'edit-note', tone: 'info', className: 'mr-[8%]' },
+  { key: 'route', icon: 'alt-route', tone: 'accent', className: 'mx-[4%]' },
+  { key: 'approve', icon: 'task-alt', tone: 'success', className: 'ml-[8%]' },
 ] as const;
 
 const ENTER_TIMING = { duration: 420, easing: Easing.out(Easing.cubic) };

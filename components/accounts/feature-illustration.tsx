@@ -14,7 +14,7 @@ export function FeatureIllustration({ className }: { className: string }) {
   return (
     <View
       className={mergeClassNames(
-        'items-center justify-center overflow-hidden rounded-sheet bg-primary px-5 py-6',
+        'items-center justify-center overflow-hidden rounded-sheet bg-primary px-4 py-5',
         className,
       )}
     >

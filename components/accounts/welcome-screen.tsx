@@ -20,9 +20,9 @@ export function WelcomeScreen() {
 
   return (
     <Screen maxWidth="narrow">
-      <View className={mergeClassNames('grow justify-center px-2 py-2', isWideLayout ? 'gap-10' : 'gap-6')}>
+      <View className={mergeClassNames('grow justify-center py-2', isWideLayout ? 'gap-10' : 'gap-6')}>
         <Logo />
-        {!isWideLayout && <FeatureIllustration className="-mx-2 grow" />}
+        {!isWideLayout && <FeatureIllustration className="grow" />}
         <View className="gap-3">
           <Text role="heading" variant="figure">
             {t('welcome.title')}

@@ -46,7 +46,7 @@ export function SettingsScreen() {
         <AvatarEditor user={user} />
         <View className="flex-1 gap-0.5">
           <Text variant="subheading">{user.displayName}</Text>
-          <Text variant="secondary" tone="muted">
+          <Text variant="secondary" tone="muted" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </Text>
         </View>
