@@ -32,3 +32,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// The Android picker reads its view manager's commands on mount, and Jest's UIManager has no config for it.
+jest.mock('@react-native-picker/picker', () => {
+  const { UIManager } = jest.requireActual('react-native');
+  const getDefaultConfig = UIManager.getViewManagerConfig;
+  UIManager.getViewManagerConfig = (name: string) =>
+    /^RNCAndroid.+Picker$/.test(name) ? { Commands: {} } : getDefaultConfig(name);
+  return jest.requireActual('@react-native-picker/picker');
+});
