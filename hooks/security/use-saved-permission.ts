@@ -27,5 +27,10 @@ export function useSavedPermission(processId: string, savedPermission: RolePermi
     onError: showErrorToast,
   });
 
-  return { permission: isPending ? { ...savedPermission, ...variables } : savedPermission, changePermission: mutate };
+  const pendingChange = isPending ? variables : undefined;
+
+  return {
+    permission: { ...savedPermission, ...pendingChange },
+    changePermission: (change: PermissionChange) => mutate({ ...pendingChange, ...change }),
+  };
 }
