@@ -16,12 +16,12 @@ type AttachmentImageProps = {
 
 /** Decorative: the enclosing element carries the accessible name. */
 export function AttachmentImage({ attachmentId, variant, contentFit, className }: AttachmentImageProps) {
-  const { data: uri, isError } = useAttachmentUri(attachmentId, variant);
+  const { data: uri, isError, refetch } = useAttachmentUri(attachmentId, variant);
 
   return (
     <View className={mergeClassNames('items-center justify-center overflow-hidden', className)}>
       {uri ? (
-        <StoredImage uri={uri} contentFit={contentFit} />
+        <StoredImage uri={uri} contentFit={contentFit} onError={() => void refetch()} />
       ) : (
         <Icon name={isError ? 'cloud-off' : 'image'} tone="muted" />
       )}
@@ -29,8 +29,15 @@ export function AttachmentImage({ attachmentId, variant, contentFit, className }
   );
 }
 
+type StoredImageProps = {
+  uri: string;
+  contentFit: ImageContentFit;
+  /** Called if the file is gone, as a local one is once its change has been applied. */
+  onError: () => void;
+};
+
 /** Fills its parent. It bypasses expo-image's disk cache, which would retain the image after access is revoked. */
-export function StoredImage({ uri, contentFit }: { uri: string; contentFit: ImageContentFit }) {
+export function StoredImage({ uri, contentFit, onError }: StoredImageProps) {
   return (
     <Image
       source={{ uri }}
@@ -38,6 +45,7 @@ export function StoredImage({ uri, contentFit }: { uri: string; contentFit: Imag
       cachePolicy="memory"
       contentFit={contentFit}
       draggable={false}
+      onError={onError}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -26,7 +26,7 @@ function FullPhoto({ attachmentId, label, onSwipe }: FullPhotoProps) {
     return (
       <ZoomableView onSwipe={onSwipe}>
         <View accessible role="img" aria-label={label} className="flex-1">
-          <StoredImage uri={uri} contentFit="contain" />
+          <StoredImage uri={uri} contentFit="contain" onError={() => void fullImage.refetch()} />
         </View>
       </ZoomableView>
     );

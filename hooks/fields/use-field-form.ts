@@ -52,7 +52,7 @@ export function useFieldForm({
     return pickFilledValues(fields, values);
   }
 
-  async function submit(onValid: (values: FieldValues) => unknown): Promise<void> {
+  async function submitValues(onValid: (values: FieldValues) => unknown): Promise<void> {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     try {
@@ -85,5 +85,5 @@ export function useFieldForm({
   });
   useEffect(() => () => deleteTemporaryImages(), []);
 
-  return { control: form.control, registerTask, getValues, submit };
+  return { control: form.control, registerTask, getValues, submit: submitValues };
 }

@@ -1,11 +1,12 @@
 import { createContext, type RefObject, useCallback } from 'react';
 import type { ScrollView, View } from 'react-native';
 
-import { GUTTER } from '@/constants/layout';
+/** Leaves the title or the preceding field visible above the target. */
+const TOP_MARGIN = 72;
 
 type ScrollToView = (view: View) => void;
 
-/** Scrolls the enclosing screen or sheet so that `view` is at its top. */
+/** Scrolls the enclosing screen or sheet so that `view` is near its top. */
 export const ScrollToViewContext = createContext<ScrollToView | null>(null);
 
 /** Returns the value of ScrollToViewContext for a scroll view whose only child is `contentRef`. */
@@ -17,7 +18,7 @@ export function useScrollContainer(
     (view) => {
       if (!contentRef.current) return;
       view.measureLayout(contentRef.current, (_left, top) =>
-        scrollViewRef.current?.scrollTo({ y: Math.max(top - GUTTER, 0) }),
+        scrollViewRef.current?.scrollTo({ y: Math.max(top - TOP_MARGIN, 0) }),
       );
     },
     [scrollViewRef, contentRef],

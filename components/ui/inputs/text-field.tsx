@@ -78,7 +78,7 @@ export function TextField({
           }}
           className={mergeClassNames(
             'min-w-0 flex-1 self-stretch px-0 py-2 font-normal text-input text-foreground web:outline-none',
-            inputProps.multiline && 'max-h-56 min-h-24 py-3',
+            inputProps.multiline && 'max-h-56 min-h-24 py-3 web:[field-sizing:content]',
           )}
           {...passwordProps}
           {...inputProps}
