@@ -24,6 +24,12 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'benchmarks',
+      testDir: 'benchmarks/app',
+      timeout: 900_000,
+      use: { serviceWorkers: 'allow', actionTimeout: 120_000 },
+    },
   ],
   webServer: {
     command: `poetry -P server run python -m dev.server.suite_server e2e ${SERVER_PORT}`,

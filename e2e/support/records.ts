@@ -18,6 +18,11 @@ export function submitRecord(account: TestAccount, process: TestProcess, values:
   return sendChange(account, process.workspace.id, { op: 'create', entityId: randomUUID(), baseRevision: 0, payload });
 }
 
+export function updateRecord(account: TestAccount, record: api.ProcessRecord, values: Record<string, unknown>) {
+  const change = { op: 'update', entityId: record.id, baseRevision: record.revision } as const;
+  return sendChange(account, record.workspaceId, { ...change, payload: { values, baseValues: record.values } });
+}
+
 export function actOnRecord(
   account: TestAccount,
   record: api.ProcessRecord,
