@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getAttachment } from '@/lib/api/generated';
 
@@ -18,17 +18,24 @@ import {
 import { EXPENSE_FIELDS } from './support/processes';
 import { fetchRecords } from './support/records';
 
+async function listClaimOnBothDevices(ownerPage: Page, colleaguePage: Page) {
+  const { workspace, colleague } = await createSharedClaim();
+  await Promise.all([
+    enterWorkspace(ownerPage, workspace.owner, workspace),
+    enterWorkspace(colleaguePage, colleague, workspace),
+  ]);
+  await Promise.all([openRecordsTab(ownerPage), openRecordsTab(colleaguePage)]);
+  await expect(ownerPage.getByRole('button', { name: 'Flights to Lisbon' })).toBeVisible();
+  return { workspace, colleague };
+}
+
 test('acceptance 7: two records submitted offline survive a reload and reach the server', async ({
   page: otherPage,
   openDevice,
 }) => {
-  const { workspace, colleague } = await createSharedClaim();
   const page = await openDevice({ serviceWorkers: 'allow' });
-  await Promise.all([
-    enterWorkspace(page, workspace.owner, workspace),
-    enterWorkspace(otherPage, colleague, workspace),
-  ]);
-  await Promise.all([openRecordsTab(page), openRecordsTab(otherPage), waitForServiceWorker(page)]);
+  const { workspace, colleague } = await listClaimOnBothDevices(page, otherPage);
+  await waitForServiceWorker(page);
   const banner = page.getByRole('button', { name: 'Offline – 2 changes pending' });
 
   await page.context().setOffline(true);
@@ -48,14 +55,8 @@ test('acceptance 7: two records submitted offline survive a reload and reach the
 });
 
 test('acceptance 8: keeping mine saves an offline edit of the same field', async ({ page, openDevice }) => {
-  const { workspace, colleague } = await createSharedClaim();
   const otherPage = await openDevice();
-  await Promise.all([
-    enterWorkspace(page, workspace.owner, workspace),
-    enterWorkspace(otherPage, colleague, workspace),
-  ]);
-  await Promise.all([openRecordsTab(page), openRecordsTab(otherPage)]);
-  await expect(page.getByRole('button', { name: 'Flights to Lisbon' })).toBeVisible();
+  const { workspace, colleague } = await listClaimOnBothDevices(page, otherPage);
 
   await page.context().setOffline(true);
   await Promise.all([editAmount(page, 'Flights to Lisbon', '820'), editAmount(otherPage, 'Flights to Lisbon', '790')]);
@@ -73,14 +74,8 @@ test('an offline approval of an amount that was raised meanwhile waits for a dec
   page,
   openDevice,
 }) => {
-  const { workspace, colleague } = await createSharedClaim();
   const otherPage = await openDevice();
-  await Promise.all([
-    enterWorkspace(page, workspace.owner, workspace),
-    enterWorkspace(otherPage, colleague, workspace),
-  ]);
-  await Promise.all([openRecordsTab(page), openRecordsTab(otherPage)]);
-  await expect(page.getByRole('button', { name: 'Flights to Lisbon' })).toBeVisible();
+  const { workspace, colleague } = await listClaimOnBothDevices(page, otherPage);
 
   await page.context().setOffline(true);
   await Promise.all([approveClaim(page, 'Flights to Lisbon'), editAmount(otherPage, 'Flights to Lisbon', '4000')]);

@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'r
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { ScreenBannerContext } from '@/components/ui/layout/screen-banner-context';
 import { useLiveUpdates } from '@/hooks/sync/use-live-updates';
+import { useOfflineSearchIndex } from '@/hooks/sync/use-offline-search-index';
 import { registerServiceWorker } from '@/lib/platform/service-worker';
 import { useAuthStore } from '@/stores/auth-store';
 import { startSync } from '@/stores/sync/start-sync';
@@ -15,6 +16,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
   // A layout effect runs before the effects of the screens, which need the account to be open.
   useLayoutEffect(() => startSync(), []);
   useLiveUpdates();
+  useOfflineSearchIndex();
   useEffect(() => registerServiceWorker(() => setIsUpdateReady(true)), []);
 
   const banner = useMemo(() => isSignedIn && <SyncBanner isUpdateReady={isUpdateReady} />, [isSignedIn, isUpdateReady]);

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useLocalRecords } from '@/hooks/records/use-local-records';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
@@ -11,6 +11,8 @@ import { mergeRecordPages, type RecordListPage } from '@/lib/records/merge-recor
 import { DEFAULT_RECORD_SORT, sortRecords } from '@/lib/records/sort-records';
 import { fetchAndCacheRecords, getReceiptTime, useRecordStore } from '@/stores/record-store';
 import { syncNow } from '@/stores/sync/sync-client';
+
+const CACHE_PAGE_SIZE = 100;
 
 async function fetchPage(body: RecordQuery, signal: AbortSignal): Promise<RecordListPage> {
   const requestedAt = Date.now();
@@ -46,13 +48,25 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
   const isUnreachable = !isOnline || parseApiError(query.error).isNetworkError;
   const pages = isUnreachable ? undefined : query.data?.pages;
 
-  const records = useMemo(() => {
+  const allRecords = useMemo(() => {
     const isMatch = createRecordPredicate(snapshot, filter);
     if (pages) return mergeRecordPages({ pages, recordsById, isMatch, getReceiptTime, sort });
     return sortRecords([...recordsById.values()].filter(isMatch), sort);
   }, [snapshot, filter, sort, pages, recordsById]);
 
-  const hasNextPage = pages !== undefined && query.hasNextPage;
+  // The cache is paged too, so that a list never lays out thousands of rows at once.
+  const [cacheLimit, setCacheLimit] = useState(CACHE_PAGE_SIZE);
+  const records = useMemo(
+    () => (pages ? allRecords : allRecords.slice(0, cacheLimit)),
+    [pages, allRecords, cacheLimit],
+  );
+  const hasNextPage = pages ? query.hasNextPage : records.length < allRecords.length;
+
+  function fetchNextPage(): void {
+    if (!hasNextPage) return;
+    if (pages) void query.fetchNextPage({ cancelRefetch: false });
+    else setCacheLimit(cacheLimit + CACHE_PAGE_SIZE);
+  }
 
   return {
     records,
@@ -62,7 +76,7 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
     error: isUnreachable ? null : query.error,
     hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
-    fetchNextPage: () => void (hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
+    fetchNextPage,
     /** Also starts a sync, for pull to refresh. */
     refetch() {
       void syncNow();

@@ -19,17 +19,21 @@ function buildLines(record: ProcessRecord, fields: FieldDef[]): SearchLine[] {
   return lines;
 }
 
+/** Returns the record's normalized texts, building them on the first call. */
+export function indexRecord(snapshot: WorkspaceSnapshot, record: ProcessRecord): SearchLine[] {
+  const fields = getFormFields(snapshot, record.formVersionId);
+  const document = documentsByRecord.get(record);
+  if (document?.fields === fields) return document.lines;
+  const lines = buildLines(record, fields);
+  documentsByRecord.set(record, { fields, lines });
+  return lines;
+}
+
 /** Returns where `record` first contains `normalizedText`, as the server's search does, or undefined. */
 export function findSearchMatch(
   snapshot: WorkspaceSnapshot,
   record: ProcessRecord,
   normalizedText: string,
 ): SearchMatch | undefined {
-  const fields = getFormFields(snapshot, record.formVersionId);
-  let document = documentsByRecord.get(record);
-  if (document?.fields !== fields) {
-    document = { fields, lines: buildLines(record, fields) };
-    documentsByRecord.set(record, document);
-  }
-  return document.lines.find((line) => line.text.includes(normalizedText))?.match;
+  return indexRecord(snapshot, record).find((line) => line.text.includes(normalizedText))?.match;
 }
