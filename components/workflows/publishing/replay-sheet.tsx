@@ -10,10 +10,9 @@ import { Sheet } from '@/components/ui/sheets/sheet';
 import { Text } from '@/components/ui/text';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import { useRecordNavigation } from '@/hooks/records/use-record-navigation';
-import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { Replay, Step } from '@/lib/api/generated';
-import { getRecordTitle } from '@/lib/records/presentation/titles';
+import { getRecordTitle } from '@/lib/records/record-title';
 import { findWorkflowVersion } from '@/lib/snapshots/lookups';
 import { getStepName } from '@/lib/workflows/definition';
 
@@ -24,7 +23,6 @@ type ReplaySheetProps = { isOpen: boolean; replay: Replay; onContinue: () => voi
 export function ReplaySheet({ isOpen, replay, onContinue }: ReplaySheetProps) {
   const { t } = useTranslation(['workflows', 'common']);
   const navigation = useRecordNavigation();
-  const formatter = useFormatter();
   const snapshot = useSnapshot();
   const { process, draft, closeSheet } = useEditorContext();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
@@ -64,7 +62,7 @@ export function ReplaySheet({ isOpen, replay, onContinue }: ReplaySheetProps) {
               <Pressable key={record.id} onPress={() => openRecord(record.id)} className="gap-0.5 px-3.5 py-2.5">
                 <View className="flex-row items-center gap-2">
                   <Text variant="bodyMedium" numberOfLines={1} className="flex-1">
-                    {getRecordTitle(record, { snapshot, formatter })}
+                    {getRecordTitle(snapshot, record)}
                   </Text>
                   <Text variant="meta" tone="muted">
                     {record.recordNumber}
