@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { queryClient } from '@/lib/api/query-client';
 import { clearDownloadedImages } from '@/lib/attachments/attachments';
 import { subscribeToConnectivity } from '@/lib/platform/connectivity';
+import { deleteTemporaryFiles } from '@/lib/platform/files/temporary-files';
 import { storage } from '@/lib/platform/storage';
 import { logCacheError } from '@/lib/sync/cache-scope';
 import { persistQueries } from '@/lib/sync/query-persistence';
@@ -25,6 +26,7 @@ function followSession(): () => void {
       queryClient.clear();
       void syncClient.closeAccount();
       clearDownloadedImages().catch(logCacheError);
+      deleteTemporaryFiles().catch(logCacheError);
     }
     openUserId = userId;
     if (userId) {

@@ -1,0 +1,12 @@
+const MAX_FILE_STEM_LENGTH = 60;
+const FALLBACK_FILE_STEM = 'Formlane';
+
+/** A file that leaves the app. `name` includes the extension. */
+export type ExportFile = { name: string; mimeType: string; bytes: ArrayBuffer };
+
+/** Turns a user's `title` into a name that every file system accepts and that contains no path. */
+export function buildFileName(title: string, extension: string): string {
+  const words = title.match(/[\p{L}\p{M}\p{N}_-]+/gu) ?? [FALLBACK_FILE_STEM];
+  const stem = [...words.join(' ')].slice(0, MAX_FILE_STEM_LENGTH).join('').trim();
+  return `${stem}.${extension}`;
+}

@@ -1,0 +1,2 @@
+/** The browser shares and downloads from memory, so it has no temporary files. */
+export async function deleteTemporaryFiles(): Promise<void> {}
