@@ -26,7 +26,7 @@ export function ProcessRow({ process, openCount, onOpenMenu }: ProcessRowProps) 
   const formatter = useFormatter();
   const snapshot = useSnapshot();
   const { width, fontScale } = useWindowDimensions();
-  const { openDesigner, openRecords, startRecord } = useProcessNavigation();
+  const { openProcess, startRecord } = useProcessNavigation();
   const access = getProcessAccess(snapshot, process.id);
   const isSingleLine = width / fontScale >= SINGLE_LINE_MIN_WIDTH;
 
@@ -37,12 +37,6 @@ export function ProcessRow({ process, openCount, onOpenMenu }: ProcessRowProps) 
       : t('list.edited', { time: formatter.formatRelativeTime(process.editedAt) }),
     openCount && t('list.openCount', { count: openCount }),
   ]).join(' · ');
-
-  function openProcess() {
-    if (access.admin) openDesigner(process);
-    else if (access.read === 'none') startRecord(process);
-    else openRecords(process);
-  }
 
   const accessory =
     process.status === 'published' ? (
@@ -65,7 +59,7 @@ export function ProcessRow({ process, openCount, onOpenMenu }: ProcessRowProps) 
         <Pressable
           aria-label={process.name}
           accessibilityHint={summary}
-          onPress={openProcess}
+          onPress={() => openProcess(process)}
           className="flex-1 flex-row items-center gap-3 rounded-card p-3 pr-2"
         >
           <ProcessIcon process={process} size="large" />

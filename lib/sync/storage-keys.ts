@@ -5,6 +5,7 @@ type WorkspaceOwner = { userId: string; workspaceId: string };
 
 export const getOpenWorkspaceKey = (userId: string) => `${CACHE_PREFIX}${userId}/open-workspace`;
 export const getQueriesKey = (userId: string) => `${CACHE_PREFIX}${userId}/queries`;
+export const getRecentSearchesKey = (userId: string) => `${CACHE_PREFIX}${userId}/recent-searches`;
 export const getWorkspacePrefix = ({ userId, workspaceId }: WorkspaceOwner) =>
   `${CACHE_PREFIX}${userId}/${workspaceId}/`;
 export const getSnapshotKey = (owner: WorkspaceOwner) => `${getWorkspacePrefix(owner)}snapshot`;

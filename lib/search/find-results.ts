@@ -1,0 +1,35 @@
+import { orderBy } from 'es-toolkit';
+
+import type { MemberProfile, Process, SearchMatch, WorkspaceSnapshot } from '@/lib/api/generated';
+import { createRecordPredicate } from '@/lib/records/filter-records';
+import type { LocalRecord } from '@/lib/records/local-record';
+import { findSearchMatch } from '@/lib/search/match-record';
+import { normalizeText } from '@/lib/search/normalize-text';
+
+export type RecordResult = { record: LocalRecord; match: SearchMatch };
+export type GroupedResults = { records: RecordResult[]; processes: Process[]; members: MemberProfile[] };
+
+/** The server's order: the exact record number first, and matches by id alone last. */
+function getRank({ record, match }: RecordResult, query: string): number {
+  if (record.recordNumber === query.trim().toUpperCase()) return 0;
+  return match.source === 'id' ? 2 : 1;
+}
+
+/** Searches `snapshot` and the readable `records` as the server's search does. */
+export function findResults(snapshot: WorkspaceSnapshot, records: LocalRecord[], query: string): GroupedResults {
+  const normalizedQuery = normalizeText(query);
+  if (!normalizedQuery) return { records: [], processes: [], members: [] };
+  const containsQuery = (name: string) => normalizeText(name).includes(normalizedQuery);
+
+  const recordResults = records.filter(createRecordPredicate(snapshot, {})).flatMap((record) => {
+    const match = findSearchMatch(snapshot, record, normalizedQuery);
+    if (!match) return [];
+    return { record, match, rank: getRank({ record, match }, query), updateTime: Date.parse(record.updatedAt) };
+  });
+
+  return {
+    records: orderBy(recordResults, ['rank', 'updateTime'], ['asc', 'desc']),
+    processes: snapshot.processes.filter(({ name }) => containsQuery(name)),
+    members: snapshot.members.filter(({ status, displayName }) => status === 'active' && containsQuery(displayName)),
+  };
+}
