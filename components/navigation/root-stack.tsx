@@ -13,6 +13,8 @@ export function RootStack() {
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="workspaces" />
         <Stack.Screen name="(workspace)" />
+        <Stack.Screen name="record/[workspaceId]/[recordId]" />
+        <Stack.Screen name="start/[workspaceId]/[processId]" />
         <Stack.Screen name="sync-status" />
         <Stack.Screen name="settings/index" />
         <Stack.Screen name="settings/delete-account" />

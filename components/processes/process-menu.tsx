@@ -1,6 +1,8 @@
 import { compact } from 'es-toolkit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StartQrSheet } from '@/components/qr/codes/start-qr-sheet';
 import { MenuSheet, type MenuAction } from '@/components/ui/sheets/menu-sheet';
 import { useProcessMutation } from '@/hooks/processes/use-process-mutation';
 import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
@@ -19,11 +21,12 @@ type ProcessMenuProps = {
 };
 
 export function ProcessMenu({ process, onClose, onEditDetails }: ProcessMenuProps) {
-  const { t } = useTranslation(['processes', 'common']);
+  const { t } = useTranslation(['processes', 'common', 'qr']);
   const { isAdmin } = useSnapshot().currentMember;
   const isOffline = !useIsOnline();
   const { openDesigner, openRecords } = useProcessNavigation();
   const { mutateAsync } = useProcessMutation();
+  const [qrProcess, setQrProcess] = useState<Process | null>(null);
 
   function changeProcess(sendRequest: () => Promise<{ data: Process }>, successToast: Toast) {
     mutateAsync(sendRequest).then(
@@ -58,6 +61,12 @@ export function ProcessMenu({ process, onClose, onEditDetails }: ProcessMenuProp
         label: t('menu.records'),
         onPress: () => openRecords(target),
       },
+      target.status === 'published' && {
+        icon: 'qr-code-2',
+        label: t('qr:code.button'),
+        description: t('qr:code.startDescription'),
+        onPress: () => setQrProcess(target),
+      },
       {
         icon: 'edit',
         label: t('common:actions.rename'),
@@ -85,12 +94,16 @@ export function ProcessMenu({ process, onClose, onEditDetails }: ProcessMenuProp
   }
 
   return (
-    <MenuSheet
-      isOpen={process !== null}
-      onClose={onClose}
-      title={process?.name ?? ''}
-      subtitle={isOffline ? t('menu.offline') : undefined}
-      actions={process ? listActions(process) : []}
-    />
+    <>
+      {' '}
+      <MenuSheet
+        isOpen={process !== null}
+        onClose={onClose}
+        title={process?.name ?? ''}
+        subtitle={isOffline ? t('menu.offline') : undefined}
+        actions={process ? listActions(process) : []}
+      />
+      <StartQrSheet process={qrProcess} onClose={() => setQrProcess(null)} />
+    </>
   );
 }

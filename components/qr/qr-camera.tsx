@@ -1,4 +1,5 @@
 import { CameraView } from 'expo-camera';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,8 +21,12 @@ type QrCameraProps = {
   title: string;
   /** The camera runs only while this is true. */
   isActive: boolean;
-  /** Called once for each scanned or typed code. */
+  /** Discards scans while the preview runs, so that a code that stays in view is not reported afterwards. */
+  isPaused?: boolean;
+  /** Called once for each scanned code. */
   onScan: (code: string) => void;
+  /** Called for a typed code. Defaults to `onScan`. */
+  onEnter?: (code: string) => void;
   /** Adds a close button. */
   onClose?: () => void;
   /** Says what the manual entry accepts. */
@@ -31,7 +36,16 @@ type QrCameraProps = {
 };
 
 /** Fills a screen with a QR scanner, or with an explanation and manual entry if the camera cannot be used. */
-export function QrCamera({ title, isActive, onScan, onClose, entryHelp, children }: QrCameraProps) {
+export function QrCamera({
+  title,
+  isActive,
+  isPaused,
+  onScan,
+  onEnter = onScan,
+  onClose,
+  entryHelp,
+  children,
+}: QrCameraProps) {
   const { t } = useTranslation(['fields', 'common']);
   const insets = useSafeAreaInsets();
   const { status, requestAccess } = useCameraAccess();
@@ -46,7 +60,7 @@ export function QrCamera({ title, isActive, onScan, onClose, entryHelp, children
   const handleCodeRef = useRef(onScan);
   useLayoutEffect(() => {
     handleCodeRef.current = (code) => {
-      if (!code || isEntryOpen || !isActive || !isNewScan(code)) return;
+      if (!code || isEntryOpen || !isActive || !isNewScan(code) || isPaused) return;
       triggerHaptic('success');
       onScan(code);
     };
@@ -59,6 +73,7 @@ export function QrCamera({ title, isActive, onScan, onClose, entryHelp, children
 
   return (
     <View className={hasFallback ? 'flex-1 bg-background' : 'flex-1 bg-black'}>
+      {isActive && !hasFallback && <StatusBar style="light" />}
       {isCameraReady && isActive && (
         <>
           <CameraView
@@ -107,12 +122,12 @@ export function QrCamera({ title, isActive, onScan, onClose, entryHelp, children
       </View>
       {hasFallback ? (
         <CameraFallback reason={status === 'denied' ? 'denied' : 'unavailable'} onRetry={retryCamera}>
-          <CodeEntryForm help={entryHelp} onSubmit={onScan} />
+          <CodeEntryForm help={entryHelp} onSubmit={onEnter} />
         </CameraFallback>
       ) : (
         <Viewfinder onTypeCode={() => setIsEntryOpen(true)} />
       )}
-      <CodeEntrySheet isOpen={isEntryOpen} onClose={() => setIsEntryOpen(false)} help={entryHelp} onSubmit={onScan} />
+      <CodeEntrySheet isOpen={isEntryOpen} onClose={() => setIsEntryOpen(false)} help={entryHelp} onSubmit={onEnter} />
     </View>
   );
 }

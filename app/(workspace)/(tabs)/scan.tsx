@@ -1,8 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/ui/layout/screen';
-
-export default function ScanRoute() {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.scan')} />;
-}
+export { ScannerScreen as default } from '@/components/qr/scanner-screen';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FieldValueList } from '@/components/fields/field-value-list';
+import { RecordQrButton } from '@/components/qr/codes/record-qr-button';
 import { ActionButtons } from '@/components/records/detail/action-buttons';
 import { ActionSheet, type ActionRequest } from '@/components/records/detail/action-sheet';
 import { CommentButton } from '@/components/records/detail/comment-button';
@@ -47,7 +48,12 @@ export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
       back={{ fallbackHref: '/records' }}
       overline={compact([findProcess(snapshot, record.processId)?.name, record.recordNumber]).join(' · ')}
       title={title}
-      actions={<RecordMenu record={record} title={title} />}
+      actions={
+        <>
+          {!record.deleted && <RecordQrButton record={record} title={title} />}
+          <RecordMenu record={record} title={title} />
+        </>
+      }
       footer={actions.length > 0 && <ActionButtons actions={actions} onPress={startAction} />}
       onRefresh={refetch}
     >
