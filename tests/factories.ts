@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type {
   FieldDef,
+  FormDesign,
   FormVersion,
   HistoryEntry,
   MemberProfile,
@@ -88,6 +89,16 @@ export function buildFormVersion(overrides: Partial<FormVersion> = {}): FormVers
     createdBy: USER_ID,
     createdAt: TIMESTAMP,
     replacedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildFormDesign(overrides: Partial<FormDesign> = {}): FormDesign {
+  return {
+    formVersion: buildFormVersion(),
+    hiddenRoleIdsByFieldKey: {},
+    publishedTypeByFieldKey: { title: 'text', amount: 'number' },
+    processAdminRoleIds: [],
     ...overrides,
   };
 }

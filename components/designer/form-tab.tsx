@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { DesignerScreen } from '@/components/designer/designer-screen';
 import { FormDesigner, type FormDesignerProps } from '@/components/designer/form-designer';
@@ -7,8 +8,11 @@ import { createFormDesignQuery } from '@/hooks/designer/form-design-query';
 
 export function FormTab(props: Omit<FormDesignerProps, 'design'>) {
   const designQuery = useQuery(createFormDesignQuery(props.process));
-  // A failed refetch must not unmount the designer, which holds the draft.
-  if (designQuery.data) return <FormDesigner design={designQuery.data} {...props} />;
+  // The designer holds the draft, so neither a failed refetch nor a reset of the query cache may unmount it.
+  const [design, setDesign] = useState(designQuery.data);
+  if (designQuery.data && designQuery.data !== design) setDesign(designQuery.data);
+
+  if (design) return <FormDesigner design={design} {...props} />;
 
   return (
     <DesignerScreen process={props.process} maxWidth="wide">

@@ -8,10 +8,9 @@ import { useProcessMutation } from '@/hooks/processes/use-process-mutation';
 import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import { getErrorMessage } from '@/lib/api/errors';
 import { archiveProcess, duplicateProcess, restoreProcess, type Process } from '@/lib/api/generated';
 import { buildCopyName } from '@/lib/processes/process-names';
-import { showToast, type Toast } from '@/stores/toast-store';
+import { showErrorToast, showToast, type Toast } from '@/stores/toast-store';
 
 type ProcessMenuProps = {
   /** Null closes the menu. */
@@ -29,10 +28,7 @@ export function ProcessMenu({ process, onClose, onEditDetails }: ProcessMenuProp
   const [qrProcess, setQrProcess] = useState<Process | null>(null);
 
   function changeProcess(sendRequest: () => Promise<{ data: Process }>, successToast: Toast) {
-    mutateAsync(sendRequest).then(
-      () => showToast(successToast),
-      (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
-    );
+    mutateAsync(sendRequest).then(() => showToast(successToast), showErrorToast);
   }
 
   function handleDuplicate({ id: processId, name: sourceName }: Process) {

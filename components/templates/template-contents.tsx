@@ -57,7 +57,7 @@ export function TemplateContents({
         </View>
       </View>
 
-      <ListGroup caption={t('templates.sections.steps')}>
+      <ListGroup caption={t('templates.sections.steps')} footnote={t('templates.editable')}>
         {assignedSteps.map((step, index) => (
           <ListRow
             key={step.id}

@@ -4,7 +4,6 @@ import { TemplateContents } from '@/components/templates/template-contents';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { Sheet } from '@/components/ui/sheets/sheet';
-import { Text } from '@/components/ui/text';
 import { useProcessMutation } from '@/hooks/processes/use-process-mutation';
 import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
@@ -46,14 +45,8 @@ export function TemplateSheet({ template, rolesByKey, onClose }: TemplateSheetPr
       footer={
         template && (
           <>
-            {error ? (
-              <Banner tone="danger" message={getErrorMessage(error)} />
-            ) : (
-              <Text variant="meta" tone="muted" className="pt-1 text-center">
-                {t('templates.editable')}
-              </Text>
-            )}
-            <Button label={t('templates.use')} isLoading={isPending} onPress={() => createProcess(template.id)} />
+            {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+            <Button label={t('templates.use')} isLoading={isPending} onPress={() => createProcess(template.id)} className="mt-1" />
           </>
         )
       }

@@ -31,15 +31,17 @@ export function useFormEditor(design: FormDesign) {
   const isOutdated = (design.formVersion?.version ?? 0) > (draft.baseVersion?.version ?? 0);
   if (isOutdated && !hasChanges) setDraft(createFormDraft(design.formVersion));
 
-  function insertAndSelectField(field: DraftField, index: number) {
+  /** Returns false if the form is full. */
+  function insertAndSelectField(field: DraftField, index: number): boolean {
     if (draft.fields.length >= MAX_FIELD_COUNT) {
       triggerHaptic('error');
       showToast({ tone: 'danger', message: t('canvas.fieldLimit', { count: MAX_FIELD_COUNT }) });
-      return;
+      return false;
     }
     triggerHaptic('impact');
     setDraft((current) => insertField(current, field, index));
     selectField(field.id);
+    return true;
   }
 
   return {
@@ -54,8 +56,8 @@ export function useFormEditor(design: FormDesign) {
       insertAndSelectField(buildNewField(type, draft, design), index);
     },
     duplicateField(field: DraftField) {
-      showToast({ message: t('canvas.duplicated') });
-      insertAndSelectField(buildFieldCopy(field, draft, design), draft.fields.indexOf(field) + 1);
+      const isInserted = insertAndSelectField(buildFieldCopy(field, draft, design), draft.fields.indexOf(field) + 1);
+      if (isInserted) showToast({ message: t('canvas.duplicated') });
     },
     deleteField(field: DraftField) {
       const index = draft.fields.indexOf(field);

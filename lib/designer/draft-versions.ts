@@ -39,11 +39,11 @@ function isReordered(draft: FormDraft): boolean {
   return !isEqual(savedKeys, intersection(baseKeys, savedKeys));
 }
 
-/** Returns `orderedFields`, with each remaining element of `otherFields` inserted at its own index. */
+/** Returns `orderedFields`, with each remaining element of `otherFields` inserted after its predecessor. */
 function combineFields(orderedFields: DraftField[], otherFields: DraftField[]): DraftField[] {
   const fields = [...orderedFields];
   otherFields.forEach((field, index) => {
-    if (!fields.includes(field)) fields.splice(index, 0, field);
+    if (!fields.includes(field)) fields.splice(fields.indexOf(otherFields[index - 1]) + 1, 0, field);
   });
   return fields;
 }
@@ -55,14 +55,15 @@ export function mergeLatestVersion(draft: FormDraft, latestVersion: FormVersion)
   const localFields = draft.fields.flatMap((field): DraftField | [] => {
     const latestDefinition = findDefinition(latestVersion.fields, field.savedKey);
     const isEdited = !areDefinitionsEqual(field.definition, findDefinition(baseFields, field.savedKey));
+    // The latest version already holds a new field if the response to an earlier save was lost.
+    const isSaved = latestVersion.fields.some((definition) => areDefinitionsEqual(definition, field.definition));
+    if (isSaved) return { ...field, savedKey: field.definition.key, isKeySuggested: false };
     if (isEdited) return latestDefinition ? field : { ...field, savedKey: null };
     return latestDefinition ? { ...field, definition: latestDefinition } : [];
   });
 
   const remoteFields = latestVersion.fields.flatMap((definition) => {
-    const localField = localFields.find(
-      (field) => field.savedKey === definition.key || areDefinitionsEqual(field.definition, definition),
-    );
+    const localField = localFields.find((field) => field.savedKey === definition.key);
     return localField ?? (findDefinition(baseFields, definition.key) ? [] : loadDraftField(definition));
   });
 

@@ -1,0 +1,144 @@
+from types import SimpleNamespace
+
+import pytest
+
+from formlane.core.languages import Language
+from formlane.processes.schemas import PROCESS_ICONS
+from formlane.templates.catalog import TEMPLATE_PATHS_BY_ID, load_template
+from tests.support.images import upload_attachment
+from tests.support.records import act_on_record, submit_record
+
+# The steps that a record with the largest numbers and the last option of every choice passes.
+EXPECTED_STEP_IDS = {
+    "expense_claim": ["manager", "director", "payment", "paid"],
+    "leave_request": ["manager", "review", "approved"],
+    "maintenance_request": ["triage", "repair", "sign_off", "fixed"],
+    "purchase_order": ["manager", "director", "ordering", "ordered"],
+    "safety_inspection": ["review", "correction", "follow_up", "closed"],
+    "visitor_pass": ["manager", "arrival", "departure", "left"],
+}
+
+
+def use_template(actor, template_id="expense_claim", language="en"):
+    body = {"workspaceId": actor.membership.workspace_id, "templateId": template_id}
+    return actor.client.post("/api/processes/from-template", json=body, headers={"Accept-Language": language})
+
+
+def publish_template(actor, template_id="expense_claim", language="en"):
+    process = use_template(actor, template_id, language).json
+    response = actor.client.post(f"/api/workflows/{process['id']}/publish", json={})
+    assert response.status_code < 300, response.json
+    return SimpleNamespace(id=process["id"], current_form_version_id=process["currentFormVersionId"])
+
+
+def get_snapshot(actor):
+    return actor.client.get(f"/api/workspaces/{actor.membership.workspace_id}/snapshot").json
+
+
+def get_role_names(actor):
+    return {role["name"] for role in get_snapshot(actor)["roles"]}
+
+
+def create_member_of_role(factory, workspace, role_id):
+    return factory.create_member(workspace, SimpleNamespace(id=role_id))
+
+
+def build_value(actor, field):
+    match field["type"]:
+        case "number":
+            return field["max"] or 10_000
+        case "date":
+            return "2027-03-01"
+        case "choice":
+            return field["options"][-1]
+        case "checkbox":
+            return True
+        case "photo":
+            return [upload_attachment(actor)]
+        case "signature":
+            return upload_attachment(actor)
+        case "user":
+            return str(actor.user.id)
+        case _:
+            return "Example"
+
+
+def submit_filled_record(actor, process):
+    fields = actor.client.get(f"/api/forms/{process.id}").json["fields"]
+    return submit_record(actor, process, **{field["key"]: build_value(actor, field) for field in fields})
+
+
+@pytest.fixture
+def participant(factory, workspace):
+    return factory.create_member(workspace, factory.create_role(workspace, "Participant"))
+
+
+@pytest.mark.parametrize("language", list(Language))
+@pytest.mark.parametrize("template_id", list(TEMPLATE_PATHS_BY_ID))
+def test_template_publishes_and_runs_to_a_terminal_step(factory, workspace, owner, participant, template_id, language):
+    record = submit_filled_record(participant, publish_template(owner, template_id, language))
+
+    for _ in EXPECTED_STEP_IDS[template_id][1:]:
+        step = next(step for step in load_template(template_id, language).steps if step.id == record["currentStepId"])
+        assignee = create_member_of_role(factory, workspace, record["assigneeRoleId"])
+        record = act_on_record(assignee, record, step.actions[0])
+
+    assert [entry["toStepId"] for entry in record["history"]] == EXPECTED_STEP_IDS[template_id]
+    assert record["status"] == "done"
+
+
+@pytest.mark.parametrize("language", list(Language))
+@pytest.mark.parametrize("template_id", list(TEMPLATE_PATHS_BY_ID))
+def test_template_form_can_be_saved_again(owner, template_id, language):
+    path = f"/api/forms/{use_template(owner, template_id, language).json['id']}"
+    form = owner.client.get(path).json
+
+    body = {"baseVersion": 1, "fields": form["fields"], "titleFieldKey": form["titleFieldKey"]}
+
+    assert owner.client.put(path, json=body).status_code == 200
+
+
+@pytest.mark.parametrize("template_id", list(TEMPLATE_PATHS_BY_ID))
+def test_template_icon_is_a_process_icon(template_id):
+    assert load_template(template_id, Language.ENGLISH).icon in PROCESS_ICONS
+
+
+def test_template_creates_a_draft_in_the_request_language(owner):
+    process = use_template(owner, "leave_request", "de").json
+
+    assert (process["name"], process["status"]) == ("Urlaubsantrag", "draft")
+
+
+def test_template_reuses_a_role_with_its_name_in_any_case_or_language(factory, workspace, owner, participant):
+    factory.create_role(workspace, "führungskraft")
+
+    use_template(owner, "leave_request", "de")
+
+    assert get_role_names(owner) == {"Builder", "Participant", "führungskraft", "Personalabteilung"}
+
+
+def test_template_reuses_the_renamed_default_submitter_role(factory, workspace, owner):
+    role = factory.create_role(workspace, "Staff")
+    role.is_default_submitter = True
+    factory.save_rows(role)
+
+    use_template(owner, "leave_request")
+
+    assert get_role_names(owner) == {"Builder", "Staff", "Manager", "HR"}
+
+
+def test_expense_template_hides_the_bank_account_from_the_manager(factory, workspace, owner, participant):
+    record = submit_filled_record(participant, publish_template(owner))
+    manager = create_member_of_role(factory, workspace, record["assigneeRoleId"])
+
+    assert record["values"].keys() - act_on_record(manager, record)["values"].keys() == {"bank_account"}
+
+
+def test_gallery_distinguishes_existing_roles_from_new_ones(workspace, owner, participant):
+    roles_by_key = owner.client.get(f"/api/templates?workspaceId={workspace.id}").json["rolesByKey"]
+
+    assert (roles_by_key["participant"]["id"], roles_by_key["finance"]["id"]) == (str(participant.role.id), None)
+
+
+def test_unknown_template_id_is_named_in_the_error(owner):
+    assert list(use_template(owner, "unknown").json["details"]["fields"]) == ["templateId"]
