@@ -6,13 +6,17 @@ import * as api from '@/lib/api/generated';
 import { enterWorkspace, test } from './support/devices';
 import { dragTo, getCenter, startDrag } from './support/drag';
 import { addPhoto, drawSignature } from './support/field-inputs';
+import { getButton } from './support/locators';
 import { createDraftProcess, createProcess, type TestProcess } from './support/processes';
 import { fetchRecords, submitRecord } from './support/records';
 import { createWorkspace } from './support/workspaces';
 
-const LONG_FORM_FIELDS = range(1, 16).map((number): api.FieldDef => ({ key: `key_${number}`, label: `Field ${number}`, type: 'text' }));
+const LONG_FORM_FIELDS = range(1, 16).map((number): api.FieldDef => ({
+  key: `key_${number}`,
+  label: `Field ${number}`,
+  type: 'text',
+}));
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getCanvas = (page: Page) => page.getByRole('group', { name: 'Fields of the form' });
 const getFieldCards = (page: Page) => getCanvas(page).getByRole('button', { name: /^Edit / });
 const getValueRow = (page: Page, label: string) => page.getByText(label, { exact: true }).locator('..');
@@ -65,8 +69,15 @@ test('acceptance 2: the preview of a dragged form reports a blank required numbe
 
 test('a form with all nine field types is built by dragging, submitted and read back', async ({ page, openDevice }) => {
   const labelByTypeName = {
-    Text: 'Item', Number: 'Quantity', Date: 'Delivered on', Choice: 'Grade', Checkbox: 'Complete',
-    Photo: 'Pictures', 'QR value': 'Pallet', Signature: 'Driver', User: 'Received by',
+    Text: 'Item',
+    Number: 'Quantity',
+    Date: 'Delivered on',
+    Choice: 'Grade',
+    Checkbox: 'Complete',
+    Photo: 'Pictures',
+    'QR value': 'Pallet',
+    Signature: 'Driver',
+    User: 'Received by',
   };
   const workspace = await createBlankProcess(page, 'Delivery');
   for (const [typeName, label] of Object.entries(labelByTypeName)) {
@@ -76,7 +87,8 @@ test('a form with all nine field types is built by dragging, submitted and read 
   await getButton(page, 'Save').tap();
   await expect(page.getByText('Form saved as version 1')).toBeVisible();
   await page.getByRole('tab', { name: 'Workflow' }).tap();
-  for (const name of ['Publish', 'Confirm and publish', 'Processes', 'Start Delivery']) await getButton(page, name).tap();
+  for (const name of ['Publish', 'Confirm and publish', 'Processes', 'Start Delivery'])
+    await getButton(page, name).tap();
 
   await page.getByRole('textbox', { name: 'Item' }).fill('Paper towels');
   await page.getByRole('textbox', { name: 'Quantity' }).fill('12.5');
@@ -97,10 +109,16 @@ test('a form with all nine field types is built by dragging, submitted and read 
   await enterWorkspace(otherPage, workspace.owner, workspace);
   await otherPage.goto(`/records/${record.id}`);
   const textByLabel = {
-    Item: 'Paper towels', Quantity: '12.5', 'Delivered on': '7 Jun 2027', Grade: 'Option 2', Complete: 'Yes',
-    Pallet: '012345', 'Received by': 'Maya Okafor',
+    Item: 'Paper towels',
+    Quantity: '12.5',
+    'Delivered on': '7 Jun 2027',
+    Grade: 'Option 2',
+    Complete: 'Yes',
+    Pallet: '012345',
+    'Received by': 'Maya Okafor',
   };
-  for (const [label, text] of Object.entries(textByLabel)) await expect(getValueRow(otherPage, label)).toContainText(text);
+  for (const [label, text] of Object.entries(textByLabel))
+    await expect(getValueRow(otherPage, label)).toContainText(text);
   for (const label of ['Pictures', 'Driver']) {
     await expect(getValueRow(otherPage, label).locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   }
@@ -128,7 +146,9 @@ test('a template is published in five taps from Home', async ({ page }) => {
   }
 
   const request = { client: workspace.owner.client, query: { workspaceId: workspace.id } };
-  await expect.poll(async () => (await api.listProcesses(request)).data).toMatchObject([{ name: 'Leave request', status: 'published' }]);
+  await expect
+    .poll(async () => (await api.listProcesses(request)).data)
+    .toMatchObject([{ name: 'Leave request', status: 'published' }]);
 });
 
 test('a drag that rests at the bottom edge scrolls to the end of a long form', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DesignerContext } from '@/components/designer/designer-context';
 import { ProcessStatusBadge } from '@/components/processes/process-status-badge';
@@ -9,6 +10,9 @@ import { SegmentedControl } from '@/components/ui/inputs/segmented-control';
 import { Screen, type ScreenProps } from '@/components/ui/layout/screen';
 import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import type { Process } from '@/lib/api/generated';
+import { mergeClassNames } from '@/lib/ui/class-names';
+
+const COLUMN_CLASS_NAME = 'w-full max-w-[728px] self-center';
 
 type DesignerScreenProps = Omit<ScreenProps, 'back' | 'title'> & {
   process: Process;
@@ -17,7 +21,13 @@ type DesignerScreenProps = Omit<ScreenProps, 'back' | 'title'> & {
 };
 
 /** The frame that each designer tab renders with its own header `actions`. */
-export function DesignerScreen({ process, hasUnsavedChanges = false, children, ...screenProps }: DesignerScreenProps) {
+export function DesignerScreen({
+  process,
+  hasUnsavedChanges = false,
+  maxWidth,
+  children,
+  ...screenProps
+}: DesignerScreenProps) {
   const { t } = useTranslation(['designer', 'common']);
   const designer = useContext(DesignerContext);
   useUnsavedChangesGuard(hasUnsavedChanges);
@@ -33,6 +43,8 @@ export function DesignerScreen({ process, hasUnsavedChanges = false, children, .
           <ProcessStatusBadge status={process.status} />
         )
       }
+      // Every tab has the same frame, so that switching tabs moves no control.
+      maxWidth="wide"
       {...screenProps}
     >
       {designer && (
@@ -42,17 +54,25 @@ export function DesignerScreen({ process, hasUnsavedChanges = false, children, .
           options={designer.tabNames.map((tabName) => ({ value: tabName, label: t(`tabs.${tabName}`) }))}
           value={designer.tabName}
           onChange={designer.selectTab}
-          className="-my-[3px]"
+          className={mergeClassNames(COLUMN_CLASS_NAME, '-my-[3px]')}
         />
       )}
-      {designer?.hasUnsavedForm && designer.tabName !== 'form' && (
-        <Banner
-          tone="warning"
-          message={t('unsavedForm')}
-          action={{ label: t('saveForm'), onPress: designer.saveForm }}
-        />
-      )}
-      {children}
+      <View
+        className={mergeClassNames(
+          'gap-3',
+          screenProps.isScrollable === false ? 'flex-1' : 'grow',
+          maxWidth !== 'wide' && COLUMN_CLASS_NAME,
+        )}
+      >
+        {designer?.hasUnsavedForm && designer.tabName !== 'form' && (
+          <Banner
+            tone="warning"
+            message={t('unsavedForm')}
+            action={{ label: t('saveForm'), onPress: designer.saveForm }}
+          />
+        )}
+        {children}
+      </View>
     </Screen>
   );
 }

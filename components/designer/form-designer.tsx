@@ -90,7 +90,7 @@ export function FormDesigner({ ref, process, design, onUnsavedChange }: FormDesi
           </>
         }
       >
-        {!isOnline && !saveError && <Banner tone="warning" icon="cloud-off" message={t('offline.cannotSave')} />}
+        {!isOnline && !saveError && <Banner tone="neutral" message={t('offline.cannotSave')} />}
         <SaveError error={saveError} editor={editor} onRetry={saveDraft} onClose={clearSaveError} />
         <View className={isWideLayout ? 'flex-1 flex-row gap-4' : 'flex-1'}>
           {isWideLayout && <PaletteColumn drag={drag} onAdd={editor.addField} />}

@@ -46,7 +46,12 @@ export function TemplateSheet({ template, rolesByKey, onClose }: TemplateSheetPr
         template && (
           <>
             {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-            <Button label={t('templates.use')} isLoading={isPending} onPress={() => createProcess(template.id)} className="mt-1" />
+            <Button
+              label={t('templates.use')}
+              isLoading={isPending}
+              onPress={() => createProcess(template.id)}
+              className="mt-1"
+            />
           </>
         )
       }

@@ -1,20 +1,24 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import * as api from '@/lib/api/generated';
 
 import { captureScreen } from '../support/capture-screen';
 import { enterWorkspace, test } from '../support/devices';
 import { getCenter, startDrag } from '../support/drag';
+import { getButton } from '../support/locators';
 import { addMember, createWorkspace, type TestWorkspace } from '../support/workspaces';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** Publishes three templates and leaves a fourth as a draft. Returns the request options for the expense claim. */
 async function createProcesses({ id: workspaceId, owner: { client } }: TestWorkspace, language = 'en') {
   const requests = [];
   for (const templateId of ['expense_claim', 'maintenance_request', 'safety_inspection', 'visitor_pass']) {
     const headers = { 'Accept-Language': language };
-    const { data: process } = await api.createProcessFromTemplate({ client, headers, body: { workspaceId, templateId } });
+    const { data: process } = await api.createProcessFromTemplate({
+      client,
+      headers,
+      body: { workspaceId, templateId },
+    });
     requests.push({ client, path: { processId: process.id } });
   }
   for (const request of requests.slice(0, 3)) await api.publishWorkflow({ ...request, body: {} });
@@ -68,14 +72,21 @@ test('form designer', async ({ page }) => {
   await enterWorkspace(page, workspace.owner, workspace);
   await page.goto(`/processes/${request.path.processId}`);
 
-  const releasePointer = await startDrag(getButton(page, 'Add Date field'), await getCenter(getButton(page, 'Edit Date of the expense')));
+  const releasePointer = await startDrag(
+    getButton(page, 'Add Date field'),
+    await getCenter(getButton(page, 'Edit Date of the expense')),
+  );
   await captureScreen(page, 'designer-drag');
   await releasePointer();
   await getButton(page, 'Done').click();
 
   const { data: form } = await api.getForm(request);
   const { client } = await addMember(workspace, 'Tom Weber', 'Builder');
-  await api.saveForm({ ...request, client, body: { baseVersion: 1, fields: form.fields.filter(({ key }) => key !== 'category') } });
+  await api.saveForm({
+    ...request,
+    client,
+    body: { baseVersion: 1, fields: form.fields.filter(({ key }) => key !== 'category') },
+  });
   await getButton(page, 'Save').click();
   await getButton(page, 'Combine with my changes').waitFor();
   await captureScreen(page, 'designer-conflict');
@@ -110,8 +121,22 @@ test('form designer', async ({ page }) => {
 });
 
 for (const { name, width, height, language, processName, fieldButtonName } of [
-  { name: 'narrow', width: 320, height: 640, language: 'de', processName: 'Spesenabrechnung', fieldButtonName: 'Betrag bearbeiten' },
-  { name: 'wide', width: 1280, height: 800, language: 'en', processName: 'Expense claim', fieldButtonName: 'Edit Amount' },
+  {
+    name: 'narrow',
+    width: 320,
+    height: 640,
+    language: 'de',
+    processName: 'Spesenabrechnung',
+    fieldButtonName: 'Betrag bearbeiten',
+  },
+  {
+    name: 'wide',
+    width: 1280,
+    height: 800,
+    language: 'en',
+    processName: 'Expense claim',
+    fieldButtonName: 'Edit Amount',
+  },
 ]) {
   test(`${name} layout`, async ({ openDevice }) => {
     const page = await openDevice({ viewport: { width, height }, locale: language });

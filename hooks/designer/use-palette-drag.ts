@@ -1,10 +1,13 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import type { CanvasViewport } from '@/hooks/designer/use-canvas-viewport';
 import type { Point } from '@/lib/designer/drag-geometry';
 import type { FieldType } from '@/lib/fields/field-handler';
 import { triggerHaptic } from '@/lib/platform/haptics';
+
+/** A drag from the docked palette crosses the canvas's bottom edge, which must not scroll it. */
+const AUTOSCROLL_DELAY_MS = 350;
 
 export type PaletteDrag = ReturnType<typeof usePaletteDrag>;
 
@@ -13,10 +16,13 @@ export function usePaletteDrag(viewport: CanvasViewport, onDrop: (type: FieldTyp
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
   const [draggedType, setDraggedType] = useState<FieldType | null>(null);
   const [dropIndex, setDropIndex] = useState<number | null>(null);
+  const canvasEntryTimeRef = useRef(0);
 
   const trackPointer = useEffectEvent(() => {
     const position = pointer.get();
-    viewport.scrollNearEdge(position);
+    if (dropIndex === null) canvasEntryTimeRef.current = Date.now();
+    if (Date.now() - canvasEntryTimeRef.current > AUTOSCROLL_DELAY_MS) viewport.scrollNearEdge(position);
+
     const index = viewport.findDropIndex(position);
     if (index === dropIndex) return;
     if (index !== null) triggerHaptic('selection');

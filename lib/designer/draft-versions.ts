@@ -42,9 +42,11 @@ function isReordered(draft: FormDraft): boolean {
 /** Returns `orderedFields`, with each remaining element of `otherFields` inserted after its predecessor. */
 function combineFields(orderedFields: DraftField[], otherFields: DraftField[]): DraftField[] {
   const fields = [...orderedFields];
-  otherFields.forEach((field, index) => {
-    if (!fields.includes(field)) fields.splice(fields.indexOf(otherFields[index - 1]) + 1, 0, field);
-  });
+  let insertionIndex = 0;
+  for (const field of otherFields) {
+    if (!fields.includes(field)) fields.splice(insertionIndex, 0, field);
+    insertionIndex = fields.indexOf(field) + 1;
+  }
   return fields;
 }
 

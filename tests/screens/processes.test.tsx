@@ -61,7 +61,9 @@ describe('process list', () => {
   });
 
   it('searches names without regard to case and accents', async () => {
-    await renderList(buildSnapshot({ processes: [buildProcess(), buildProcess({ id: buildId(20), name: 'Übergabe' })] }));
+    await renderList(
+      buildSnapshot({ processes: [buildProcess(), buildProcess({ id: buildId(20), name: 'Übergabe' })] }),
+    );
 
     await userEvent.type(screen.getByLabelText('Search processes'), 'uber');
 
@@ -118,12 +120,17 @@ describe('form designer', () => {
   function createServer(design = buildFormDesign(), snapshot = buildSnapshot()) {
     const server = new FakeApiServer({ snapshot });
     server.addRoute('GET', `${FORM_PATH}/design`, () => design);
-    server.addRoute<FormInput>('PUT', FORM_PATH, ({ body }) => buildFormVersion({ version: body.baseVersion + 1, fields: body.fields }));
+    server.addRoute<FormInput>('PUT', FORM_PATH, ({ body }) =>
+      buildFormVersion({ version: body.baseVersion + 1, fields: body.fields }),
+    );
     return server;
   }
 
   function renderDesigner(server = createServer()) {
-    return renderRoutesInWorkspace({ 'processes/[processId]': ProcessDesignerRoute }, { server, initialUrl: `/processes/${PROCESS_ID}` });
+    return renderRoutesInWorkspace(
+      { 'processes/[processId]': ProcessDesignerRoute },
+      { server, initialUrl: `/processes/${PROCESS_ID}` },
+    );
   }
 
   function rejectSaves(server: FakeApiServer, error: FakeApiError) {

@@ -56,7 +56,7 @@ export const FieldCard = memo(function FieldCard({
           <Text variant="bodyMedium" numberOfLines={2}>
             {label}
           </Text>
-          <Text variant="meta" tone={error ? 'danger' : 'muted'} numberOfLines={error ? undefined : 1}>
+          <Text variant="meta" tone={error ? 'danger' : 'muted'} numberOfLines={error ? undefined : 2}>
             {summary}
           </Text>
           {(isTitle || hiddenRoleNames !== '') && (

@@ -1,5 +1,13 @@
 import type { FieldDef } from '@/lib/api/generated';
-import { buildFieldCopy, buildNewField, insertField, removeField, setDefinition, setKey, setRoleHidden } from '@/lib/designer/draft-edits';
+import {
+  buildFieldCopy,
+  buildNewField,
+  insertField,
+  removeField,
+  setDefinition,
+  setKey,
+  setRoleHidden,
+} from '@/lib/designer/draft-edits';
 import { validateDraft } from '@/lib/designer/draft-validation';
 import { applySavedVersion, mergeLatestVersion } from '@/lib/designer/draft-versions';
 import { buildFormInput, createFormDraft, hasDraftChanges, type FormDraft } from '@/lib/designer/form-draft';
@@ -42,7 +50,9 @@ describe('keys', () => {
   it('does not follow the label after it was edited', () => {
     const draft = appendField(buildDraft([]), 'date', 'Due');
 
-    expect(getKeys(editField(setKey(draft, draft.fields[0].id, 'deadline'), 0, { label: 'Due by' }))).toEqual(['deadline']);
+    expect(getKeys(editField(setKey(draft, draft.fields[0].id, 'deadline'), 0, { label: 'Due by' }))).toEqual([
+      'deadline',
+    ]);
   });
 
   it('skips a key that was published with another type', () => {
@@ -133,7 +143,8 @@ describe('applySavedVersion', () => {
 });
 
 describe('mergeLatestVersion', () => {
-  const mergeFields = (draft: FormDraft, fields: FieldDef[]) => mergeLatestVersion(draft, buildFormVersion({ version: 2, fields }));
+  const mergeFields = (draft: FormDraft, fields: FieldDef[]) =>
+    mergeLatestVersion(draft, buildFormVersion({ version: 2, fields }));
 
   it('keeps the additions of both sides', () => {
     const draft = mergeFields(appendField(buildDraft(), 'date', 'Date'), [CATEGORY, TITLE, AMOUNT]);
@@ -162,7 +173,10 @@ describe('mergeLatestVersion', () => {
   it('keeps a local order', () => {
     const draft = buildDraft();
 
-    expect(getKeys(mergeFields({ ...draft, fields: [...draft.fields].reverse() }, [TITLE, AMOUNT]))).toEqual(['amount', 'title']);
+    expect(getKeys(mergeFields({ ...draft, fields: [...draft.fields].reverse() }, [TITLE, AMOUNT]))).toEqual([
+      'amount',
+      'title',
+    ]);
   });
 
   it('does not repeat a field that a save with a lost response added', () => {

@@ -4,7 +4,6 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
-from formlane.access.rules import Scope
 from formlane.core.database import db
 from formlane.processes.models import Process
 
