@@ -7,13 +7,12 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { FieldFrame } from '@/components/ui/inputs/field-frame';
 import { Pressable } from '@/components/ui/pressable';
 import type { Process } from '@/lib/api/generated';
-import { zProcess, zProcessInput } from '@/lib/api/generated/zod.gen';
+import { zProcess } from '@/lib/api/generated/zod.gen';
 import { triggerHaptic } from '@/lib/platform/haptics';
+import { PROCESS_ICONS, type ProcessIconName } from '@/lib/processes/process-icons';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
-export const PROCESS_ICONS = zProcessInput.shape.icon.unwrap().options;
-
-export type Appearance = { icon: (typeof PROCESS_ICONS)[number]; color: Process['color'] };
+export type Appearance = { icon: ProcessIconName; color: Process['color'] };
 
 type TileGridProps<Value> = {
   label: string;

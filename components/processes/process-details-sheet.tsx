@@ -4,7 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AppearancePicker, PROCESS_ICONS, type Appearance } from '@/components/processes/appearance-picker';
+import { AppearancePicker, type Appearance } from '@/components/processes/appearance-picker';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { FormTextField } from '@/components/ui/inputs/form-text-field';
@@ -16,6 +16,7 @@ import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorMessage } from '@/lib/api/errors';
 import { saveProcess, type Process } from '@/lib/api/generated';
 import { i18n } from '@/lib/i18n/i18n';
+import { resolveProcessIcon } from '@/lib/processes/process-icons';
 import { MAX_PROCESS_NAME_LENGTH } from '@/lib/processes/process-names';
 
 const detailsSchema = z.object({
@@ -30,7 +31,7 @@ const detailsSchema = z.object({
 export type ProcessDetails = Pick<Process, 'id' | 'name' | 'icon' | 'color'>;
 
 function getFormValues(process: ProcessDetails | null): z.infer<typeof detailsSchema> {
-  const icon = PROCESS_ICONS.find((name) => name === process?.icon) ?? 'description';
+  const icon = resolveProcessIcon(process?.icon);
   return { name: process?.name ?? '', appearance: { icon, color: process?.color ?? 'orange' } };
 }
 

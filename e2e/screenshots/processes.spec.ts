@@ -8,7 +8,6 @@ import { getCenter, startDrag } from '../support/drag';
 import { getButton } from '../support/locators';
 import { addMember, createWorkspace, type TestWorkspace } from '../support/workspaces';
 
-
 /** Publishes three templates and leaves a fourth as a draft. Returns the request options for the expense claim. */
 async function createProcesses({ id: workspaceId, owner: { client } }: TestWorkspace, language = 'en') {
   const requests = [];
