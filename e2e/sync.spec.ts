@@ -9,7 +9,6 @@ import {
   createSharedClaim,
   editAmount,
   fillClaim,
-  getVisibleText,
   openRecordsTab,
   pressButton,
   submitOffline,
@@ -64,10 +63,11 @@ test('acceptance 8: keeping mine saves an offline edit of the same field', async
   await page.context().setOffline(false);
   await pressButton(page, '1 change needs your attention');
   await expect(page.getByRole('group', { name: 'Amount' })).toContainText(/Yours.*820\.00.*Tom Weber.*790\.00/);
+  await otherPage.getByRole('button', { name: 'Flights to Lisbon' }).click();
   await pressButton(page, 'Keep mine');
 
   await expect(page.getByText('Everything is sent')).toBeVisible();
-  await expect(getVisibleText(otherPage, '820.00')).toBeVisible();
+  await expect(otherPage.getByText('820.00', { exact: true }).first()).toBeVisible();
 });
 
 test('an offline approval of an amount that was raised meanwhile waits for a decision', async ({

@@ -13,11 +13,6 @@ export async function createSharedClaim(fields = EXPENSE_FIELDS) {
   return { workspace, process, colleague, record };
 }
 
-/** Screens under the current one stay mounted, so a text can occur several times. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).last();
-}
-
 export function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
