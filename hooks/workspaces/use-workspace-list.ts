@@ -2,7 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { listWorkspaces } from '@/lib/api/generated';
 import { queryClient } from '@/lib/api/query-client';
-import { closeWorkspace } from '@/stores/workspace-store';
+import { evictWorkspace } from '@/stores/workspace-store';
 
 const workspaceListQuery = queryOptions({
   queryKey: ['workspaces'],
@@ -25,5 +25,5 @@ export function closeRemovedWorkspace(workspaceId: string): Promise<void> {
   queryClient.setQueryData(workspaceListQuery.queryKey, (workspaces) =>
     workspaces?.filter((workspace) => workspace.id !== workspaceId),
   );
-  return closeWorkspace();
+  return evictWorkspace();
 }

@@ -1,6 +1,6 @@
 import { logCacheError } from '@/lib/sync/cache-scope';
 import type { SyncDependencies } from '@/lib/sync/dependencies';
-import { CACHE_PREFIX } from '@/lib/sync/storage-keys';
+import { CACHE_PREFIX, getWorkspacePrefix } from '@/lib/sync/storage-keys';
 import { createCacheUpdater } from '@/stores/sync/create-cache-updater';
 import { createChangeSender } from '@/stores/sync/create-change-sender';
 import { createQueueCommands } from '@/stores/sync/create-queue-commands';
@@ -15,7 +15,7 @@ export type SyncClient = ReturnType<typeof createSyncClient>;
 
 /** Assembles the stores, the sender and the cache updater of one device. */
 export function createSyncClient(dependencies: SyncDependencies) {
-  const { storage, clock } = dependencies;
+  const { storage, clock, onCacheReset } = dependencies;
   const workspaces = createWorkspaceStore(storage);
   const records = createRecordStore(storage, clock);
   const queue = createQueueStore(dependencies);
@@ -86,6 +86,14 @@ export function createSyncClient(dependencies: SyncDependencies) {
     void refreshSnapshot();
   }
 
+  /** Closes the open workspace and removes its cache, for a member who has left or deleted it. */
+  async function evictWorkspace(): Promise<void> {
+    const { scope } = workspaces.store.getState();
+    if (!scope) return;
+    await selectWorkspace(null);
+    await Promise.all([storage.removeByPrefix(getWorkspacePrefix(scope)), onCacheReset?.()]).catch(logCacheError);
+  }
+
   /** Aborts the account's requests and empties the stores, without touching storage. */
   function releaseAccount(): void {
     accountController.abort();
@@ -132,6 +140,7 @@ export function createSyncClient(dependencies: SyncDependencies) {
     closeAccount,
     releaseAccount,
     selectWorkspace,
+    evictWorkspace,
     refreshSnapshot,
     reloadQueue,
     setConnected,

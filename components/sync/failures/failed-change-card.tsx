@@ -23,7 +23,7 @@ async function openEntryForm({ id: changeId, workspaceId, processId, change }: Q
 }
 
 export function FailedChangeCard({ entry }: { entry: QueueEntry }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'sync']);
   const getTimeLabel = useTimeLabel();
   const discardEntry = useDiscardEntry();
   const { title } = useEntryContext(entry);
@@ -40,13 +40,18 @@ export function FailedChangeCard({ entry }: { entry: QueueEntry }) {
       <Text variant="label" tone="danger">
         {getFailureReason(entry)}
       </Text>
+      {isRemoved && (
+        <Text variant="meta" tone="muted" className="-mt-2.5">
+          {t('sync:failure.removed')}
+        </Text>
+      )}
       <EntryInput entry={entry} />
       <EntryButtons
         buttons={compact([
           hasForm && { label: t('actions.edit'), onPress: () => openEntryForm(entry) },
           hasComment && { label: t('actions.edit'), onPress: () => setIsEditingComment(true) },
           { label: t('actions.retry'), onPress: () => retryChange(entry).catch(showErrorToast) },
-          { label: t('actions.discard'), variant: 'danger', onPress: () => discardEntry(entry).catch(showErrorToast) },
+          { label: t('actions.discard'), variant: 'neutral', onPress: () => discardEntry(entry).catch(showErrorToast) },
         ])}
       />
       {hasComment && (

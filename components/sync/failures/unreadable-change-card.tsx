@@ -32,7 +32,7 @@ export function UnreadableChangeCard({ entry }: { entry: UnreadableEntry }) {
           { label: t('common:actions.copy'), onPress: () => copyEntry().catch(showErrorToast) },
           {
             label: t('common:actions.discard'),
-            variant: 'danger',
+            variant: 'neutral',
             onPress: () => discardEntry().catch(showErrorToast),
           },
         ]}

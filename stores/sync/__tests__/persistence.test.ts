@@ -171,6 +171,14 @@ describe('the cache', () => {
     expect(device.getDiskText()).not.toContain('ZEBRA');
   });
 
+  it('is dropped when the member leaves the workspace', async () => {
+    const device = await startDeviceWithRecord();
+
+    await device.evictWorkspace();
+
+    expect(device.getDiskText()).not.toMatch(/ZEBRA|Facilities/);
+  });
+
   it('is dropped after removal from the workspace', async () => {
     const device = await startDeviceWithRecord();
     device.server.forcedError = new FakeApiError(403, 'forbidden');
