@@ -24,11 +24,11 @@ export function AccessReviewSheet({ processId, isOpen, isPublishing, onClose, on
   const [editsByRoleId, setEditsByRoleId] = useState<Record<string, RolePermission>>();
   if (!isOpen && editsByRoleId) setEditsByRoleId(undefined);
 
-  const entries = (review.data ?? []).map((entry) => {
+  const editedEntries = (review.data ?? []).map((entry) => {
     const permission = editsByRoleId?.[entry.permission.roleId];
     return permission ? { ...entry, permission, isProposed: true } : entry;
   });
-  const changedPermissions = entries.filter((entry) => entry.isProposed).map((entry) => entry.permission);
+  const changedPermissions = editedEntries.filter((entry) => entry.isProposed).map((entry) => entry.permission);
   const hasProposal = review.data?.some((entry) => entry.isProposed);
 
   return (
@@ -51,7 +51,7 @@ export function AccessReviewSheet({ processId, isOpen, isPublishing, onClose, on
         {() => (
           <AccessReviewList
             processId={processId}
-            entries={entries}
+            entries={editedEntries}
             onChange={(permission) => setEditsByRoleId({ ...editsByRoleId, [permission.roleId]: permission })}
           />
         )}
