@@ -2,8 +2,8 @@ import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccessReviewCard } from '@/components/security/permissions/access-review-card';
 import { PermissionControls } from '@/components/security/permissions/permission-controls';
-import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { ListGroup } from '@/components/ui/lists/list-group';
@@ -11,8 +11,7 @@ import { ListRow } from '@/components/ui/lists/list-row';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { AccessReviewEntry, RolePermission } from '@/lib/api/generated';
-import { describeAccess, summarizeAccess } from '@/lib/security/descriptions';
-import { getEffectiveAccess, getHiddenFieldLabels, hasAccess, listProcessFields } from '@/lib/security/permissions';
+import { getEffectiveAccess, hasAccess, listProcessFields } from '@/lib/security/permissions';
 import { getRoleName } from '@/lib/snapshots/names';
 
 type AccessReviewListProps = {
@@ -41,17 +40,22 @@ export function AccessReviewList({ processId, entries, onChange }: AccessReviewL
           onPress={() => setEditor({ roleId, isOpen: true })}
         />
       ))}
+      {grantedEntries.map((entry) => (
+        <AccessReviewCard
+          key={entry.permission.roleId}
+          entry={entry}
+          roleName={getRoleName(snapshot, entry.permission.roleId)}
+          fields={fields}
+          onPress={() => setEditor({ roleId: entry.permission.roleId, isOpen: true })}
+        />
+      ))}
       <ListGroup footnote={t('review.admins')}>
-        {[...grantedEntries, ...otherEntries].map(({ permission, isProposed }) => (
+        {otherEntries.map(({ permission: { roleId } }) => (
           <ListRow
-            key={permission.roleId}
-            title={getRoleName(snapshot, permission.roleId)}
-            subtitle={
-              hasAccess(permission) ? describeAccess(permission, getHiddenFieldLabels(fields, permission)) : undefined
-            }
-            value={hasAccess(permission) ? undefined : summarizeAccess(permission)}
-            trailing={isProposed && hasAccess(permission) ? <Badge tone="accent" label={t('review.new')} /> : null}
-            onPress={() => setEditor({ roleId: permission.roleId, isOpen: true })}
+            key={roleId}
+            title={getRoleName(snapshot, roleId)}
+            value={t('summary.none')}
+            onPress={() => setEditor({ roleId, isOpen: true })}
           />
         ))}
       </ListGroup>
