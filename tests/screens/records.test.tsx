@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import RecordsRoute from '@/app/(workspace)/(tabs)/records';
 import RecordRoute from '@/app/(workspace)/records/[recordId]';
@@ -8,7 +8,6 @@ import NewRecordRoute from '@/app/(workspace)/records/new';
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { storage } from '@/lib/platform/storage';
 import { loadDraft } from '@/stores/draft-store';
-import { syncNow } from '@/stores/sync/sync-client';
 import {
   buildId,
   buildParticipantSnapshot,
@@ -37,7 +36,7 @@ async function openUrl(initialUrl: string, { snapshot = buildSnapshot(), records
 }
 
 async function pressButton(name: string) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -120,10 +119,13 @@ describe('record detail', () => {
 
     await pressButton('Approve');
     fireEvent.changeText(await screen.findByLabelText('Comment (optional)'), 'Agreed');
-    await pressButton('Approve');
-    await act(syncNow);
+    await userEvent.press(
+      within(screen.getByLabelText('Approve this record?')).getByRole('button', { name: 'Approve' }),
+    );
 
-    expect(server.records.listRecords()[0].history.at(-1)).toMatchObject({ action: 'approve', comment: 'Agreed' });
+    await waitFor(() =>
+      expect(server.records.listRecords()[0].history.at(-1)).toMatchObject({ action: 'approve', comment: 'Agreed' }),
+    );
   });
 
   it('refuses an action that matches no transition', async () => {
