@@ -38,7 +38,7 @@ export function ConditionRowInput({ fields, row, rowNumber, showsError, onChange
           options={fields.map((field) => ({ value: field.key, label: field.label }))}
           value={row.field.key}
           onChange={selectField}
-          className="max-w-full grow"
+          className="min-w-[32%] max-w-full grow"
         />
         <SelectField
           isCompact
@@ -46,7 +46,7 @@ export function ConditionRowInput({ fields, row, rowNumber, showsError, onChange
           options={getComparatorNames(row.field).map((name) => ({ value: name, label: t(`comparators.${name}`) }))}
           value={row.comparatorName}
           onChange={(comparatorName) => onChange({ ...row, comparatorName })}
-          className="max-w-full grow"
+          className="min-w-[32%] max-w-full grow"
         />
         {requiresValue(row) && (
           <ConditionValueInput

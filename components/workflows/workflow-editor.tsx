@@ -21,35 +21,33 @@ import { MAX_STEP_COUNT } from '@/lib/workflows/definition';
 import { describeIssues, isBlocking } from '@/lib/workflows/issues';
 import { showToast } from '@/stores/toast-store';
 
+type BlockedOperation = 'edit' | 'publish' | 'simulate';
+
 export function WorkflowEditor() {
   const { t } = useTranslation('workflows');
   const designer = useContext(DesignerContext);
   const { process, fields, workflow, draft, definition, sheet, openSheet, closeSheet } = useEditorContext();
-  const [highlight, setHighlight] = useState<StepHighlight | null>(null);
+  const [highlight, setHighlight] = useState<(StepHighlight & { operation: BlockedOperation }) | null>(null);
   const issues = describeIssues(draft, fields, useSnapshot());
   const blockingCount = issues.filter(isBlocking).length;
+  if (highlight && blockingCount === 0) setHighlight(null);
 
   const publishFlow = usePublishFlow({
     process,
     workflow,
-    onBlocked: (blockedDraft) => reportBlockingIssues(blockedDraft, t('publishing.blocked')),
+    onBlocked: (blockedDraft) => highlightFirstIssue(blockedDraft, 'publish'),
     onStageChange: (stage) => (stage ? openSheet({ type: stage }) : closeSheet()),
   });
 
-  function highlightFirstIssue(checkedDraft: WorkflowDraft) {
+  function highlightFirstIssue(checkedDraft: WorkflowDraft, operation: BlockedOperation) {
+    triggerHaptic('warning');
     const blockedIds = checkedDraft.issues.filter(isBlocking).map(({ stepId }) => stepId);
-    setHighlight({ stepId: checkedDraft.steps.find(({ id }) => blockedIds.includes(id))?.id });
-  }
-
-  function reportBlockingIssues(checkedDraft: WorkflowDraft, message: string) {
-    triggerHaptic('error');
-    showToast({ tone: 'danger', message });
-    highlightFirstIssue(checkedDraft);
+    setHighlight({ operation, stepId: checkedDraft.steps.find(({ id }) => blockedIds.includes(id))?.id });
   }
 
   function startSimulation() {
-    if (blockingCount > 0) reportBlockingIssues(draft, t('simulation.blocked'));
-    else if (workflow.saveError) showToast({ tone: 'danger', message: t('publishing.unsaved') });
+    if (blockingCount > 0) highlightFirstIssue(draft, 'simulate');
+    else if (workflow.hasUnsavedChanges) showToast({ tone: 'danger', message: t('publishing.unsaved') });
     else openSheet({ type: 'simulation' });
   }
 
@@ -68,7 +66,7 @@ export function WorkflowEditor() {
     <DesignerScreen
       process={process}
       isScrollable={false}
-      hasUnsavedChanges={Boolean(workflow.saveError)}
+      hasUnsavedChanges={workflow.hasUnsavedChanges}
       floatingButton={<FloatingButton label={t('steps.add')} onPress={openNewStepSheet} />}
       actions={
         <>
@@ -87,8 +85,8 @@ export function WorkflowEditor() {
       {blockingCount > 0 && (
         <Banner
           tone="danger"
-          message={t('blockingIssues', { count: blockingCount })}
-          onPress={() => highlightFirstIssue(draft)}
+          message={t(`blockingIssues.${highlight?.operation ?? 'edit'}`, { count: blockingCount })}
+          onPress={() => highlightFirstIssue(draft, 'edit')}
         />
       )}
       <StepList issues={issues} highlight={highlight} header={<StatusBanners issues={issues} />} />

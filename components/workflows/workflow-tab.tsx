@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 
+import { DesignerContext } from '@/components/designer/designer-context';
 import { DesignerScreen } from '@/components/designer/designer-screen';
 import { QueryContent } from '@/components/security/query-content';
 import { EditorContext, type SheetRequest, type SheetState } from '@/components/workflows/editor-context';
@@ -10,6 +11,7 @@ import type { Process } from '@/lib/api/generated';
 import { getFormFields } from '@/lib/snapshots/lookups';
 
 export function WorkflowTab({ process }: { process: Process }) {
+  const designer = useContext(DesignerContext);
   const fields = getFormFields(useSnapshot(), process.currentFormVersionId);
   const [sheet, setSheet] = useState<SheetState>({ key: 0, isOpen: false, request: null });
   const workflow = useWorkflowDraft(process, sheet.isOpen);
@@ -23,8 +25,17 @@ export function WorkflowTab({ process }: { process: Process }) {
     );
   }
 
-  const openSheet = (request: SheetRequest) => setSheet(({ key }) => ({ key: key + 1, isOpen: true, request }));
-  const closeSheet = () => setSheet((current) => ({ ...current, isOpen: false }));
+  async function openSheet(request: SheetRequest) {
+    // Conditions can use only saved fields, and saving the form of an unpublished process affects no member.
+    const editsConditions = request.type === 'step' || request.type === 'transition';
+    const needsFormSave = editsConditions && process.status === 'draft' && designer?.hasUnsavedForm;
+    if (needsFormSave && !(await designer.saveForm())) return;
+    setSheet(({ key }) => ({ key: key + 1, isOpen: true, request }));
+  }
+
+  function closeSheet() {
+    setSheet((current) => ({ ...current, isOpen: false }));
+  }
 
   return (
     <EditorContext value={{ process, fields, workflow, draft, definition, sheet, openSheet, closeSheet }}>

@@ -3,10 +3,14 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useIsOnline } from '@/hooks/sync/use-is-online';
+import { useDebouncedValue } from '@/hooks/ui/use-debounced-value';
 import { getWorkflow, saveWorkflow, type Process, type WorkflowDraft } from '@/lib/api/generated';
 import { getDefinition, type WorkflowDefinition } from '@/lib/workflows/definition';
 import { dismissToast, showToast } from '@/stores/toast-store';
 import { createWorkflowDraftStore } from '@/stores/workflow-draft-store';
+
+/** A save that finishes sooner is not reported as unsaved, so that the status does not flicker with each edit. */
+const SLOW_SAVE_THRESHOLD_MS = 700;
 
 export type WorkflowDraftController = ReturnType<typeof useWorkflowDraft>;
 
@@ -21,6 +25,9 @@ export function useWorkflowDraft(process: Process, isFrozen: boolean) {
   const { draft, unsavedDefinition, saveError, receiveDraft, saveChanges } = useStore(store);
   const definition = useMemo(() => unsavedDefinition ?? (draft && getDefinition(draft)), [draft, unsavedDefinition]);
 
+  const isSaveSlow = useDebouncedValue(unsavedDefinition !== null, SLOW_SAVE_THRESHOLD_MS);
+  const hasUnsavedChanges = unsavedDefinition !== null && (isSaveSlow || Boolean(saveError));
+
   const fetchDraft = async () => (await getWorkflow({ path })).data;
   const query = useQuery({
     // The issues depend on the form.
@@ -30,8 +37,8 @@ export function useWorkflowDraft(process: Process, isFrozen: boolean) {
   });
 
   useEffect(() => {
-    if (query.data && !isFrozen) receiveDraft(query.data);
-  }, [query.data, isFrozen, receiveDraft]);
+    if (query.data && (!isFrozen || query.data.revision === draft?.revision)) receiveDraft(query.data);
+  }, [query.data, isFrozen, draft?.revision, receiveDraft]);
 
   // A successful fetch shows that the server is reachable again.
   useEffect(() => {
@@ -58,5 +65,15 @@ export function useWorkflowDraft(process: Process, isFrozen: boolean) {
     store.getState().resolveConflict(resolution, await fetchDraft());
   }
 
-  return { query, draft, definition, saveError, editDefinition, saveChanges, revalidateDraft, resolveConflict };
+  return {
+    query,
+    draft,
+    definition,
+    hasUnsavedChanges,
+    saveError,
+    editDefinition,
+    saveChanges,
+    revalidateDraft,
+    resolveConflict,
+  };
 }
