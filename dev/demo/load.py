@@ -4,6 +4,7 @@ import time_machine
 from flask import Flask
 from sqlalchemy import select
 
+from dev.demo.dashboard import add_notification_rule, add_widgets
 from dev.demo.records import create_records
 from dev.demo.workspace import create_workspace
 from formlane.accounts.models import User
@@ -20,4 +21,6 @@ def load_demo_if_empty(app: Flask) -> None:
     now = get_current_time()
     with time_machine.travel(now - WORKSPACE_AGE):
         workspace = create_workspace(app)
+        add_widgets(workspace)
+        add_notification_rule(workspace)
     create_records(workspace, now)

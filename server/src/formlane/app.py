@@ -12,12 +12,15 @@ from formlane.core.rate_limits import init_rate_limits
 from formlane.core.response_headers import init_response_headers
 from formlane.core.settings import Settings
 from formlane.core.task_queue import init_task_queue
+from formlane.dashboard import routes as dashboard_routes
 from formlane.forms import routes as form_routes
 from formlane.health import routes as health_routes
 from formlane.live.sockets import AsyncMode, init_sockets
 from formlane.mail.mailer import Mailer
 from formlane.mail.tasks import send_pending_emails
 from formlane.members import routes as member_routes
+from formlane.notifications import routes as notification_routes
+from formlane.notifications.tasks import drain_outbox, notify_overdue_records
 from formlane.processes import routes as process_routes
 from formlane.records import routes as record_routes
 from formlane.search import routes as search_routes
@@ -31,9 +34,11 @@ from formlane.workspaces import routes as workspace_routes
 BLUEPRINTS = [
     account_routes.blueprint,
     attachment_routes.blueprint,
+    dashboard_routes.blueprint,
     form_routes.blueprint,
     health_routes.blueprint,
     member_routes.blueprint,
+    notification_routes.blueprint,
     process_routes.blueprint,
     security_routes.blueprint,
     snapshot_routes.blueprint,
@@ -46,6 +51,8 @@ BLUEPRINTS = [
 ]
 
 INTERVAL_SECONDS_BY_TASK_NAME: dict[str, float] = {
+    drain_outbox.name: 10,
+    notify_overdue_records.name: 30,
     send_pending_emails.name: 15,
     delete_unlinked_attachments.name: 3600,
 }

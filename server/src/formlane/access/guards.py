@@ -13,6 +13,7 @@ from formlane.attachments.models import Attachment
 from formlane.core.database import db
 from formlane.core.errors import ForbiddenError
 from formlane.members.models import Membership, MembershipStatus
+from formlane.notifications.models import Notification
 from formlane.processes.models import Process
 from formlane.records.models import Record
 from formlane.workspaces.models import ChangeCounter
@@ -49,6 +50,13 @@ def require_member(workspace_id: UUID) -> Member:
         raise build_unavailable_error("Workspace", workspace_id)
     set_reader(member)
     return member
+
+
+def require_memberships() -> list[Member]:
+    """Load the caller as a member of each of their workspaces."""
+    user_id = get_current_user_id()
+    workspace_ids = db.session.scalars(select(Membership.workspace_id).where(Membership.user_id == user_id)).all()
+    return [member for workspace_id in workspace_ids if (member := find_member(workspace_id, user_id))]
 
 
 def require_locked_counter(workspace_id: UUID) -> ChangeCounter:
@@ -118,6 +126,13 @@ def require_record(record_id: UUID) -> tuple[Member, Record]:
     if not can_read_record(member, record):
         raise build_unavailable_error("Record", record_id)
     return member, record
+
+
+def require_notification(notification_id: UUID) -> Notification:
+    member, notification = require_entity(Notification, notification_id)
+    if notification.user_id != member.user_id:
+        raise build_unavailable_error("Notification", notification_id)
+    return notification
 
 
 def require_attachment(attachment_id: UUID) -> Attachment:

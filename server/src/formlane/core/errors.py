@@ -54,6 +54,9 @@ class ErrorCode(StrEnum):
     RECORD_TOO_LARGE = auto()
     USER_NOT_MEMBER = auto()
 
+    # Dashboard
+    TOO_MANY_WIDGETS = auto()
+
 
 class ApiError(Exception):
     """Becomes the response `{code, message, details}`. Neither `message` nor `details` may hold a hidden value."""

@@ -12,6 +12,7 @@ from formlane.core.errors import ConflictError
 from formlane.core.languages import Language
 from formlane.forms.service import create_form_version, find_current_form_version
 from formlane.live.events import LiveEvent, publish_workspace_event
+from formlane.notifications.rules import copy_rules, create_initial_rules
 from formlane.processes.models import Process, ProcessColor, ProcessStatus
 from formlane.processes.prefixes import build_unique_prefix
 from formlane.records.models import Record
@@ -75,6 +76,7 @@ def create_process(
 ) -> Process:
     process = insert_process(member, process_id, name, icon, color)
     create_default_workflow(member, process, language)
+    create_initial_rules(process, language)
     return process
 
 
@@ -91,7 +93,7 @@ def update_process(process: Process, name: str, icon: str | None = None, color: 
 
 
 def duplicate_process(member: Member, source: Process, name: str) -> Process:
-    """Create a draft with the current form, the draft workflow and the permissions of `source`."""
+    """Create a draft with the current form, the draft workflow, the permissions and the rules of `source`."""
     process = insert_process(member, uuid4(), name, source.icon, source.color)
     if form_version := find_current_form_version(source):
         create_form_version(member, process, form_version.fields, form_version.title_field_key)
@@ -105,6 +107,7 @@ def duplicate_process(member: Member, source: Process, name: str) -> Process:
         )
     )
     copy_permissions(member, source, process)
+    copy_rules(source, process)
     return process
 
 

@@ -34,6 +34,7 @@ class Record(Base):
         Index(None, "process_id", "updated_at", "id"),
         Index(None, "submitter_id", "updated_at", "id"),
         Index("ix_records_deleted", "workspace_id", "updated_at", "id", postgresql_where=text("deleted")),
+        Index("ix_records_due", "due_at", "id", postgresql_where=text("due_at IS NOT NULL")),
         build_gin_index("assignee_ids"),
         build_gin_index("all_assignee_ids"),
         build_gin_index("values", "jsonb_path_ops"),

@@ -10,8 +10,11 @@ from formlane.access.members import build_process_access
 from formlane.access.rules import Member
 from formlane.core.database import db
 from formlane.core.request_parsing import build_field_error
+from formlane.dashboard.models import Widget
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.members.models import Membership
+from formlane.notifications.models import NotificationRule
+from formlane.outbox.models import OutboxEvent
 from formlane.processes.models import Process
 from formlane.records.models import Record
 from formlane.security.definitions import add_assignee_access
@@ -85,6 +88,28 @@ def reassign_records(role: Role, replacement: Role) -> None:
     publish_workspace_event(role.workspace_id, LiveEvent.RECORDS_CHANGED)
 
 
+def replace_role_id(role_ids: Sequence[UUID], role: Role, replacement: Role) -> list[UUID]:
+    return list(dict.fromkeys(replacement.id if role_id == role.id else role_id for role_id in role_ids))
+
+
+def reassign_notifications(role: Role, replacement: Role) -> None:
+    """Redirect the rules that name `role`, and the events that wait in the outbox."""
+    for rule in db.session.scalars(select(NotificationRule).where(NotificationRule.workspace_id == role.workspace_id)):
+        rule.recipient_role_ids = replace_role_id(rule.recipient_role_ids, role, replacement)
+    db.session.execute(
+        update(OutboxEvent)
+        .where(OutboxEvent.assignee_ids.contains([role.id]))
+        .values(assignee_ids=func.array_replace(OutboxEvent.assignee_ids, role.id, replacement.id))
+    )
+
+
+def reassign_widget_filters(role: Role, replacement: Role) -> None:
+    for widget in db.session.scalars(select(Widget).where(Widget.workspace_id == role.workspace_id)):
+        role_ids = replace_role_id(widget.definition.record_filter.assignee_role_ids, role, replacement)
+        record_filter = replace(widget.definition.record_filter, assignee_role_ids=role_ids)
+        widget.definition = replace(widget.definition, record_filter=record_filter)
+
+
 def delete_role(member: Member, role_id: UUID, replacement_role_id: UUID) -> None:
     role = get_role(member.workspace_id, role_id)
     replacement = get_role(member.workspace_id, replacement_role_id)
@@ -96,6 +121,8 @@ def delete_role(member: Member, role_id: UUID, replacement_role_id: UUID) -> Non
     for process_id in reassign_published_steps(role, replacement):
         transfer_act_permission(member, db.session.get_one(Process, process_id), role, replacement)
     reassign_records(role, replacement)
+    reassign_notifications(role, replacement)
+    reassign_widget_filters(role, replacement)
     if role.is_default_submitter:
         replacement.is_default_submitter = True
 

@@ -3,7 +3,9 @@
 from dataclasses import dataclass, field
 
 from formlane.access.rules import Scope
+from formlane.dashboard.definitions import WidgetDefinition
 from formlane.forms.definitions import FieldDef
+from formlane.notifications.definitions import RuleDefinition
 from formlane.processes.models import ProcessColor
 from formlane.workflows.definitions import Action, Transition
 
@@ -44,3 +46,6 @@ class Template:
     transitions: list[Transition]
     # Every role that a step is assigned to has a permission.
     permissions: list[TemplatePermission]
+    # In addition to the rules that every new process has.
+    rules: list[RuleDefinition]
+    widgets: list[WidgetDefinition]

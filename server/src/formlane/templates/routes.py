@@ -24,8 +24,8 @@ def list_templates(workspace_id: UUID) -> service.TemplateGallery:
 @blueprint.post("/processes/from-template")
 @blueprint.arguments(TemplateInputSchema, as_kwargs=True)
 @blueprint.response(201, ProcessSchema)
-def create_process_from_template(workspace_id: UUID, template_id: str) -> Process:
+def create_process_from_template(workspace_id: UUID, template_id: str, add_widgets: bool) -> Process:
     """Create a draft process in the request's language, and the roles that the workspace lacks for it."""
     member = require_workspace_admin(workspace_id)
     lock_change_counter(workspace_id)
-    return service.create_process_from_template(member, template_id, get_request_language())
+    return service.create_process_from_template(member, template_id, get_request_language(), add_widgets)

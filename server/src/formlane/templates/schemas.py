@@ -20,6 +20,10 @@ class TemplatePermissionSchema(ProcessAccessSchema):
     hidden_field_keys = fields.List(fields.String())
 
 
+class TemplateWidgetSchema(ResponseSchema):
+    title = fields.String()
+
+
 class TemplateSchema(ResponseSchema):
     id = fields.String()
     name = fields.String()
@@ -29,6 +33,7 @@ class TemplateSchema(ResponseSchema):
     field_definitions = fields.List(fields.Nested(FieldDefSchema), attribute="fields", data_key="fields")
     steps = fields.List(fields.Nested(TemplateStepSchema))
     permissions = fields.List(fields.Nested(TemplatePermissionSchema))
+    widgets = fields.List(fields.Nested(TemplateWidgetSchema))
 
 
 class TemplateRoleSchema(ResponseSchema):
@@ -49,3 +54,4 @@ def check_template_id(template_id: str) -> None:
 class TemplateInputSchema(BaseSchema):
     workspace_id = fields.UUID(required=True)
     template_id = fields.String(required=True, validate=check_template_id, metadata={"example": "expense_claim"})
+    add_widgets = fields.Boolean(load_default=False, metadata={"description": "Also add the template's widgets."})

@@ -1,12 +1,14 @@
 from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import asdict, dataclass
+from dataclasses import asdict, dataclass, replace
 from typing import Any
 from uuid import UUID, uuid4
 
 from formlane.access.rules import Member
 from formlane.core.database import db
 from formlane.core.languages import Language
+from formlane.dashboard.service import save_widget
 from formlane.forms.service import create_form_version
+from formlane.notifications.rules import create_initial_rules
 from formlane.processes.models import Process
 from formlane.processes.service import insert_process
 from formlane.security.definitions import PermissionGrant
@@ -62,7 +64,7 @@ def build_step(step: TemplateStep, role_ids_by_key: Mapping[str, UUID]) -> Step:
     return Step(assignee_role_id=role_ids_by_key[step.role_key] if step.role_key else None, **omit_role_key(step))
 
 
-def create_process_from_template(member: Member, template_id: str, language: Language) -> Process:
+def create_process_from_template(member: Member, template_id: str, language: Language, add_widgets: bool) -> Process:
     template = load_template(template_id, language)
     role_ids_by_key = {
         role_key: role.id or create_role(member, role.name).id
@@ -77,4 +79,8 @@ def create_process_from_template(member: Member, template_id: str, language: Lan
     for permission in template.permissions:
         grant = PermissionGrant(role_ids_by_key[permission.role_key], **omit_role_key(permission))
         save_permission(member, process, grant)
+    create_initial_rules(process, language, template.rules)
+    if add_widgets:
+        for widget in template.widgets:
+            save_widget(member, uuid4(), replace(widget, process_id=process.id))
     return process

@@ -201,6 +201,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "widgets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("definition", postgresql.JSONB(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_widgets_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_widgets")),
+    )
+    op.create_index(op.f("ix_widgets_workspace_id"), "widgets", ["workspace_id"], unique=False)
+    op.create_table(
         "form_versions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("process_id", sa.Uuid(), nullable=False),
@@ -245,6 +257,107 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_memberships_role_id"), "memberships", ["role_id"], unique=False)
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "notification_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "trigger",
+            sa.Enum(
+                "recordCreated",
+                "stepEntered",
+                "actionTaken",
+                "dueDatePassed",
+                name="eventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("step_id", sa.Text(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum("approve", "reject", "complete", name="action", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("recipients", postgresql.JSONB(), nullable=False),
+        sa.Column("recipient_role_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("template", sa.Text(), nullable=False),
+        sa.Column("language", sa.Enum("en", "de", "es", name="language", native_enum=False, length=32), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["processes.id"], name=op.f("fk_notification_rules_process_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_rules")),
+    )
+    op.create_index(op.f("ix_notification_rules_process_id"), "notification_rules", ["process_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("rule_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "trigger",
+            sa.Enum(
+                "recordCreated",
+                "stepEntered",
+                "actionTaken",
+                "dueDatePassed",
+                name="eventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "action",
+            sa.Enum("approve", "reject", "complete", name="action", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("step_name", sa.Text(), nullable=False),
+        sa.Column("template", sa.Text(), nullable=False),
+        sa.Column("language", sa.Enum("en", "de", "es", name="language", native_enum=False, length=32), nullable=False),
+        sa.Column("values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["processes.id"], name=op.f("fk_notifications_process_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("event_id", "rule_id", "user_id", name=op.f("uq_notifications_event_id_rule_id_user_id")),
+    )
+    op.create_index(op.f("ix_notifications_process_id"), "notifications", ["process_id"], unique=False)
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id", "workspace_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_workspace_id_created_at_id"),
+        "notifications",
+        ["user_id", "workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "overdue_step_entries",
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("step_entry_number", sa.Integer(), nullable=False),
+        sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["processes.id"], name=op.f("fk_overdue_step_entries_process_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("record_id", "step_entry_number", name=op.f("pk_overdue_step_entries")),
+    )
+    op.create_index(op.f("ix_overdue_step_entries_process_id"), "overdue_step_entries", ["process_id"], unique=False)
     op.create_table(
         "permissions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -326,6 +439,9 @@ def upgrade() -> None:
         ["workspace_id", "updated_at", "id"],
         unique=False,
         postgresql_where=sa.text("deleted"),
+    )
+    op.create_index(
+        "ix_records_due", "records", ["due_at", "id"], unique=False, postgresql_where=sa.text("due_at IS NOT NULL")
     )
     op.create_index(
         op.f("ix_records_process_id_updated_at_id"), "records", ["process_id", "updated_at", "id"], unique=False
@@ -531,6 +647,7 @@ def downgrade() -> None:
         postgresql_with={"gin_pending_list_limit": 512},
     )
     op.drop_index(op.f("ix_records_process_id_updated_at_id"), table_name="records")
+    op.drop_index("ix_records_due", table_name="records", postgresql_where=sa.text("due_at IS NOT NULL"))
     op.drop_index("ix_records_deleted", table_name="records", postgresql_where=sa.text("deleted"))
     op.drop_index(
         op.f("ix_records_assignee_ids"),
@@ -549,10 +666,20 @@ def downgrade() -> None:
     op.drop_table("records")
     op.drop_index(op.f("ix_permissions_process_id"), table_name="permissions")
     op.drop_table("permissions")
+    op.drop_index(op.f("ix_overdue_step_entries_process_id"), table_name="overdue_step_entries")
+    op.drop_table("overdue_step_entries")
+    op.drop_index(op.f("ix_notifications_user_id_workspace_id_created_at_id"), table_name="notifications")
+    op.drop_index("ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read"))
+    op.drop_index(op.f("ix_notifications_process_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_notification_rules_process_id"), table_name="notification_rules")
+    op.drop_table("notification_rules")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_index(op.f("ix_memberships_role_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_table("form_versions")
+    op.drop_index(op.f("ix_widgets_workspace_id"), table_name="widgets")
+    op.drop_table("widgets")
     op.drop_index(op.f("ix_security_events_workspace_id_sequence_number"), table_name="security_events")
     op.drop_table("security_events")
     op.drop_index(op.f("ix_roles_workspace_id"), table_name="roles")

@@ -1,6 +1,6 @@
 from typing import Any
 
-from marshmallow import ValidationError, fields, post_load, validate
+from marshmallow import ValidationError, fields, post_dump, post_load, validate
 
 from formlane.core.schemas import BaseSchema, ResponseSchema
 from formlane.forms.schemas import FieldKeyField
@@ -53,6 +53,10 @@ class RecordFilterSchema(BaseSchema):
     @post_load
     def build_filter(self, data: dict[str, Any], **_kwargs: Any) -> RecordFilter:
         return RecordFilter(**data)
+
+    @post_dump
+    def omit_defaults(self, data: dict[str, Any], **_kwargs: Any) -> dict[str, Any]:
+        return {key: value for key, value in data.items() if value not in (None, False, [])}
 
 
 class RecordSortSchema(BaseSchema):

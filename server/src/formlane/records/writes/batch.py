@@ -13,8 +13,10 @@ from formlane.attachments.models import Attachment
 from formlane.attachments.service import lock_unlinked_attachments
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
+from formlane.core.task_queue import enqueue_after_commit
 from formlane.forms.definitions import FieldDef
 from formlane.live.events import LiveEvent, publish_workspace_event
+from formlane.notifications.tasks import drain_outbox
 from formlane.outbox.service import EVENT_TYPES_BY_HISTORY_ACTION, build_event_row
 from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
 from formlane.records.queries.loading import load_records_by_id
@@ -99,6 +101,8 @@ class RecordBatch:
         )
         db.session.flush()
         publish_workspace_event(self.counter.workspace_id, LiveEvent.RECORDS_CHANGED)
+        if self._outbox_events:
+            enqueue_after_commit(drain_outbox)
 
 
 @contextmanager

@@ -1,0 +1,1 @@
+"""The widgets of a workspace, and their figures for one viewer."""

@@ -1,0 +1,64 @@
+from uuid import UUID
+
+from formlane.access.guards import check_workspace_admin, require_entity, require_member, require_workspace_admin
+from formlane.core.api import Blueprint
+from formlane.core.schemas import WorkspaceQuerySchema
+from formlane.dashboard import service
+from formlane.dashboard.definitions import WidgetDefinition, WidgetResult
+from formlane.dashboard.models import Widget
+from formlane.dashboard.schemas import (
+    DashboardItemSchema,
+    WidgetInputSchema,
+    WidgetOrderInputSchema,
+    WidgetResultSchema,
+    WidgetSchema,
+)
+from formlane.workspaces.change_counter import lock_change_counter
+
+blueprint = Blueprint("dashboard")
+
+
+@blueprint.get("/dashboard")
+@blueprint.arguments(WorkspaceQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, DashboardItemSchema(many=True))
+def get_dashboard(workspace_id: UUID) -> list[service.DashboardItem]:
+    """List the widgets that the caller may see, computed over the records that the caller may read."""
+    return service.build_dashboard(require_member(workspace_id))
+
+
+@blueprint.post("/widgets/preview")
+@blueprint.arguments(WidgetInputSchema, as_kwargs=True)
+@blueprint.response(200, WidgetResultSchema)
+def preview_widget(workspace_id: UUID, definition: WidgetDefinition, **_position: object) -> WidgetResult:
+    """Compute a widget for the caller without saving it."""
+    return service.preview_widget(require_member(workspace_id), definition)
+
+
+@blueprint.put("/widgets/order")
+@blueprint.arguments(WidgetOrderInputSchema, as_kwargs=True)
+@blueprint.response(200, WidgetSchema(many=True))
+def reorder_widgets(workspace_id: UUID, widget_ids: list[UUID]) -> list[Widget]:
+    """Put the widgets in the order of `widgetIds`."""
+    require_workspace_admin(workspace_id)
+    lock_change_counter(workspace_id)
+    return service.reorder_widgets(workspace_id, widget_ids)
+
+
+@blueprint.put("/widgets/<uuid:widget_id>")
+@blueprint.arguments(WidgetInputSchema, as_kwargs=True)
+@blueprint.response(200, WidgetSchema)
+def save_widget(widget_id: UUID, workspace_id: UUID, definition: WidgetDefinition, order: int | None) -> Widget:
+    """Create or replace a widget."""
+    member = require_workspace_admin(workspace_id)
+    lock_change_counter(workspace_id)
+    return service.save_widget(member, widget_id, definition, order)
+
+
+@blueprint.delete("/widgets/<uuid:widget_id>")
+@blueprint.response(204)
+def delete_widget(widget_id: UUID) -> None:
+    """Remove a widget from the dashboard."""
+    member, widget = require_entity(Widget, widget_id)
+    check_workspace_admin(member)
+    lock_change_counter(member.workspace_id)
+    service.delete_widget(widget)

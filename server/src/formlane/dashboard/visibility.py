@@ -1,0 +1,75 @@
+"""Decides which widgets a member may see. Even a widget's title can reveal a process or a field."""
+
+from functools import cached_property
+from uuid import UUID
+
+from sqlalchemy import select
+
+from formlane.access.guards import build_unavailable_error
+from formlane.access.predicates import build_visible_process_predicate
+from formlane.access.rules import Member, ProcessAccess, Scope
+from formlane.core.database import db
+from formlane.dashboard.definitions import WidgetDefinition
+from formlane.dashboard.filters import build_widget_filter
+from formlane.processes.models import Process
+from formlane.records.queries.definitions import RecordFilter
+from formlane.records.queries.visible_fields import list_visible_fields, require_visible_field
+from formlane.security.roles import get_role
+
+
+def get_field_keys_by_parameter(definition: WidgetDefinition) -> dict[str, str]:
+    field_value = definition.record_filter.field_value
+    keys = {
+        "groupByField": definition.group_by_field,
+        "filter.fieldValue.key": field_value.key if field_value else None,
+    }
+    return {parameter_name: key for parameter_name, key in keys.items() if key}
+
+
+def load_visible_process_ids(member: Member) -> set[UUID]:
+    return set(db.session.scalars(select(Process.id).where(build_visible_process_predicate(member))))
+
+
+def check_references(member: Member, definition: WidgetDefinition) -> None:
+    """Refuse a process, role or field that `member` cannot see, with the error of one that does not exist."""
+    record_filter = build_widget_filter(definition)
+    visible_process_ids = load_visible_process_ids(member)
+    for process_id in record_filter.process_ids:
+        if process_id not in visible_process_ids:
+            raise build_unavailable_error("Process", process_id)
+    for role_id in record_filter.assignee_role_ids:
+        get_role(member.workspace_id, role_id)
+    for parameter_name, key in get_field_keys_by_parameter(definition).items():
+        require_visible_field(member, record_filter.process_ids, key, parameter_name)
+
+
+def can_match_filter(access: ProcessAccess, record_filter: RecordFilter) -> bool:
+    if record_filter.unassigned or record_filter.deleted:
+        return access.admin
+    return access.act if record_filter.my_tasks else access.read != Scope.NONE
+
+
+class WidgetVisibility:
+    """Answers for any number of widgets with at most two statements."""
+
+    def __init__(self, member: Member) -> None:
+        self.member = member
+
+    @cached_property
+    def process_ids(self) -> set[UUID]:
+        return load_visible_process_ids(self.member)
+
+    @cached_property
+    def process_field_keys(self) -> set[tuple[UUID, str]]:
+        return {(process_id, field.key) for process_id, field in list_visible_fields(self.member, [])}
+
+    def is_visible(self, definition: WidgetDefinition) -> bool:
+        if self.member.is_admin:
+            return True
+        record_filter = build_widget_filter(definition)
+        keys = get_field_keys_by_parameter(definition).values()
+        return self.process_ids.issuperset(record_filter.process_ids) and any(
+            can_match_filter(self.member.get_access(process_id), record_filter)
+            and all((process_id, key) in self.process_field_keys for key in keys)
+            for process_id in record_filter.process_ids or self.process_ids
+        )

@@ -1,0 +1,1 @@
+"""Notification rules, their evaluation in the background, and the inbox."""

@@ -1,0 +1,127 @@
+"""Reads a user's notifications under the permissions that the user has now."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, and_, false, func, literal, or_, select, tuple_, update
+
+from formlane.access.predicates import Predicate, build_readable_predicate
+from formlane.access.rules import Member
+from formlane.accounts.models import User
+from formlane.core.cursors import decode_cursor, encode_cursor
+from formlane.core.database import db
+from formlane.core.languages import Language
+from formlane.forms.models import FormVersion
+from formlane.live.events import LiveEvent, publish_user_event
+from formlane.members.models import Membership
+from formlane.notifications.models import Notification
+from formlane.notifications.rendering import TemplateContext, render_template
+from formlane.processes.models import Process
+from formlane.records.models import Record
+
+NOTIFICATIONS_STATEMENT = (
+    select(Notification, FormVersion, Record.record_number, Record.submitter_id, Process.name.label("process_name"))
+    .select_from(Notification)
+    .join(Record, Record.id == Notification.record_id)
+    .join(FormVersion, FormVersion.id == Record.form_version_id)
+    .join(Process, Process.id == Notification.process_id)
+    .order_by(Notification.created_at.desc(), Notification.id.desc())
+)
+UNREAD_COUNT_STATEMENT = (
+    select(func.count())
+    .select_from(Notification)
+    .join(Record, Record.id == Notification.record_id)
+    .where(~Notification.read)
+)
+
+
+@dataclass(frozen=True)
+class InboxItem:
+    notification: Notification
+    record_number: str
+    text: str
+
+
+@dataclass(frozen=True)
+class InboxPage:
+    notifications: list[InboxItem]
+    next_cursor: str | None
+    unread_count: int
+
+
+def build_recipient_predicate(member: Member) -> Predicate:
+    return and_(Notification.user_id == member.user_id, Notification.workspace_id == member.workspace_id)
+
+
+def load_names_by_user_id(members: Sequence[Member]) -> dict[str, str]:
+    statement = (
+        select(User.id, User.display_name)
+        .join(Membership, Membership.user_id == User.id)
+        .where(Membership.workspace_id.in_([member.workspace_id for member in members]))
+    )
+    return {str(user_id): name for user_id, name in db.session.execute(statement)}
+
+
+def render_item(
+    row: Row[*tuple[Any, ...]], member: Member, language: Language, names_by_user_id: Mapping[str, str]
+) -> InboxItem:
+    notification, form = row.Notification, row.FormVersion
+    hidden_keys = member.get_access(notification.process_id).hidden_field_keys
+    context = TemplateContext(
+        visible_fields=[field for field in form.fields if field.key not in hidden_keys],
+        title_field_key=form.title_field_key,
+        values=notification.values,
+        record_number=row.record_number,
+        process_name=row.process_name,
+        step_name=notification.step_name,
+        submitter_id=row.submitter_id,
+        actor_id=notification.actor_id,
+        action=notification.action,
+        names_by_user_id=names_by_user_id,
+        template_language=notification.language,
+        reader_language=language,
+    )
+    return InboxItem(notification, row.record_number, render_template(notification.template, context))
+
+
+def load_inbox_page(
+    members: Sequence[Member], language: Language, unread_only: bool, limit: int, cursor: str | None
+) -> InboxPage:
+    """`members` are memberships of one user."""
+    is_visible = or_(
+        false(), *(and_(build_recipient_predicate(member), build_readable_predicate(member)) for member in members)
+    )
+    statement = NOTIFICATIONS_STATEMENT.where(is_visible).limit(limit + 1)
+    if unread_only:
+        statement = statement.where(~Notification.read)
+    if cursor:
+        last_position = map(literal, decode_cursor(cursor, tuple[datetime, UUID], "cursor"))
+        statement = statement.where(tuple_(Notification.created_at, Notification.id) < tuple_(*last_position))
+    rows = db.session.execute(statement).all()
+
+    member_by_workspace_id = {member.workspace_id: member for member in members}
+    names_by_user_id = load_names_by_user_id(members) if rows else {}
+    items = [
+        render_item(row, member_by_workspace_id[row.Notification.workspace_id], language, names_by_user_id)
+        for row in rows[:limit]
+    ]
+    next_cursor = None
+    if len(rows) > limit:
+        next_cursor = encode_cursor((items[-1].notification.created_at, items[-1].notification.id))
+    return InboxPage(items, next_cursor, db.session.scalars(UNREAD_COUNT_STATEMENT.where(is_visible)).one())
+
+
+def mark_read(notification: Notification) -> None:
+    notification.read = True
+    publish_user_event(notification.user_id, LiveEvent.NOTIFICATIONS_CHANGED)
+
+
+def mark_all_read(member: Member, created_until: datetime | None) -> None:
+    statement = update(Notification).where(build_recipient_predicate(member), ~Notification.read).values(read=True)
+    if created_until:
+        statement = statement.where(Notification.created_at <= created_until)
+    db.session.execute(statement)
+    publish_user_event(member.user_id, LiveEvent.NOTIFICATIONS_CHANGED)

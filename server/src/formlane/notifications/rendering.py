@@ -1,0 +1,83 @@
+"""Fills a rule's template. `{amount}` is a field; a built-in placeholder has a dot, which no field key has."""
+
+import re
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from formlane.forms.definitions import FieldDef, FieldType, FieldValues
+from formlane.forms.field_types import format_value
+from formlane.workflows.definitions import Action
+
+PLACEHOLDER_PATTERN = re.compile(r"\{([a-z0-9_.]+)\}")
+TITLE_PLACEHOLDER = "record.title"
+MAX_STORED_TEXT_LENGTH = 300
+
+ACTION_VERBS_BY_LANGUAGE = {
+    "en": {Action.APPROVE: "approved", Action.REJECT: "rejected", Action.COMPLETE: "completed"},
+    "de": {Action.APPROVE: "genehmigt", Action.REJECT: "abgelehnt", Action.COMPLETE: "abgeschlossen"},
+    "es": {Action.APPROVE: "aprobó", Action.REJECT: "rechazó", Action.COMPLETE: "completó"},
+}
+
+
+@dataclass(frozen=True)
+class TemplateContext:
+    # Without the fields that are hidden from the reader.
+    visible_fields: Sequence[FieldDef]
+    title_field_key: str | None
+    values: FieldValues
+    record_number: str
+    process_name: str
+    step_name: str
+    submitter_id: UUID
+    actor_id: UUID | None
+    action: Action | None
+    names_by_user_id: Mapping[str, str]
+    template_language: str
+    reader_language: str
+
+
+def list_title_keys(fields: Sequence[FieldDef], title_field_key: str | None) -> list[str]:
+    """Return the keys that can supply the record's title, in order of preference."""
+    text_keys = [field.key for field in fields if field.type == FieldType.TEXT]
+    return [title_field_key, *text_keys] if title_field_key else text_keys
+
+
+def truncate_value(value: object) -> object:
+    if isinstance(value, str) and len(value) > MAX_STORED_TEXT_LENGTH:
+        return f"{value[:MAX_STORED_TEXT_LENGTH]}…"
+    return value
+
+
+def select_template_values(template: str, values: FieldValues, title_keys: Sequence[str]) -> FieldValues:
+    """Return the values that `template` can show to any reader."""
+    keys = set(PLACEHOLDER_PATTERN.findall(template))
+    if TITLE_PLACEHOLDER in keys:
+        keys.update(title_keys)
+    return {key: truncate_value(value) for key, value in values.items() if key in keys}
+
+
+def get_title(context: TemplateContext, text_by_key: Mapping[str, str]) -> str:
+    for key in list_title_keys(context.visible_fields, context.title_field_key):
+        if text := text_by_key.get(key, "").strip():
+            return text.splitlines()[0]
+    return context.process_name
+
+
+def render_template(template: str, context: TemplateContext) -> str:
+    """An unknown, blank or hidden placeholder renders as empty."""
+    names = context.names_by_user_id
+    text_by_key = {
+        field.key: format_value(field, context.values.get(field.key), context.reader_language, names)
+        for field in context.visible_fields
+    }
+    text_by_placeholder = text_by_key | {
+        TITLE_PLACEHOLDER: get_title(context, text_by_key),
+        "record.number": context.record_number,
+        "record.process": context.process_name,
+        "record.step": context.step_name,
+        "record.submitter": names.get(str(context.submitter_id), ""),
+        "event.person": names.get(str(context.actor_id), ""),
+        "event.action": ACTION_VERBS_BY_LANGUAGE[context.template_language][context.action] if context.action else "",
+    }
+    return PLACEHOLDER_PATTERN.sub(lambda match: text_by_placeholder.get(match[1], ""), template)

@@ -1,0 +1,102 @@
+import pytest
+
+from tests.support.notifications import get_inbox, list_inbox_texts, save_rule
+from tests.support.records import act_on_record, delete_record, submit_record
+
+
+@pytest.fixture
+def notifications(owner, team):
+    """The manager's notifications "Hotel", "Train" and "Taxi", newest first."""
+    save_rule(owner, team.process)
+    for title in ["Taxi", "Train", "Hotel"]:
+        submit_record(team.submitter, team.process, title=title)
+    return get_inbox(team.manager)["notifications"]
+
+
+def set_manager_permission(owner, team, **permission):
+    body = {"roleId": team.manager.role.id, "processId": team.process.id, **permission}
+    assert owner.client.put("/api/permissions", json=body).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("template", "expected_text"),
+    [
+        ("{title}: {amount}", "Taxi {amount}: 1,200"),
+        ("[{unknown}]", "[]"),
+        ("{not a key} {", "{not a key} {"),
+        ("{record.number} {record.process} {record.step}", "EXP-1 Expense claim Manager"),
+    ],
+)
+def test_template_is_rendered(owner, team, template, expected_text):
+    save_rule(owner, team.process, template=template)
+
+    submit_record(team.submitter, team.process, title="Taxi {amount}", amount=1200)
+
+    assert list_inbox_texts(team.manager) == [expected_text]
+
+
+def test_text_names_the_actor_and_the_action(owner, team):
+    template = "{event.person} {event.action} {record.title}"
+    save_rule(owner, team.process, trigger="actionTaken", recipients=["submitter"], template=template)
+
+    act_on_record(team.manager, submit_record(team.submitter, team.process, title="Taxi"))
+
+    assert list_inbox_texts(team.submitter) == [f"{team.manager.user.display_name} approved Taxi"]
+
+
+def test_field_that_is_hidden_later_is_empty(owner, team):
+    save_rule(owner, team.process, template="[{title}] {record.title}")
+    submit_record(team.submitter, team.process, title="Taxi")
+
+    set_manager_permission(owner, team, read="all", hiddenFieldKeys=["title"])
+
+    assert list_inbox_texts(team.manager) == ["[] Expense claim"]
+
+
+@pytest.mark.usefixtures("notifications")
+def test_notifications_of_unreadable_records_are_gone(owner, team):
+    set_manager_permission(owner, team, read="none", edit="none", act=False)
+
+    assert get_inbox(team.manager) == {"notifications": [], "nextCursor": None, "unreadCount": 0}
+
+
+def test_notification_of_a_deleted_record_is_gone(owner, team):
+    save_rule(owner, team.process)
+
+    delete_record(owner, submit_record(team.submitter, team.process))
+
+    assert list_inbox_texts(team.manager) == []
+
+
+@pytest.mark.usefixtures("notifications")
+def test_pages_run_from_newest_to_oldest(team):
+    cursor = get_inbox(team.manager, limit=2)["nextCursor"]
+
+    assert list_inbox_texts(team.manager, limit=2) == ["Hotel", "Train"]
+    assert list_inbox_texts(team.manager, cursor=cursor) == ["Taxi"]
+
+
+def test_read_notification_leaves_the_unread_list_and_count(team, notifications):
+    team.manager.client.post(f"/api/notifications/{notifications[1]['id']}/read")
+
+    assert list_inbox_texts(team.manager, unreadOnly=True) == ["Hotel", "Taxi"]
+    assert get_inbox(team.manager)["unreadCount"] == 2
+
+
+def test_mark_all_read_spares_later_notifications(team, notifications):
+    body = {"workspaceId": team.workspace.id, "createdUntil": notifications[1]["createdAt"]}
+
+    team.manager.client.post("/api/notifications/read", json=body)
+
+    assert list_inbox_texts(team.manager, unreadOnly=True) == ["Hotel"]
+
+
+def test_workspace_id_is_optional(team, notifications):
+    assert team.manager.client.get("/api/notifications").json["notifications"] == notifications
+
+
+@pytest.mark.usefixtures("notifications")
+def test_former_member_has_no_notifications(team):
+    team.manager.client.post(f"/api/workspaces/{team.workspace.id}/leave")
+
+    assert team.manager.client.get("/api/notifications").json["notifications"] == []
