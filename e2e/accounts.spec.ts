@@ -39,6 +39,8 @@ test('acceptance 1: a new account starts empty, creates "Facilities" and opens i
 
   await expect(page.getByRole('button', { name: 'Facilities, switch workspace' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+  await expect(page.getByText('No widgets yet')).toBeVisible();
 });
 
 test('an address that is opened while signed out is shown after sign-in', async ({ page }) => {

@@ -7,6 +7,7 @@ export type Toast = {
   /** Defaults to `success`. */
   tone?: 'success' | 'danger' | 'info';
   onUndo?: () => void;
+  onOpen?: () => void;
 };
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { DesignerContext, type DesignerTabName } from '@/components/designer/designer-context';
 import type { FormDesignerHandle } from '@/components/designer/form-designer';
 import { FormTab } from '@/components/designer/form-tab';
+import { NotificationsTab } from '@/components/notifications/rules/notifications-tab';
 import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
 import { Screen } from '@/components/ui/layout/screen';
 import { WorkflowTab } from '@/components/workflows/workflow-tab';
@@ -17,6 +18,7 @@ import { findProcess } from '@/lib/snapshots/lookups';
 /** The tabs after Form. */
 const TABS: { name: DesignerTabName; Component: ComponentType<{ process: Process }> }[] = [
   { name: 'workflow', Component: WorkflowTab },
+  { name: 'notifications', Component: NotificationsTab },
 ];
 
 const TAB_NAMES: DesignerTabName[] = ['form', ...TABS.map((tab) => tab.name)];

@@ -10,10 +10,13 @@ import { getErrorMessage, parseApiError } from '@/lib/api/errors';
 type QueryContentProps<Data> = {
   query: { data: Data | undefined; error: Error | null; isFetching: boolean; refetch: () => unknown };
   children: (data: Data) => ReactNode;
+  skeleton?: ReactNode;
+  /** Shows stored data without an error banner while the server is unreachable. */
+  isAvailableOffline?: boolean;
 };
 
 /** Renders a query's data, or its loading, offline, forbidden or error state. */
-export function QueryContent<Data>({ query, children }: QueryContentProps<Data>) {
+export function QueryContent<Data>({ query, children, skeleton, isAvailableOffline }: QueryContentProps<Data>) {
   const { data, error, isFetching, refetch } = query;
   const { status, isNetworkError } = parseApiError(error);
 
@@ -21,12 +24,14 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
   if (data !== undefined) {
     return (
       <>
-        {error && <Banner tone="danger" message={getErrorMessage(error)} onRetry={refetch} />}
+        {error && !(isAvailableOffline && isNetworkError) && (
+          <Banner tone="danger" message={getErrorMessage(error)} onRetry={refetch} />
+        )}
         {children(data)}
       </>
     );
   }
-  if (!error) return <SkeletonList rowCount={3} />;
+  if (!error) return skeleton ?? <SkeletonList rowCount={3} />;
   if (isNetworkError) return <OfflineState onRetry={refetch} isRetrying={isFetching} />;
   return <ErrorState onRetry={refetch} isRetrying={isFetching} />;
 }

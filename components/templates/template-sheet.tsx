@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TemplateContents } from '@/components/templates/template-contents';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
+import { ListGroup } from '@/components/ui/lists/list-group';
+import { SwitchRow } from '@/components/ui/lists/list-row';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useProcessMutation } from '@/hooks/processes/use-process-mutation';
 import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
@@ -17,10 +20,11 @@ type TemplateSheetProps = Pick<TemplateGallery, 'rolesByKey'> & {
 };
 
 export function TemplateSheet({ template, rolesByKey, onClose }: TemplateSheetProps) {
-  const { t } = useTranslation('processes');
+  const { t } = useTranslation(['processes', 'dashboard']);
   const workspaceId = useSnapshot().workspace.id;
   const { openDesigner } = useProcessNavigation();
   const { mutate, isPending, error, reset: clearError } = useProcessMutation();
+  const [addWidgets, setAddWidgets] = useState(true);
 
   function closeSheet() {
     clearError();
@@ -28,7 +32,7 @@ export function TemplateSheet({ template, rolesByKey, onClose }: TemplateSheetPr
   }
 
   function createProcess(templateId: string) {
-    mutate(() => createProcessFromTemplate({ body: { workspaceId, templateId } }), {
+    mutate(() => createProcessFromTemplate({ body: { workspaceId, templateId, addWidgets } }), {
       onSuccess(process) {
         onClose();
         openDesigner(process, 'workflow');
@@ -57,6 +61,16 @@ export function TemplateSheet({ template, rolesByKey, onClose }: TemplateSheetPr
       }
     >
       {template && <TemplateContents template={template} rolesByKey={rolesByKey} />}
+      {template && (
+        <ListGroup caption={t('dashboard:title')}>
+          <SwitchRow
+            title={t('dashboard:templateWidgets')}
+            subtitle={template.widgets.map((widget) => widget.title).join(', ')}
+            value={addWidgets}
+            onChange={setAddWidgets}
+          />
+        </ListGroup>
+      )}
     </Sheet>
   );
 }

@@ -2,11 +2,13 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon, TabBar } from '@/components/navigation/tab-bar';
+import { useNotificationAlerts } from '@/hooks/notifications/use-notification-alerts';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 
 export default function TabsLayout() {
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
+  const inboxBadge = useNotificationAlerts();
 
   return (
     <Tabs
@@ -20,7 +22,10 @@ export default function TabsLayout() {
         name="processes"
         options={{ title: t('tabs.processes'), tabBarIcon: createTabIcon('account-tree') }}
       />
-      <Tabs.Screen name="inbox" options={{ title: t('tabs.inbox'), tabBarIcon: createTabIcon('notifications') }} />
+      <Tabs.Screen
+        name="inbox"
+        options={{ title: t('tabs.inbox'), tabBarIcon: createTabIcon('notifications'), tabBarBadge: inboxBadge }}
+      />
     </Tabs>
   );
 }

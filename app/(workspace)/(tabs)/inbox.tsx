@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/ui/layout/screen';
+import { InboxScreen } from '@/components/notifications/inbox/inbox-screen';
 
 export default function InboxRoute() {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.inbox')} />;
+  return <InboxScreen />;
 }

@@ -1,9 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/ui/layout/screen';
-import { HomeHeader } from '@/components/workspaces/home-header';
+import { DashboardScreen } from '@/components/dashboard/dashboard-screen';
 
 export default function HomeRoute() {
-  const { t } = useTranslation();
-  return <Screen headerLeading={<HomeHeader />} title={t('tabs.home')} />;
+  return <DashboardScreen />;
 }

@@ -23,7 +23,8 @@ const BOTTOM_OFFSET = 148;
 const ICONS = { success: 'check-circle', danger: 'error', info: 'info' } as const;
 
 function ToastMessage({ toast, isInSheet }: { toast: Toast; isInSheet: boolean }) {
-  const { message, tone = 'success', onUndo } = toast;
+  const { message, tone = 'success', onUndo, onOpen } = toast;
+  const onAction = onUndo ?? onOpen;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -34,30 +35,30 @@ function ToastMessage({ toast, isInSheet }: { toast: Toast; isInSheet: boolean }
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       dismissToast,
-      toast.onUndo || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+      toast.onUndo || toast.onOpen || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function handleUndo() {
+  function handleAction() {
     dismissToast();
-    onUndo?.();
+    onAction?.();
   }
 
   return (
     <Animated.View entering={FadeIn.duration(160)} style={[styles.container, position]}>
       <View
-        style={[SHADOWS.floating, !onUndo && styles.inert]}
+        style={[SHADOWS.floating, !onAction && styles.inert]}
         className="min-h-12 max-w-[480px] shrink flex-row items-center gap-2.5 rounded-card bg-toast px-4"
       >
         <Icon name={ICONS[tone]} size={20} tone={tone === 'danger' ? 'on-dark-accent' : 'white'} />
         <Text role={tone === 'danger' ? 'alert' : 'status'} variant="label" tone="white" className="shrink py-3">
           {message}
         </Text>
-        {onUndo && (
-          <Pressable onPress={handleUndo} className="-mr-2 min-h-11 justify-center px-2">
+        {onAction && (
+          <Pressable onPress={handleAction} className="-mr-2 min-h-11 justify-center px-2">
             <Text variant="label" className="font-semibold text-on-dark-accent">
-              {t('actions.undo')}
+              {t(onUndo ? 'actions.undo' : 'actions.open')}
             </Text>
           </Pressable>
         )}

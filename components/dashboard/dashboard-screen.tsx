@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DashboardSkeleton } from '@/components/dashboard/dashboard-skeleton';
+import { EditScreen } from '@/components/dashboard/editor/edit-screen';
+import { WidgetSheet } from '@/components/dashboard/editor/widget-sheet';
+import { WidgetTypeMenu } from '@/components/dashboard/editor/widget-type-menu';
+import { MemberShortcuts } from '@/components/dashboard/member-shortcuts';
+import { SetupChecklist } from '@/components/dashboard/setup-checklist';
+import { WidgetGrid } from '@/components/dashboard/widget-grid';
+import { QueryContent } from '@/components/security/query-content';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { Screen } from '@/components/ui/layout/screen';
+import { HomeHeader } from '@/components/workspaces/home-header';
+import { useDashboard } from '@/hooks/dashboard/use-dashboard';
+import { useWidgetCommands } from '@/hooks/dashboard/use-widget-commands';
+import { useIsOnline } from '@/hooks/sync/use-is-online';
+import { useTimeLabel } from '@/hooks/sync/use-time-label';
+import { useSheetDraft } from '@/hooks/ui/use-sheet-draft';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+
+type OverviewScreenProps = { query: ReturnType<typeof useDashboard>; onEdit: () => void; onAddWidget: () => void };
+
+function OverviewScreen({ query, onEdit, onAddWidget }: OverviewScreenProps) {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const { isAdmin } = useSnapshot().currentMember;
+  const isOnline = useIsOnline();
+  const getTimeLabel = useTimeLabel();
+  const hasWidgets = Boolean(query.data?.length);
+  const isOutdated = hasWidgets && (!isOnline || query.isError);
+
+  return (
+    <Screen
+      headerLeading={<HomeHeader />}
+      title={t('title')}
+      subtitle={
+        isOutdated ? t('lastUpdated', { time: getTimeLabel(new Date(query.dataUpdatedAt).toISOString()) }) : undefined
+      }
+      titleAccessory={
+        isAdmin &&
+        hasWidgets && (
+          <Button
+            variant="plain"
+            label={t('common:actions.edit')}
+            isDisabled={!isOnline}
+            onPress={onEdit}
+            className="-my-1.5"
+          />
+        )
+      }
+      maxWidth={query.data?.length === 0 ? 'regular' : 'wide'}
+      onRefresh={query.refetch}
+    >
+      <QueryContent query={query} skeleton={<DashboardSkeleton />} isAvailableOffline>
+        {(items) => (
+          <>
+            {hasWidgets ? (
+              <WidgetGrid items={items} />
+            ) : (
+              <EmptyState
+                icon="dashboard"
+                title={t('empty.title')}
+                message={t(isAdmin ? 'empty.adminMessage' : 'empty.memberMessage')}
+                className="grow-0 gap-4 pb-3 pt-4"
+              />
+            )}
+            {isAdmin && <SetupChecklist hasWidgets={hasWidgets} onAddWidget={onAddWidget} />}
+            {!isAdmin && !hasWidgets && <MemberShortcuts />}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+export function DashboardScreen() {
+  const { isAdmin } = useSnapshot().currentMember;
+  const query = useDashboard();
+  const editor = useSheetDraft({ saveDraft: useWidgetCommands().saveWidget });
+  const [isEditing, setIsEditing] = useState(false);
+  const [isTypeMenuOpen, setIsTypeMenuOpen] = useState(false);
+  const openTypeMenu = () => setIsTypeMenuOpen(true);
+
+  return (
+    <>
+      {isEditing && isAdmin && query.data ? (
+        <EditScreen
+          items={query.data}
+          onAddWidget={openTypeMenu}
+          onConfigure={editor.openDraft}
+          onDone={() => setIsEditing(false)}
+        />
+      ) : (
+        <OverviewScreen query={query} onEdit={() => setIsEditing(true)} onAddWidget={openTypeMenu} />
+      )}
+      <WidgetTypeMenu isOpen={isTypeMenuOpen} onClose={() => setIsTypeMenuOpen(false)} onSelect={editor.openDraft} />
+      <WidgetSheet editor={editor} />
+    </>
+  );
+}

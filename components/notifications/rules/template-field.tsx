@@ -1,0 +1,62 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip, ChipRow } from '@/components/ui/inputs/chip';
+import { TextField } from '@/components/ui/inputs/text-field';
+import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
+import type { Placeholder } from '@/lib/notifications/placeholders';
+import { insertPlaceholder, splitTemplate, type TextSelection } from '@/lib/notifications/templates';
+
+const MAX_TEMPLATE_LENGTH = 500;
+
+type TemplateFieldProps = {
+  value: string;
+  onChange: (template: string) => void;
+  placeholders: Map<string, Placeholder>;
+  error: string | undefined;
+};
+
+export function TemplateField({ value, onChange, placeholders, error }: TemplateFieldProps) {
+  const { t } = useTranslation('notifications');
+  const isWideLayout = useIsWideLayout();
+  const selectionRef = useRef<TextSelection>(undefined);
+  const unknownPart = splitTemplate(value).find(({ text, isPlaceholder }) => isPlaceholder && !placeholders.has(text));
+
+  function insertAtCaret(name: string) {
+    const selection = selectionRef.current ?? { start: value.length, end: value.length };
+    const { template, caretIndex } = insertPlaceholder(value, name, selection);
+    if (template.length > MAX_TEMPLATE_LENGTH) return;
+    selectionRef.current = { start: caretIndex, end: caretIndex };
+    onChange(template);
+  }
+
+  return (
+    <View className="gap-2">
+      <TextField
+        label={t('rules.message')}
+        placeholder={t('rules.messageHint')}
+        help={unknownPart && t('rules.unknownPlaceholder', { placeholder: `{${unknownPart.text}}` })}
+        error={error}
+        multiline
+        maxLength={MAX_TEMPLATE_LENGTH}
+        value={value}
+        onChangeText={onChange}
+        onSelectionChange={(event) => {
+          selectionRef.current = event.nativeEvent.selection;
+        }}
+      />
+      <ChipRow isWrapping={isWideLayout}>
+        {[...placeholders.values()].map(({ name, label }) => (
+          <Chip
+            key={name}
+            icon="add"
+            label={label}
+            aria-label={t('rules.insert', { label })}
+            onPress={() => insertAtCaret(name)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}

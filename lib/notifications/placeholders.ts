@@ -1,0 +1,78 @@
+import { format } from 'date-fns/format';
+
+import type { FieldDef, NotificationRule, ProcessRecord, Step, WorkspaceSnapshot } from '@/lib/api/generated';
+import { formatFieldValue } from '@/lib/fields/values';
+import type { Formatter } from '@/lib/formatting/formatter';
+import { i18n } from '@/lib/i18n/i18n';
+import { getRecordTitle } from '@/lib/records/record-title';
+import { findProcess, getFormFields } from '@/lib/snapshots/lookups';
+import { getMemberName } from '@/lib/snapshots/names';
+
+export type Placeholder = { name: string; label: string; example: string };
+
+type PlaceholderContext = {
+  snapshot: WorkspaceSnapshot;
+  formatter: Formatter;
+  steps: Step[];
+  /** Supplies the examples. Without it, they are invented. */
+  record: ProcessRecord | undefined;
+};
+
+function getExampleValue(field: FieldDef, userId: string): unknown {
+  const valuesByType: Partial<Record<FieldDef['type'], unknown>> = {
+    text: field.label,
+    qrValue: 'B-14',
+    number: 120,
+    date: format(new Date(), 'yyyy-MM-dd'),
+    choice: field.multiple ? field.options?.slice(0, 1) : field.options?.[0],
+    checkbox: true,
+    user: userId,
+  };
+  return valuesByType[field.type];
+}
+
+/** A field without a text form, such as a signature, is left out. */
+function listFieldPlaceholders(rule: NotificationRule, context: PlaceholderContext): Placeholder[] {
+  const { snapshot, record } = context;
+  return getFormFields(snapshot, findProcess(snapshot, rule.processId)?.currentFormVersionId).flatMap((field) => {
+    const exampleValue = getExampleValue(field, snapshot.currentMember.userId);
+    if (exampleValue === undefined) return [];
+    const example =
+      formatFieldValue(field, record?.values[field.key], context) || formatFieldValue(field, exampleValue, context);
+    return { name: field.key, label: field.label, example };
+  });
+}
+
+function listBuiltInPlaceholders(rule: NotificationRule, { snapshot, steps, record }: PlaceholderContext) {
+  const t = i18n.getFixedT(null, 'notifications');
+  const { userId } = snapshot.currentMember;
+  const processName = findProcess(snapshot, rule.processId)?.name ?? '';
+  const step = steps.find(({ id }) => id === rule.stepId) ?? steps[0];
+  const title = record ? getRecordTitle(snapshot, record) : processName;
+  const submitterName = getMemberName(snapshot, record?.submitterId ?? userId);
+
+  const placeholders: Placeholder[] = [
+    { name: 'record.title', label: t('placeholders.title'), example: title },
+    { name: 'record.submitter', label: t('placeholders.submitter'), example: submitterName },
+    { name: 'record.step', label: t('placeholders.step'), example: step?.name ?? '' },
+    { name: 'record.number', label: t('placeholders.number'), example: record?.recordNumber || 'ABC-1' },
+    { name: 'record.process', label: t('placeholders.process'), example: processName },
+  ];
+  if (rule.trigger !== 'dueDatePassed') {
+    placeholders.push({
+      name: 'event.person',
+      label: t('placeholders.person'),
+      example: getMemberName(snapshot, userId),
+    });
+  }
+  if (rule.trigger === 'actionTaken') {
+    const example = t(`actionVerbs.${rule.action ?? 'approve'}`);
+    placeholders.push({ name: 'event.action', label: t('placeholders.action'), example });
+  }
+  return placeholders;
+}
+
+/** Returns the placeholders that have a value when `rule` fires. */
+export function listPlaceholders(rule: NotificationRule, context: PlaceholderContext): Placeholder[] {
+  return [...listFieldPlaceholders(rule, context), ...listBuiltInPlaceholders(rule, context)];
+}

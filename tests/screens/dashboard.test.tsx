@@ -1,0 +1,124 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import HomeRoute from '@/app/(workspace)/(tabs)';
+import FilteredRecordsRoute from '@/app/(workspace)/records/list';
+import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import type { DashboardItem, Widget, WidgetResult } from '@/lib/api/generated';
+import { actOnRecord } from '@/stores/pending-change-store';
+import { syncClient } from '@/stores/sync/sync-client';
+import {
+  buildId,
+  buildParticipantSnapshot,
+  buildRecord,
+  buildSnapshot,
+  PROCESS_ID,
+  WORKSPACE_ID,
+} from '@/tests/factories';
+import { selectOption } from '@/tests/pickers';
+import { renderRoutesInWorkspace } from '@/tests/render-in-workspace';
+
+const record = buildRecord();
+const doneRecord = buildRecord({ values: { title: 'Taxi' }, status: 'done', currentStepId: 'approved' });
+
+function buildItem(widget: Partial<Widget> = {}, result: Partial<WidgetResult> = {}): DashboardItem {
+  const configuration = { title: null, processId: null, filter: {}, groupBy: null, groupByField: null };
+  return {
+    widget: { id: buildId(100), workspaceId: WORKSPACE_ID, type: 'count', order: 0, ...configuration, ...widget },
+    result: { count: 2, filter: {}, records: [], groups: [], hasMoreGroups: false, ...result },
+  };
+}
+
+async function openDashboard(initialItems: DashboardItem[], snapshot = buildSnapshot()) {
+  let items = initialItems;
+  const server = new FakeApiServer({ snapshot, records: [record, doneRecord] });
+  server.addRoute('GET', '/api/dashboard', () => items);
+  server.addRoute('POST', '/api/widgets/preview', () => buildItem().result);
+  server.addRoute('DELETE', '/api/widgets/{widgetId}', () => void (items = []));
+  server.addRoute<Widget>('PUT', '/api/widgets/{widgetId}', ({ body }) => {
+    items = [buildItem(body)];
+    return items[0]?.widget;
+  });
+  await renderRoutesInWorkspace({ index: HomeRoute, 'records/list': FilteredRecordsRoute }, { server });
+  return { server, getSavedWidget: () => items[0]?.widget };
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function disconnect(server: FakeApiServer) {
+  server.isOffline = true;
+  await act(async () => syncClient.setConnected(false));
+}
+
+it('offers a Participant their forms, and no editing, while it is empty', async () => {
+  await openDashboard([], buildParticipantSnapshot({ create: true, read: 'own' }));
+
+  expect(await screen.findByRole('button', { name: /Expense claim/ })).toBeOnTheScreen();
+  expect(screen.queryByText('Add a widget')).toBeNull();
+});
+
+it('opens the records of one bar', async () => {
+  const group = { value: 'done', count: 1, filter: { statuses: ['done' as const] }, averageSeconds: null };
+  await openDashboard([buildItem({ type: 'bar', groupBy: 'status' }, { groups: [group] })]);
+
+  await pressButton('Done: 1');
+
+  expect(await screen.findByText('Taxi')).toBeOnTheScreen();
+  expect(screen.queryByText('Flights to Lisbon')).toBeNull();
+});
+
+it('shows the average time of a step and how many records wait there', async () => {
+  const group = { value: 'review', count: 3, filter: { processIds: [PROCESS_ID] }, averageSeconds: 7200 };
+  await openDashboard([buildItem({ type: 'stepTime', processId: PROCESS_ID }, { groups: [group] })]);
+
+  expect(await screen.findByRole('button', { name: 'Review: 2 h, 3 waiting' })).toBeOnTheScreen();
+});
+
+it('says when it was last updated while offline', async () => {
+  const { server } = await openDashboard([buildItem()]);
+  await screen.findByText('All records');
+
+  await disconnect(server);
+
+  expect(await screen.findByText(/^Last updated/)).toBeOnTheScreen();
+});
+
+it('removes a task that was finished offline', async () => {
+  const tasks = buildItem({ type: 'myTasks' }, { count: 1, filter: { myTasks: true }, records: [record] });
+  const { server } = await openDashboard([tasks]);
+  await screen.findByText('Flights to Lisbon');
+  await disconnect(server);
+
+  await act(() => actOnRecord(record, 'approve'));
+
+  expect(await screen.findByText('Nothing is waiting for you')).toBeOnTheScreen();
+});
+
+it('saves a chart that is grouped by a field', async () => {
+  const { getSavedWidget } = await openDashboard([]);
+  await pressButton(/Add a widget/);
+  await pressButton(/Bar chart/);
+  await screen.findByText('Preview');
+
+  await selectOption('Process', 'Expense claim');
+  await selectOption('Group by', 'Amount');
+  await pressButton('Add to dashboard');
+
+  await waitFor(() =>
+    expect(getSavedWidget()).toMatchObject({ processId: PROCESS_ID, groupBy: null, groupByField: 'amount' }),
+  );
+});
+
+it('restores a removed widget with Undo', async () => {
+  await openDashboard([buildItem()]);
+  await pressButton('Edit');
+  await pressButton('Options for All records');
+  await pressButton('Remove');
+  await screen.findByText('Widget removed');
+  expect(screen.queryByText('All records')).toBeNull();
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('All records')).toBeOnTheScreen();
+});
