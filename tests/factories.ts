@@ -65,6 +65,8 @@ export function buildProcess(overrides: Partial<Process> = {}): Process {
     icon: 'receipt-long',
     color: 'orange',
     status: 'published',
+    isLookupTable: false,
+    isAvailableOffline: false,
     currentFormVersionId: FORM_VERSION_ID,
     currentWorkflowVersionId: WORKFLOW_VERSION_ID,
     editedAt: TIMESTAMP,

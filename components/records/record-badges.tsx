@@ -23,6 +23,7 @@ export function StepBadge({ record, label }: { record: LocalRecord; label?: stri
   const { t } = useTranslation('records');
   const step = findStep(useSnapshot(), record.workflowVersionId, record.currentStepId);
 
+  if (record.status === 'listed') return null;
   if (record.isNextStepUnknown) return <Badge label={t('nextStepUnknown')} />;
   return <Badge label={label ?? step?.name ?? t(`statuses.${record.status}`)} {...STATUS_STYLES[record.status]} />;
 }
@@ -36,6 +37,7 @@ type RecordBadgesProps = {
 export function RecordBadges({ record, stepLabel }: RecordBadgesProps) {
   const { t } = useTranslation('records');
   const { dueAt, syncStatus } = record;
+  if (record.status === 'listed' && !syncStatus) return null;
 
   return (
     <View className="flex-row flex-wrap gap-1.5">

@@ -51,7 +51,7 @@ export function canEditRecord(snapshot: WorkspaceSnapshot, record: RecordState):
   const access = getProcessAccess(snapshot, record.processId);
   if (record.deleted || !canReadRecord(snapshot, record)) return false;
   if (access.admin) return true;
-  if (record.status !== 'open') return false;
+  if (record.status !== 'open' && record.status !== 'listed') return false;
   return access.edit === 'own' ? isOwnUnapproved(snapshot, record) : access.edit === 'all';
 }
 

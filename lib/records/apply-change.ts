@@ -67,7 +67,8 @@ function applyCreate({ entityId, payload }: CreateChange, context: ChangeContext
     workflowVersionId: workflowVersion.id,
     recordNumber: '',
     submitterId: snapshot.currentMember.userId,
-    status: startStep.terminal ? 'done' : 'open',
+    // Only a lookup table starts at a terminal step.
+    status: startStep.terminal ? 'listed' : 'open',
     stepEntryNumber: 1,
     allAssigneeIds: stepState.assigneeIds,
     hasApproval: false,

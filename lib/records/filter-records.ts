@@ -32,6 +32,12 @@ function hasFieldValue(record: ProcessRecord, { key, value }: FieldValueFilter):
   return Array.isArray(recordValue) ? recordValue.includes(value) : recordValue === value;
 }
 
+/** Records of lookup tables would outnumber the others, so a general list omits them. */
+function includesListedRecords(filter: RecordFilter): boolean {
+  const lookups = [filter.searchText, filter.recordNumber, filter.qrValue];
+  return [filter.processIds?.length, filter.statuses?.length, filter.deleted, ...lookups].some(Boolean);
+}
+
 /** Returns a predicate that selects the readable records that match `filter`. */
 export function createRecordPredicate(snapshot: WorkspaceSnapshot, filter: RecordFilter, now = Date.now()) {
   const { assigneeRoleIds, createdFrom, createdBefore, qrValue, fieldValue } = filter;
@@ -41,6 +47,7 @@ export function createRecordPredicate(snapshot: WorkspaceSnapshot, filter: Recor
   return (record: ProcessRecord): boolean =>
     record.deleted === (filter.deleted ?? false) &&
     canReadRecord(snapshot, record) &&
+    (record.status !== 'listed' || includesListedRecords(filter)) &&
     isSelected(filter.processIds, record.processId) &&
     isSelected(filter.stepIds, record.currentStepId) &&
     isSelected(filter.statuses, record.status) &&

@@ -15,7 +15,8 @@ const CURRENT_STEP_CLASS_NAMES = { open: 'bg-brand', done: 'bg-success', rejecte
 export function StepProgress({ record }: { record: LocalRecord }) {
   const { t } = useTranslation('records');
   const workflowVersion = findWorkflowVersion(useSnapshot(), record.workflowVersionId);
-  if (!workflowVersion) return null;
+  const { status } = record;
+  if (!workflowVersion || status === 'listed') return null;
 
   const { steps, currentIndex } = getExpectedSteps(workflowVersion, record.currentStepId, record.values);
   const hasLabels = steps.length <= MAX_LABELLED_STEP_COUNT;
@@ -26,7 +27,7 @@ export function StepProgress({ record }: { record: LocalRecord }) {
   });
 
   function getSegmentClassName(index: number): string {
-    if (index === currentIndex) return CURRENT_STEP_CLASS_NAMES[record.status];
+    if (index === currentIndex) return CURRENT_STEP_CLASS_NAMES[status];
     return index < currentIndex ? 'bg-success' : 'bg-border';
   }
 

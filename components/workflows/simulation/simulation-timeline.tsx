@@ -50,7 +50,7 @@ export function SimulationTimeline({ simulation, values }: { simulation: Simulat
           </Card>
         </View>
       ))}
-      {actions.at(-1)?.transition !== null && (
+      {actions.at(-1)?.transition !== null && status !== 'listed' && (
         <View className="flex-row gap-2.5">
           <StepMarker
             stepNumber={status === 'open' ? actions.length + 1 : null}

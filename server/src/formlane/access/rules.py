@@ -112,7 +112,7 @@ def can_edit_record(member: Member, record: RecordState) -> bool:
         return False
     if access.admin:
         return True
-    if record.status != RecordStatus.OPEN:
+    if record.status not in (RecordStatus.OPEN, RecordStatus.LISTED):
         return False
     if access.edit == Scope.OWN:
         return record.submitter_id == member.user_id and not record.has_approval

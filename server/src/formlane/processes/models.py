@@ -33,6 +33,10 @@ class Process(Base):
     icon: Mapped[str] = mapped_column(default="description")
     color: Mapped[ProcessColor] = mapped_column(default=ProcessColor.ORANGE)
     status: Mapped[ProcessStatus] = mapped_column(default=ProcessStatus.DRAFT)
+    # A list of things, such as assets or rooms. It is fixed at creation, as is its workflow.
+    is_lookup_table: Mapped[bool] = mapped_column(default=False)
+    # Puts every readable record into each member's sync scope.
+    is_available_offline: Mapped[bool] = mapped_column(default=False)
     current_form_version_id: Mapped[UUID | None]
     current_workflow_version_id: Mapped[UUID | None]
     # The record number EXP-142 is the prefix and the value of the counter when the record was created.

@@ -8,6 +8,7 @@ from formlane.core.database import db
 from formlane.core.languages import get_request_language
 from formlane.core.request_parsing import build_field_error
 from formlane.core.schemas import WorkspaceQuerySchema
+from formlane.lookup_tables.service import create_draft_lookup_table
 from formlane.processes import service
 from formlane.processes.locks import lock_process
 from formlane.processes.models import Process
@@ -36,17 +37,28 @@ def get_open_record_counts(workspace_id: UUID) -> dict[str, Any]:
 @blueprint.put("/processes/<uuid:process_id>")
 @blueprint.arguments(ProcessInputSchema, as_kwargs=True)
 @blueprint.response(200, ProcessSchema)
-def save_process(process_id: UUID, workspace_id: UUID, **attributes: Any) -> Process:
-    """Create a draft process with the default workflow, or change a process's name, icon and colour."""
+def save_process(
+    process_id: UUID,
+    workspace_id: UUID,
+    is_lookup_table: bool = False,
+    is_available_offline: bool | None = None,
+    **attributes: Any,
+) -> Process:
+    """Create a draft process or lookup table, or change its name, icon, colour and offline availability."""
     member = require_member(workspace_id)
     lock_change_counter(workspace_id)
     if db.session.get(Process, process_id) is None:
         check_workspace_admin(member)
-        return service.create_process(member, process_id, get_request_language(), **attributes)
-    _, process = require_process_admin(process_id)
-    if process.workspace_id != workspace_id:
-        raise build_field_error({"workspaceId": ["Must be the workspace of the process."]})
-    return service.update_process(process, **attributes)
+        create_draft = create_draft_lookup_table if is_lookup_table else service.create_process
+        process = create_draft(member, process_id, get_request_language(), **attributes)
+    else:
+        _, process = require_process_admin(process_id)
+        if process.workspace_id != workspace_id:
+            raise build_field_error({"workspaceId": ["Must be the workspace of the process."]})
+        service.update_process(process, **attributes)
+    if is_available_offline is not None:
+        service.set_offline_availability(process, is_available_offline)
+    return process
 
 
 @blueprint.post("/processes/<uuid:process_id>/duplicate")

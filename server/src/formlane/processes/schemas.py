@@ -40,18 +40,22 @@ class ProcessSchema(ResponseSchema):
     icon = fields.String()
     color = fields.Enum(ProcessColor, by_value=fields.String)
     status = fields.Enum(ProcessStatus, by_value=fields.String)
+    is_lookup_table = fields.Boolean()
+    is_available_offline = fields.Boolean()
     current_form_version_id = fields.UUID(allow_none=True)
     current_workflow_version_id = fields.UUID(allow_none=True)
     edited_at = fields.DateTime()
 
 
 class ProcessInputSchema(BaseSchema):
-    """An absent `icon` or `color` keeps its current value."""
+    """An absent attribute keeps its current value."""
 
     workspace_id = fields.UUID(required=True)
     name = NameField(required=True)
     icon = fields.String(validate=validate.OneOf(PROCESS_ICONS))
     color = fields.Enum(ProcessColor, by_value=fields.String)
+    is_lookup_table = fields.Boolean(metadata={"description": "Read only when the process is created."})
+    is_available_offline = fields.Boolean()
 
 
 class ProcessCopyInputSchema(BaseSchema):

@@ -20,6 +20,7 @@ from formlane.security.grants import copy_permissions
 from formlane.workflows.defaults import create_default_workflow
 from formlane.workflows.definitions import RecordStatus
 from formlane.workflows.models import Workflow
+from formlane.workspaces.change_counter import lock_change_counter
 
 
 def list_processes(member: Member) -> Sequence[Process]:
@@ -92,9 +93,18 @@ def update_process(process: Process, name: str, icon: str | None = None, color: 
     return process
 
 
+def set_offline_availability(process: Process, is_available_offline: bool) -> None:
+    # Existing records enter or leave the sync scope without a new revision, so the access version must change.
+    if is_available_offline != process.is_available_offline and process.record_counter > 0:
+        lock_change_counter(process.workspace_id).epoch = uuid4()
+    process.is_available_offline = is_available_offline
+
+
 def duplicate_process(member: Member, source: Process, name: str) -> Process:
     """Create a draft with the current form, the draft workflow, the permissions and the rules of `source`."""
     process = insert_process(member, uuid4(), name, source.icon, source.color)
+    process.is_lookup_table = source.is_lookup_table
+    process.is_available_offline = source.is_available_offline
     if form_version := find_current_form_version(source):
         create_form_version(member, process, form_version.fields, form_version.title_field_key)
     workflow = db.session.scalars(select(Workflow).where(Workflow.process_id == source.id)).one()

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from formlane.access.rules import Member
+from formlane.access.rules import Member, Scope
 from formlane.core.database import db
 from formlane.processes.models import Process
 from formlane.security.definitions import PermissionGrant, add_assignee_access, add_submitter_access
@@ -54,7 +54,7 @@ def review_access(process: Process, steps: Iterable[Step]) -> list[AccessReviewE
         if role.id in new_assignee_role_ids and not grant.admin:
             grant = add_assignee_access(grant)
         if needs_submitter and role.is_default_submitter and not grant.admin:
-            grant = add_submitter_access(grant)
+            grant = replace(grant, read=Scope.ALL) if process.is_lookup_table else add_submitter_access(grant)
         entries.append(AccessReviewEntry(grant, grant != base_grant, role.id in assignee_role_ids))
     return entries
 

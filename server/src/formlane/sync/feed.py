@@ -13,6 +13,7 @@ from formlane.access.rules import Member, can_read_record
 from formlane.core.clock import get_current_time
 from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import db
+from formlane.processes.models import Process
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record
 from formlane.records.queries.loading import RECORDS_STATEMENT, load_records
@@ -49,6 +50,11 @@ def build_sync_scope_predicate(member: Member) -> Predicate:
     return or_(Record.submitter_id == member.user_id, Record.all_assignee_ids.overlap(member.assignee_ids))
 
 
+def build_offline_predicate(member: Member) -> Predicate:
+    process_ids = select(Process.id).where(Process.workspace_id == member.workspace_id, Process.is_available_offline)
+    return Record.process_id.in_(process_ids)
+
+
 def build_feed_predicate(member: Member, cursor: FeedCursor) -> Predicate:
     is_after_first_sync = Record.sequence_number > cursor.first_sync_number
     is_current = or_(
@@ -61,6 +67,7 @@ def build_feed_predicate(member: Member, cursor: FeedCursor) -> Predicate:
         build_read_scope_predicate(member),
         or_(
             and_(~Record.deleted, build_sync_scope_predicate(member), is_current),
+            and_(~Record.deleted, build_offline_predicate(member)),
             # A device also caches the readable records that it has listed, so deletions are not limited to the scope.
             and_(Record.deleted, is_after_first_sync),
         ),

@@ -17,6 +17,8 @@ class RecordStatus(StrEnum):
     OPEN = "open"
     DONE = "done"
     REJECTED = "rejected"
+    # A record of a lookup table. It is never a task and never closed.
+    LISTED = "listed"
 
 
 @dataclass(frozen=True)

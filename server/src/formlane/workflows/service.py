@@ -22,7 +22,7 @@ from formlane.security.definitions import PermissionGrant
 from formlane.security.grants import apply_publish_permissions
 from formlane.security.models import Role
 from formlane.workflows.definitions import WorkflowDefinition, get_definition
-from formlane.workflows.issues import ValidationIssue, get_blocking_issues
+from formlane.workflows.issues import IssueCode, ValidationIssue, get_blocking_issues
 from formlane.workflows.models import Workflow, WorkflowVersion
 from formlane.workflows.schemas import WorkflowIssueSchema
 from formlane.workflows.validation import validate_workflow
@@ -61,6 +61,8 @@ def count_members_by_role(workspace_id: UUID) -> dict[UUID, int]:
 
 
 def validate_draft(process: Process, draft: Workflow) -> list[ValidationIssue]:
+    if process.is_lookup_table:
+        return [] if get_current_fields(process) else [ValidationIssue(IssueCode.EMPTY_FORM)]
     return validate_workflow(draft, get_current_fields(process), count_members_by_role(process.workspace_id))
 
 
@@ -107,6 +109,8 @@ def save_draft(process: Process, base_revision: int, definition: WorkflowDefinit
     draft = get_draft(process)
     if definition == get_definition(draft):
         return
+    if process.is_lookup_table:
+        raise build_field_error({"steps": ["Must not change in a lookup table."]})
     check_base_revision(draft, base_revision)
     check_assignee_roles(process, definition)
     draft.start_step_id = definition.start_step_id

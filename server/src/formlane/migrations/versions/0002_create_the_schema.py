@@ -120,6 +120,8 @@ def upgrade() -> None:
             sa.Enum("draft", "published", "archived", name="processstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("is_lookup_table", sa.Boolean(), nullable=False),
+        sa.Column("is_available_offline", sa.Boolean(), nullable=False),
         sa.Column("current_form_version_id", sa.Uuid(), nullable=True),
         sa.Column("current_workflow_version_id", sa.Uuid(), nullable=True),
         sa.Column("record_number_prefix", sa.Text(), nullable=False),
@@ -392,7 +394,7 @@ def upgrade() -> None:
         sa.Column("search_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column(
             "status",
-            sa.Enum("open", "done", "rejected", name="recordstatus", native_enum=False, length=32),
+            sa.Enum("open", "done", "rejected", "listed", name="recordstatus", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("current_step_id", sa.Text(), nullable=False),

@@ -39,6 +39,12 @@ class RecordFilter:
     qr_value: str | None = None
     field_value: FieldValueFilter | None = None
 
+    @property
+    def includes_listed_records(self) -> bool:
+        """Records of lookup tables would outnumber the others, so a general list omits them."""
+        lookups = (self.search_text, self.record_number, self.qr_value)
+        return any((self.process_ids, self.statuses, self.deleted, *lookups))
+
 
 class SortKey(StrEnum):
     UPDATED_AT = "updatedAt"

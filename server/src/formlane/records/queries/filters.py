@@ -38,6 +38,8 @@ def build_filter_predicate(member: Member, record_filter: RecordFilter) -> Predi
 def build_column_predicates(record_filter: RecordFilter) -> Iterator[Predicate]:
     if record_filter.process_ids:
         yield Record.process_id.in_(record_filter.process_ids)
+    if not record_filter.includes_listed_records:
+        yield Record.status != RecordStatus.LISTED
     if record_filter.step_ids:
         yield Record.current_step_id.in_(record_filter.step_ids)
     if record_filter.statuses:

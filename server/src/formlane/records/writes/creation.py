@@ -17,7 +17,7 @@ from formlane.records.writes.batch import Author, RecordBatch
 from formlane.records.writes.operations import update_record
 from formlane.records.writes.steps import enter_step
 from formlane.records.writes.values import check_values, check_values_size, get_visible_fields, resolve_references
-from formlane.workflows.definitions import get_step
+from formlane.workflows.definitions import RecordStatus, get_step
 from formlane.workflows.models import WorkflowVersion
 from formlane.workflows.routing import get_condition_keys
 
@@ -117,6 +117,8 @@ def create_record(batch: RecordBatch, author: Author, submission: Submission) ->
 
     process.record_counter += 1
     enter_step(record, get_step(workflow_version, workflow_version.start_step_id), created_at)
+    if process.is_lookup_table:
+        record.status = RecordStatus.LISTED
     entry = author.build_entry(record, HistoryAction.CREATE)
     entry.at = created_at
     entry.to_step_id = record.current_step_id

@@ -1,0 +1,1 @@
+"""Lists of things, such as assets or rooms: processes whose records have no workflow to follow."""
