@@ -2,8 +2,12 @@ import type { WorkspaceSnapshot } from '@/lib/api/generated';
 import { i18n } from '@/lib/i18n/i18n';
 import { findMember, findRole } from '@/lib/snapshots/lookups';
 
-/** Returns a translated substitute for a deleted account or an unknown `userId`. */
+/** The submitter of every record from a public form. */
+const VISITOR_USER_ID = '00000000-0000-0000-0000-000000000000';
+
+/** Returns a translated substitute for a visitor, a deleted account or an unknown `userId`. */
 export function getMemberName(snapshot: Pick<WorkspaceSnapshot, 'members'>, userId: string | null | undefined): string {
+  if (userId === VISITOR_USER_ID) return i18n.t('sync:names.visitor');
   const member = findMember(snapshot, userId);
   if (!member) return i18n.t('sync:names.unknownMember');
   return member.isDeleted ? i18n.t('sync:names.deletedUser') : member.displayName;

@@ -26,6 +26,8 @@ const TILE_BY_EVENT_TYPE: Record<SecurityEvent['type'], { icon: IconName; tone: 
   memberRemoved: { icon: 'person-remove', tone: 'danger' },
   memberLeft: { icon: 'logout', tone: 'neutral' },
   ownershipTransferred: { icon: 'key', tone: 'warning' },
+  publicLinkCreated: { icon: 'public', tone: 'warning' },
+  publicLinkRevoked: { icon: 'public-off', tone: 'neutral' },
 };
 
 export function SecurityEventCard({ event }: { event: SecurityEvent }) {

@@ -13,8 +13,11 @@ from formlane.core.response_headers import init_response_headers
 from formlane.core.settings import Settings
 from formlane.core.task_queue import init_task_queue
 from formlane.dashboard import routes as dashboard_routes
+from formlane.exports import routes as export_routes
 from formlane.forms import routes as form_routes
 from formlane.health import routes as health_routes
+from formlane.imports import routes as import_routes
+from formlane.imports.tasks import delete_expired_imports, resume_stalled_imports
 from formlane.live.sockets import AsyncMode, init_sockets
 from formlane.mail.mailer import Mailer
 from formlane.mail.tasks import send_pending_emails
@@ -22,6 +25,7 @@ from formlane.members import routes as member_routes
 from formlane.notifications import routes as notification_routes
 from formlane.notifications.tasks import drain_outbox, notify_overdue_records
 from formlane.processes import routes as process_routes
+from formlane.public_forms import routes as public_form_routes
 from formlane.records import routes as record_routes
 from formlane.search import routes as search_routes
 from formlane.security import routes as security_routes
@@ -35,11 +39,14 @@ BLUEPRINTS = [
     account_routes.blueprint,
     attachment_routes.blueprint,
     dashboard_routes.blueprint,
+    export_routes.blueprint,
     form_routes.blueprint,
     health_routes.blueprint,
+    import_routes.blueprint,
     member_routes.blueprint,
     notification_routes.blueprint,
     process_routes.blueprint,
+    public_form_routes.blueprint,
     security_routes.blueprint,
     snapshot_routes.blueprint,
     template_routes.blueprint,
@@ -55,6 +62,8 @@ INTERVAL_SECONDS_BY_TASK_NAME: dict[str, float] = {
     notify_overdue_records.name: 30,
     send_pending_emails.name: 15,
     delete_unlinked_attachments.name: 3600,
+    resume_stalled_imports.name: 30,
+    delete_expired_imports.name: 3600,
 }
 
 

@@ -13,7 +13,8 @@ class Attachment(Base):
 
     id: Mapped[PrimaryKey]
     workspace_id: Mapped[UUID] = mapped_column(ForeignKey("workspaces.id", ondelete="CASCADE"), index=True)
-    uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # A user id, or VISITOR_USER_ID.
+    uploader_id: Mapped[UUID]
     # Deferred, so that a new record's attachments can be linked before its row is inserted.
     record_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("records.id", ondelete="CASCADE", deferrable=True, initially="DEFERRED"), index=True

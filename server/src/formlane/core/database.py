@@ -28,6 +28,12 @@ def commit_transaction() -> None:
         callback(*arguments)
 
 
+def begin_repeatable_read() -> None:
+    """Make every further statement of the request see one snapshot. The request has not written anything yet."""
+    db.session.rollback()
+    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
 def commit_successful_request(response: Response) -> Response:
     if response.status_code < 400:
         commit_transaction()

@@ -41,6 +41,15 @@ class ErrorCode(StrEnum):
     IMAGE_INVALID = auto()
     IMAGE_TOO_LARGE = auto()
 
+    # Import and export
+    EXPORT_TOO_LARGE = auto()
+    IMPORT_CONTENT_TOO_LARGE = auto()
+    IMPORT_FILE_EMPTY = auto()
+    IMPORT_FILE_UNREADABLE = auto()
+    IMPORT_QUOTES_UNBALANCED = auto()
+    IMPORT_TOO_MANY_COLUMNS = auto()
+    IMPORT_TOO_MANY_ROWS = auto()
+
     # Workflows
     WORKFLOW_INVALID = auto()
 

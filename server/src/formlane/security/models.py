@@ -53,6 +53,8 @@ class SecurityEventType(StrEnum):
     MEMBER_REMOVED = "memberRemoved"
     MEMBER_LEFT = "memberLeft"
     OWNERSHIP_TRANSFERRED = "ownershipTransferred"
+    PUBLIC_LINK_CREATED = "publicLinkCreated"
+    PUBLIC_LINK_REVOKED = "publicLinkRevoked"
 
 
 class SecurityEvent(Base):

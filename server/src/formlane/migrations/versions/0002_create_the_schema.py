@@ -175,6 +175,8 @@ def upgrade() -> None:
                 "memberRemoved",
                 "memberLeft",
                 "ownershipTransferred",
+                "publicLinkCreated",
+                "publicLinkRevoked",
                 name="securityeventtype",
                 native_enum=False,
                 length=32,
@@ -231,6 +233,93 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_form_versions")),
         sa.UniqueConstraint("process_id", "version", name=op.f("uq_form_versions_process_id_version")),
     )
+    op.create_table(
+        "import_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("process_id", sa.Uuid(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("file_digest", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("uploaded", "running", "completed", "failed", name="importstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("encoded_sheets", sa.LargeBinary(), nullable=False),
+        sa.Column("form_version_id", sa.Uuid(), nullable=True),
+        sa.Column("header", postgresql.JSONB(), nullable=False),
+        sa.Column("columns", postgresql.JSONB(), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_row_number", sa.Integer(), nullable=False),
+        sa.Column("imported_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_count", sa.Integer(), nullable=False),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "error_code",
+            sa.Enum(
+                "forbidden",
+                "internal_error",
+                "invalid_request",
+                "not_found",
+                "payload_too_large",
+                "rate_limited",
+                "unauthorized",
+                "validation_failed",
+                "version_conflict",
+                "account_owns_workspaces",
+                "email_taken",
+                "invalid_credentials",
+                "password_incorrect",
+                "reset_code_invalid",
+                "workspace_name_mismatch",
+                "already_member",
+                "invite_expired",
+                "invite_invalid",
+                "owner_protected",
+                "role_name_taken",
+                "field_type_changed",
+                "field_used_by_workflow",
+                "process_archived",
+                "attachment_missing",
+                "image_invalid",
+                "image_too_large",
+                "export_too_large",
+                "import_content_too_large",
+                "import_file_empty",
+                "import_file_unreadable",
+                "import_quotes_unbalanced",
+                "import_too_many_columns",
+                "import_too_many_rows",
+                "workflow_invalid",
+                "action_not_allowed",
+                "field_locked",
+                "form_version_outdated",
+                "no_matching_transition",
+                "record_not_deletable",
+                "record_not_editable",
+                "record_too_large",
+                "user_not_member",
+                "too_many_widgets",
+                name="errorcode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["processes.id"], name=op.f("fk_import_jobs_process_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_import_jobs_user_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_import_jobs_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_jobs")),
+    )
+    op.create_index(op.f("ix_import_jobs_workspace_id"), "import_jobs", ["workspace_id"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -380,6 +469,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("role_id", "process_id", name=op.f("uq_permissions_role_id_process_id")),
     )
     op.create_index(op.f("ix_permissions_process_id"), "permissions", ["process_id"], unique=False)
+    op.create_table(
+        "public_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("preset_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["processes.id"], name=op.f("fk_public_links_process_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_public_links")),
+        sa.UniqueConstraint("token", name=op.f("uq_public_links_token")),
+    )
+    op.create_index(op.f("ix_public_links_process_id"), "public_links", ["process_id"], unique=False)
     op.create_table(
         "records",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -543,7 +647,6 @@ def upgrade() -> None:
             initially="DEFERRED",
             deferrable=True,
         ),
-        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_attachments_uploader_id")),
         sa.ForeignKeyConstraint(
             ["workspace_id"], ["workspaces.id"], name=op.f("fk_attachments_workspace_id"), ondelete="CASCADE"
         ),
@@ -589,6 +692,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("record_id", "revision", name=op.f("pk_history_entries")),
     )
     op.create_table(
+        "import_rows",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("cells", postgresql.JSONB(), nullable=False),
+        sa.Column("issues", postgresql.JSONB(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["import_id"], ["import_jobs.id"], name=op.f("fk_import_rows_import_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("import_id", "number", name=op.f("pk_import_rows")),
+    )
+    op.create_table(
         "outbox_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -620,6 +734,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outbox_events_record_id"), table_name="outbox_events")
     op.drop_index(op.f("ix_outbox_events_created_at"), table_name="outbox_events")
     op.drop_table("outbox_events")
+    op.drop_table("import_rows")
     op.drop_table("history_entries")
     op.drop_index(op.f("ix_attachments_workspace_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_record_id"), table_name="attachments")
@@ -666,6 +781,8 @@ def downgrade() -> None:
         postgresql_with={"gin_pending_list_limit": 512},
     )
     op.drop_table("records")
+    op.drop_index(op.f("ix_public_links_process_id"), table_name="public_links")
+    op.drop_table("public_links")
     op.drop_index(op.f("ix_permissions_process_id"), table_name="permissions")
     op.drop_table("permissions")
     op.drop_index(op.f("ix_overdue_step_entries_process_id"), table_name="overdue_step_entries")
@@ -679,6 +796,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_index(op.f("ix_memberships_role_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_import_jobs_workspace_id"), table_name="import_jobs")
+    op.drop_table("import_jobs")
     op.drop_table("form_versions")
     op.drop_index(op.f("ix_widgets_workspace_id"), table_name="widgets")
     op.drop_table("widgets")

@@ -48,6 +48,8 @@ class RecordBatch:
     def __init__(self, counter: ChangeCounter, records: list[RecordData], definitions: storage.Definitions) -> None:
         self.counter = counter
         self.definitions = definitions
+        # An import turns this off, so that it sends no notification for each row.
+        self.emits_events = True
         self.record_by_id = {record.id: record for record in records}
         self._stored_record_ids = set(self.record_by_id)
         self._history_entries: list[HistoryEntryData] = []
@@ -84,7 +86,7 @@ class RecordBatch:
         record.history = [*record.history, entry]
         self.record_by_id[record.id] = record
         self._history_entries.append(entry)
-        if entry.action in EVENT_TYPES_BY_HISTORY_ACTION:
+        if self.emits_events and entry.action in EVENT_TYPES_BY_HISTORY_ACTION:
             self._outbox_events.append(build_event_row(record, entry))
         return record
 

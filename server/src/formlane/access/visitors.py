@@ -1,0 +1,40 @@
+"""Someone without an account who has a public link. The access rules treat them as a member of one process."""
+
+from collections.abc import Collection, Iterable
+from uuid import UUID
+
+from formlane.access.rules import Member, ProcessAccess, Scope
+from formlane.forms.definitions import FieldDef, FieldType
+
+# The submitter of every record from a public form. No account or role has this id.
+VISITOR_USER_ID = UUID(int=0)
+
+# The types whose input needs no data of the workspace. A new type is private until it is listed here.
+PUBLIC_FIELD_TYPES = {
+    FieldType.TEXT,
+    FieldType.NUMBER,
+    FieldType.DATE,
+    FieldType.CHOICE,
+    FieldType.CHECKBOX,
+    FieldType.PHOTO,
+    FieldType.QR_VALUE,
+    FieldType.SIGNATURE,
+}
+
+
+def get_private_field_keys(fields: Iterable[FieldDef], restricted_keys: Collection[str]) -> frozenset[str]:
+    """`restricted_keys` are the fields that are hidden from at least one role."""
+    return frozenset(restricted_keys).union(field.key for field in fields if field.type not in PUBLIC_FIELD_TYPES)
+
+
+def build_visitor(workspace_id: UUID, process_id: UUID, hidden_field_keys: frozenset[str]) -> Member:
+    """`read` and `edit` let a repeated submission correct its own record. No route returns a record to a visitor."""
+    access = ProcessAccess(create=True, read=Scope.OWN, edit=Scope.OWN, hidden_field_keys=hidden_field_keys)
+    return Member(
+        user_id=VISITOR_USER_ID,
+        workspace_id=workspace_id,
+        role_id=VISITOR_USER_ID,
+        is_owner=False,
+        is_admin=False,
+        access_by_process_id={process_id: access},
+    )

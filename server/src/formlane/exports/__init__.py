@@ -1,0 +1,1 @@
+"""Writes records to CSV and XLSX files."""

@@ -1,0 +1,112 @@
+"""Streams the records of a filter as table rows."""
+
+from collections.abc import Iterator
+from datetime import date
+from functools import cache, partial
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import func, select
+
+from formlane.access.rules import Member
+from formlane.access.visitors import VISITOR_USER_ID
+from formlane.core.database import db
+from formlane.core.errors import ErrorCode, ValidationError
+from formlane.core.languages import Language
+from formlane.exports.columns import FieldColumn, list_field_columns
+from formlane.exports.labels import LABELS_BY_LANGUAGE, ExportLabels
+from formlane.exports.writers import ExportCell
+from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.field_types import format_value
+from formlane.processes.models import Process
+from formlane.records.definitions import HistoryAction, RecordData
+from formlane.records.models import Record
+from formlane.records.queries.definitions import RecordFilter, RecordSort
+from formlane.records.queries.filters import build_filter_predicate
+from formlane.records.queries.loading import RECORDS_STATEMENT
+from formlane.records.queries.paging import build_order, build_sort_value
+from formlane.snapshots.service import list_member_profiles
+from formlane.workflows.definitions import get_step
+from formlane.workflows.models import WorkflowVersion
+
+# A worksheet holds 1,048,576 rows.
+MAX_RECORD_COUNT = 1_000_000
+FETCH_SIZE = 500
+
+
+def load_columns(member: Member, record_filter: RecordFilter) -> list[FieldColumn]:
+    statement = (
+        select(Record.process_id, Record.form_version_id, func.count().label("record_count"))
+        .where(build_filter_predicate(member, record_filter))
+        .group_by(Record.process_id, Record.form_version_id)
+    )
+    groups = db.session.execute(statement).all()
+    if sum(group.record_count for group in groups) > MAX_RECORD_COUNT:
+        message = f"The filter matches more than the limit of {MAX_RECORD_COUNT} records"
+        raise ValidationError(message, ErrorCode.EXPORT_TOO_LARGE, {"maxRecordCount": MAX_RECORD_COUNT})
+    process_ids = {group.process_id for group in groups}.union(record_filter.process_ids)
+    return list_field_columns(member, process_ids, [group.form_version_id for group in groups])
+
+
+def load_user_names(member: Member, labels: ExportLabels) -> dict[str, str]:
+    names_by_user_id = {
+        str(profile.user_id): labels.deleted_user if profile.is_deleted else profile.display_name
+        for profile in list_member_profiles(member.workspace_id)
+    }
+    return names_by_user_id | {str(VISITOR_USER_ID): labels.visitor}
+
+
+class RecordTable:
+    """Holds the definitions and names that rows need. Its memory does not depend on the number of records."""
+
+    def __init__(self, member: Member, record_filter: RecordFilter, language: Language, time_zone: ZoneInfo) -> None:
+        self.member = member
+        self.record_filter = record_filter
+        self.language = language
+        self.time_zone = time_zone
+        self.labels = LABELS_BY_LANGUAGE[language]
+        self.columns = load_columns(member, record_filter)
+        self.names_by_user_id = load_user_names(member, self.labels)
+        self.get_process = cache(partial(db.session.get_one, Process))
+        self.get_workflow_version = cache(partial(db.session.get_one, WorkflowVersion))
+
+    def build_headers(self) -> list[str]:
+        return [self.labels.record_number, *(column.header for column in self.columns), *self.labels.summary_headers]
+
+    def stream_rows(self, sort: RecordSort) -> Iterator[list[ExportCell]]:
+        sort_value = build_sort_value(self.member, self.record_filter.process_ids, sort)
+        statement = (
+            RECORDS_STATEMENT.where(build_filter_predicate(self.member, self.record_filter))
+            .order_by(*build_order(sort_value, sort))
+            .execution_options(yield_per=FETCH_SIZE)
+        )
+        for row in db.session.execute(statement):
+            record = RecordData(*row)
+            field_cells = [self.build_field_cell(column, record) for column in self.columns]
+            yield [record.record_number, *field_cells, *self.build_summary_cells(record)]
+
+    def build_field_cell(self, column: FieldColumn, record: RecordData) -> ExportCell:
+        field = column.field_by_form_version_id.get(record.form_version_id)
+        if field is None or field.key not in record.values:
+            return None
+        return self.convert_value(field, record.values[field.key])
+
+    def convert_value(self, field: FieldDef, value: Any) -> ExportCell:
+        """Numbers and dates keep their type, so that a spreadsheet can sum and sort them."""
+        if isinstance(value, int | float) and not isinstance(value, bool):
+            return value
+        if field.type == FieldType.DATE:
+            return date.fromisoformat(value)
+        return format_value(field, value, self.language, self.names_by_user_id)
+
+    def build_summary_cells(self, record: RecordData) -> list[ExportCell]:
+        approver_ids = dict.fromkeys(entry.user_id for entry in record.history if entry.action == HistoryAction.APPROVE)
+        return [
+            self.get_process(record.process_id).name,
+            self.labels.text_by_status[record.status],
+            get_step(self.get_workflow_version(record.workflow_version_id), record.current_step_id).name,
+            ", ".join(self.names_by_user_id.get(str(user_id), "") for user_id in approver_ids),
+            self.names_by_user_id.get(str(record.submitter_id)),
+            record.created_at.astimezone(self.time_zone),
+            record.updated_at.astimezone(self.time_zone),
+        ]

@@ -1,0 +1,32 @@
+"""A table as an HTTP response, and its OpenAPI description for `blueprint.doc`."""
+
+import tempfile
+from collections.abc import Sequence
+from contextlib import ExitStack
+
+from flask import Response, send_file
+
+from formlane.core.languages import get_request_language
+from formlane.exports.writers import ExportRows, FileFormat, write_csv, write_xlsx
+from formlane.forms.format_context import CONVENTIONS_BY_LANGUAGE
+
+MIME_TYPE_BY_FORMAT = {
+    FileFormat.CSV: "text/csv",
+    FileFormat.XLSX: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+}
+FILE_CONTENT = {"schema": {"description": "The bytes of the file."}}
+TABLE_RESPONSES = {"200": {"description": "OK", "content": dict.fromkeys(MIME_TYPE_BY_FORMAT.values(), FILE_CONTENT)}}
+
+
+def send_table(headers: Sequence[str], rows: ExportRows, file_format: FileFormat) -> Response:
+    """The file is complete on disk before the response starts, so a failure is an error and not a shorter file."""
+    with ExitStack() as stack:
+        file = stack.enter_context(tempfile.TemporaryFile())
+        if file_format == FileFormat.CSV:
+            write_csv(file, headers, rows, CONVENTIONS_BY_LANGUAGE[get_request_language()])
+        else:
+            write_xlsx(file, headers, rows)
+        # From here on, the response closes the file.
+        stack.pop_all()
+    file.seek(0)
+    return send_file(file, MIME_TYPE_BY_FORMAT[file_format], as_attachment=True, download_name=f"export.{file_format}")

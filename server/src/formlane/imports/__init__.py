@@ -1,0 +1,1 @@
+"""Turns the rows of a CSV or XLSX file into records."""

@@ -1,0 +1,1 @@
+"""Links through which people without an account submit records."""

@@ -1,0 +1,21 @@
+"""Limits for each address admit a crowd on one network. Limits for each link bound what many addresses can add."""
+
+from flask import request
+from werkzeug import Response
+
+from formlane.core.rate_limits import limiter
+
+
+def get_link_key() -> str:
+    return str((request.view_args or {})["token"])
+
+
+def is_success(response: Response) -> bool:
+    return response.status_code < 400
+
+
+limit_views_by_address = limiter.limit("600 per 10 minutes")
+limit_submissions_by_address = limiter.limit("60 per minute; 300 per hour")
+limit_submissions_by_link = limiter.limit("1000 per hour", key_func=get_link_key, deduct_when=is_success)
+limit_uploads_by_address = limiter.limit("120 per minute; 600 per hour")
+limit_uploads_by_link = limiter.limit("2000 per hour", key_func=get_link_key, deduct_when=is_success)

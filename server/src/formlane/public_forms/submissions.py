@@ -1,0 +1,77 @@
+"""A visitor's side of public forms."""
+
+from dataclasses import dataclass
+from uuid import UUID, uuid5
+
+from sqlalchemy import select
+
+from formlane.access.reader import set_reader
+from formlane.access.visitors import build_visitor, get_private_field_keys
+from formlane.attachments.service import store_attachment
+from formlane.core.database import db
+from formlane.core.errors import ErrorCode, ForbiddenError, ValidationError
+from formlane.forms.definitions import FieldDef, FieldType, FieldValues
+from formlane.forms.models import FormVersion
+from formlane.processes.models import Process, ProcessStatus
+from formlane.public_forms.models import PublicLink
+from formlane.public_forms.presets import select_valid_presets
+from formlane.records.writes.batch import Author, open_record_batch
+from formlane.records.writes.creation import Submission, create_record
+from formlane.security.grants import get_hidden_role_ids
+from formlane.workspaces.change_counter import lock_change_counter
+from formlane.workspaces.models import Workspace
+
+
+@dataclass(frozen=True)
+class PublicForm:
+    link: PublicLink
+    workspace: Workspace
+    process: Process
+    form_version: FormVersion
+    private_keys: frozenset[str]
+    preset_values: FieldValues
+
+    @property
+    def visible_preset_values(self) -> FieldValues:
+        return {key: value for key, value in self.preset_values.items() if key not in self.private_keys}
+
+
+def require_public_form(token: UUID, form_version_id: UUID | None = None) -> PublicForm:
+    """The guard of the anonymous routes. An unknown token, a revoked one and an archived process look the same."""
+    statement = (
+        select(PublicLink, Process, Workspace)
+        .join(Process, Process.id == PublicLink.process_id)
+        .join(Workspace, Workspace.id == Process.workspace_id)
+        .where(PublicLink.token == token, Process.status == ProcessStatus.PUBLISHED, ~Workspace.archived)
+    )
+    row = db.session.execute(statement).one_or_none()
+    if row is None:
+        raise ForbiddenError("The public link does not exist or has been revoked")
+    link, process, workspace = row
+    form_version = db.session.get(FormVersion, form_version_id or process.current_form_version_id)
+    if form_version is None or form_version.process_id != process.id:
+        message = f"form_version_id={form_version_id} is not a version of this form"
+        raise ValidationError(message, ErrorCode.FORM_VERSION_OUTDATED)
+    private_keys = get_private_field_keys(form_version.fields, get_hidden_role_ids(process))
+    set_reader(build_visitor(workspace.id, process.id, private_keys))
+    preset_values = select_valid_presets(workspace.id, form_version.fields, link.preset_values)
+    return PublicForm(link, workspace, process, form_version, private_keys, preset_values)
+
+
+def accepts_images(field: FieldDef) -> bool:
+    return field.type in (FieldType.PHOTO, FieldType.SIGNATURE)
+
+
+def store_visitor_attachment(form: PublicForm, attachment_id: UUID, content: bytes) -> None:
+    if not any(accepts_images(field) for field in form.form_version.fields if field.key not in form.private_keys):
+        raise ForbiddenError("The public form has no field that takes an image")
+    store_attachment(build_visitor(form.workspace.id, form.process.id, form.private_keys), attachment_id, content)
+
+
+def submit_visitor_record(form: PublicForm, submission_id: UUID, values: FieldValues) -> None:
+    # All visitors share one user id. Deriving the record id keeps each from addressing any record but their own.
+    record_id = uuid5(form.link.token, str(submission_id))
+    writer = build_visitor(form.workspace.id, form.process.id, form.private_keys.difference(form.preset_values))
+    submission = Submission(record_id, form.process.id, form.form_version.id, values | form.preset_values)
+    with open_record_batch(lock_change_counter(form.workspace.id), [record_id], [form.form_version.id]) as batch:
+        create_record(batch, Author(writer), submission)
