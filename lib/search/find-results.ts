@@ -1,7 +1,7 @@
 import { orderBy } from 'es-toolkit';
 
+import { canReadRecord } from '@/lib/access/record-access';
 import type { MemberProfile, Process, SearchMatch, WorkspaceSnapshot } from '@/lib/api/generated';
-import { createRecordPredicate } from '@/lib/records/filter-records';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { findSearchMatch } from '@/lib/search/match-record';
 import { normalizeText } from '@/lib/search/normalize-text';
@@ -21,7 +21,8 @@ export function findResults(snapshot: WorkspaceSnapshot, records: LocalRecord[],
   if (!normalizedQuery) return { records: [], processes: [], members: [] };
   const containsQuery = (name: string) => normalizeText(name).includes(normalizedQuery);
 
-  const recordResults = records.filter(createRecordPredicate(snapshot, {})).flatMap((record) => {
+  const readableRecords = records.filter((record) => !record.deleted && canReadRecord(snapshot, record));
+  const recordResults = readableRecords.flatMap((record) => {
     const match = findSearchMatch(snapshot, record, normalizedQuery);
     if (!match) return [];
     return { record, match, rank: getRank({ record, match }, query), updateTime: Date.parse(record.updatedAt) };

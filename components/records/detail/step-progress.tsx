@@ -15,10 +15,10 @@ const CURRENT_STEP_CLASS_NAMES = { open: 'bg-brand', done: 'bg-success', rejecte
 export function StepProgress({ record }: { record: LocalRecord }) {
   const { t } = useTranslation('records');
   const workflowVersion = findWorkflowVersion(useSnapshot(), record.workflowVersionId);
-  const { status } = record;
-  if (!workflowVersion || status === 'listed') return null;
+  if (!workflowVersion || record.status === 'listed') return null;
 
   const { steps, currentIndex } = getExpectedSteps(workflowVersion, record.currentStepId, record.values);
+  const currentClassName = CURRENT_STEP_CLASS_NAMES[record.status];
   const hasLabels = steps.length <= MAX_LABELLED_STEP_COUNT;
   const summary = t('detail.progress', {
     number: currentIndex + 1,
@@ -27,7 +27,7 @@ export function StepProgress({ record }: { record: LocalRecord }) {
   });
 
   function getSegmentClassName(index: number): string {
-    if (index === currentIndex) return CURRENT_STEP_CLASS_NAMES[status];
+    if (index === currentIndex) return currentClassName;
     return index < currentIndex ? 'bg-success' : 'bg-border';
   }
 
