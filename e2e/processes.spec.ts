@@ -194,3 +194,16 @@ test('an unsaved field survives a visit to the Workflow tab', async ({ page }) =
 
   await expect(getButton(page, 'Edit Date')).toBeVisible();
 });
+
+test('Undo restores an archived process', async ({ page }) => {
+  const { workspace } = await createProcess(await createWorkspace());
+  await enterWorkspace(page, workspace.owner, workspace);
+  await page.getByRole('tab', { name: 'Processes' }).tap();
+  await getButton(page, 'Options for Expense claim').tap();
+  await page.getByText('Archive', { exact: true }).tap();
+  await expect(page.getByText('Build your first process')).toBeVisible();
+
+  await getButton(page, 'Undo').tap();
+
+  await expect(getButton(page, 'Start Expense claim')).toBeVisible();
+});
