@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { getDashboard } from '@/lib/api/generated';
 
 import { enterWorkspace, test } from './support/devices';
+import { waitForServiceWorker } from './support/offline';
 import { createProcess } from './support/processes';
 import { actOnRecord, submitRecord } from './support/records';
 import { addWidgets } from './support/widgets';
@@ -49,7 +50,8 @@ test('a bar opens exactly its records', async ({ page }) => {
   await expect(page.getByRole('button', { name: /EXP-\d/ })).toHaveText([/Team lunch/]);
 });
 
-test('the Dashboard updates live and keeps its figures offline', async ({ page, context }) => {
+test('the Dashboard updates live and keeps its figures offline', async ({ openDevice }) => {
+  const page = await openDevice({ serviceWorkers: 'allow' });
   const { workspace, process } = await createClaims();
   await addWidgets(workspace, [{ type: 'count' }]);
   await enterWorkspace(page, workspace.owner, workspace);
@@ -57,10 +59,10 @@ test('the Dashboard updates live and keeps its figures offline', async ({ page, 
 
   await submitRecord(workspace.owner, process, { title: 'Hotel', amount: 240 });
   await expect(page.getByRole('button', { name: 'All records: 4,' })).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await waitForServiceWorker(page);
   // Queries are written to storage at most once a second.
   await page.waitForTimeout(1500);
-  await context.setOffline(true);
+  await page.context().setOffline(true);
   await page.reload();
 
   await expect(page.getByText(/^Last updated/)).toBeVisible();

@@ -45,7 +45,7 @@ function OverviewScreen({ query, onEdit, onAddWidget }: OverviewScreenProps) {
             label={t('common:actions.edit')}
             isDisabled={!isOnline}
             onPress={onEdit}
-            className="-my-1.5"
+            className="-my-1.5 justify-end"
           />
         )
       }

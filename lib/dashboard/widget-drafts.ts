@@ -22,7 +22,7 @@ export type FilterPreset = keyof typeof FILTERS_BY_PRESET;
 export const FILTER_PRESETS = Object.keys(FILTERS_BY_PRESET) as FilterPreset[];
 
 const PRESET_PROPERTIES = ['statuses', 'overdue', 'submittedByMe', 'unassigned'] as const;
-const ATTACHMENT_FIELD_TYPES: FieldDef['type'][] = ['photo', 'signature'];
+const GROUPABLE_FIELD_TYPES: FieldDef['type'][] = ['choice', 'checkbox', 'user', 'text', 'qrValue', 'number', 'date'];
 
 export function createWidgetDraft(id: string, workspaceId: string, type: WidgetType): WidgetDraft {
   return {
@@ -57,5 +57,5 @@ export function changeWidgetProcess(draft: WidgetDraft, processId: string | null
 }
 
 export function isGroupableField(field: FieldDef): boolean {
-  return !ATTACHMENT_FIELD_TYPES.includes(field.type) && !field.multiline;
+  return GROUPABLE_FIELD_TYPES.includes(field.type) && !field.multiline;
 }

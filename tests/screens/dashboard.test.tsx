@@ -46,7 +46,7 @@ async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
-async function disconnect(server: FakeApiServer) {
+async function disconnectServer(server: FakeApiServer) {
   server.isOffline = true;
   await act(async () => syncClient.setConnected(false));
 }
@@ -79,7 +79,7 @@ it('says when it was last updated while offline', async () => {
   const { server } = await openDashboard([buildItem()]);
   await screen.findByText('All records');
 
-  await disconnect(server);
+  await disconnectServer(server);
 
   expect(await screen.findByText(/^Last updated/)).toBeOnTheScreen();
 });
@@ -88,7 +88,7 @@ it('removes a task that was finished offline', async () => {
   const tasks = buildItem({ type: 'myTasks' }, { count: 1, filter: { myTasks: true }, records: [record] });
   const { server } = await openDashboard([tasks]);
   await screen.findByText('Flights to Lisbon');
-  await disconnect(server);
+  await disconnectServer(server);
 
   await act(() => actOnRecord(record, 'approve'));
 

@@ -31,7 +31,7 @@ export function BarRow({ label, value, detail, ratio, isMuted, onPress }: BarRow
       className="min-h-11 gap-1 px-3.5 pb-3"
     >
       <View className="flex-row items-baseline gap-2">
-        <Text variant="secondary" numberOfLines={1} className="flex-1">
+        <Text variant="secondary" numberOfLines={2} className="flex-1">
           {label}
         </Text>
         {detail ? (

@@ -42,8 +42,13 @@ export function RuleCard({ rule, steps, onEdit, onEnabledChange }: RuleCardProps
           <Text variant="secondary" tone={rule.enabled ? 'foreground' : 'muted'} numberOfLines={3}>
             {splitTemplate(rule.template).map(({ text, isPlaceholder }, index) =>
               isPlaceholder ? (
-                <Text key={index} variant="secondary" tone={rule.enabled ? 'accent' : 'muted'} className="font-medium">
-                  {placeholders.get(text)?.label ?? t('placeholders.unknown')}
+                <Text
+                  key={index}
+                  variant="secondary"
+                  tone={rule.enabled ? 'accent' : 'muted'}
+                  className={rule.enabled ? 'rounded bg-accent-tint font-medium' : 'rounded bg-fill/10 font-medium'}
+                >
+                  {`\u00a0${placeholders.get(text)?.label ?? t('placeholders.unknown')}\u00a0`}
                 </Text>
               ) : (
                 text
