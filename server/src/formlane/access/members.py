@@ -32,6 +32,7 @@ MEMBERS_STATEMENT = (
         Permission.act,
         Permission.admin,
         Permission.hidden_field_keys,
+        Permission.derived_hidden_keys,
         Permission.updated_at,
     )
     .join(Role, Role.id == Membership.role_id)
@@ -56,7 +57,7 @@ def build_process_access(permission: Permission | Row[*tuple[Any, ...]]) -> Proc
         read=permission.read,
         edit=permission.edit,
         act=permission.act,
-        hidden_field_keys=frozenset(permission.hidden_field_keys),
+        hidden_field_keys=frozenset(permission.hidden_field_keys + permission.derived_hidden_keys),
     )
 
 

@@ -2,26 +2,34 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 
 from formlane.core.database import db
 from formlane.core.errors import ErrorCode, ValidationError
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.models import FormVersion
-from formlane.processes.models import Process
+from formlane.processes.models import Process, ProcessStatus
 from formlane.workflows.condition_validation import validate_conditions
 from formlane.workflows.models import WorkflowVersion
+
+
+def build_published_predicate(process: Process) -> ColumnElement[bool]:
+    """Match the current form version, and each earlier one that can have records."""
+    if process.status == ProcessStatus.DRAFT:
+        return FormVersion.id == process.current_form_version_id
+    first_published_at = select(func.min(WorkflowVersion.published_at)).where(WorkflowVersion.process_id == process.id)
+    published_at = func.coalesce(first_published_at.scalar_subquery(), process.created_at)
+    return and_(
+        FormVersion.process_id == process.id,
+        or_(FormVersion.replaced_at.is_(None), FormVersion.replaced_at >= published_at),
+    )
 
 
 def get_published_types(process: Process) -> dict[str, FieldType]:
     """Get the type of each key in a form version that was current at, or after, the first Publish."""
     if process.current_workflow_version_id is None:
         return {}
-    first_published_at = select(func.min(WorkflowVersion.published_at)).where(WorkflowVersion.process_id == process.id)
-    statement = select(FormVersion.fields).where(
-        FormVersion.process_id == process.id,
-        or_(FormVersion.replaced_at.is_(None), FormVersion.replaced_at >= first_published_at.scalar_subquery()),
-    )
+    statement = select(FormVersion.fields).where(build_published_predicate(process))
     return {field.key: field.type for fields in db.session.scalars(statement) for field in fields}
 
 

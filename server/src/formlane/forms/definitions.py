@@ -4,6 +4,9 @@ from dataclasses import dataclass
 from enum import StrEnum
 from typing import Any
 
+from formlane.expressions.definitions import Expression, Operator
+from formlane.expressions.parser import parse_expression
+
 FieldValues = dict[str, Any]
 
 
@@ -17,6 +20,37 @@ class FieldType(StrEnum):
     QR_VALUE = "qrValue"
     SIGNATURE = "signature"
     USER = "user"
+    TABLE = "table"
+
+
+class CalculationOperator(StrEnum):
+    ADD = "add"
+    SUBTRACT = "subtract"
+    MULTIPLY = "multiply"
+    DIVIDE = "divide"
+    SUM = "sum"
+    DAYS_BETWEEN = "daysBetween"
+    # These two count both the first and the last date. Working days are Monday to Friday.
+    CALENDAR_DAYS = "calendarDays"
+    WORKING_DAYS = "workingDays"
+
+
+@dataclass(frozen=True)
+class Calculation:
+    operator: CalculationOperator
+    # A string is a field key, and a number is a constant.
+    operands: list[str | float]
+    # For SUM, the column of the table that is the only operand.
+    column_key: str | None = None
+
+
+@dataclass(frozen=True)
+class FieldCheck:
+    """Requires that `<the field's value> <operator> <the value of field_key>` is true."""
+
+    operator: Operator
+    field_key: str
+    message: str
 
 
 @dataclass(frozen=True)
@@ -32,12 +66,24 @@ class FieldDef:
     max: float | None = None
     # A value of the field's type. A date also takes "today", and a user "me".
     default_value: Any = None
+    # Consecutive fields with the same `section` appear under it as a heading.
+    section: str | None = None
+    # While this condition is false, the field is inactive: it is not shown, required or stored.
+    visibility_condition: str | None = None
+    checks: list[FieldCheck] | None = None
+    # Table
+    columns: "list[FieldDef] | None" = None
     # Text
     multiline: bool = False
     # Number
     decimal_count: int | None = None
     unit: str | None = None
     currency: str | None = None
+    calculation: Calculation | None = None
     # Choice
     options: list[str] | None = None
     multiple: bool = False
+
+    @property
+    def visibility_expression(self) -> Expression | None:
+        return parse_expression(self.visibility_condition) if self.visibility_condition else None

@@ -15,6 +15,8 @@ class ValueIssueCode(StrEnum):
     TOO_LARGE = "tooLarge"
     TOO_MANY_DECIMALS = "tooManyDecimals"
     TOO_MANY_PHOTOS = "tooManyPhotos"
+    TOO_MANY_ROWS = "tooManyRows"
+    CHECK_FAILED = "checkFailed"
     UNKNOWN_OPTION = "unknownOption"
     UNKNOWN_FIELD = "unknownField"
 
@@ -24,10 +26,13 @@ class ValueIssue:
     key: str
     code: ValueIssueCode
     limit: float | None = None
+    # In a table, the invalid cell, such as "2.values.amount".
+    cell_path: str | None = None
 
     @property
     def message(self) -> str:
-        return self.code if self.limit is None else f"{self.code} (limit={self.limit:g})"
+        message = self.code if self.limit is None else f"{self.code} (limit={self.limit:g})"
+        return f"{message} at {self.cell_path}" if self.cell_path else message
 
 
 @dataclass(frozen=True)

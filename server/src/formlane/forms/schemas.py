@@ -1,14 +1,23 @@
 from typing import Any
 
-from marshmallow import ValidationError, fields, post_dump, post_load, pre_load, validate
+from marshmallow import ValidationError, fields, post_load, pre_dump, pre_load, validate
 
 from formlane.access.reader import get_hidden_field_keys
 from formlane.core.schemas import BaseSchema, CounterField, NameField, ResponseSchema
-from formlane.forms.definitions import FieldDef, FieldType
+from formlane.expressions.definitions import Operator
+from formlane.expressions.parser import MAX_EXPRESSION_LENGTH
+from formlane.expressions.schemas import ExpressionSchema
+from formlane.expressions.type_checking import EQUALITY_OPERATORS, ORDER_OPERATORS
+from formlane.forms.definitions import Calculation, CalculationOperator, FieldCheck, FieldDef, FieldType
+from formlane.forms.field_types.number import MAX_MAGNITUDE
 from formlane.forms.models import FormVersion
+from formlane.forms.rules.redaction import redact_form
 
 MAX_FIELD_COUNT = 100
 MAX_OPTION_COUNT = 50
+MAX_COLUMN_COUNT = 10
+MAX_OPERAND_COUNT = 10
+MAX_CHECK_COUNT = 5
 
 
 class FieldKeyField(fields.String):
@@ -18,7 +27,41 @@ class FieldKeyField(fields.String):
         super().__init__(validate=pattern, **kwargs)
 
 
-class FieldDefSchema(BaseSchema):
+def validate_operand(operand: Any) -> None:
+    if not (isinstance(operand, str) or (type(operand) in (int, float) and abs(operand) <= MAX_MAGNITUDE)):
+        raise ValidationError(f"Must be a field key, or a number whose magnitude is at most {MAX_MAGNITUDE}.")
+
+
+class CalculationSchema(BaseSchema):
+    operator = fields.Enum(CalculationOperator, by_value=fields.String, required=True)
+    operands = fields.List(
+        fields.Raw(validate=validate_operand, metadata={"type": ["string", "number"]}),
+        required=True,
+        validate=validate.Length(max=MAX_OPERAND_COUNT),
+        metadata={"description": "A string is a field key, and a number is a constant."},
+    )
+    column_key = FieldKeyField(allow_none=True)
+
+    @post_load
+    def build_calculation(self, data: dict[str, Any], **_kwargs: Any) -> Calculation:
+        return Calculation(**data)
+
+
+class FieldCheckSchema(BaseSchema):
+    operator = fields.String(
+        required=True, validate=validate.OneOf(sorted(map(str, EQUALITY_OPERATORS | ORDER_OPERATORS)))
+    )
+    field_key = FieldKeyField(required=True)
+    message = NameField(max_length=200, required=True)
+
+    @post_load
+    def build_check(self, data: dict[str, Any], **_kwargs: Any) -> FieldCheck:
+        return FieldCheck(Operator(data["operator"]), data["field_key"], data["message"])
+
+
+class ColumnDefSchema(BaseSchema):
+    """A column of a table field. A field has the same attributes, and more."""
+
     key = FieldKeyField(required=True)
     label = NameField(max_length=200, required=True)
     type = fields.Enum(FieldType, by_value=fields.String, required=True)
@@ -32,6 +75,7 @@ class FieldDefSchema(BaseSchema):
     decimal_count = fields.Integer(allow_none=True, strict=True, validate=validate.Range(min=0, max=6))
     unit = NameField(max_length=20, allow_none=True)
     currency = fields.String(allow_none=True, validate=[validate.Length(equal=3), validate.Regexp("^[A-Z]{3}")])
+    calculation = fields.Nested(CalculationSchema, allow_none=True)
     options = fields.List(NameField(max_length=200), allow_none=True, validate=validate.Length(max=MAX_OPTION_COUNT))
     multiple = fields.Boolean()
 
@@ -40,8 +84,27 @@ class FieldDefSchema(BaseSchema):
         return FieldDef(**data)
 
 
+class FieldDefSchema(ColumnDefSchema):
+    section = NameField(max_length=200, allow_none=True)
+    visibility_condition = NameField(max_length=MAX_EXPRESSION_LENGTH, allow_none=True)
+    visibility_expression = fields.Nested(ExpressionSchema, allow_none=True)
+    checks = fields.List(
+        fields.Nested(FieldCheckSchema), allow_none=True, validate=validate.Length(max=MAX_CHECK_COUNT)
+    )
+    columns = fields.List(
+        fields.Nested(ColumnDefSchema), allow_none=True, validate=validate.Length(max=MAX_COLUMN_COUNT)
+    )
+
+    @pre_load
+    def omit_visibility_expression(self, data: Any, **_kwargs: Any) -> Any:
+        """A client may send a field back as it received it, but the syntax tree always comes from the condition."""
+        if not isinstance(data, dict):
+            return data
+        return {name: value for name, value in data.items() if name != "visibilityExpression"}
+
+
 class FormVersionSchema(ResponseSchema):
-    """A form without the fields that are hidden from the reader."""
+    """A form without the fields that are hidden from the reader, and without the rules that read them."""
 
     id = fields.UUID()
     process_id = fields.UUID()
@@ -53,13 +116,13 @@ class FormVersionSchema(ResponseSchema):
     created_at = fields.DateTime()
     replaced_at = fields.DateTime(allow_none=True)
 
-    @post_dump(pass_original=True)
-    def strip_hidden_fields(self, data: dict[str, Any], form_version: FormVersion, **_kwargs: Any) -> dict[str, Any]:
-        hidden_keys = get_hidden_field_keys(form_version.process_id)
-        data["fields"] = [field for field in data["fields"] if field["key"] not in hidden_keys]
-        if data["titleFieldKey"] in hidden_keys:
-            data["titleFieldKey"] = None
-        return data
+    @pre_dump
+    def strip_hidden_fields(self, version: FormVersion, **_kwargs: Any) -> dict[str, Any]:
+        hidden_keys = get_hidden_field_keys(version.process_id)
+        return {name: getattr(version, name) for name in self.fields if name != "field_definitions"} | {
+            "fields": redact_form(version.fields, hidden_keys),
+            "title_field_key": None if version.title_field_key in hidden_keys else version.title_field_key,
+        }
 
 
 class FormInputSchema(BaseSchema):

@@ -13,6 +13,7 @@ from formlane.forms.models import FormVersion
 from formlane.forms.validation import validate_definitions
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.processes.models import Process
+from formlane.security.derived_fields import update_derived_hidden_keys
 from formlane.security.grants import get_hidden_role_ids, set_hidden_fields
 from formlane.security.permissions import list_process_permissions
 
@@ -83,6 +84,7 @@ def create_form_version(
     db.session.flush()
     process.current_form_version_id = form_version.id
     process.edited_at = current_time
+    update_derived_hidden_keys(process, list_process_permissions(process.id))
     publish_workspace_event(process.workspace_id, LiveEvent.WORKSPACE_CHANGED)
     return form_version
 

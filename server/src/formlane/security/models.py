@@ -34,6 +34,8 @@ class Permission(Base):
     act: Mapped[bool] = mapped_column(default=False)
     admin: Mapped[bool] = mapped_column(default=False)
     hidden_field_keys: Mapped[list[str]] = mapped_column(default=list)
+    # The calculated fields that read `hidden_field_keys`, which are hidden with them.
+    derived_hidden_keys: Mapped[list[str]] = mapped_column(default=list)
     updated_at: Mapped[UpdateTime]
 
 

@@ -13,6 +13,7 @@ from formlane.core.request_parsing import build_field_error
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process
 from formlane.security.definitions import PermissionGrant
+from formlane.security.derived_fields import update_derived_hidden_keys
 from formlane.security.log import log_security_event
 from formlane.security.models import Permission, Role, SecurityEventType
 from formlane.security.roles import get_role
@@ -99,6 +100,7 @@ def save_permission(member: Member, process: Process, grant: PermissionGrant) ->
     permission.act = grant.act
     permission.admin = grant.admin
     permission.hidden_field_keys = sorted(hidden_keys)
+    update_derived_hidden_keys(process, [permission])
     db.session.add(permission)
     db.session.flush()
 

@@ -98,14 +98,24 @@ CHANGE_SCHEMA_BY_OPERATION: dict[str, ChangeSchema] = {
 }
 
 
-class FieldConflictSchema(ResponseSchema):
-    key = fields.String()
+class MergedValuesSchema(ResponseSchema):
+    """For a table: the edits of both sides, with the conflicting cells and rows of the named side."""
+
+    local = fields.Raw(allow_none=True)
+    remote = fields.Raw(allow_none=True)
+
+
+class FieldConflictSchema(BaseSchema):
+    key = fields.String(required=True)
     local_value = fields.Raw(
-        allow_none=True, metadata={"description": "What the caller entered or, for `valuesChanged`, last saw."}
+        required=True,
+        allow_none=True,
+        metadata={"description": "What the caller entered or, for `valuesChanged`, last saw."},
     )
-    remote_value = fields.Raw(allow_none=True)
-    changed_by = fields.UUID()
-    changed_at = fields.DateTime()
+    remote_value = fields.Raw(required=True, allow_none=True)
+    merged_values = fields.Nested(MergedValuesSchema, allow_none=True)
+    changed_by = fields.UUID(required=True)
+    changed_at = fields.DateTime(required=True)
 
 
 class ChangeConflictSchema(ResponseSchema):

@@ -36,6 +36,9 @@ def load_template(template_id: str, language: Language) -> Template:
     for transition in document["transitions"]:
         if "condition" in transition:
             transition["condition"] = transition["condition"].format_map(options_by_key)
+    for field in document["fields"]:
+        if "visibility_condition" in field:
+            field["visibility_condition"] = field["visibility_condition"].format_map(options_by_key)
     return msgspec.convert({"id": template_id, **document}, Template)
 
 

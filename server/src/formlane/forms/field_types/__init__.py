@@ -13,11 +13,13 @@ from formlane.forms.field_types.number import NumberHandler
 from formlane.forms.field_types.photo import PhotoHandler
 from formlane.forms.field_types.qr_value import QrValueHandler
 from formlane.forms.field_types.signature import SignatureHandler
+from formlane.forms.field_types.table import TableHandler
 from formlane.forms.field_types.text import TextHandler
 from formlane.forms.field_types.user import UserHandler
 from formlane.forms.format_context import CONVENTIONS_BY_LANGUAGE, FormatContext
 
-HANDLERS_BY_TYPE: Mapping[FieldType, FieldHandler] = {
+# The types that a column of a table field can have.
+COLUMN_HANDLERS_BY_TYPE: Mapping[FieldType, FieldHandler] = {
     FieldType.TEXT: TextHandler(),
     FieldType.NUMBER: NumberHandler(),
     FieldType.DATE: DateHandler(),
@@ -25,6 +27,10 @@ HANDLERS_BY_TYPE: Mapping[FieldType, FieldHandler] = {
     FieldType.CHECKBOX: CheckboxHandler(),
     FieldType.PHOTO: PhotoHandler(),
     FieldType.QR_VALUE: QrValueHandler(),
+}
+HANDLERS_BY_TYPE: Mapping[FieldType, FieldHandler] = {
+    **COLUMN_HANDLERS_BY_TYPE,
+    FieldType.TABLE: TableHandler(COLUMN_HANDLERS_BY_TYPE),
     FieldType.SIGNATURE: SignatureHandler(),
     FieldType.USER: UserHandler(),
 }
@@ -41,7 +47,7 @@ def are_values_equal(field: FieldDef, left: Any, right: Any) -> bool:
 
 def merge_value(field: FieldDef, base: Any, local: Any, remote: Any) -> MergeResult:
     """Merge a device's edit from `base` to `local` into the server's value `remote`."""
-    return HANDLERS_BY_TYPE[field.type].merge_value(base, local, remote)
+    return HANDLERS_BY_TYPE[field.type].merge_value(field, base, local, remote)
 
 
 def format_value(field: FieldDef, value: Any, language: str, names_by_user_id: Mapping[str, str]) -> str:
@@ -51,11 +57,11 @@ def format_value(field: FieldDef, value: Any, language: str, names_by_user_id: M
 
 def get_search_text(field: FieldDef, value: Any) -> str | None:
     """Return the text before normalization, or None if search does not cover the value."""
-    return None if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].get_search_text(value)
+    return None if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].get_search_text(field, value)
 
 
 def get_attachment_ids(field: FieldDef, value: Any) -> list[UUID]:
-    return [] if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].get_attachment_ids(value)
+    return [] if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].get_attachment_ids(field, value)
 
 
 def get_user_ids(field: FieldDef, value: Any) -> list[UUID]:

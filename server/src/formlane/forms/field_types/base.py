@@ -7,7 +7,7 @@ from uuid import UUID
 
 from formlane.forms.definitions import FieldDef
 from formlane.forms.format_context import FormatContext
-from formlane.forms.issues import DefinitionIssue, ValueIssue
+from formlane.forms.issues import DefinitionIssue, ValueIssue, ValueIssueCode
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 
@@ -23,7 +23,7 @@ def is_unique_string_list(value: Any) -> bool:
 
 @dataclass(frozen=True)
 class MergeResult:
-    # The remote value if there is a conflict.
+    # Whatever conflicts keeps its remote value.
     value: Any
     has_conflict: bool = False
 
@@ -42,6 +42,12 @@ class FieldHandler(ABC):
     @abstractmethod
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None: ...
 
+    def validate_input(self, field: FieldDef, value: Any) -> ValueIssue | None:
+        """Validate any JSON value, blank or not. Nobody enters a calculated field, so it is never required."""
+        if field.required and not field.calculation and not self.satisfies_required(value):
+            return ValueIssue(field.key, ValueIssueCode.REQUIRED)
+        return None if self.is_blank(value) else self.validate_value(field, value)
+
     def validate_definition(self, field: FieldDef) -> Iterator[DefinitionIssue]:
         yield from ()
 
@@ -54,7 +60,7 @@ class FieldHandler(ABC):
     def are_equal(self, left: Any, right: Any) -> bool:
         return bool(left == right) or (self.is_blank(left) and self.is_blank(right))
 
-    def merge_value(self, base: Any, local: Any, remote: Any) -> MergeResult:
+    def merge_value(self, field: FieldDef, base: Any, local: Any, remote: Any) -> MergeResult:
         if self.are_equal(remote, base) or self.are_equal(remote, local):
             return MergeResult(local)
         return MergeResult(remote, has_conflict=not self.are_equal(local, base))
@@ -62,10 +68,10 @@ class FieldHandler(ABC):
     def format_value(self, field: FieldDef, value: Any, context: FormatContext) -> str:
         return str(value)
 
-    def get_search_text(self, value: Any) -> str | None:
+    def get_search_text(self, field: FieldDef, value: Any) -> str | None:
         return None
 
-    def get_attachment_ids(self, value: Any) -> list[UUID]:
+    def get_attachment_ids(self, field: FieldDef, value: Any) -> list[UUID]:
         return []
 
     def get_user_ids(self, value: Any) -> list[UUID]:

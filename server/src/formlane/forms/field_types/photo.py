@@ -21,7 +21,7 @@ class PhotoHandler(FieldHandler):
             return ValueIssue(field.key, ValueIssueCode.TOO_MANY_PHOTOS, MAX_PHOTO_COUNT)
         return None
 
-    def merge_value(self, base: Any, local: Any, remote: Any) -> MergeResult:
+    def merge_value(self, field: FieldDef, base: Any, local: Any, remote: Any) -> MergeResult:
         """Apply the local additions and removals to `remote`. Only exceeding MAX_PHOTO_COUNT is a conflict."""
         base_ids, local_ids, remote_ids = (ids if isinstance(ids, list) else [] for ids in (base, local, remote))
         retained_ids = [photo_id for photo_id in remote_ids if photo_id in local_ids or photo_id not in base_ids]
@@ -33,5 +33,5 @@ class PhotoHandler(FieldHandler):
     def format_value(self, field: FieldDef, value: list[str], context: FormatContext) -> str:
         return str(len(value))
 
-    def get_attachment_ids(self, value: list[str]) -> list[UUID]:
+    def get_attachment_ids(self, field: FieldDef, value: list[str]) -> list[UUID]:
         return [UUID(attachment_id) for attachment_id in value]

@@ -18,5 +18,5 @@ class SignatureHandler(FieldHandler):
     def format_value(self, field: FieldDef, value: str, context: FormatContext) -> str:
         return context.conventions.yes
 
-    def get_attachment_ids(self, value: str) -> list[UUID]:
+    def get_attachment_ids(self, field: FieldDef, value: str) -> list[UUID]:
         return [UUID(value)]

@@ -27,5 +27,5 @@ class TextHandler(FieldHandler):
                 message = f"Must be an integer from {lower_bound} to {MAX_TEXT_LENGTH}."
                 yield DefinitionIssue(field.key, attribute, message)
 
-    def get_search_text(self, value: str) -> str:
+    def get_search_text(self, field: FieldDef, value: str) -> str:
         return value

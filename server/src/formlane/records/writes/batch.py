@@ -15,6 +15,7 @@ from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.core.task_queue import enqueue_after_commit
 from formlane.forms.definitions import FieldDef
+from formlane.forms.rules.dependencies import add_input_keys
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.notifications.tasks import drain_outbox
 from formlane.outbox.service import EVENT_TYPES_BY_HISTORY_ACTION, build_event_row
@@ -79,6 +80,8 @@ class RecordBatch:
         return copy.copy(record)
 
     def add_revision(self, record: RecordData, entry: HistoryEntryData) -> RecordData:
+        # An edit of a locked field's inputs would change its value, so they are locked with it.
+        record.locked_field_keys = sorted(add_input_keys(self.get_fields(record), record.locked_field_keys))
         self.counter.sequence_number += 1
         record.sequence_number = self.counter.sequence_number
         record.revision = entry.revision

@@ -1,13 +1,14 @@
 """Detects that a record changed in a way that the author of a change has not seen."""
 
-from collections.abc import Set
-from dataclasses import dataclass
+from collections.abc import Sequence, Set
+from dataclasses import dataclass, replace
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from formlane.forms.definitions import FieldValues
+from formlane.forms.definitions import FieldDef, FieldValues
+from formlane.forms.field_types import merge_value
 from formlane.records.definitions import HistoryEntryData, RecordData
 
 
@@ -21,12 +22,21 @@ class ConflictReason(StrEnum):
 
 
 @dataclass(frozen=True)
+class MergedValues:
+    """A table with the edits of both sides, in which the conflicting cells and rows are those of one side."""
+
+    local: Any
+    remote: Any
+
+
+@dataclass(frozen=True)
 class FieldConflict:
     key: str
     local_value: Any
     remote_value: Any
     changed_by: UUID
     changed_at: datetime
+    merged_values: MergedValues | None = None
 
 
 @dataclass(frozen=True)
@@ -57,6 +67,23 @@ def build_value_conflict(reason: ConflictReason, record: RecordData, local_value
         fields.append(FieldConflict(key, local_value, record.values.get(key), entry.user_id, entry.at))
     latest_field = max(fields, key=lambda field: field.changed_at)
     return ChangeConflict(reason, fields, latest_field.changed_by, latest_field.changed_at)
+
+
+def build_edit_conflict(
+    record: RecordData, fields: Sequence[FieldDef], values: FieldValues, base_values: FieldValues
+) -> ChangeConflict:
+    """`fields` are the conflicting ones."""
+    conflict = build_value_conflict(
+        ConflictReason.SAME_FIELD, record, {field.key: values[field.key] for field in fields}
+    )
+    field_conflicts = []
+    for field, field_conflict in zip(fields, conflict.fields, strict=True):
+        base, local, remote = base_values.get(field.key), field_conflict.local_value, field_conflict.remote_value
+        merged_values = MergedValues(
+            local=merge_value(field, base, remote, local).value, remote=merge_value(field, base, local, remote).value
+        )
+        field_conflicts.append(replace(field_conflict, merged_values=merged_values if field.columns else None))
+    return replace(conflict, fields=field_conflicts)
 
 
 def check_seen_values(record: RecordData, base_revision: int, user_id: UUID, hidden_keys: Set[str]) -> None:

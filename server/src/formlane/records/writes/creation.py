@@ -9,14 +9,20 @@ from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.errors import ErrorCode, ValidationError
 from formlane.forms.definitions import FieldValues
-from formlane.forms.field_types import are_values_equal, is_blank
+from formlane.forms.field_types import are_values_equal
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process, ProcessStatus
 from formlane.records.definitions import HistoryAction, RecordData
 from formlane.records.writes.batch import Author, RecordBatch
 from formlane.records.writes.operations import update_record
 from formlane.records.writes.steps import enter_step
-from formlane.records.writes.values import check_values, check_values_size, get_visible_fields, resolve_references
+from formlane.records.writes.values import (
+    check_values,
+    check_values_size,
+    evaluate_record_form,
+    get_visible_fields,
+    resolve_references,
+)
 from formlane.workflows.definitions import RecordStatus, get_step
 from formlane.workflows.models import WorkflowVersion
 from formlane.workflows.routing import get_condition_keys
@@ -82,7 +88,8 @@ def resubmit_record(batch: RecordBatch, author: Author, record: RecordData, subm
     edited_values = {
         field.key: submission.values.get(field.key)
         for field in fields
-        if not are_values_equal(field, submission.values.get(field.key), first_values.get(field.key))
+        if not field.calculation
+        and not are_values_equal(field, submission.values.get(field.key), first_values.get(field.key))
     }
     return update_record(batch, author, record.id, edited_values, first_values) if edited_values else record
 
@@ -111,7 +118,7 @@ def create_record(batch: RecordBatch, author: Author, submission: Submission) ->
     )
     fields, values = get_visible_fields(batch, author.member, record), submission.values
     check_values(fields, values)
-    record.values = {field.key: values[field.key] for field in fields if not is_blank(field, values.get(field.key))}
+    record.values = evaluate_record_form(batch, author.member, record, values).values
     check_values_size(record.values)
     resolve_references(batch, author.member, record, record.values)
 

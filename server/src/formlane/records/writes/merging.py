@@ -16,10 +16,13 @@ class ValueMerge:
 
 
 def merge_values(fields: Iterable[FieldDef], base: FieldValues, local: FieldValues, remote: FieldValues) -> ValueMerge:
-    """Merge a device's edit from `base` to `local` into `remote`. `local` has only the edited keys."""
+    """Merge a device's edit from `base` to `local` into `remote`. `local` has only the edited keys.
+
+    Calculated fields are skipped, because they are recomputed from the merged values.
+    """
     changes, conflicting_keys = [], []
     for field in fields:
-        if field.key not in local:
+        if field.key not in local or field.calculation:
             continue
         remote_value = remote.get(field.key)
         result = merge_value(field, base.get(field.key), local[field.key], remote_value)

@@ -1,6 +1,6 @@
 """The checks that apply to every write of field values."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 import msgspec
 
@@ -10,23 +10,38 @@ from formlane.core.errors import ErrorCode, ForbiddenError, PayloadTooLargeError
 from formlane.core.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import get_attachment_ids, get_user_ids
-from formlane.forms.validation import validate_values
+from formlane.forms.issues import ValueIssue
+from formlane.forms.rules.evaluation import FormState, evaluate_form
+from formlane.forms.rules.redaction import redact_field, redact_form
+from formlane.forms.validation import validate_entered_values, validate_state, validate_values
 from formlane.records.definitions import RecordData, ValueChange
 from formlane.records.writes.batch import RecordBatch
-from formlane.records.writes.conflicts import ChangeConflictError, ConflictReason, build_value_conflict
+from formlane.records.writes.conflicts import ChangeConflictError, build_edit_conflict
 from formlane.records.writes.merging import apply_value_changes, merge_values
 
 MAX_VALUES_BYTE_COUNT = 1024 * 1024
 
 
 def get_visible_fields(batch: RecordBatch, member: Member, record: RecordData) -> list[FieldDef]:
+    return redact_form(batch.get_fields(record), member.get_access(record.process_id).hidden_field_keys)
+
+
+def evaluate_record_form(batch: RecordBatch, member: Member, record: RecordData, values: FieldValues) -> FormState:
+    """Hidden fields follow all of their rules. Visible fields follow those that `member` receives."""
     hidden_keys = member.get_access(record.process_id).hidden_field_keys
-    return [field for field in batch.get_fields(record) if field.key not in hidden_keys]
+    fields = [
+        field if field.key in hidden_keys else redact_field(field, hidden_keys) for field in batch.get_fields(record)
+    ]
+    return evaluate_form(fields, values)
+
+
+def raise_for_issues(issues: Iterable[ValueIssue]) -> None:
+    if messages_by_path := {f"payload.values.{issue.key}": [issue.message] for issue in issues}:
+        raise build_field_error(messages_by_path)
 
 
 def check_values(fields: Sequence[FieldDef], values: FieldValues) -> None:
-    if issues := validate_values(fields, values):
-        raise build_field_error({f"payload.values.{issue.key}": [issue.message] for issue in issues})
+    raise_for_issues(validate_values(fields, values))
 
 
 def check_values_size(values: FieldValues) -> None:
@@ -54,6 +69,24 @@ def resolve_references(batch: RecordBatch, member: Member, record: RecordData, n
         link_attachments(member, record.id, fields, new_values)
 
 
+def apply_form_rules(
+    batch: RecordBatch, member: Member, record: RecordData, changes: Sequence[ValueChange]
+) -> list[ValueChange]:
+    """Return the valid `changes` with their effects on other fields. Only what they affect is validated."""
+    if not changes:
+        return []
+    old_state = evaluate_record_form(batch, member, record, record.values)
+    state = evaluate_record_form(batch, member, record, apply_value_changes(record.values, changes))
+    all_changes = [
+        ValueChange(field.key, record.values.get(field.key), state.values.get(field.key))
+        for field in batch.get_fields(record)
+        if old_state.values.get(field.key) != state.values.get(field.key)
+    ]
+    affected_keys = {change.key for change in all_changes} | (old_state.inactive_keys - state.inactive_keys)
+    raise_for_issues(validate_state(get_visible_fields(batch, member, record), state, affected_keys))
+    return [change for change in all_changes if change.old_value != change.new_value]
+
+
 def edit_values(
     batch: RecordBatch, member: Member, record: RecordData, values: FieldValues, base_values: FieldValues
 ) -> list[ValueChange]:
@@ -62,20 +95,21 @@ def edit_values(
         message = f"role_id={member.role_id} lacks permission 'edit' on record_id={record.id} in its current state"
         raise ForbiddenError(message, ErrorCode.RECORD_NOT_EDITABLE)
     fields = [field for field in get_visible_fields(batch, member, record) if field.key in values]
-    check_values(fields, values)
+    raise_for_issues(validate_entered_values(fields, values))
 
     merge = merge_values(fields, base_values, values, record.values)
-    changed_keys = {change.key for change in merge.changes}
-    written_keys = changed_keys.union(merge.conflicting_keys)
+    written_keys = {change.key for change in merge.changes}.union(merge.conflicting_keys)
     if locked_keys := sorted(written_keys - get_editable_field_keys(member, record, written_keys)):
         message = f"A transition's condition has read the fields {locked_keys} of record_id={record.id}"
         raise ForbiddenError(message, ErrorCode.FIELD_LOCKED, {"fieldKeys": locked_keys})
     if merge.conflicting_keys:
-        local_values = {key: values[key] for key in merge.conflicting_keys}
-        raise ChangeConflictError(build_value_conflict(ConflictReason.SAME_FIELD, record, local_values))
+        conflicting_fields = [field for field in fields if field.key in merge.conflicting_keys]
+        raise ChangeConflictError(build_edit_conflict(record, conflicting_fields, values, base_values))
 
-    record.values = apply_value_changes(record.values, merge.changes)
+    changes = apply_form_rules(batch, member, record, merge.changes)
+    record.values = apply_value_changes(record.values, changes)
     check_values_size(record.values)
     if record.has_approval:
+        changed_keys = {change.key for change in changes}
         record.changed_after_approval_keys = sorted(changed_keys.union(record.changed_after_approval_keys))
-    return merge.changes
+    return changes

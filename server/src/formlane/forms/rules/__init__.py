@@ -1,0 +1,1 @@
+"""Rules that span fields. lib/fields/rules/ repeats them, and test-vectors/form-rules.json checks both."""
