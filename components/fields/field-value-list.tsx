@@ -6,7 +6,9 @@ import { Badge } from '@/components/ui/badge';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { Text } from '@/components/ui/text';
 import type { FieldDef } from '@/lib/api/generated';
-import type { FieldValues } from '@/lib/fields/values';
+import { evaluateForm } from '@/lib/fields/rules/evaluation';
+import { listSections } from '@/lib/fields/sections';
+import { isBlank, type FieldValues } from '@/lib/fields/values';
 
 type FieldValueListProps = {
   fields: readonly FieldDef[];
@@ -17,11 +19,12 @@ type FieldValueListProps = {
 
 export function FieldValueList({ fields, values, changedKeys = [] }: FieldValueListProps) {
   const { t } = useTranslation('fields');
-  if (fields.length === 0) return null;
+  // A member from whom a condition's field is hidden can have filled in a field that is inactive for the reader.
+  const omittedKeys = evaluateForm(fields, values).inactiveKeys.filter((key) => isBlank(values[key]));
 
-  return (
-    <ListGroup>
-      {fields.map((field) => (
+  return listSections(fields, omittedKeys).map((section) => (
+    <ListGroup key={section.key} caption={section.title ?? undefined}>
+      {section.fields.map((field) => (
         <View key={field.key} className="min-h-12 justify-center gap-1.5 px-3.5 py-2.5">
           {/* A value that does not fit beside its label wraps below it. */}
           <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1">
@@ -36,5 +39,5 @@ export function FieldValueList({ fields, values, changedKeys = [] }: FieldValueL
         </View>
       ))}
     </ListGroup>
-  );
+  ));
 }

@@ -1,10 +1,13 @@
-import type { ReactNode, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import type { IconName } from '@/components/ui/icon';
 import type { FieldProps } from '@/components/ui/inputs/field-frame';
+import type { FieldFormController } from '@/hooks/fields/use-field-form';
 import type { FieldDef } from '@/lib/api/generated';
 import type { DefinitionErrors } from '@/lib/fields/field-handler';
+
+export type SubformProps = { form: FieldFormController; fields: readonly FieldDef[] };
 
 export type FieldInputProps<Value> = {
   field: FieldDef;
@@ -15,6 +18,8 @@ export type FieldInputProps<Value> = {
   textInputRef?: Ref<TextInput>;
   /** Makes the form's submission wait for `task`. */
   registerTask?: (task: Promise<void>) => void;
+  /** Renders fields inside the input, such as the cells of a row. Importing FieldForm instead would be a cycle. */
+  Subform?: ComponentType<SubformProps>;
 };
 
 export type FieldDisplayProps<Value> = { field: FieldDef; value: Value };
@@ -28,6 +33,8 @@ export type FieldPropertiesProps = {
 /** The components of one field type. They are declared as methods so that one table can hold every `Value`. */
 export interface FieldView<Value = unknown> {
   icon: IconName;
+  /** The designer offers the type behind "More options" rather than on the palette. */
+  isAdvanced?: boolean;
   /** The input is a list row. Consecutive rows share one card. */
   isRow?: boolean;
   Input(props: FieldInputProps<Value>): ReactNode;

@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import { checkboxView } from '@/components/fields/field-types/checkbox';
 import { choiceView } from '@/components/fields/field-types/choice';
 import { dateView } from '@/components/fields/field-types/date';
@@ -5,6 +7,7 @@ import { numberView } from '@/components/fields/field-types/number';
 import { photoView } from '@/components/fields/field-types/photo';
 import { qrValueView } from '@/components/fields/field-types/qr-value';
 import { signatureView } from '@/components/fields/field-types/signature';
+import { tableView } from '@/components/fields/field-types/table';
 import { textView } from '@/components/fields/field-types/text';
 import { userView } from '@/components/fields/field-types/user';
 import type { FieldView } from '@/components/fields/field-view';
@@ -21,10 +24,13 @@ export const FIELD_VIEWS: Record<FieldType, FieldView> = {
   photo: photoView,
   qrValue: qrValueView,
   signature: signatureView,
+  table: tableView,
   user: userView,
 };
 
-export const FIELD_TYPES = Object.keys(FIELD_VIEWS) as FieldType[];
+export const [ADVANCED_FIELD_TYPES, FIELD_TYPES] = partition(Object.keys(FIELD_VIEWS) as FieldType[], (type) =>
+  Boolean(FIELD_VIEWS[type].isAdvanced),
+);
 
 export function getFieldIcon(type: FieldType): IconName {
   return FIELD_VIEWS[type].icon;

@@ -1,9 +1,11 @@
 import { difference, mapKeys } from 'es-toolkit';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import { type Control, type FieldErrors, useForm } from 'react-hook-form';
+import { createStore, type StoreApi } from 'zustand';
 
 import type { FieldDef } from '@/lib/api/generated';
 import { deleteLocalAttachment } from '@/lib/attachments/attachments';
+import { evaluateForm, type FormState } from '@/lib/fields/rules/evaluation';
 import { type FieldValues, getAttachmentIds, pickFilledValues } from '@/lib/fields/values';
 import { triggerHaptic } from '@/lib/platform/haptics';
 
@@ -16,7 +18,7 @@ export function getInputName(fieldKey: string): string {
 
 type FieldFormOptions = {
   fields: readonly FieldDef[];
-  /** Read on the first render only. */
+  /** Read on the first render only. The rules of `fields` can also read its keys that are not among `fields`. */
   initialValues: FieldValues;
   /** Called on every keystroke, with values that may be invalid and that restore the form as `initialValues`. */
   onValuesChange?: (values: FieldValues) => void;
@@ -26,8 +28,11 @@ type FieldFormOptions = {
 
 export type FieldFormController = {
   control: Control<FieldValues>;
+  stateStore: StoreApi<FormState>;
   /** Makes `submit` wait for `task`, such as the conversion of a photo that is not in the values yet. */
   registerTask: (task: Promise<void>) => void;
+  waitForTasks: () => Promise<void>;
+  /** Returns what a record would store: with calculated values, and without those of inactive fields. */
   getValues: () => FieldValues;
   /** Calls `onValid`, or shows the errors and scrolls to the first. It does nothing while an earlier call runs. */
   submit: (onValid: (values: FieldValues) => unknown) => Promise<void>;
@@ -41,32 +46,55 @@ export function useFieldForm({
   isTemporary,
 }: FieldFormOptions): FieldFormController {
   const [firstValues] = useState(initialValues);
-  const form = useForm<FieldValues>({ defaultValues: mapKeys(firstValues, (_, key) => getInputName(key)) });
+  const form = useForm<FieldValues>({
+    defaultValues: mapKeys(firstValues, (_, key) => getInputName(key)),
+    // It would focus the field that was mounted first, and a conditional field can be mounted at any time.
+    shouldFocusError: false,
+  });
+  const [stateStore] = useState(() => createStore(() => evaluateForm(fields, firstValues)));
   const tasksRef = useRef<Promise<void>[]>([]);
   const isSubmittingRef = useRef(false);
 
   const registerTask = useCallback((task: Promise<void>) => void tasksRef.current.push(task), []);
 
+  async function waitForTasks(): Promise<void> {
+    await Promise.all(tasksRef.current);
+  }
+
+  function getInputValues(): FieldValues {
+    return mapKeys(form.getValues(), (_, inputName) => inputName.slice(INPUT_NAME_PREFIX.length));
+  }
+
   function getValues(): FieldValues {
-    const values = mapKeys(form.getValues(), (_, inputName) => inputName.slice(INPUT_NAME_PREFIX.length));
-    return pickFilledValues(fields, values);
+    return evaluateForm(fields, getInputValues()).values;
+  }
+
+  function reportErrors(errors: FieldErrors) {
+    triggerHaptic('error');
+    const firstInvalidName = fields.map(({ key }) => getInputName(key)).find((name) => errors[name]);
+    if (firstInvalidName) form.setFocus(firstInvalidName);
   }
 
   async function submitValues(onValid: (values: FieldValues) => unknown): Promise<void> {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     try {
-      await Promise.all(tasksRef.current.splice(0));
-      await form.handleSubmit(
-        () => onValid(getValues()),
-        () => triggerHaptic('error'),
-      )();
+      await waitForTasks();
+      await form.handleSubmit(() => onValid(getValues()), reportErrors)();
     } finally {
       isSubmittingRef.current = false;
     }
   }
 
-  const reportValues = useEffectEvent(() => onValuesChange?.(getValues()));
+  const updateState = useEffectEvent(() => stateStore.setState(evaluateForm(fields, getInputValues())));
+  useEffect(() => updateState(), [fields]);
+
+  // The values of inactive fields are reported too, so that a draft restores them if their field is shown again.
+  const reportValues = useEffectEvent(() => {
+    updateState();
+    const enteredFields = fields.filter((field) => !field.calculation);
+    onValuesChange?.({ ...pickFilledValues(enteredFields, getInputValues()), ...stateStore.getState().values });
+  });
   useEffect(
     () =>
       form.subscribe({
@@ -80,10 +108,10 @@ export function useFieldForm({
 
   const deleteTemporaryImages = useEffectEvent(() => {
     if (!isTemporary) return;
-    const newIds = difference(getAttachmentIds(fields, getValues()), getAttachmentIds(fields, firstValues));
+    const newIds = difference(getAttachmentIds(fields, getInputValues()), getAttachmentIds(fields, firstValues));
     for (const attachmentId of newIds) void deleteLocalAttachment(attachmentId);
   });
   useEffect(() => () => deleteTemporaryImages(), []);
 
-  return { control: form.control, registerTask, getValues, submit: submitValues };
+  return { control: form.control, stateStore, registerTask, waitForTasks, getValues, submit: submitValues };
 }

@@ -21,8 +21,8 @@ export interface FieldHandler<Value = unknown> {
   satisfiesRequired?(value: Value): boolean;
   /** Maps values that are equivalent to one representation. */
   toComparable?(value: Value): unknown;
-  getSearchText?(value: Value): string;
-  getAttachmentIds?(value: Value): string[];
+  getSearchText?(value: Value, field: FieldDef): string;
+  getAttachmentIds?(value: Value, field: FieldDef): string[];
   /** Returns the value that a new record starts with, where that is not simply `field.defaultValue`. */
   resolveDefault?(field: FieldDef, userId: string): unknown;
   /** Returns the attributes that a new field needs in order to be valid. */

@@ -3,7 +3,9 @@
 import type { FieldDef } from '@/lib/api/generated';
 import type { DefinitionErrors } from '@/lib/fields/field-handler';
 import { FIELD_HANDLERS } from '@/lib/fields/field-types';
-import type { ValueIssue, ValueIssueCode } from '@/lib/fields/value-issues';
+import { evaluateForm, findFailedCheck } from '@/lib/fields/rules/evaluation';
+import { validateInput } from '@/lib/fields/validate-input';
+import type { ValueIssue } from '@/lib/fields/value-issues';
 import { type FieldValues, getDefaultValue, isBlank } from '@/lib/fields/values';
 import { i18n } from '@/lib/i18n/i18n';
 
@@ -11,20 +13,17 @@ import { i18n } from '@/lib/i18n/i18n';
 const NIL_USER_ID = '00000000-0000-0000-0000-000000000000';
 
 export function validateValue(field: FieldDef, value: unknown): ValueIssue | undefined {
-  const handler = FIELD_HANDLERS[field.type];
-  const isMissing = isBlank(value) || handler.satisfiesRequired?.(value) === false;
-  if (field.required && isMissing) return { key: field.key, code: 'required' };
-  if (isBlank(value)) return undefined;
-
-  const issue = handler.createSchema(field).safeParse(value).error?.issues[0];
-  if (!issue) return undefined;
-  const limit = issue.code === 'custom' ? issue.params?.limit : undefined;
-  return { key: field.key, code: issue.message as ValueIssueCode, limit };
+  return validateInput(FIELD_HANDLERS[field.type], field, value);
 }
 
-/** Returns at most one issue for each of `fields`, in their order. */
-export function validateValues(fields: readonly FieldDef[], values: FieldValues): ValueIssue[] {
-  return fields.flatMap((field) => validateValue(field, values[field.key]) ?? []);
+/** Validates a whole form. Returns at most one issue for each of `fields`, in their order. */
+export function validateValues(fields: readonly FieldDef[], enteredValues: FieldValues): ValueIssue[] {
+  const { values, inactiveKeys } = evaluateForm(fields, enteredValues);
+  return fields.flatMap((field): ValueIssue | [] => {
+    if (inactiveKeys.includes(field.key)) return [];
+    const issue = validateValue(field, values[field.key]);
+    return issue ?? (findFailedCheck(field, values) ? { key: field.key, code: 'checkFailed' } : []);
+  });
 }
 
 /** Checks the attributes that depend on the field's type. The result is empty if they are valid. */

@@ -12,12 +12,16 @@ export type ValueIssueCode =
   | 'tooLarge'
   | 'tooManyDecimals'
   | 'tooManyPhotos'
+  | 'tooManyRows'
+  | 'checkFailed'
   | 'unknownOption';
 
 export interface ValueIssue {
   key: string;
   code: ValueIssueCode;
   limit?: number;
+  /** In a table, the row whose cell has the issue. */
+  rowIndex?: number;
 }
 
 /** Returns the options of a zod check that reports `code` and `limit`. */
@@ -25,7 +29,8 @@ export function reportIssue(code: ValueIssueCode, limit?: number) {
   return { error: code, params: { limit } };
 }
 
-export function getValueIssueMessage({ code, limit = 0 }: ValueIssue, formatter: Formatter): string {
+export function getValueIssueMessage({ code, limit = 0, rowIndex }: ValueIssue, formatter: Formatter): string {
+  if (rowIndex !== undefined) return i18n.t('fields:issues.invalidRow', { rowNumber: rowIndex + 1 });
   if (code === 'required') return i18n.t('field.required');
   return i18n.t(`fields:issues.${code}`, { count: limit, limit: formatter.formatNumber(limit) });
 }

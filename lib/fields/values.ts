@@ -1,19 +1,14 @@
 import { isEqual } from 'es-toolkit';
 
 import type { FieldDef } from '@/lib/api/generated';
+import { isBlank } from '@/lib/fields/blank-values';
 import type { FormatContext } from '@/lib/fields/field-handler';
 import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 
 /** Values by field key. In a form or a draft, a number field holds a string while its text is not a valid number. */
 export type FieldValues = Record<string, unknown>;
 
-/** Null, undefined, whitespace and an empty array are blank. Zero and `false` are not. */
-export function isBlank(value: unknown): boolean {
-  if (typeof value === 'string') return value.trim() === '';
-  // An absent key that objects inherit, such as "constructor", is read as the inherited member.
-  if (typeof value === 'function' || value === Object.prototype) return true;
-  return value === null || value === undefined || (Array.isArray(value) && value.length === 0);
-}
+export { isBlank };
 
 /** Returns the values of `fields` that are not blank. */
 export function pickFilledValues(fields: readonly FieldDef[], values: FieldValues): FieldValues {
@@ -47,11 +42,11 @@ export function formatFieldValue(field: FieldDef, value: unknown, context: Forma
 
 /** Returns the text before normalization, or undefined if search does not cover `value`. */
 export function getSearchText(field: FieldDef, value: unknown): string | undefined {
-  return isBlank(value) ? undefined : FIELD_HANDLERS[field.type].getSearchText?.(value);
+  return isBlank(value) ? undefined : FIELD_HANDLERS[field.type].getSearchText?.(value, field);
 }
 
 export function getAttachmentIds(fields: readonly FieldDef[], values: FieldValues): string[] {
   return fields
     .filter((field) => !isBlank(values[field.key]))
-    .flatMap((field) => FIELD_HANDLERS[field.type].getAttachmentIds?.(values[field.key]) ?? []);
+    .flatMap((field) => FIELD_HANDLERS[field.type].getAttachmentIds?.(values[field.key], field) ?? []);
 }

@@ -6,10 +6,11 @@ import { numberHandler } from '@/lib/fields/field-types/number';
 import { photoHandler } from '@/lib/fields/field-types/photo';
 import { qrValueHandler } from '@/lib/fields/field-types/qr-value';
 import { signatureHandler } from '@/lib/fields/field-types/signature';
+import { createTableHandler } from '@/lib/fields/field-types/table';
 import { textHandler } from '@/lib/fields/field-types/text';
 import { userHandler } from '@/lib/fields/field-types/user';
 
-export const FIELD_HANDLERS: Record<FieldType, FieldHandler> = {
+const COLUMN_HANDLERS = {
   text: textHandler,
   number: numberHandler,
   date: dateHandler,
@@ -17,6 +18,14 @@ export const FIELD_HANDLERS: Record<FieldType, FieldHandler> = {
   checkbox: checkboxHandler,
   photo: photoHandler,
   qrValue: qrValueHandler,
+};
+
+/** The types that a column of a table field can have. */
+export const COLUMN_TYPES = Object.keys(COLUMN_HANDLERS) as FieldType[];
+
+export const FIELD_HANDLERS: Record<FieldType, FieldHandler> = {
+  ...COLUMN_HANDLERS,
+  table: createTableHandler(COLUMN_HANDLERS),
   signature: signatureHandler,
   user: userHandler,
 };

@@ -44,7 +44,7 @@ def test_conflict_has_both_values_with_the_author_and_time_of_the_remote_one(tea
     result = send_change(team.submitter, build_update_change(record, amount=820))
 
     origin = {"changedBy": str(team.manager.user.id), "changedAt": result["conflict"]["changedAt"]}
-    field_conflict = {"key": "amount", "localValue": 820, "remoteValue": 790, **origin}
+    field_conflict = {"key": "amount", "localValue": 820, "remoteValue": 790, "mergedValues": None, **origin}
     assert result["conflict"] == {"reason": "sameField", "fields": [field_conflict], **origin}
     assert datetime.fromisoformat(origin["changedAt"]) == datetime.fromisoformat(remote_record["updatedAt"])
 

@@ -460,6 +460,7 @@ def upgrade() -> None:
         sa.Column("act", sa.Boolean(), nullable=False),
         sa.Column("admin", sa.Boolean(), nullable=False),
         sa.Column("hidden_field_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("derived_hidden_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["process_id"], ["processes.id"], name=op.f("fk_permissions_process_id"), ondelete="CASCADE"
