@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { applyQueue } from '@/lib/records/apply-pending-changes';
@@ -10,6 +10,7 @@ import { useRecordStore } from '@/stores/record-store';
 export function useLocalRecords(): ReadonlyMap<string, LocalRecord> {
   const snapshot = useSnapshot();
   const recordsById = useRecordStore((state) => state.recordsById);
-  const entries = usePendingChangeStore((state) => state.entries);
+  // Deferred, so that the lists mounted under a form do not delay its submission.
+  const entries = useDeferredValue(usePendingChangeStore((state) => state.entries));
   return useMemo(() => applyQueue(snapshot, recordsById, entries), [snapshot, recordsById, entries]);
 }
