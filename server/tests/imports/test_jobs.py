@@ -89,6 +89,12 @@ def test_new_process_gets_the_suggested_fields(owner):
     ]
 
 
+def test_file_can_become_a_lookup_table(owner):
+    job = post_start(owner, upload_file(owner, FIVE_EXPENSES), {"name": "Assets", "isLookupTable": True}).json
+
+    assert [record["status"] for record in query_records(owner, processIds=[job["processId"]])] == ["listed"] * 5
+
+
 @pytest.mark.parametrize(
     ("text", "field_type", "attributes", "expected"),
     [

@@ -5,7 +5,7 @@ import pytest
 
 from formlane.imports.reading.limits import MAX_COLUMN_COUNT, MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT
 from tests.support.images import build_photo
-from tests.support.spreadsheets import build_csv, build_workbook, encode_workbook, post_preview, put_import, upload_file
+from tests.support.spreadsheets import build_csv, build_workbook, encode_workbook, put_import
 
 
 def get_error(response):
@@ -32,7 +32,7 @@ def test_upload_stops_reading_at_the_row_limit(owner):
 
 
 def test_one_data_row_above_the_limit_is_refused(owner):
-    response = post_preview(owner, upload_file(owner, b"Tag\n" + b"A\n" * (MAX_ROW_COUNT + 1)))
+    response = put_import(owner, b"Tag\n" + b"A\n" * (MAX_ROW_COUNT + 1))
 
     assert get_error(response) == (413, "import_too_many_rows")
 

@@ -1,3 +1,4 @@
+from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
@@ -7,8 +8,8 @@ from formlane.forms.definitions import FieldDef, FieldType
 from formlane.workflows.definitions import Action, Transition
 from tests.support.images import build_photo, get_attachment, upload_attachment
 from tests.support.public_forms import create_link, get_token, put_link
-from tests.support.records import query_records
-from tests.support.spreadsheets import export_csv_rows
+from tests.support.records import query_records, update_record
+from tests.support.spreadsheets import build_csv, export_csv_rows, import_file
 
 FIELDS = [
     FieldDef("fault", "Fault", FieldType.TEXT, required=True),
@@ -149,6 +150,27 @@ def test_correction_after_a_lost_response_changes_the_same_record(owner, visitor
     visitor.submit_form(submission_id, fault="Leak under the sink")
 
     assert list_values(owner) == [{"fault": "Leak under the sink"}]
+
+
+def test_correction_does_not_overwrite_the_edit_of_a_member(owner, visitor):
+    submission_id = uuid4()
+    visitor.submit_form(submission_id, fault="Leak")
+    update_record(owner, query_records(owner)[0], fault="Burst pipe")
+
+    response = visitor.submit_form(submission_id, fault="Small leak")
+
+    assert (response.status_code, response.json["details"]) == (409, {})
+    assert list_values(owner) == [{"fault": "Burst pipe"}]
+
+
+def test_assignee_is_notified(app, owner):
+    process = SimpleNamespace(id=import_file(owner, build_csv("Fault", "Draught"))["processId"])
+    process.current_form_version_id = owner.client.get(f"/api/forms/{process.id}").json["id"]
+
+    Visitor(app, process, create_link(owner, process)).submit_form(fault="Leak")
+
+    inbox = owner.client.get(f"/api/notifications?workspaceId={owner.membership.workspace_id}").json
+    assert [notification["text"] for notification in inbox["notifications"]] == ["Leak is waiting for you"]
 
 
 def test_record_id_does_not_address_the_record_of_another_visitor(owner, visitor):

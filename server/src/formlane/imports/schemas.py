@@ -56,6 +56,7 @@ class ImportOptionsSchema(BaseSchema):
 
 class NewProcessSchema(BaseSchema):
     name = NameField(required=True)
+    is_lookup_table = fields.Boolean()
 
     @post_load
     def build_new_process(self, data: dict[str, Any], **_kwargs: Any) -> NewProcess:

@@ -25,8 +25,11 @@ from formlane.imports.definitions import ImportOptions, RowIssueCode
 from formlane.imports.models import ImportJob, ImportStatus
 from formlane.imports.preview import ImportPlan, build_plan
 from formlane.imports.reading.files import read_sheets
+from formlane.imports.reading.limits import check_row_count
+from formlane.imports.reading.tables import extract_table, suggest_header
 from formlane.imports.rows import build_row_issue
 from formlane.imports.tasks import run_import
+from formlane.lookup_tables.service import create_lookup_table
 from formlane.processes.models import Process
 from formlane.processes.publication import get_published_form
 from formlane.processes.service import create_process
@@ -39,6 +42,7 @@ RECENT_IMPORT_COUNT = 20
 @dataclass(frozen=True)
 class NewProcess:
     name: str
+    is_lookup_table: bool = False
 
 
 def can_use_import(member: Member, job: ImportJob) -> bool:
@@ -71,6 +75,9 @@ def find_target_form(job: ImportJob) -> FormVersion | None:
 
 def store_upload(member: Member, import_id: UUID, process_id: UUID | None, file_name: str, content: bytes) -> None:
     """A repeated upload succeeds and leaves the first file in place."""
+    sheets = read_sheets(content)
+    for sheet in sheets:
+        check_row_count(len(extract_table(sheet, suggest_header(sheet)).rows))
     statement = insert(ImportJob).values(
         id=import_id,
         workspace_id=member.workspace_id,
@@ -78,7 +85,7 @@ def store_upload(member: Member, import_id: UUID, process_id: UUID | None, file_
         process_id=process_id,
         file_name=file_name,
         file_digest=sha256(content).hexdigest(),
-        encoded_sheets=msgspec.msgpack.encode(read_sheets(content)),
+        encoded_sheets=msgspec.msgpack.encode(sheets),
     )
     db.session.execute(statement.on_conflict_do_nothing())
 
@@ -109,10 +116,13 @@ def create_target(
 ) -> FormVersion:
     if new_process is None:
         raise build_field_error({"newProcess": ["Required for a file that was uploaded without processId."]})
-    process = create_process(member, uuid4(), language, new_process.name)
-    form_version = save_form(member, process, fields)
-    publish_draft(member, process, permissions=None)
-    return form_version
+    if new_process.is_lookup_table:
+        process = create_lookup_table(member, uuid4(), language, new_process.name, fields)
+    else:
+        process = create_process(member, uuid4(), language, new_process.name)
+        save_form(member, process, fields)
+        publish_draft(member, process, permissions=None)
+    return get_published_form(process)
 
 
 def stage_import(

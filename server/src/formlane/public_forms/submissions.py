@@ -9,13 +9,14 @@ from formlane.access.reader import set_reader
 from formlane.access.visitors import build_visitor, get_private_field_keys
 from formlane.attachments.service import store_attachment
 from formlane.core.database import db
-from formlane.core.errors import ErrorCode, ForbiddenError, ValidationError
+from formlane.core.errors import ConflictError, ErrorCode, ForbiddenError, ValidationError
 from formlane.forms.definitions import FieldDef, FieldType, FieldValues
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process, ProcessStatus
 from formlane.public_forms.models import PublicLink
 from formlane.public_forms.presets import select_valid_presets
 from formlane.records.writes.batch import Author, open_record_batch
+from formlane.records.writes.conflicts import ChangeConflictError
 from formlane.records.writes.creation import Submission, create_record
 from formlane.security.grants import get_hidden_role_ids
 from formlane.workspaces.change_counter import lock_change_counter
@@ -74,4 +75,8 @@ def submit_visitor_record(form: PublicForm, submission_id: UUID, values: FieldVa
     writer = build_visitor(form.workspace.id, form.process.id, form.private_keys.difference(form.preset_values))
     submission = Submission(record_id, form.process.id, form.form_version.id, values | form.preset_values)
     with open_record_batch(lock_change_counter(form.workspace.id), [record_id], [form.form_version.id]) as batch:
-        create_record(batch, Author(writer), submission)
+        try:
+            create_record(batch, Author(writer), submission)
+        except (ChangeConflictError, ForbiddenError) as error:
+            message = f"The record of submission_id={submission_id} exists and can no longer be corrected"
+            raise ConflictError(message, ErrorCode.RECORD_NOT_EDITABLE) from error

@@ -6,7 +6,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from formlane.imports.definitions import Cell, Sheet, SheetRow
-from formlane.imports.reading.limits import check_row_count
 
 HEADER_CANDIDATE_COUNT = 30
 MIN_HEADER_COVERAGE = 0.75
@@ -64,7 +63,6 @@ def find_footer_index(header: SheetRow, rows: Sequence[SheetRow]) -> int:
 def extract_table(sheet: Sheet, header: SheetRow) -> Table:
     rows = [row for row in sheet.rows if row.number > header.number]
     footer_index = find_footer_index(header, rows)
-    check_row_count(footer_index)
     # A CSV row that is longer than the header has a stray delimiter. In a workbook, it has a column without a name.
     column_count = len(header.cells) if sheet.name is None else max(len(row.cells) for row in [header, *rows])
     padded_header = SheetRow(header.number, [header.get_cell(index) for index in range(column_count)])
