@@ -1,25 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { fillCredentials, pressButton, signInWithPassword } from './support/account-screens';
 import { createAccount } from './support/accounts';
 import { enterWorkspace, signIn, test } from './support/devices';
 import { addMember, createWorkspace } from './support/workspaces';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function fillCredentials(page: Page, { email, password }: { email: string; password: string }) {
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-}
-
-async function signInWithPassword(page: Page, credentials: { email: string; password: string }) {
-  await pressButton(page, 'Sign in');
-  await fillCredentials(page, credentials);
-  await pressButton(page, 'Sign in');
-}
 
 test('acceptance 1: a new account starts empty, creates "Facilities" and opens its empty Dashboard', async ({
   page,
