@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { pressButton, signInWithPassword } from './support/account-screens';
+import { signInWithPassword } from './support/account-screens';
 import { enterWorkspace } from './support/devices';
 import { downloadFile } from './support/downloads';
 import { test } from './support/fake-camera';
+import { pressButton, waitForServiceWorker } from './support/offline';
 import { createProcess } from './support/processes';
 import { openRecordFromList } from './support/record-screens';
 import { submitRecord } from './support/records';
@@ -65,7 +66,7 @@ test.describe('with the service worker', () => {
     await page.getByRole('button', { name: /^QR code/ }).click();
     const cameraPage = await openCameraDevice(await downloadFile(page, 'Save image'));
     await enterWorkspace(cameraPage, workspace.owner, workspace);
-    await cameraPage.evaluate(() => navigator.serviceWorker.ready);
+    await waitForServiceWorker(cameraPage);
 
     await cameraPage.context().setOffline(true);
     await cameraPage.goto('/scan');

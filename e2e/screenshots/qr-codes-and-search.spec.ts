@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { pressButton } from '../support/account-screens';
 import { captureScreen } from '../support/capture-screen';
 import { enterWorkspace } from '../support/devices';
 import { downloadFile } from '../support/downloads';
 import { test } from '../support/fake-camera';
+import { pressButton } from '../support/offline';
 import { buildReviewWorkflow, createProcess } from '../support/processes';
 import { openRecordFromList } from '../support/record-screens';
 import { submitRecord } from '../support/records';

@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './offline';
 
 export async function fillCredentials(page: Page, { email, password }: { email: string; password: string }) {
   await page.getByLabel('Email').fill(email);

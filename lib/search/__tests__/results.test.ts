@@ -50,6 +50,10 @@ describe('findResults', () => {
     expect(records.map(({ match }) => match.source)).toEqual(['recordNumber', 'id']);
   });
 
+  it('includes a record of a lookup table', () => {
+    expect(findResults(buildSnapshot(), [buildRecord({ status: 'listed' })], 'lisbon').records).toHaveLength(1);
+  });
+
   it('omits a record that the member cannot read', () => {
     expect(findResults(buildParticipantSnapshot({ read: 'own' }), [buildRecord()], 'lisbon').records).toEqual([]);
   });
