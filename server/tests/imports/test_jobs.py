@@ -5,7 +5,7 @@ import pytest
 import time_machine
 
 from formlane.core.clock import get_current_time
-from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.definitions import Calculation, CalculationOperator, FieldDef, FieldType
 from formlane.imports import chunks, tasks
 from formlane.members.models import MembershipStatus
 from formlane.outbox.service import claim_events
@@ -113,6 +113,12 @@ def test_file_can_become_a_lookup_table(owner):
 )
 def test_cell_follows_the_rules_of_its_field(import_cell, text, field_type, attributes, expected):
     assert import_cell(text, field_type, **attributes) == expected
+
+
+def test_calculated_field_ignores_its_column(import_cell):
+    calculation = Calculation(CalculationOperator.ADD, [1, 2])
+
+    assert import_cell("99", FieldType.NUMBER, required=True, calculation=calculation) == 3
 
 
 def test_member_is_found_by_name(import_cell, owner):

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from formlane.access.visitors import VISITOR_USER_ID
-from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.definitions import Calculation, CalculationOperator, FieldDef, FieldType
 from formlane.workflows.definitions import Action, Transition
 from tests.support.images import build_photo, get_attachment, upload_attachment
 from tests.support.public_forms import create_link, get_token, put_link
@@ -17,6 +17,7 @@ FIELDS = [
     FieldDef("photos", "Photos", FieldType.PHOTO),
     FieldDef("technician", "Technician", FieldType.USER, required=True),
     FieldDef("cost", "Cost", FieldType.NUMBER, required=True),
+    FieldDef("gross", "Gross", FieldType.NUMBER, calculation=Calculation(CalculationOperator.MULTIPLY, ["cost", 1.2])),
 ]
 
 

@@ -1,10 +1,11 @@
 """Someone without an account who has a public link. The access rules treat them as a member of one process."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from formlane.access.rules import Member, ProcessAccess, Scope
 from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.rules.dependencies import add_calculated_keys
 
 # The submitter of every record from a public form. No account or role has this id.
 VISITOR_USER_ID = UUID(int=0)
@@ -19,12 +20,18 @@ PUBLIC_FIELD_TYPES = {
     FieldType.PHOTO,
     FieldType.QR_VALUE,
     FieldType.SIGNATURE,
+    FieldType.TABLE,
 }
 
 
-def get_private_field_keys(fields: Iterable[FieldDef], restricted_keys: Collection[str]) -> frozenset[str]:
+def list_input_types(field: FieldDef) -> list[FieldType]:
+    return [field.type, *(column.type for column in field.columns or [])]
+
+
+def get_private_field_keys(fields: Sequence[FieldDef], restricted_keys: Collection[str]) -> frozenset[str]:
     """`restricted_keys` are the fields that are hidden from at least one role."""
-    return frozenset(restricted_keys).union(field.key for field in fields if field.type not in PUBLIC_FIELD_TYPES)
+    picker_keys = [field.key for field in fields if not PUBLIC_FIELD_TYPES.issuperset(list_input_types(field))]
+    return frozenset(add_calculated_keys(fields, [*restricted_keys, *picker_keys]))
 
 
 def build_visitor(workspace_id: UUID, process_id: UUID, hidden_field_keys: frozenset[str]) -> Member:

@@ -6,7 +6,7 @@ from functools import cache, partial
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import Executable, func, select
 
 from formlane.access.rules import Member
 from formlane.access.visitors import VISITOR_USER_ID
@@ -75,7 +75,7 @@ class RecordTable:
 
     def stream_rows(self, sort: RecordSort) -> Iterator[list[ExportCell]]:
         sort_value = build_sort_value(self.member, self.record_filter.process_ids, sort)
-        statement = (
+        statement: Executable = (
             RECORDS_STATEMENT.where(build_filter_predicate(self.member, self.record_filter))
             .order_by(*build_order(sort_value, sort))
             .execution_options(yield_per=FETCH_SIZE)

@@ -9,6 +9,9 @@ from formlane.expressions.parser import parse_expression
 
 FieldValues = dict[str, Any]
 
+MAX_FIELD_COUNT = 100
+MAX_OPTION_COUNT = 50
+
 
 class FieldType(StrEnum):
     TEXT = "text"

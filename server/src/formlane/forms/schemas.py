@@ -8,13 +8,19 @@ from formlane.expressions.definitions import Operator
 from formlane.expressions.parser import MAX_EXPRESSION_LENGTH
 from formlane.expressions.schemas import ExpressionSchema
 from formlane.expressions.type_checking import EQUALITY_OPERATORS, ORDER_OPERATORS
-from formlane.forms.definitions import Calculation, CalculationOperator, FieldCheck, FieldDef, FieldType
+from formlane.forms.definitions import (
+    MAX_FIELD_COUNT,
+    MAX_OPTION_COUNT,
+    Calculation,
+    CalculationOperator,
+    FieldCheck,
+    FieldDef,
+    FieldType,
+)
 from formlane.forms.field_types.number import MAX_MAGNITUDE
 from formlane.forms.models import FormVersion
 from formlane.forms.rules.redaction import redact_form
 
-MAX_FIELD_COUNT = 100
-MAX_OPTION_COUNT = 50
 MAX_COLUMN_COUNT = 10
 MAX_OPERAND_COUNT = 10
 MAX_CHECK_COUNT = 5

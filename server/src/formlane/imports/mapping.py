@@ -6,8 +6,7 @@ from dataclasses import replace
 
 from openpyxl.utils import get_column_letter
 
-from formlane.forms.definitions import FieldDef, FieldType
-from formlane.forms.schemas import MAX_FIELD_COUNT
+from formlane.forms.definitions import MAX_FIELD_COUNT, FieldDef, FieldType
 from formlane.imports.cells.notations import NOTATION_PAIR_BY_FIELD_TYPE, detect_notation
 from formlane.imports.cells.suggestions import CellCounts, detect_unit, suggest_field
 from formlane.imports.definitions import Ambiguity, ColumnOverride, ImportColumn

@@ -39,7 +39,8 @@ class ImportPlan:
     def missing_field_keys(self) -> list[str]:
         """The required fields without a column, because of which every row would be rejected."""
         mapped_keys = {column.field.key for column in self.columns if column.field}
-        return [field.key for field in self.form_fields if field.required and field.key not in mapped_keys]
+        entered_fields = [field for field in self.form_fields if not (field.calculation or field.visibility_condition)]
+        return [field.key for field in entered_fields if field.required and field.key not in mapped_keys]
 
 
 @dataclass(frozen=True)

@@ -10,7 +10,7 @@ from formlane.records.writes.storage import load_active_user_ids
 
 def is_valid_preset(workspace_id: UUID, field: FieldDef, value: Any) -> bool:
     """An attachment belongs to one record, so it cannot be a preset."""
-    if is_blank(field, value) or validate_value(field, value) or get_attachment_ids(field, value):
+    if field.calculation or is_blank(field, value) or validate_value(field, value) or get_attachment_ids(field, value):
         return False
     user_ids = get_user_ids(field, value)
     return not user_ids or load_active_user_ids(workspace_id).issuperset(user_ids)

@@ -6,7 +6,7 @@ from uuid import UUID, uuid5
 from sqlalchemy import select
 
 from formlane.access.reader import set_reader
-from formlane.access.visitors import build_visitor, get_private_field_keys
+from formlane.access.visitors import build_visitor, get_private_field_keys, list_input_types
 from formlane.attachments.service import store_attachment
 from formlane.core.database import db
 from formlane.core.errors import ConflictError, ErrorCode, ForbiddenError, ValidationError
@@ -60,7 +60,7 @@ def require_public_form(token: UUID, form_version_id: UUID | None = None) -> Pub
 
 
 def accepts_images(field: FieldDef) -> bool:
-    return field.type in (FieldType.PHOTO, FieldType.SIGNATURE)
+    return not {FieldType.PHOTO, FieldType.SIGNATURE}.isdisjoint(list_input_types(field))
 
 
 def store_visitor_attachment(form: PublicForm, attachment_id: UUID, content: bytes) -> None:

@@ -1,7 +1,7 @@
 """Calendar dates as people write them: "15-01-2025", "1/15/25", "15. März 2025", "2025-01-15 09:30"."""
 
 import re
-from datetime import date, datetime
+from datetime import date
 
 from dateutil import parser
 
@@ -17,24 +17,27 @@ YEAR_LAST_PATTERN = re.compile(r"(\d{1,2})[-/.]+ ?(\d{1,2})[-/.]+ ?(\d{2}|\d{4})
 MONTH_NAME_PATTERN = re.compile(r"(?=.*[a-z]{3})\D*\d{1,2}\D+(\d{2}|\d{4})")
 
 
-class MultilingualParserInfo(parser.parserinfo):
-    """English, German and Spanish names, without accents."""
+# English, German and Spanish, without accents.
+MONTH_NAMES = [
+    ("jan", "january", "januar", "janner", "ene", "enero"),
+    ("feb", "february", "februar", "febrero"),
+    ("mar", "march", "mrz", "marz", "marzo"),
+    ("apr", "april", "abr", "abril"),
+    ("may", "mai", "mayo"),
+    ("jun", "june", "juni", "junio"),
+    ("jul", "july", "juli", "julio"),
+    ("aug", "august", "ago", "agosto"),
+    ("sep", "sept", "september", "septiembre"),
+    ("oct", "october", "okt", "oktober", "octubre"),
+    ("nov", "november", "noviembre"),
+    ("dec", "december", "dez", "dezember", "dic", "diciembre"),
+]
+IGNORED_WORDS = [*parser.parserinfo.JUMP, "de", "del"]
 
-    JUMP = [*parser.parserinfo.JUMP, "de", "del"]  # noqa: RUF012
-    MONTHS = [  # noqa: RUF012
-        ("jan", "january", "januar", "janner", "ene", "enero"),
-        ("feb", "february", "februar", "febrero"),
-        ("mar", "march", "mrz", "marz", "marzo"),
-        ("apr", "april", "abr", "abril"),
-        ("may", "mai", "mayo"),
-        ("jun", "june", "juni", "junio"),
-        ("jul", "july", "juli", "julio"),
-        ("aug", "august", "ago", "agosto"),
-        ("sep", "sept", "september", "septiembre"),
-        ("oct", "october", "okt", "oktober", "octubre"),
-        ("nov", "november", "noviembre"),
-        ("dec", "december", "dez", "dezember", "dic", "diciembre"),
-    ]
+
+class MultilingualParserInfo(parser.parserinfo):
+    JUMP = IGNORED_WORDS
+    MONTHS = MONTH_NAMES  # type: ignore[assignment]  # The stubs allow at most three names.
 
 
 PARSER_INFO = MultilingualParserInfo(dayfirst=True)
@@ -49,7 +52,7 @@ def build_date(text: str, notation: Notation) -> date | None:
         day, month = (first, second) if notation == Notation.DAY_FIRST else (second, first)
         return date(PARSER_INFO.convertyear(year), month, day)
     if MONTH_NAME_PATTERN.fullmatch(text) and any(map(PARSER_INFO.month, re.findall("[a-z]+", text))):
-        return datetime.date(parser.parse(re.sub(r"[.,]", " ", text), PARSER_INFO))
+        return parser.parse(re.sub(r"[.,]", " ", text), PARSER_INFO).date()
     return None
 
 

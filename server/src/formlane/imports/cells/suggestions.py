@@ -5,8 +5,7 @@ from collections import Counter
 from collections.abc import Callable, Container
 from dataclasses import replace
 
-from formlane.forms.definitions import FieldDef, FieldType
-from formlane.forms.schemas import MAX_OPTION_COUNT
+from formlane.forms.definitions import MAX_OPTION_COUNT, FieldDef, FieldType
 from formlane.imports.cells.notations import NOTATION_PAIR_BY_FIELD_TYPE
 from formlane.imports.cells.numbers import get_currency_code, get_unit
 from formlane.imports.cells.values import CHECKBOX_VALUE_BY_TEXT, is_blank_marker

@@ -118,4 +118,4 @@ CELL_PARSER_BY_FIELD_TYPE: dict[FieldType, Callable[[Cell, CellContext], Any]] =
 
 
 def is_importable(field: FieldDef) -> bool:
-    return field.type in CELL_PARSER_BY_FIELD_TYPE
+    return field.type in CELL_PARSER_BY_FIELD_TYPE and not field.calculation

@@ -3,7 +3,7 @@
 import csv
 import re
 import unicodedata
-from datetime import date, datetime, time
+from datetime import datetime, time
 from io import BytesIO, StringIO
 from typing import Any
 from zipfile import ZipFile, is_zipfile
@@ -66,7 +66,7 @@ def convert_cell(cell: Any) -> Cell:
         case int() | float() as number:
             return convert_number(number, cell.number_format)
         case datetime() as moment if moment.time() == time():
-            return date.isoformat(moment)
+            return moment.date().isoformat()
         case other:
             return str(other)
 
