@@ -6,9 +6,8 @@ import { Badge } from '@/components/ui/badge';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { Text } from '@/components/ui/text';
 import type { FieldDef } from '@/lib/api/generated';
-import { evaluateForm } from '@/lib/fields/rules/evaluation';
-import { listSections } from '@/lib/fields/sections';
-import { isBlank, type FieldValues } from '@/lib/fields/values';
+import { listRecordSections } from '@/lib/fields/sections';
+import type { FieldValues } from '@/lib/fields/values';
 
 type FieldValueListProps = {
   fields: readonly FieldDef[];
@@ -19,10 +18,8 @@ type FieldValueListProps = {
 
 export function FieldValueList({ fields, values, changedKeys = [] }: FieldValueListProps) {
   const { t } = useTranslation('fields');
-  // A member from whom a condition's field is hidden can have filled in a field that is inactive for the reader.
-  const omittedKeys = evaluateForm(fields, values).inactiveKeys.filter((key) => isBlank(values[key]));
 
-  return listSections(fields, omittedKeys).map((section) => (
+  return listRecordSections(fields, values).map((section) => (
     <ListGroup key={section.key} caption={section.title ?? undefined}>
       {section.fields.map((field) => (
         <View key={field.key} className="min-h-12 justify-center gap-1.5 px-3.5 py-2.5">

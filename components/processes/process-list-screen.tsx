@@ -8,9 +8,11 @@ import { ProcessRow } from '@/components/processes/process-row';
 import { TemplateGallery } from '@/components/templates/template-gallery';
 import { EmptyState } from '@/components/ui/feedback/empty-state';
 import { FloatingButton } from '@/components/ui/floating-button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Chip, ChipRow } from '@/components/ui/inputs/chip';
 import { SearchField } from '@/components/ui/inputs/search-field';
 import { Screen } from '@/components/ui/layout/screen';
+import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
 import { useOpenRecordCounts } from '@/hooks/processes/use-process-queries';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { listAdministeredProcesses } from '@/lib/access/process-access';
@@ -27,8 +29,9 @@ const EMPTY_STATE_ICONS = {
 } as const;
 
 export function ProcessListScreen() {
-  const { t, i18n } = useTranslation(['processes', 'common']);
+  const { t, i18n } = useTranslation(['processes', 'common', 'imports']);
   const snapshot = useSnapshot();
+  const { openImport } = useProcessNavigation();
   const openCounts = useOpenRecordCounts();
   const [searchText, setSearchText] = useState('');
   const [isArchiveShown, setIsArchiveShown] = useState(false);
@@ -57,6 +60,7 @@ export function ProcessListScreen() {
   return (
     <Screen
       title={t('common:tabs.processes')}
+      actions={isAdmin && <IconButton icon="upload-file" label={t('imports:title')} onPress={openImport} />}
       onRefresh={() => Promise.all([refreshSnapshot(), openCounts.refetch()])}
       floatingButton={isAdmin && <FloatingButton label={t('details.newTitle')} onPress={addProcess} />}
     >

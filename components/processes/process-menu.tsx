@@ -20,10 +20,10 @@ type ProcessMenuProps = {
 };
 
 export function ProcessMenu({ process, onClose, onEditDetails }: ProcessMenuProps) {
-  const { t } = useTranslation(['processes', 'common', 'qr']);
+  const { t } = useTranslation(['processes', 'common', 'qr', 'imports', 'publicForms']);
   const { isAdmin } = useSnapshot().currentMember;
   const isOffline = !useIsOnline();
-  const { openDesigner, openRecords } = useProcessNavigation();
+  const { openDesigner, openRecords, openImport, openPublicLinks } = useProcessNavigation();
   const { mutateAsync } = useProcessMutation();
   const [qrProcess, setQrProcess] = useState<Process | null>(null);
 
@@ -63,6 +63,20 @@ export function ProcessMenu({ process, onClose, onEditDetails }: ProcessMenuProp
         description: t('qr:code.startDescription'),
         onPress: () => setQrProcess(target),
       },
+      target.status === 'published' && {
+        icon: 'public',
+        label: t('publicForms:title'),
+        description: t('publicForms:menuDescription'),
+        isDisabled: isOffline,
+        onPress: () => openPublicLinks(target),
+      },
+      target.status === 'published' && {
+        icon: 'upload-file',
+        label: t('imports:menu.label'),
+        description: t('imports:menu.description'),
+        isDisabled: isOffline,
+        onPress: () => openImport(target),
+      },
       {
         icon: 'edit',
         label: t('common:actions.rename'),
@@ -91,7 +105,6 @@ export function ProcessMenu({ process, onClose, onEditDetails }: ProcessMenuProp
 
   return (
     <>
-      {' '}
       <MenuSheet
         isOpen={process !== null}
         onClose={onClose}

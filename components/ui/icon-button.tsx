@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Spinner } from '@/components/ui/feedback/spinner';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Pressable, type PressableProps } from '@/components/ui/pressable';
 import type { ColorName } from '@/constants/theme';
@@ -21,6 +22,8 @@ type IconButtonProps = Omit<PressableProps, 'children' | 'disabled' | 'onPress'>
   /** `surface` is the round header button, `plain` has no fill, and `overlay` is for a camera preview or a photo. */
   variant?: keyof typeof VARIANTS;
   tone?: ColorName;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
   isDisabled?: boolean;
 };
 
@@ -30,6 +33,7 @@ export function IconButton({
   onPress,
   variant = 'surface',
   tone,
+  isLoading,
   isDisabled,
   className,
   ...props
@@ -39,7 +43,8 @@ export function IconButton({
   return (
     <Pressable
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={mergeClassNames('-mx-0.5 h-11 w-11 items-center justify-center rounded-full', className)}
       {...props}
@@ -51,7 +56,7 @@ export function IconButton({
           VARIANTS[variant].className,
         )}
       >
-        <Icon name={icon} tone={tone ?? VARIANTS[variant].tone} />
+        {isLoading ? <Spinner /> : <Icon name={icon} tone={tone ?? VARIANTS[variant].tone} />}
       </View>
     </Pressable>
   );

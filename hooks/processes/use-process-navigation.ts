@@ -22,6 +22,15 @@ export function useProcessNavigation() {
     router.push({ pathname: '/records/new', params: { processId: process.id } });
   }
 
+  /** Without `process`, the file becomes a new one. */
+  function openImport(process?: Process) {
+    router.push({ pathname: '/imports/new', params: process && { processId: process.id } });
+  }
+
+  function openPublicLinks(process: Process) {
+    router.push({ pathname: '/public-links/[processId]', params: { processId: process.id } });
+  }
+
   /** Opens the screen that suits the member's access to `process`. */
   function openProcess(process: Process) {
     const access = getProcessAccess(snapshot, process.id);
@@ -30,5 +39,5 @@ export function useProcessNavigation() {
     else openRecords(process);
   }
 
-  return { openDesigner, openRecords, startRecord, openProcess };
+  return { openDesigner, openRecords, startRecord, openImport, openPublicLinks, openProcess };
 }

@@ -1,4 +1,5 @@
 import { isAxiosError } from 'axios';
+import { attempt } from 'es-toolkit';
 
 import type { ErrorBody } from '@/lib/api/generated';
 import { zErrorBody } from '@/lib/api/generated/zod.gen';
@@ -16,9 +17,16 @@ export type ApiError = {
   isNetworkError: boolean;
 };
 
+/** A failed download has its JSON error body as bytes. */
+function decodeBody(data: unknown): unknown {
+  if (!(data instanceof ArrayBuffer)) return data;
+  const [, body] = attempt(() => JSON.parse(new TextDecoder().decode(data)));
+  return body;
+}
+
 export function parseApiError(error: unknown): ApiError {
   const response = isAxiosError(error) ? error.response : undefined;
-  const body = zErrorBody.safeParse(response?.data).data;
+  const body = zErrorBody.safeParse(decodeBody(response?.data)).data;
   return {
     status: response?.status ?? null,
     code: body?.code ?? null,

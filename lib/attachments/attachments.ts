@@ -1,13 +1,18 @@
 import { getAttachment, getAttachmentThumbnail, putAttachment } from '@/lib/api/generated';
+import { encodeBase64 } from '@/lib/attachments/base64';
 import { downloadedImages, localImages } from '@/lib/attachments/device-images';
 import { createId } from '@/lib/platform/ids';
 
 /** On a weak connection an image takes longer than the client's default timeout. */
-const TRANSFER_TIMEOUT_MS = 120_000;
+export const TRANSFER_TIMEOUT_MS = 120_000;
+
+const PNG_FIRST_BYTE = 0x89;
 
 const DOWNLOAD_REQUESTS = { full: getAttachment, thumbnail: getAttachmentThumbnail };
 
 export type ImageVariant = keyof typeof DOWNLOAD_REQUESTS;
+
+const getCacheName = (attachmentId: string, variant: ImageVariant) => `${attachmentId}-${variant}`;
 
 /** Stores the image on the device and returns its new attachment id. */
 export async function saveLocalAttachment(base64: string): Promise<string> {
@@ -48,7 +53,7 @@ export async function loadAttachmentUri(
   variant: ImageVariant,
   signal?: AbortSignal,
 ): Promise<string> {
-  const cacheName = `${attachmentId}-${variant}`;
+  const cacheName = getCacheName(attachmentId, variant);
   const storedUri = (await localImages.findUri(attachmentId)) ?? (await downloadedImages.findUri(cacheName));
   if (storedUri) return storedUri;
 
@@ -62,6 +67,17 @@ export async function loadAttachmentUri(
   const downloadedUri = await downloadedImages.findUri(cacheName);
   if (!downloadedUri) throw new Error(`The image cache was cleared while loading attachmentId=${attachmentId}.`);
   return downloadedUri;
+}
+
+/** Returns the image for a printed page, which on iOS cannot load a file from the device. */
+export async function loadAttachmentDataUrl(attachmentId: string, variant: ImageVariant): Promise<string> {
+  await loadAttachmentUri(attachmentId, variant);
+  const buffer =
+    (await localImages.readBytes(attachmentId)) ??
+    (await downloadedImages.readBytes(getCacheName(attachmentId, variant)));
+  if (!buffer) throw new Error(`The file of attachmentId=${attachmentId} was deleted while it was loading.`);
+  const bytes = new Uint8Array(buffer);
+  return `data:image/${bytes[0] === PNG_FIRST_BYTE ? 'png' : 'jpeg'};base64,${encodeBase64(bytes)}`;
 }
 
 export function clearDownloadedImages(): Promise<void> {

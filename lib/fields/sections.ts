@@ -1,4 +1,6 @@
 import type { FieldDef } from '@/lib/api/generated';
+import { evaluateForm } from '@/lib/fields/rules/evaluation';
+import { isBlank, type FieldValues } from '@/lib/fields/values';
 
 export type FieldGroup = [FieldDef, ...FieldDef[]];
 
@@ -29,4 +31,11 @@ export function listSections(fields: readonly FieldDef[], excludedKeys: readonly
       fields: group.filter(({ key }) => !excludedKeys.includes(key)),
     }))
     .filter((section) => section.fields.length > 0);
+}
+
+/** Returns the sections in which a record's `values` are displayed. */
+export function listRecordSections(fields: readonly FieldDef[], values: FieldValues) {
+  // A member from whom a condition's field is hidden can have filled in a field that is inactive for the reader.
+  const omittedKeys = evaluateForm(fields, values).inactiveKeys.filter((key) => isBlank(values[key]));
+  return listSections(fields, omittedKeys);
 }

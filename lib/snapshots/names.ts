@@ -3,7 +3,7 @@ import { i18n } from '@/lib/i18n/i18n';
 import { findMember, findRole } from '@/lib/snapshots/lookups';
 
 /** The submitter of every record from a public form. */
-const VISITOR_USER_ID = '00000000-0000-0000-0000-000000000000';
+export const VISITOR_USER_ID = '00000000-0000-0000-0000-000000000000';
 
 /** Returns a translated substitute for a visitor, a deleted account or an unknown `userId`. */
 export function getMemberName(snapshot: Pick<WorkspaceSnapshot, 'members'>, userId: string | null | undefined): string {

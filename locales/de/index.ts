@@ -3,9 +3,12 @@ import common from './common.json';
 import dashboard from './dashboard.json';
 import designer from './designer.json';
 import errors from './errors.json';
+import exportTexts from './exports.json';
 import fields from './fields.json';
+import imports from './imports.json';
 import notifications from './notifications.json';
 import processes from './processes.json';
+import publicForms from './public-forms.json';
 import qr from './qr.json';
 import records from './records.json';
 import search from './search.json';
@@ -21,9 +24,12 @@ export const de = {
   dashboard,
   designer,
   errors,
+  exports: exportTexts,
   fields,
+  imports,
   notifications,
   processes,
+  publicForms,
   qr,
   records,
   search,

@@ -10,7 +10,7 @@ const CODE_SIZE = 240;
 /** At least the four modules that the standard requires: a link has more than 32 modules a side. */
 const QUIET_ZONE_SIZE = CODE_SIZE / 8;
 
-type QrLabelProps = { value: string; caption: string; ref: Ref<View> };
+type QrLabelProps = { value: string; caption: string; ref?: Ref<View> };
 
 /** Black on white in both themes. `ref` is the part to export, without the rounded frame. */
 export function QrLabel({ value, caption, ref }: QrLabelProps) {

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
 import { QrLabel } from '@/components/qr/codes/qr-label';
+import { ActionTile } from '@/components/ui/action-tile';
 import { Banner } from '@/components/ui/feedback/banner';
-import { Spinner } from '@/components/ui/feedback/spinner';
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Pressable } from '@/components/ui/pressable';
+import type { IconName } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheets/sheet';
-import { Text } from '@/components/ui/text';
 import { useQrExport, type QrContent, type QrExportAction } from '@/hooks/qr/use-qr-export';
 import { formatQrLink } from '@/lib/qr/links';
 
@@ -35,20 +33,14 @@ function QrSheetBody({ content }: { content: QrContent }) {
       )}
       <View className="flex-row gap-2 pb-1">
         {EXPORT_BUTTONS.map(({ action, icon }) => (
-          <Pressable
+          <ActionTile
             key={action}
-            aria-label={t(`export.${action}`)}
-            disabled={pendingAction !== undefined}
+            icon={icon}
+            label={t(`export.${action}`)}
+            isLoading={pendingAction === action}
+            isDisabled={pendingAction !== undefined}
             onPress={() => startExport(action)}
-            className="flex-1 items-center gap-1.5 rounded-card bg-inset px-1 py-3"
-          >
-            <View className="h-7 justify-center">
-              {pendingAction === action ? <Spinner /> : <Icon name={icon} size={26} tone="accent" />}
-            </View>
-            <Text variant="label" maxFontSizeMultiplier={1.3} className="text-center">
-              {t(`export.${action}`)}
-            </Text>
-          </Pressable>
+          />
         ))}
       </View>
     </>

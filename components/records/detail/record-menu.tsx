@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet, type MenuAction } from '@/components/ui/sheets/menu-sheet';
+import { useRecordPrint } from '@/hooks/exports/use-record-print';
 import { useRecordCommand } from '@/hooks/records/use-record-command';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
@@ -15,11 +16,12 @@ import { deleteRecord } from '@/stores/pending-change-store';
 import { showToast } from '@/stores/toast-store';
 
 export function RecordMenu({ record, title }: { record: LocalRecord; title: string }) {
-  const { t } = useTranslation(['records', 'common']);
+  const { t } = useTranslation(['records', 'common', 'exports']);
   const router = useRouter();
   const goBack = useGoBack('/records');
   const snapshot = useSnapshot();
   const [isOpen, setIsOpen] = useState(false);
+  const print = useRecordPrint(record, title);
   const deletion = useRecordCommand(
     () => deleteRecord(record),
     () => {
@@ -44,6 +46,7 @@ export function RecordMenu({ record, title }: { record: LocalRecord; title: stri
       icon: 'edit',
       onPress: () => router.push({ pathname: '/records/[recordId]/edit', params: { recordId: record.id } }),
     },
+    { label: t('exports:record.print'), icon: 'print', onPress: print.mutate },
     canDeleteRecord(snapshot, record) && {
       label: t('common:actions.delete'),
       icon: 'delete',
@@ -51,11 +54,15 @@ export function RecordMenu({ record, title }: { record: LocalRecord; title: stri
       onPress: confirmDeletion,
     },
   ]);
-  if (actions.length === 0) return null;
 
   return (
     <>
-      <IconButton icon="more-horiz" label={t('common:actions.more')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="more-horiz"
+        label={t('common:actions.more')}
+        isLoading={print.isPending}
+        onPress={() => setIsOpen(true)}
+      />
       <MenuSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} actions={actions} />
     </>
   );

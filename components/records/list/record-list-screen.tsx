@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportButton } from '@/components/exports/export-button';
 import { EmptyList } from '@/components/records/list/empty-list';
 import { FilterChips } from '@/components/records/list/filter-chips';
 import { ListMenu } from '@/components/records/list/list-menu';
@@ -55,6 +56,7 @@ export function RecordListScreen({ title, back, initialFilter = {} }: RecordList
       actions={
         <>
           <SortButton options={sortOptions} sort={sort} onChange={setSelectedSort} />
+          <ExportButton title={title ?? t('list.title')} filter={filter} sort={sort} />
           {!back && <ListMenu />}
         </>
       }

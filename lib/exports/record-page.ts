@@ -1,0 +1,143 @@
+import { compact, uniq } from 'es-toolkit';
+
+import type { FieldDef, HistoryEntry, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
+import { buildDocument, html, Markup } from '@/lib/exports/html';
+import { RECORD_PAGE_STYLESHEET } from '@/lib/exports/record-page-styles';
+import { listRecordSections } from '@/lib/fields/sections';
+import type { TableRow } from '@/lib/fields/table-rows';
+import { formatFieldValue, getAttachmentIds, isBlank, type FieldValues } from '@/lib/fields/values';
+import type { Formatter } from '@/lib/formatting/formatter';
+import { i18n } from '@/lib/i18n/i18n';
+import { formatQrLink } from '@/lib/qr/links';
+import { buildQrSvg } from '@/lib/qr/qr-svg';
+import { getAssigneeName } from '@/lib/records/presentation/assignees';
+import { getRecordTitle } from '@/lib/records/record-title';
+import { findProcess, findStep, getFormFields } from '@/lib/snapshots/lookups';
+import { getMemberName } from '@/lib/snapshots/names';
+
+type PageContext = {
+  record: ProcessRecord;
+  /** Its forms have no hidden fields, and the page shows only the fields of the form. */
+  snapshot: WorkspaceSnapshot;
+  formatter: Formatter;
+  /** Data URLs. An image that is not on the device has none. */
+  imageUrlById: Partial<Record<string, string>>;
+};
+
+function renderText(text: string): Markup {
+  return html`<bdi class="text">${text}</bdi>`;
+}
+
+function renderValue(field: FieldDef, value: unknown, context: PageContext): Markup {
+  return renderText(formatFieldValue(field, value, context) || '–');
+}
+
+function renderImage(url: string | undefined): Markup {
+  return url ? html`<img alt="" src="${url}" />` : html`<p class="muted">${i18n.t('exports:record.missingImage')}</p>`;
+}
+
+function renderCell(field: FieldDef, values: FieldValues, context: PageContext): Markup {
+  const images = getAttachmentIds([field], values).map((id) => renderImage(context.imageUrlById[id]));
+  return html`<td class="${field.type === 'signature' && 'signature'}">
+    ${images.length > 0 ? images : renderValue(field, values[field.key], context)}
+  </td>`;
+}
+
+function renderRows(columns: FieldDef[], rows: TableRow[], context: PageContext): Markup {
+  const headerCells = columns.map(({ label }) => html`<th>${label}</th>`);
+  const cellRows = rows.map(({ values }) => columns.map((column) => renderCell(column, values, context)));
+  return html`<table class="rows">
+    ${[headerCells, ...cellRows].map(
+      (cells) =>
+        html`<tr>
+          ${cells}
+        </tr>`,
+    )}
+  </table>`;
+}
+
+function renderField(field: FieldDef, context: PageContext): Markup {
+  const { values, changedAfterApprovalKeys } = context.record;
+  const isChanged = changedAfterApprovalKeys.includes(field.key);
+  const label = isChanged ? `${field.label} (${i18n.t('fields:values.changed')})` : field.label;
+  if (field.columns && !isBlank(values[field.key])) {
+    return html`<h2>${label}</h2>
+      ${renderRows(field.columns, values[field.key] as TableRow[], context)}`;
+  }
+  return html`<table>
+    <tr>
+      <th>${label}</th>
+      ${renderCell(field, values, context)}
+    </tr>
+  </table>`;
+}
+
+function renderSections(context: PageContext): Markup[] {
+  const { record, snapshot } = context;
+  return listRecordSections(getFormFields(snapshot, record.formVersionId), record.values).flatMap(
+    ({ title, fields }) => [
+      ...(title ? [html`<h2>${title}</h2>`] : []),
+      ...fields.map((field) => renderField(field, context)),
+    ],
+  );
+}
+
+function renderValueChanges(entry: HistoryEntry, context: PageContext): Markup[] {
+  return getFormFields(context.snapshot, context.record.formVersionId).flatMap((field) => {
+    const change = entry.valueChanges.find(({ key }) => key === field.key);
+    if (!change || entry.action === 'create') return [];
+    const [oldValue, newValue] = [change.oldValue, change.newValue].map((value) => renderValue(field, value, context));
+    return html`<p class="muted">${field.label}: <s>${oldValue}</s> → ${newValue}</p>`;
+  });
+}
+
+function renderHistoryEntry(entry: HistoryEntry, context: PageContext): Markup {
+  const { record, snapshot, formatter } = context;
+  const fromStep = findStep(snapshot, record.workflowVersionId, entry.fromStepId);
+  const toStep = findStep(snapshot, record.workflowVersionId, entry.toStepId);
+  const details = compact([
+    fromStep && toStep && `${fromStep.name} → ${toStep.name}`,
+    entry.onBehalfOfId && i18n.t('records:history.onBehalfOf', { name: getAssigneeName(snapshot, entry.onBehalfOfId) }),
+  ]);
+  return html`<tr>
+    <th>${formatter.formatDateTime(entry.at)}</th>
+    <td>
+      <strong>${getMemberName(snapshot, entry.userId)}</strong> ${i18n.t(`records:history.actions.${entry.action}`)}
+      <p class="muted">${details.join(' · ')}</p>
+      ${renderValueChanges(entry, context)}
+      ${entry.comment && html`<p class="comment">${renderText(entry.comment)}</p>`}
+    </td>
+  </tr>`;
+}
+
+/** Returns an HTML document with the record's values, images, history and QR code. It loads nothing. */
+export async function buildRecordPage(context: PageContext): Promise<string> {
+  const { record, snapshot, formatter } = context;
+  const title = getRecordTitle(snapshot, record);
+  const overline = [snapshot.workspace.name, findProcess(snapshot, record.processId)?.name, record.recordNumber];
+  const stepName = findStep(snapshot, record.workflowVersionId, record.currentStepId)?.name;
+  const status = uniq(compact([i18n.t(`records:statuses.${record.status}`), stepName]));
+  const qrSvg = await buildQrSvg(
+    formatQrLink({ type: 'record', workspaceId: record.workspaceId, targetId: record.id }),
+  );
+  const footer = i18n.t('exports:record.footer', {
+    name: getMemberName(snapshot, snapshot.currentMember.userId),
+    time: formatter.formatDateTime(Date.now()),
+  });
+
+  const body = html`<header>
+      <div class="identity">
+        <p class="muted">${compact(overline).join(' · ')}</p>
+        <h1 dir="auto">${title}</h1>
+        <p class="status">${status.join(' · ')}</p>
+      </div>
+      <div class="code">${new Markup(qrSvg)}</div>
+    </header>
+    ${renderSections(context)}
+    <h2>${i18n.t('records:history.title')}</h2>
+    <table>
+      ${record.history.map((entry) => renderHistoryEntry(entry, context))}
+    </table>
+    <footer class="muted">${footer}</footer>`;
+  return buildDocument(title, RECORD_PAGE_STYLESHEET, body);
+}
