@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { FormCanvas } from '@/components/designer/canvas/form-canvas';
 import { DesignerContext } from '@/components/designer/designer-context';
 import { DesignerScreen } from '@/components/designer/designer-screen';
+import { AdvancedTypesMenu } from '@/components/designer/palette/advanced-types-menu';
 import { DragPreview } from '@/components/designer/palette/drag-preview';
 import { PaletteColumn } from '@/components/designer/palette/palette-column';
 import { PaletteDock } from '@/components/designer/palette/palette-dock';
@@ -42,8 +43,9 @@ export function FormDesigner({ ref, process, design, onUnsavedChange }: FormDesi
   const { checkDraft, saveDraft, isSaving, saveError, clearSaveError } = useFormSave(process, editor);
   const viewport = useCanvasViewport(editor.draft.fields);
   const drag = usePaletteDrag(viewport, editor.addField);
-  const [openSheet, setOpenSheet] = useState<'preview' | 'history' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'preview' | 'history' | 'advancedTypes' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const paletteProps = { drag, onAdd: editor.addField, onOpenMenu: () => setOpenSheet('advancedTypes') };
 
   useImperativeHandle(ref, () => ({ saveDraft }));
   useEffect(() => onUnsavedChange(editor.hasChanges), [editor.hasChanges, onUnsavedChange]);
@@ -93,17 +95,14 @@ export function FormDesigner({ ref, process, design, onUnsavedChange }: FormDesi
         {!isOnline && !saveError && <Banner tone="neutral" message={t('offline.cannotSave')} />}
         <SaveError error={saveError} editor={editor} onRetry={saveDraft} onClose={clearSaveError} />
         <View className={isWideLayout ? 'flex-1 flex-row gap-4' : 'flex-1'}>
-          {isWideLayout && <PaletteColumn drag={drag} onAdd={editor.addField} />}
+          {isWideLayout && <PaletteColumn {...paletteProps} />}
           <FormCanvas editor={editor} viewport={viewport} dropIndex={drag.dropIndex} footer={canvasFooter} />
-          {isWideLayout ? (
-            <PropertiesPanel process={process} editor={editor} />
-          ) : (
-            <PaletteDock drag={drag} onAdd={editor.addField} />
-          )}
+          {isWideLayout ? <PropertiesPanel process={process} editor={editor} /> : <PaletteDock {...paletteProps} />}
         </View>
       </DesignerScreen>
       {drag.draggedType && <DragPreview type={drag.draggedType} pointer={drag.pointer} />}
       {!isWideLayout && <PropertiesSheet process={process} editor={editor} />}
+      <AdvancedTypesMenu editor={editor} isOpen={openSheet === 'advancedTypes'} onClose={closeSheet} />
       <PreviewSheet editor={editor} isOpen={openSheet === 'preview'} onClose={closeSheet} />
       <HistorySheet processId={process.id} editor={editor} isOpen={openSheet === 'history'} onClose={closeSheet} />
     </View>

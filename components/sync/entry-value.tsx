@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { PhotoGrid } from '@/components/attachments/photo-grid';
 import { Text } from '@/components/ui/text';
@@ -16,20 +17,19 @@ export function EntryValue({ field, value, members, isEmphasized = false }: Entr
   const formatter = useFormatter();
 
   const attachmentIds = getAttachmentIds([field], { [field.key]: value });
-  if (attachmentIds.length > 0) {
-    return <PhotoGrid label={field.label} attachmentIds={attachmentIds} tileClassName="h-14 w-14" />;
-  }
+  const photoGrid = attachmentIds.length > 0 && (
+    <PhotoGrid label={field.label} attachmentIds={attachmentIds} tileClassName="h-14 w-14" />
+  );
+  if (photoGrid && !field.columns) return photoGrid;
 
   const text = formatFieldValue(field, value, { formatter, snapshot: { members } });
   const isLarge = isEmphasized && text !== '' && text.length <= MAX_EMPHASIZED_LENGTH;
   return (
-    <Text
-      selectable
-      variant={isLarge ? 'subheading' : 'body'}
-      tone={text ? 'foreground' : 'muted'}
-      className="max-w-full"
-    >
-      {text || t('blankValue')}
-    </Text>
+    <View className="max-w-full gap-2">
+      <Text selectable variant={isLarge ? 'subheading' : 'body'} tone={text ? 'foreground' : 'muted'}>
+        {text || t('blankValue')}
+      </Text>
+      {photoGrid}
+    </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { reportDependents } from '@/hooks/designer/report-dependents';
 import type { FieldDef, FormDesign } from '@/lib/api/generated';
 import {
   buildFieldCopy,
@@ -12,8 +13,17 @@ import {
   setKey,
   setRoleHidden,
 } from '@/lib/designer/draft-edits';
+import { joinSurroundingSection, moveField } from '@/lib/designer/draft-sections';
 import { validateDraft } from '@/lib/designer/draft-validation';
-import { createFormDraft, hasDraftChanges, type DraftField, type FormDraft } from '@/lib/designer/form-draft';
+import {
+  createFormDraft,
+  hasDraftChanges,
+  listDefinitions,
+  type DraftField,
+  type FormDraft,
+} from '@/lib/designer/form-draft';
+import { suggestCalculatedField } from '@/lib/designer/rules/calculations';
+import { listDependentFields } from '@/lib/designer/rules/references';
 import type { FieldType } from '@/lib/fields/field-handler';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { showToast } from '@/stores/toast-store';
@@ -39,7 +49,7 @@ export function useFormEditor(design: FormDesign) {
       return false;
     }
     triggerHaptic('impact');
-    setDraft((current) => insertField(current, field, index));
+    setDraft((current) => joinSurroundingSection(insertField(current, field, index), index));
     selectField(field.id);
     return true;
   }
@@ -55,11 +65,20 @@ export function useFormEditor(design: FormDesign) {
     addField(type: FieldType, index = draft.fields.length) {
       insertAndSelectField(buildNewField(type, draft, design), index);
     },
+    addCalculatedField() {
+      const properties = { label: t('calculation.initialLabel'), ...suggestCalculatedField(listDefinitions(draft)) };
+      insertAndSelectField(buildNewField('number', draft, design, properties), draft.fields.length);
+    },
+    moveField(fromIndex: number, toIndex: number) {
+      setDraft(moveField(draft, fromIndex, toIndex));
+    },
     duplicateField(field: DraftField) {
       const isInserted = insertAndSelectField(buildFieldCopy(field, draft, design), draft.fields.indexOf(field) + 1);
       if (isInserted) showToast({ message: t('canvas.duplicated') });
     },
     deleteField(field: DraftField) {
+      const dependents = listDependentFields(listDefinitions(draft), field.referenceKey ?? field.definition.key);
+      if (dependents.length > 0) return reportDependents(field.definition.label, dependents);
       const index = draft.fields.indexOf(field);
       setDraft((current) => removeField(current, field.id));
       selectField(null);

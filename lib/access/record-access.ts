@@ -1,6 +1,7 @@
 // The rules of server/src/formlane/access/rules.py, for offline use. test-vectors/access.json checks both.
 import { getProcessAccess } from '@/lib/access/process-access';
 import type { ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
+import { addInputKeys } from '@/lib/fields/rules/dependencies';
 
 /** The properties of a record that access depends on. */
 type RecordState = Pick<
@@ -61,7 +62,8 @@ export function getEditableFieldKeys(snapshot: WorkspaceSnapshot, record: Record
   if (!formVersion || !canEditRecord(snapshot, record)) return [];
   const fieldKeys = formVersion.fields.map((field) => field.key);
   if (getProcessAccess(snapshot, record.processId).admin) return fieldKeys;
-  return fieldKeys.filter((key) => !record.lockedFieldKeys.includes(key));
+  const lockedKeys = addInputKeys(formVersion.fields, record.lockedFieldKeys);
+  return fieldKeys.filter((key) => !lockedKeys.includes(key));
 }
 
 export function canDeleteRecord(snapshot: WorkspaceSnapshot, record: RecordState): boolean {

@@ -1,8 +1,13 @@
 import { deburr, snakeCase, trim } from 'es-toolkit';
 
 import type { FieldDef } from '@/lib/api/generated';
+import { zFieldDef } from '@/lib/api/generated/zod.gen';
 
 const MAX_KEY_LENGTH = 40;
+
+export function isValidFieldKey(key: string): boolean {
+  return zFieldDef.shape.key.safeParse(key).success;
+}
 
 /** Derives a key from the label, or from the type if the label has no Latin letter. A number makes it available. */
 export function suggestFieldKey(

@@ -3,6 +3,7 @@ import { uniq, xor } from 'es-toolkit';
 import type { FieldDef, FormDesign, FormInput, FormVersion } from '@/lib/api/generated';
 import { areDefinitionsEqual } from '@/lib/designer/field-comparison';
 import { getSavedHiddenRoleIds } from '@/lib/designer/form-design';
+import { addCalculatedKeys } from '@/lib/fields/rules/dependencies';
 import { createId } from '@/lib/platform/ids';
 
 export type DraftField = {
@@ -13,6 +14,8 @@ export type DraftField = {
   savedKey: string | null;
   /** The key that the field was loaded or copied from. The field stays hidden from the roles of that key. */
   sourceKey: string | null;
+  /** While the typed key is invalid or a duplicate, the last usable one. Rules refer to the field by it. */
+  referenceKey?: string;
   /** The key follows the label until it is edited or saved. */
   isKeySuggested: boolean;
   /** Only the roles that were switched in this draft, so that a save keeps concurrent changes in Security. */
@@ -35,6 +38,10 @@ export function createFormDraft(baseVersion: FormVersion | null): FormDraft {
   return { baseVersion, fields, titleFieldId: findFieldByKey(fields, baseVersion?.titleFieldKey)?.id ?? null };
 }
 
+export function listDefinitions(draft: FormDraft): FieldDef[] {
+  return draft.fields.map((field) => field.definition);
+}
+
 function getTitleFieldKey(draft: FormDraft): string | null {
   return draft.fields.find((field) => field.id === draft.titleFieldId)?.definition.key ?? null;
 }
@@ -51,6 +58,15 @@ export function getHiddenRoleIds(field: DraftField, design: FormDesign): string[
     ...Object.keys(field.isHiddenByRoleId),
   ];
   return uniq(roleIds).filter((roleId) => field.isHiddenByRoleId[roleId] !== false);
+}
+
+/** Includes the calculated fields that read a hidden field. */
+export function getHiddenKeys(draft: FormDraft, design: FormDesign, roleId: string): string[] {
+  const hiddenFields = draft.fields.filter((field) => getHiddenRoleIds(field, design).includes(roleId));
+  return addCalculatedKeys(
+    listDefinitions(draft),
+    hiddenFields.map((field) => field.definition.key),
+  );
 }
 
 function isVisibilityChanged(field: DraftField, design: FormDesign): boolean {

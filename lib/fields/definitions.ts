@@ -17,7 +17,9 @@ export function getInitialProperties(type: FieldType): Partial<FieldDef> {
 /** Returns one line such as "Number · Required · 0 to 10,000". */
 export function summarizeField(field: FieldDef, formatter: Formatter): string {
   return compact([
-    getFieldTypeName(field.type),
+    field.calculation
+      ? i18n.t(`designer:calculation.operators.${field.calculation.operator}`)
+      : getFieldTypeName(field.type),
     field.required && i18n.t('field.required'),
     ...(FIELD_HANDLERS[field.type].summarizeProperties?.(field, formatter) ?? []),
   ]).join(' · ');

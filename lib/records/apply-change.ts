@@ -11,9 +11,10 @@ import type {
   Step,
   WorkspaceSnapshot,
 } from '@/lib/api/generated';
+import { recalculateValues } from '@/lib/fields/rules/evaluation';
 import { isBlank, type FieldValues } from '@/lib/fields/values';
 import type { LocalRecord } from '@/lib/records/local-record';
-import { findProcess, findStep, findWorkflowVersion } from '@/lib/snapshots/lookups';
+import { findProcess, findStep, findWorkflowVersion, getFormFields } from '@/lib/snapshots/lookups';
 import { getRecordStatus } from '@/lib/workflows/record-status';
 import { selectTransition } from '@/lib/workflows/select-transition';
 
@@ -89,9 +90,10 @@ function applyUpdate(record: LocalRecord, values: FieldValues, context: ChangeCo
     oldValue: record.values[key] ?? null,
     newValue,
   }));
+  const fields = getFormFields(context.snapshot, record.formVersionId);
   const updatedRecord = {
     ...record,
-    values: omitBy({ ...record.values, ...values }, isBlank),
+    values: omitBy(recalculateValues(fields, { ...record.values, ...values }), isBlank),
     changedAfterApprovalKeys: union(record.changedAfterApprovalKeys, record.hasApproval ? Object.keys(values) : []),
   };
   return appendHistory(updatedRecord, { action: 'update', valueChanges }, context);

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { VisibilitySummary } from '@/components/designer/canvas/visibility-summary';
 import { getFieldIcon } from '@/components/fields/field-views';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -18,6 +19,8 @@ type FieldCardProps = {
   field: DraftField;
   /** Comma-separated, and empty if every role sees the field. */
   hiddenRoleNames: string;
+  /** The visibility condition as a sentence, and empty if there is none. */
+  conditionText: string;
   error: string | undefined;
   isTitle: boolean;
   isSelected: boolean;
@@ -27,6 +30,7 @@ type FieldCardProps = {
 export const FieldCard = memo(function FieldCard({
   field,
   hiddenRoleNames,
+  conditionText,
   error,
   isTitle,
   isSelected,
@@ -51,7 +55,10 @@ export const FieldCard = memo(function FieldCard({
         onPress={() => onSelect(field.id)}
         className="flex-1 flex-row items-center gap-3 rounded-card px-2.5 py-2"
       >
-        <IconTile icon={getFieldIcon(field.definition.type)} tone={error ? 'danger' : 'neutral'} />
+        <IconTile
+          icon={field.definition.calculation ? 'calculate' : getFieldIcon(field.definition.type)}
+          tone={error ? 'danger' : 'neutral'}
+        />
         <View className="flex-1">
           <Text variant="bodyMedium" numberOfLines={2}>
             {label}
@@ -59,6 +66,7 @@ export const FieldCard = memo(function FieldCard({
           <Text variant="meta" tone={error ? 'danger' : 'muted'} numberOfLines={error ? undefined : 2}>
             {summary}
           </Text>
+          {conditionText !== '' && !error && <VisibilitySummary condition={conditionText} />}
           {(isTitle || hiddenRoleNames !== '') && (
             <View className="flex-row flex-wrap gap-1 pb-0.5 pt-1">
               {isTitle && <Badge tone="accent" label={t('canvas.title')} />}

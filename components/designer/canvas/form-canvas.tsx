@@ -5,13 +5,15 @@ import { View } from 'react-native';
 import { FieldCard } from '@/components/designer/canvas/field-card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SortableList, type SortableItemInfo } from '@/components/ui/lists/sortable-list';
+import { SectionCaption } from '@/components/ui/section-caption';
 import { Text } from '@/components/ui/text';
 import { ROW_GAP } from '@/constants/layout';
+import { useDescribeCondition } from '@/hooks/conditions/use-describe-condition';
 import type { CanvasViewport } from '@/hooks/designer/use-canvas-viewport';
 import type { FormEditor } from '@/hooks/designer/use-form-editor';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import { getHiddenRoleIds, type DraftField } from '@/lib/designer/form-draft';
-import { getRoleName } from '@/lib/snapshots/names';
+import { getSectionHeading } from '@/lib/designer/draft-sections';
+import { getHiddenKeys, listDefinitions, type DraftField } from '@/lib/designer/form-draft';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
 const DROP_INDICATOR_CLASS_NAME = 'mb-2 rounded-card border-[1.5px] border-dashed border-primary bg-accent-tint';
@@ -51,6 +53,8 @@ export function FormCanvas({ editor, viewport, dropIndex, footer }: FormCanvasPr
   const snapshot = useSnapshot();
   const { draft, selectedField } = editor;
   const { attachContainer, attachList } = viewport;
+  const describeCondition = useDescribeCondition(listDefinitions(draft));
+  const roles = snapshot.roles.map(({ id, name }) => ({ name, hiddenKeys: getHiddenKeys(draft, editor.design, id) }));
   const dropIndicator = <View className={mergeClassNames(DROP_INDICATOR_CLASS_NAME, 'h-[58px]')} />;
 
   function revealSelectedField() {
@@ -61,14 +65,19 @@ export function FormCanvas({ editor, viewport, dropIndex, footer }: FormCanvasPr
   useEffect(() => handleSelectionChange(), [selectedField?.id]);
 
   function renderField({ item: field }: SortableItemInfo<DraftField>) {
-    const hiddenRoleNames = getHiddenRoleIds(field, editor.design).map((roleId) => getRoleName(snapshot, roleId));
+    const hiddenRoleNames = roles
+      .filter(({ hiddenKeys }) => hiddenKeys.includes(field.definition.key))
+      .map(({ name }) => name);
+    const heading = getSectionHeading(draft, draft.fields.indexOf(field));
     return (
       <>
         {dropIndex === draft.fields.indexOf(field) && dropIndicator}
         <View onLayout={(event) => viewport.setRowHeight(field.id, event.nativeEvent.layout.height + ROW_GAP)}>
+          {heading ? <SectionCaption className="pb-2">{heading}</SectionCaption> : null}
           <FieldCard
             field={field}
             hiddenRoleNames={hiddenRoleNames.sort().join(', ')}
+            conditionText={describeCondition({ expression: field.definition.visibilityExpression })}
             error={Object.values(editor.errorsByFieldId.get(field.id) ?? {})[0]}
             isTitle={field.id === draft.titleFieldId}
             isSelected={field === selectedField}
@@ -90,7 +99,7 @@ export function FormCanvas({ editor, viewport, dropIndex, footer }: FormCanvasPr
           getKey={(field) => field.id}
           renderItem={renderField}
           renderPlaceholder={() => <View className={mergeClassNames(DROP_INDICATOR_CLASS_NAME, 'mx-4 flex-1')} />}
-          onReorder={(fields) => editor.setDraft({ ...draft, fields })}
+          onReorder={(_fields, { fromIndex, toIndex }) => editor.moveField(fromIndex, toIndex)}
           onScrollOffsetChange={viewport.setScrollOffset}
           onContentSizeChange={revealSelectedField}
           ListFooterComponent={

@@ -3,13 +3,14 @@ import { ScrollView, View } from 'react-native';
 
 import { PaletteTile, type PaletteProps } from '@/components/designer/palette/palette-tile';
 import { FIELD_TYPES } from '@/components/fields/field-views';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SectionCaption } from '@/components/ui/section-caption';
 import { Text } from '@/components/ui/text';
 
 /** The palette of the wide layout. */
-export function PaletteColumn(props: PaletteProps) {
-  const { t } = useTranslation('designer');
+export function PaletteColumn({ onOpenMenu, ...props }: PaletteProps) {
+  const { t } = useTranslation(['designer', 'common']);
 
   return (
     <View className="w-[19%] min-w-[160px]">
@@ -19,6 +20,7 @@ export function PaletteColumn(props: PaletteProps) {
           {FIELD_TYPES.map((type) => (
             <PaletteTile key={type} type={type} isInScrollView {...props} />
           ))}
+          <Button variant="plain" size="compact" label={t('common:actions.more')} onPress={onOpenMenu} />
           <Text variant="meta" tone="muted">
             {t('palette.hint')}
           </Text>

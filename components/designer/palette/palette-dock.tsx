@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PaletteTile, type PaletteProps } from '@/components/designer/palette/palette-tile';
 import { FIELD_TYPES } from '@/components/fields/field-views';
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -18,8 +19,8 @@ const AVERAGE_CHARACTER_WIDTH = 7.5;
 const NON_LABEL_WIDTH = 56;
 
 /** The palette of the phone layout, docked under the canvas. */
-export function PaletteDock(props: PaletteProps) {
-  const { t } = useTranslation('designer');
+export function PaletteDock({ onOpenMenu, ...props }: PaletteProps) {
+  const { t } = useTranslation(['designer', 'common']);
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(height > width);
@@ -58,6 +59,13 @@ export function PaletteDock(props: PaletteProps) {
               <PaletteTile type={type} isStacked={isStacked} {...props} />
             </View>
           ))}
+          <Button
+            variant="plain"
+            size="compact"
+            label={t('common:actions.more')}
+            onPress={onOpenMenu}
+            className="-mb-2 w-full"
+          />
         </View>
       )}
     </View>

@@ -15,9 +15,9 @@ import { mergeClassNames } from '@/lib/ui/class-names';
 
 const ACTIVATION_DISTANCE = 8;
 
-export type PaletteProps = { drag: PaletteDrag; onAdd: (type: FieldType) => void };
+export type PaletteProps = { drag: PaletteDrag; onAdd: (type: FieldType) => void; onOpenMenu: () => void };
 
-type PaletteTileProps = PaletteProps & {
+type PaletteTileProps = Omit<PaletteProps, 'onOpenMenu'> & {
   type: FieldType;
   /** Puts the icon above the label. */
   isStacked?: boolean;

@@ -1,6 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ColumnsEditor } from '@/components/designer/columns/columns-editor';
+import { LabelInput } from '@/components/designer/properties/label-input';
+import { CalculationEditor } from '@/components/designer/rules/calculation-editor';
+import { ChecksEditor } from '@/components/designer/rules/checks-editor';
+import { SectionInput } from '@/components/designer/rules/section-input';
+import { VisibilityEditor } from '@/components/designer/rules/visibility-editor';
 import { FieldTypeProperties } from '@/components/fields/field-type-properties';
 import { Icon } from '@/components/ui/icon';
 import { Chip, ChipRow } from '@/components/ui/inputs/chip';
@@ -8,15 +15,15 @@ import { FieldFrame } from '@/components/ui/inputs/field-frame';
 import { TextField } from '@/components/ui/inputs/text-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { SwitchRow } from '@/components/ui/lists/list-row';
+import { MoreOptions } from '@/components/ui/more-options';
 import type { FormEditor } from '@/hooks/designer/use-form-editor';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { FieldDef, Process } from '@/lib/api/generated';
+import { getSectionHeading } from '@/lib/designer/draft-sections';
 import { listRestrictableRoles } from '@/lib/designer/form-design';
-import { getHiddenRoleIds, type DraftField } from '@/lib/designer/form-draft';
-import { getFieldTypeName } from '@/lib/fields/definitions';
+import { getHiddenRoleIds, listDefinitions, type DraftField } from '@/lib/designer/form-draft';
 import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 
-const MAX_LABEL_LENGTH = 200;
 const MAX_HELP_TEXT_LENGTH = 500;
 
 export type FieldEditorProps = { editor: FormEditor; field: DraftField };
@@ -54,31 +61,39 @@ export function FieldProperties({ process, editor, field }: FieldEditorProps & {
   const { definition } = field;
   const errors = editor.errorsByFieldId.get(field.id);
   const isKeyFrozen = process.currentWorkflowVersionId !== null && definition.key === field.savedKey;
-  const hasInitialLabel = field.savedKey === null && definition.label === getFieldTypeName(definition.type);
+  const index = editor.draft.fields.indexOf(field);
+  const hasRules = Boolean(
+    definition.visibilityCondition ?? definition.checks ?? getSectionHeading(editor.draft, index),
+  );
+  // The calculation leads the properties of a calculated field, and does not move while it is edited.
+  const [wasCalculated] = useState(Boolean(definition.calculation));
   const canBeTitle = !FIELD_HANDLERS[definition.type].getAttachmentIds;
 
   function updateDefinition(changes: Partial<FieldDef>) {
     editor.setDefinition(field.id, { ...definition, ...changes });
   }
 
+  const ruleProps = { field: definition, fields: listDefinitions(editor.draft), onChange: updateDefinition };
+  const calculationEditor = <CalculationEditor {...ruleProps} error={errors?.calculation} />;
+
   return (
     <View className="gap-4">
-      <TextField
-        label={t('properties.label')}
-        value={definition.label}
-        onChangeText={(label) => updateDefinition({ label })}
+      <LabelInput
+        field={definition}
+        isSaved={field.savedKey !== null}
         error={errors?.label}
-        maxLength={MAX_LABEL_LENGTH}
-        autoFocus={hasInitialLabel}
-        selectTextOnFocus={hasInitialLabel}
-        enterKeyHint="done"
+        onChange={updateDefinition}
       />
+      {wasCalculated && calculationEditor}
+      {definition.columns && <ColumnsEditor {...ruleProps} error={errors?.columns} />}
       <ListGroup>
-        <SwitchRow
-          title={t('properties.required')}
-          value={definition.required ?? false}
-          onChange={(required) => updateDefinition({ required })}
-        />
+        {!definition.calculation && (
+          <SwitchRow
+            title={t('properties.required')}
+            value={definition.required ?? false}
+            onChange={(required) => updateDefinition({ required })}
+          />
+        )}
         {canBeTitle && (
           <SwitchRow
             title={t('properties.title')}
@@ -109,6 +124,12 @@ export function FieldProperties({ process, editor, field }: FieldEditorProps & {
         autoCorrect={false}
         enterKeyHint="done"
       />
+      <MoreOptions isInitiallyExpanded={hasRules}>
+        <SectionInput key={index} editor={editor} field={field} />
+        <VisibilityEditor {...ruleProps} error={errors?.visibilityCondition} />
+        {!wasCalculated && calculationEditor}
+        <ChecksEditor {...ruleProps} error={errors?.checks} />
+      </MoreOptions>
     </View>
   );
 }

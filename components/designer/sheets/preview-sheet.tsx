@@ -12,7 +12,8 @@ import type { FormEditor } from '@/hooks/designer/use-form-editor';
 import { useFieldForm, type FieldFormController } from '@/hooks/fields/use-field-form';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { listRestrictableRoles } from '@/lib/designer/form-design';
-import { getHiddenRoleIds } from '@/lib/designer/form-draft';
+import { getHiddenKeys, getHiddenRoleIds, listDefinitions } from '@/lib/designer/form-draft';
+import { redactForm } from '@/lib/fields/rules/redaction';
 import { getDefaultValues } from '@/lib/fields/values';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { showToast } from '@/stores/toast-store';
@@ -26,13 +27,8 @@ function PreviewForm({ editor, ref }: { editor: FormEditor; ref: Ref<FieldFormCo
   const [roleId, setRoleId] = useState(roles[0]?.id);
 
   const hasHiddenFields = draft.fields.some((field) => getHiddenRoleIds(field, design).length > 0);
-  const fields = draft.fields
-    .filter((field) => !getHiddenRoleIds(field, design).some((hiddenRoleId) => hiddenRoleId === roleId))
-    .map((field) => field.definition);
-  const initialValues = getDefaultValues(
-    draft.fields.map((field) => field.definition),
-    snapshot.currentMember.userId,
-  );
+  const fields = redactForm(listDefinitions(draft), roleId ? getHiddenKeys(draft, design, roleId) : []);
+  const initialValues = getDefaultValues(listDefinitions(draft), snapshot.currentMember.userId);
   const form = useFieldForm({ fields, initialValues, isTemporary: true });
   useImperativeHandle(ref, () => form);
 

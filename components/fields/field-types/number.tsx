@@ -77,7 +77,7 @@ function NumberProperties(props: FieldPropertiesProps) {
           onChangeText={(unit) => onChange({ unit: unit.trimStart() || null })}
         />
       )}
-      <DefaultInput Input={NumberInput} {...props} />
+      {!field.calculation && <DefaultInput Input={NumberInput} {...props} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { FieldDef, ValueChange } from '@/lib/api/generated';
+import { omitEqualRows } from '@/lib/fields/table-rows';
 import { formatFieldValue } from '@/lib/fields/values';
 
 /** The old and the new value of each field that an edit changed, in the order of the form. */
@@ -13,7 +14,8 @@ export function ValueChanges({ fields, changes }: { fields: FieldDef[]; changes:
   return fields.map((field) => {
     const change = changes.find(({ key }) => key === field.key);
     if (!change) return null;
-    const oldText = formatFieldValue(field, change.oldValue, context);
+    const [oldValue, newValue] = omitEqualRows(field, change.oldValue, change.newValue);
+    const oldText = formatFieldValue(field, oldValue, context);
 
     return (
       <View key={field.key} className="mt-1 rounded-field bg-inset px-2.5 py-2">
@@ -24,7 +26,7 @@ export function ValueChanges({ fields, changes }: { fields: FieldDef[]; changes:
           <Text variant="label" tone="muted" className={oldText ? 'font-normal line-through' : undefined}>
             {oldText || '–'}
           </Text>
-          {` → ${formatFieldValue(field, change.newValue, context) || '–'}`}
+          {` → ${formatFieldValue(field, newValue, context) || '–'}`}
         </Text>
       </View>
     );

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { SwitchRow } from '@/components/ui/lists/list-row';
 import { Sheet } from '@/components/ui/sheets/sheet';
+import { addCalculatedKeys } from '@/lib/fields/rules/dependencies';
 import type { ProcessField } from '@/lib/security/permissions';
 
 type HiddenFieldsSheetProps = {
@@ -27,6 +28,7 @@ export function HiddenFieldsSheet({
   onChange,
 }: HiddenFieldsSheetProps) {
   const { t } = useTranslation(['security', 'common']);
+  const allHiddenKeys = addCalculatedKeys(fields, hiddenFieldKeys);
 
   return (
     <Sheet
@@ -41,12 +43,15 @@ export function HiddenFieldsSheet({
       ) : (
         <ListGroup>
           {fields.map(({ key, label, isRemoved }) => {
-            const isHidden = hiddenFieldKeys.includes(key);
+            const isHidden = allHiddenKeys.includes(key);
+            const isDerived = isHidden && !hiddenFieldKeys.includes(key);
+            const removalNote = isRemoved ? t('permissions.removedField') : undefined;
             return (
               <SwitchRow
                 key={key}
                 title={label}
-                subtitle={isRemoved ? t('permissions.removedField') : undefined}
+                subtitle={isDerived ? t('permissions.derivedField') : removalNote}
+                isDisabled={isDerived}
                 leading={
                   <IconTile
                     size="small"

@@ -5,6 +5,7 @@ import { EntryValue } from '@/components/sync/entry-value';
 import { Text } from '@/components/ui/text';
 import { useTimeLabel } from '@/hooks/sync/use-time-label';
 import type { FieldConflict, FieldDef, WorkspaceSnapshot } from '@/lib/api/generated';
+import { omitEqualRows } from '@/lib/fields/table-rows';
 import { getMemberName } from '@/lib/snapshots/names';
 
 export function ComparisonTile({ caption, children }: { caption: string; children: ReactNode }) {
@@ -29,18 +30,20 @@ type ValueComparisonProps = {
 /** The member's value beside the server's, with who changed it and when. */
 export function ValueComparison({ snapshot, field, conflict, localCaption, hasLabel }: ValueComparisonProps) {
   const getTimeLabel = useTimeLabel();
+  const { local, remote } = conflict.mergedValues ?? { local: conflict.localValue, remote: conflict.remoteValue };
+  const [localValue, remoteValue] = omitEqualRows(field, local, remote);
 
   return (
     <View className="gap-2">
       {hasLabel && <Text variant="label">{field.label}</Text>}
       <View className="flex-row gap-2">
         <ComparisonTile caption={localCaption}>
-          <EntryValue isEmphasized field={field} value={conflict.localValue} members={snapshot.members} />
+          <EntryValue isEmphasized field={field} value={localValue} members={snapshot.members} />
         </ComparisonTile>
         <ComparisonTile
           caption={`${getMemberName(snapshot, conflict.changedBy)} · ${getTimeLabel(conflict.changedAt)}`}
         >
-          <EntryValue isEmphasized field={field} value={conflict.remoteValue} members={snapshot.members} />
+          <EntryValue isEmphasized field={field} value={remoteValue} members={snapshot.members} />
         </ComparisonTile>
       </View>
     </View>

@@ -17,6 +17,8 @@ import { useDebouncedValue } from '@/hooks/ui/use-debounced-value';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { simulateWorkflow } from '@/lib/api/generated';
 import { getReferencedKeys } from '@/lib/expressions/referenced-keys';
+import { addInputKeys } from '@/lib/fields/rules/dependencies';
+import { evaluateForm } from '@/lib/fields/rules/evaluation';
 import { getDefaultValues } from '@/lib/fields/values';
 import type { Action } from '@/lib/workflows/actions';
 
@@ -26,7 +28,7 @@ export function SimulationSheet() {
   const { t } = useTranslation(['workflows', 'records']);
   const { currentMember } = useSnapshot();
   const { process, fields, draft, sheet, closeSheet } = useEditorContext();
-  const conditionKeys = Object.values(draft.expressionsByCondition).flatMap(getReferencedKeys);
+  const conditionKeys = addInputKeys(fields, Object.values(draft.expressionsByCondition).flatMap(getReferencedKeys));
   const conditionFields = fields.filter(({ key }) => conditionKeys.includes(key));
   const [actions, setActions] = useState<Action[]>([]);
   const [values, setValues] = useState(() => getDefaultValues(conditionFields, currentMember.userId));
@@ -37,7 +39,10 @@ export function SimulationSheet() {
     isTemporary: true,
   });
 
-  const body = { actions, values: useDebouncedValue(values, SIMULATION_DELAY_MS) };
+  const body = {
+    actions,
+    values: evaluateForm(conditionFields, useDebouncedValue(values, SIMULATION_DELAY_MS)).values,
+  };
   const query = useQuery({
     queryKey: ['workflow-simulation', process.id, draft.revision, body],
     queryFn: async () => ({

@@ -31,9 +31,12 @@ export function resolveFieldConflict(
 
   const values = getChangeValues(change);
   const baseValues = getChangeBaseValues(change);
+  // For a table, either decision keeps the edits that do not conflict.
+  const { mergedValues } = fieldConflict;
+  const resolvedValues = mergedValues ? { ...values, [key]: mergedValues[resolution] } : values;
   const edit =
-    resolution === 'local'
-      ? { values, baseValues: { ...baseValues, [key]: fieldConflict.remoteValue } }
+    resolution === 'local' || mergedValues
+      ? { values: resolvedValues, baseValues: { ...baseValues, [key]: fieldConflict.remoteValue } }
       : { values: omit(values, [key]), baseValues: omit(baseValues, [key]) };
   if (change.op === 'update' && Object.keys(edit.values).length === 0) return null;
 
