@@ -57,6 +57,8 @@ test('QR screens', async ({ page, openCameraDevice }) => {
   await cameraPage.route('**/*.wasm', () => {});
   await cameraPage.getByRole('tab', { name: 'Scan' }).click();
   await expect(cameraPage.locator('video')).toHaveJSProperty('paused', false);
+  // The fake camera counts as a front camera, whose preview is mirrored.
+  await cameraPage.addStyleTag({ content: 'video { transform: none !important }' });
   await captureScreen(cameraPage, 'scanner');
 });
 
