@@ -45,6 +45,7 @@ async function getCanvasBottom(page: Page) {
 async function dragFieldToTop(page: Page, typeName: string, label: string) {
   const box = (await getCanvas(page).boundingBox())!;
   await dragTo(getButton(page, `Add ${typeName} field`), { x: box.x + box.width / 2, y: box.y + 30 });
+  await expect(getButton(page, 'Done')).toBeInViewport({ ratio: 1 });
   await page.getByLabel('Label', { exact: true }).fill(label);
 }
 

@@ -6,6 +6,8 @@ const STEP_COUNT = 12;
 const FRAME_DURATION_MS = 20;
 /** A list needs a render between the press on a drag handle and the first move. */
 const PRESS_DURATION_MS = 200;
+/** A touch that ends in motion is a fling, and Chromium suppresses a tap during a fling. */
+const REST_DURATION_MS = 150;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   const box = await locator.boundingBox();
@@ -45,6 +47,7 @@ export async function startDrag(source: Locator, target: Point, pointerType: 'to
     await pointer.moveTo({ x: start.x + (target.x - start.x) * ratio, y: start.y + (target.y - start.y) * ratio });
     await page.waitForTimeout(FRAME_DURATION_MS);
   }
+  await page.waitForTimeout(REST_DURATION_MS);
   return pointer.release;
 }
 
