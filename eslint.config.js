@@ -5,6 +5,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const LAYERS = ['app', 'components', 'hooks', 'stores', 'lib', 'constants'];
 
 const RESTRICTED_PATHS = [
+  { name: 'date-fns', message: 'The root import bundles every function. Import date-fns/<function>.' },
   { name: '@expo/vector-icons', message: 'The root import bundles every icon font. Use @/components/ui/icon.' },
   { name: 'react-native', importNames: ['Alert'], message: 'Alert is a no-op on the web. Use confirmAction.' },
 ];

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { formatISO } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
 import { getCalendars } from 'expo-localization';
 
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';

@@ -1,4 +1,5 @@
-import { addDays, subMilliseconds } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { omit } from 'es-toolkit';
 
 import type { RecordFilter } from '@/lib/api/generated';

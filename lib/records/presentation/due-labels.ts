@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, differenceInDays, differenceInHours } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
 
 import type { Tone } from '@/constants/theme';
 import type { Formatter } from '@/lib/formatting/formatter';

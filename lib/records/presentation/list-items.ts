@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import type { RecordSort } from '@/lib/api/generated';
 import type { LocalRecord } from '@/lib/records/local-record';
