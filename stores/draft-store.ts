@@ -1,4 +1,5 @@
-// A draft's id is the process id for a new record, and the record id for an edit.
+// A draft's id is the process id for a new record, and the record id for an edit. A form that is started from a
+// record of a lookup table appends that record's id, so that each asset has its own draft.
 import { getAttachmentIds } from '@/lib/fields/values';
 import { storage } from '@/lib/platform/storage';
 import { getFormFields } from '@/lib/snapshots/lookups';

@@ -84,6 +84,8 @@ function buildRequestBody({ startStepId, steps, transitions }: WorkflowDefinitio
     baseRevision,
     startStepId,
     steps,
-    transitions: transitions.map((transition) => pick(transition, ['fromStepId', 'action', 'toStepId', 'condition'])),
+    transitions: transitions.map((transition) =>
+      pick(transition, ['fromStepId', 'action', 'toStepId', 'condition', 'linkedRecord']),
+    ),
   };
 }

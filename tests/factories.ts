@@ -206,6 +206,7 @@ export function buildRecord(overrides: Partial<ProcessRecord> = {}): ProcessReco
     formVersionId: FORM_VERSION_ID,
     workflowVersionId: WORKFLOW_VERSION_ID,
     recordNumber: 'EXP-142',
+    sourceRecordId: null,
     submitterId,
     values: { title: 'Flights to Lisbon', amount: 800 },
     status: 'open',

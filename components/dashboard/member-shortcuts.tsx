@@ -17,7 +17,9 @@ export function MemberShortcuts() {
   const snapshot = useSnapshot();
   const { startRecord } = useProcessNavigation();
   const { openRecordList } = useRecordNavigation();
-  const startableProcesses = snapshot.processes.filter((process) => canStartProcess(snapshot, process));
+  const startableProcesses = snapshot.processes.filter(
+    (process) => !process.isLookupTable && canStartProcess(snapshot, process),
+  );
   const canAct = Object.values(snapshot.accessByProcessId).some((access) => access.act);
 
   return (

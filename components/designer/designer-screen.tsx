@@ -47,7 +47,7 @@ export function DesignerScreen({
       maxWidth="wide"
       {...screenProps}
     >
-      {designer && (
+      {designer && designer.tabNames.length > 1 && (
         <SegmentedControl
           role="tab"
           label={t('tabs.label')}

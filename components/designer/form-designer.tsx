@@ -14,6 +14,7 @@ import { PropertiesSheet } from '@/components/designer/properties/properties-she
 import { HistorySheet } from '@/components/designer/sheets/history-sheet';
 import { PreviewSheet } from '@/components/designer/sheets/preview-sheet';
 import { SaveError } from '@/components/designer/sheets/save-error';
+import { PublishButton } from '@/components/lookup-tables/publish-button';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { IconButton } from '@/components/ui/icon-button';
@@ -52,7 +53,8 @@ export function FormDesigner({ ref, process, design, onUnsavedChange }: FormDesi
 
   const canvasFooter = (
     <View className="min-h-16 gap-1 pb-4 pt-1">
-      {process.status === 'draft' && !editor.hasChanges && (
+      {process.isLookupTable && !editor.hasChanges && <PublishButton table={process} />}
+      {!process.isLookupTable && process.status === 'draft' && !editor.hasChanges && (
         <Button variant="tinted" label={t('canvas.nextStep')} onPress={() => designer?.selectTab('workflow')} />
       )}
       {design.formVersion && (

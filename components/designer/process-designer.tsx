@@ -30,12 +30,14 @@ export function ProcessDesigner({ processId, tab }: { processId: string; tab: st
   const formRef = useRef<FormDesignerHandle>(null);
   const [hasUnsavedForm, setHasUnsavedForm] = useState(false);
 
+  const process = findProcess(snapshot, processId);
+  const tabNames: DesignerTabName[] = process?.isLookupTable ? ['form'] : TAB_NAMES;
+
   // A visited tab stays mounted, so that it keeps its unsaved changes.
-  const activeTabName = TAB_NAMES.find((name) => name === tab) ?? 'form';
+  const activeTabName = tabNames.find((name) => name === tab) ?? 'form';
   const [visitedTabNames, setVisitedTabNames] = useState([activeTabName]);
   if (!visitedTabNames.includes(activeTabName)) setVisitedTabNames([...visitedTabNames, activeTabName]);
 
-  const process = findProcess(snapshot, processId);
   if (!process || !getProcessAccess(snapshot, processId).admin) {
     return (
       <Screen back={{ label: t('tabs.processes'), fallbackHref: '/processes' }}>
@@ -58,7 +60,7 @@ export function ProcessDesigner({ processId, tab }: { processId: string; tab: st
     const Component = TABS.find(({ name }) => name === tabName)?.Component;
     return (
       <View key={tabName} style={{ flex: 1, display: tabName === activeTabName ? 'flex' : 'none' }}>
-        <DesignerContext value={{ tabNames: TAB_NAMES, tabName, selectTab, hasUnsavedForm, saveForm }}>
+        <DesignerContext value={{ tabNames, tabName, selectTab, hasUnsavedForm, saveForm }}>
           {Component ? (
             <Component process={process} />
           ) : (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LabelSheet } from '@/components/labels/label-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet, type MenuAction } from '@/components/ui/sheets/menu-sheet';
 import { useRecordExport, type ExportedList } from '@/hooks/exports/use-record-export';
@@ -13,10 +14,11 @@ const FORMATS = [
 ] as const;
 
 export function ExportButton(list: ExportedList) {
-  const { t } = useTranslation('exports');
+  const { t } = useTranslation(['exports', 'lists']);
   const isOnline = useIsOnline();
   const hasPendingChanges = usePendingChangeStore().entries.length > 0;
   const [isOpen, setIsOpen] = useState(false);
+  const [isLabelSheetOpen, setIsLabelSheetOpen] = useState(false);
   const recordExport = useRecordExport(list);
 
   const scopeMessage = t(hasPendingChanges ? 'list.scopeWithoutPending' : 'list.scope');
@@ -27,6 +29,12 @@ export function ExportButton(list: ExportedList) {
     isDisabled: !isOnline,
     onPress: () => recordExport.mutate(format),
   }));
+  const labelAction: MenuAction = {
+    icon: 'qr-code-2',
+    label: t('lists:labels.title'),
+    description: t('lists:labels.description'),
+    onPress: () => setIsLabelSheetOpen(true),
+  };
 
   return (
     <>
@@ -41,7 +49,13 @@ export function ExportButton(list: ExportedList) {
         onClose={() => setIsOpen(false)}
         title={t('list.title')}
         subtitle={isOnline ? scopeMessage : t('list.offline')}
-        actions={actions}
+        actions={[...actions, labelAction]}
+      />
+      <LabelSheet
+        filter={list.filter}
+        sort={list.sort}
+        isOpen={isLabelSheetOpen}
+        onClose={() => setIsLabelSheetOpen(false)}
       />
     </>
   );

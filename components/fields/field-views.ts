@@ -6,6 +6,7 @@ import { dateView } from '@/components/fields/field-types/date';
 import { numberView } from '@/components/fields/field-types/number';
 import { photoView } from '@/components/fields/field-types/photo';
 import { qrValueView } from '@/components/fields/field-types/qr-value';
+import { referenceView } from '@/components/fields/field-types/reference';
 import { signatureView } from '@/components/fields/field-types/signature';
 import { tableView } from '@/components/fields/field-types/table';
 import { textView } from '@/components/fields/field-types/text';
@@ -26,6 +27,7 @@ export const FIELD_VIEWS: Record<FieldType, FieldView> = {
   signature: signatureView,
   table: tableView,
   user: userView,
+  reference: referenceView,
 };
 
 export const [ADVANCED_FIELD_TYPES, FIELD_TYPES] = partition(Object.keys(FIELD_VIEWS) as FieldType[], (type) =>

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { TableSettings, type TableSettingsValue } from '@/components/lookup-tables/table-settings';
 import { AppearancePicker, type Appearance } from '@/components/processes/appearance-picker';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
@@ -25,19 +26,25 @@ const detailsSchema = z.object({
     .trim()
     .min(1, { error: () => i18n.t('processes:details.nameRequired') }),
   appearance: z.custom<Appearance>(),
+  settings: z.custom<TableSettingsValue>(),
 });
 
 /** A process with an empty `name` is yet to be created. */
-export type ProcessDetails = Pick<Process, 'id' | 'name' | 'icon' | 'color'>;
+export type ProcessDetails = Pick<Process, 'id' | 'name' | 'icon' | 'color'> & Partial<TableSettingsValue>;
 
 function getFormValues(process: ProcessDetails | null): z.infer<typeof detailsSchema> {
   const icon = resolveProcessIcon(process?.icon);
-  return { name: process?.name ?? '', appearance: { icon, color: process?.color ?? 'orange' } };
+  const { isLookupTable = false, isAvailableOffline = false } = process ?? {};
+  return {
+    name: process?.name ?? '',
+    appearance: { icon, color: process?.color ?? 'orange' },
+    settings: { isLookupTable, isAvailableOffline },
+  };
 }
 
 /** Null as `process` closes the sheet. */
 export function ProcessDetailsSheet({ process, onClose }: { process: ProcessDetails | null; onClose: () => void }) {
-  const { t } = useTranslation(['processes', 'common']);
+  const { t } = useTranslation(['processes', 'common', 'lists']);
   const workspaceId = useSnapshot().workspace.id;
   const { openDesigner } = useProcessNavigation();
   const { mutate, isPending, error, reset: clearError } = useProcessMutation();
@@ -48,6 +55,9 @@ export function ProcessDetailsSheet({ process, onClose }: { process: ProcessDeta
     reset,
   } = useForm({ resolver: zodResolver(detailsSchema), defaultValues: getFormValues(process) });
   const isNew = !process?.name;
+  const createLabelKey = useWatch({ control, name: 'settings' }).isLookupTable
+    ? 'lists:settings.create'
+    : 'details.create';
 
   useEffect(() => {
     if (!process) return;
@@ -55,9 +65,10 @@ export function ProcessDetailsSheet({ process, onClose }: { process: ProcessDeta
     clearError();
   }, [process, reset, clearError]);
 
-  const submitDetails = handleSubmit(({ name, appearance }) => {
+  const submitDetails = handleSubmit(({ name, appearance, settings }) => {
     if (!process || isPending) return;
-    mutate(() => saveProcess({ path: { processId: process.id }, body: { workspaceId, name, ...appearance } }), {
+    const body = { workspaceId, name, ...appearance, ...settings };
+    mutate(() => saveProcess({ path: { processId: process.id }, body }), {
       onSuccess(savedProcess) {
         onClose();
         if (isNew) openDesigner(savedProcess);
@@ -78,7 +89,7 @@ export function ProcessDetailsSheet({ process, onClose }: { process: ProcessDeta
         <>
           {error && <Banner tone="danger" message={getErrorMessage(error)} />}
           <Button
-            label={t(isNew ? 'details.create' : 'common:actions.save')}
+            label={t(isNew ? createLabelKey : 'common:actions.save')}
             isLoading={isPending}
             onPress={submitDetails}
           />
@@ -99,6 +110,11 @@ export function ProcessDetailsSheet({ process, onClose }: { process: ProcessDeta
         control={control}
         name="appearance"
         render={({ field }) => <AppearancePicker value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="settings"
+        render={({ field }) => <TableSettings isNew={isNew} value={field.value} onChange={field.onChange} />}
       />
     </Sheet>
   );

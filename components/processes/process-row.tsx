@@ -22,7 +22,7 @@ const SINGLE_LINE_MIN_WIDTH = 350;
 type ProcessRowProps = { process: Process; openCount: number | undefined; onOpenMenu: () => void };
 
 export function ProcessRow({ process, openCount, onOpenMenu }: ProcessRowProps) {
-  const { t } = useTranslation('processes');
+  const { t } = useTranslation(['processes', 'lists']);
   const formatter = useFormatter();
   const snapshot = useSnapshot();
   const { width, fontScale } = useWindowDimensions();
@@ -30,11 +30,13 @@ export function ProcessRow({ process, openCount, onOpenMenu }: ProcessRowProps) 
   const access = getProcessAccess(snapshot, process.id);
   const isSingleLine = width / fontScale >= SINGLE_LINE_MIN_WIDTH;
 
+  const { isLookupTable } = process;
   const steps = findWorkflowVersion(snapshot, process.currentWorkflowVersionId)?.steps;
   const summary = compact([
-    steps
-      ? t('list.stepCount', { count: steps.filter((step) => !step.terminal).length })
-      : t('list.edited', { time: formatter.formatRelativeTime(process.editedAt) }),
+    isLookupTable && t('lists:row.kind'),
+    steps && !isLookupTable && t('list.stepCount', { count: steps.filter((step) => !step.terminal).length }),
+    !steps && t('list.edited', { time: formatter.formatRelativeTime(process.editedAt) }),
+    steps && process.isAvailableOffline && t('lists:settings.offline'),
     openCount && t('list.openCount', { count: openCount }),
   ]).join(' · ');
 
@@ -44,8 +46,8 @@ export function ProcessRow({ process, openCount, onOpenMenu }: ProcessRowProps) 
         <Button
           variant="tinted"
           size="pill"
-          label={t('list.start')}
-          aria-label={t('list.startProcess', { name: process.name })}
+          label={t(isLookupTable ? 'lists:row.add' : 'list.start')}
+          aria-label={t(isLookupTable ? 'lists:row.addTo' : 'list.startProcess', { name: process.name })}
           onPress={() => startRecord(process)}
         />
       )

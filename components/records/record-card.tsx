@@ -7,11 +7,12 @@ import { RecordBadges } from '@/components/records/record-badges';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useRecordNavigation } from '@/hooks/records/use-record-navigation';
+import { useRecordTitle } from '@/hooks/records/use-record-title';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { listSummaryTexts } from '@/lib/lookup-tables/entries';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { getRecordAmount } from '@/lib/records/presentation/amount';
-import { getRecordTitle } from '@/lib/records/record-title';
 import { findProcess } from '@/lib/snapshots/lookups';
 import { getMemberName } from '@/lib/snapshots/names';
 
@@ -24,14 +25,18 @@ type RecordCardProps = {
 export const RecordCard = memo(function RecordCard({ record, timestamp }: RecordCardProps) {
   const { t } = useTranslation('records');
   const snapshot = useSnapshot();
+  const title = useRecordTitle(record);
   const formatter = useFormatter();
   const { openRecord } = useRecordNavigation();
   const process = findProcess(snapshot, record.processId);
   const amount = getRecordAmount(snapshot, record, formatter);
-  const details = [
-    record.recordNumber || process?.name,
+  const submission = [
     record.submitterId === snapshot.currentMember.userId ? t('you') : getMemberName(snapshot, record.submitterId),
     timestamp ? formatter.formatTime(timestamp) : formatter.formatDate(record.createdAt),
+  ];
+  const details = [
+    record.recordNumber || process?.name,
+    ...(record.status === 'listed' ? listSummaryTexts(snapshot, record) : submission),
   ];
 
   return (
@@ -40,7 +45,7 @@ export const RecordCard = memo(function RecordCard({ record, timestamp }: Record
       <View className="flex-1 gap-0.5">
         <View className="flex-row gap-3">
           <Text variant="bodyMedium" numberOfLines={2} className="flex-1">
-            {getRecordTitle(snapshot, record)}
+            {title}
           </Text>
           {amount ? <Text variant="bodyMedium">{amount}</Text> : null}
         </View>

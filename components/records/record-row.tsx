@@ -6,14 +6,15 @@ import { DueBadge } from '@/components/records/due-badge';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useRecordNavigation } from '@/hooks/records/use-record-navigation';
+import { useRecordTitle } from '@/hooks/records/use-record-title';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { LocalRecord } from '@/lib/records/local-record';
-import { getRecordTitle } from '@/lib/records/record-title';
 import { findProcess, findStep } from '@/lib/snapshots/lookups';
 
 /** A record in two lines, for a ListGroup. */
 export function RecordRow({ record }: { record: LocalRecord }) {
   const snapshot = useSnapshot();
+  const title = useRecordTitle(record);
   const { openRecord } = useRecordNavigation();
   const process = findProcess(snapshot, record.processId);
   const step = findStep(snapshot, record.workflowVersionId, record.currentStepId);
@@ -23,7 +24,7 @@ export function RecordRow({ record }: { record: LocalRecord }) {
       <ProcessIcon process={process} size="medium" />
       <View className="flex-1">
         <Text variant="secondary" numberOfLines={1} className="font-medium">
-          {getRecordTitle(snapshot, record)}
+          {title}
         </Text>
         <Text variant="meta" tone="muted" numberOfLines={1}>
           {compact([record.recordNumber || process?.name, step?.name]).join(' · ')}

@@ -5,9 +5,9 @@ import { ProcessIcon } from '@/components/processes/process-icon';
 import { HighlightedText } from '@/components/search/highlighted-text';
 import { ResultRow } from '@/components/search/result-row';
 import { Text } from '@/components/ui/text';
+import { useRecordTitle } from '@/hooks/records/use-record-title';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getSearchText } from '@/lib/fields/values';
-import { getRecordTitle } from '@/lib/records/record-title';
 import type { RecordResult } from '@/lib/search/find-results';
 import { normalizeText } from '@/lib/search/normalize-text';
 import { findProcess, findStep, getFormFields } from '@/lib/snapshots/lookups';
@@ -20,7 +20,7 @@ export function RecordResultRow({ record, match, query, onPress }: RecordResultR
   const process = findProcess(snapshot, record.processId);
   const step = findStep(snapshot, record.workflowVersionId, record.currentStepId);
   const field = getFormFields(snapshot, record.formVersionId).find(({ key }) => key === match.fieldKey);
-  const title = getRecordTitle(snapshot, record);
+  const title = useRecordTitle(record);
   const isMatchInTitle = normalizeText(title).includes(normalizeText(query));
 
   return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { PhotoGrid } from '@/components/attachments/photo-grid';
 import { Text } from '@/components/ui/text';
+import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import type { FieldDef, MemberProfile } from '@/lib/api/generated';
 import { formatFieldValue, getAttachmentIds } from '@/lib/fields/values';
@@ -15,6 +16,7 @@ type EntryValueProps = { field: FieldDef; value: unknown; members: MemberProfile
 export function EntryValue({ field, value, members, isEmphasized = false }: EntryValueProps) {
   const { t } = useTranslation('sync');
   const formatter = useFormatter();
+  const titlesByRecordId = useReferenceTitles([field], [{ [field.key]: value }]);
 
   const attachmentIds = getAttachmentIds([field], { [field.key]: value });
   const photoGrid = attachmentIds.length > 0 && (
@@ -22,7 +24,7 @@ export function EntryValue({ field, value, members, isEmphasized = false }: Entr
   );
   if (photoGrid && !field.columns) return photoGrid;
 
-  const text = formatFieldValue(field, value, { formatter, snapshot: { members } });
+  const text = formatFieldValue(field, value, { formatter, snapshot: { members }, titlesByRecordId });
   const isLarge = isEmphasized && text !== '' && text.length <= MAX_EMPHASIZED_LENGTH;
   return (
     <View className="max-w-full gap-2">

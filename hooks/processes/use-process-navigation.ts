@@ -34,7 +34,8 @@ export function useProcessNavigation() {
   /** Opens the screen that suits the member's access to `process`. */
   function openProcess(process: Process) {
     const access = getProcessAccess(snapshot, process.id);
-    if (access.admin) openDesigner(process);
+    const isPublishedTable = process.isLookupTable && process.status === 'published';
+    if (access.admin && !isPublishedTable) openDesigner(process);
     else if (access.read === 'none') startRecord(process);
     else openRecords(process);
   }

@@ -6,6 +6,7 @@ import { useIsOnline } from '@/hooks/sync/use-is-online';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { parseApiError } from '@/lib/api/errors';
 import { queryRecords, type RecordFilter, type RecordQuery, type RecordSort } from '@/lib/api/generated';
+import { collectCoveredIds } from '@/lib/lookup-tables/references';
 import { createRecordPredicate } from '@/lib/records/filter-records';
 import { mergeRecordPages, type RecordListPage } from '@/lib/records/merge-record-pages';
 import { DEFAULT_RECORD_SORT, sortRecords } from '@/lib/records/sort-records';
@@ -38,18 +39,27 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
   const isCacheLoaded = useRecordStore((state) => state.isLoaded);
   const recordsById = useLocalRecords();
 
+  // The cache lacks other members' references, so offline the last pages stand in for it.
+  const needsPages = Boolean(filter.unreferencedBy);
+
   const query = useInfiniteQuery({
     queryKey: ['records', workspaceId, 'list', filter, sort],
     queryFn: ({ pageParam, signal }) => fetchPage({ workspaceId, filter, sort, cursor: pageParam }, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     enabled: isOnline,
+    ...(needsPages && !filter.searchText && { gcTime: Infinity, meta: { persist: true } }),
   });
   const isUnreachable = !isOnline || parseApiError(query.error).isNetworkError;
-  const pages = isUnreachable ? undefined : query.data?.pages;
+  const pages = isUnreachable && !needsPages ? undefined : query.data?.pages;
 
   const allRecords = useMemo(() => {
     const isMatch = createRecordPredicate(snapshot, filter);
+    if (filter.unreferencedBy) {
+      const coveredIds = collectCoveredIds(snapshot, recordsById.values(), filter.unreferencedBy);
+      const items = (pages ?? []).flatMap((page) => page.items).filter(({ id }) => !coveredIds.has(id));
+      return items.flatMap(({ id }) => recordsById.get(id) ?? []).filter(isMatch);
+    }
     if (pages) return mergeRecordPages({ pages, recordsById, isMatch, getReceiptTime, sort });
     return sortRecords([...recordsById.values()].filter(isMatch), sort);
   }, [snapshot, filter, sort, pages, recordsById]);
@@ -73,6 +83,8 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
     isLoading: records.length === 0 && !pages && (!isCacheLoaded || query.isLoading),
     /** Whether `records` can be incomplete because the server cannot be reached. */
     isOffline: isUnreachable,
+    /** Whether the device cannot tell which records match until it is online. */
+    needsConnection: needsPages && !pages && isUnreachable,
     error: isUnreachable ? null : query.error,
     hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,

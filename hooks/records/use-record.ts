@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -28,6 +28,13 @@ async function revalidateRecord(workspaceId: string, recordId: string, signal: A
   }
 }
 
+export function createRecordQuery(workspaceId: string, recordId: string) {
+  return queryOptions({
+    queryKey: ['records', workspaceId, 'detail', recordId],
+    queryFn: ({ signal }) => revalidateRecord(workspaceId, recordId, signal),
+  });
+}
+
 /**
  * Returns the cached record at once, with pending changes applied, and revalidates it. If `record` is undefined and
  * neither `isLoading`, `isForbidden` nor `error` is set, the device is offline and has no copy.
@@ -44,8 +51,7 @@ export function useRecord(recordId: string) {
   const record = useMemo(() => applyPendingChanges(snapshot, serverRecord, entries), [snapshot, serverRecord, entries]);
 
   const query = useQuery({
-    queryKey: ['records', workspaceId, 'detail', recordId],
-    queryFn: ({ signal }) => revalidateRecord(workspaceId, recordId, signal),
+    ...createRecordQuery(workspaceId, recordId),
     enabled: isOnline && entries[0]?.change.op !== 'create',
   });
   const isForbidden = serverRecord ? !canReadRecord(snapshot, serverRecord) : !record && query.data === false;

@@ -1,3 +1,4 @@
+import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
 import { findTitleText, getRecordTitle } from '@/lib/records/record-title';
 import { findFormVersion } from '@/lib/snapshots/lookups';
 import { getChangeValues, type QueueEntry } from '@/lib/sync/queue/queue-entry';
@@ -11,11 +12,13 @@ export function useEntryContext(entry: QueueEntry) {
   const snapshot = useWorkspaceStore((state) => (state.workspaceId === entry.workspaceId ? state.snapshot : null));
   const record = useRecordStore((state) => state.recordsById.get(recordId));
   const firstEntry = usePendingChangeStore((state) => state.entries.find(({ change }) => change.entityId === recordId));
-  if (snapshot && record) return { snapshot, record, title: getRecordTitle(snapshot, record) };
-
   const { change, labels } = firstEntry ?? entry;
+  const titlesByRecordId = useReferenceTitles(labels.fields, [record?.values ?? getChangeValues(change)]);
+  if (snapshot && record) return { snapshot, record, title: getRecordTitle(snapshot, record, titlesByRecordId) };
+
   const titleFieldKey = (snapshot && findFormVersion(snapshot, entry.formVersionId)?.titleFieldKey) ?? null;
   const ownTitle =
-    change.op === 'create' && findTitleText(labels, { fields: labels.fields, titleFieldKey }, getChangeValues(change));
+    change.op === 'create' &&
+    findTitleText(labels, { fields: labels.fields, titleFieldKey }, getChangeValues(change), titlesByRecordId);
   return { snapshot, record, title: ownTitle || `${labels.processName} ${labels.recordNumber}`.trim() };
 }

@@ -34,6 +34,7 @@ export function createWidgetDraft(id: string, workspaceId: string, type: WidgetT
     filter: type === 'count' || type === 'list' ? FILTERS_BY_PRESET.open : {},
     groupBy: type === 'bar' ? 'status' : null,
     groupByField: null,
+    coverage: null,
   };
 }
 

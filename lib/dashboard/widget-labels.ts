@@ -17,7 +17,7 @@ function findStepName(snapshot: WorkspaceSnapshot, processId: OptionalId, stepId
     .at(-1)?.name;
 }
 
-function findGroupField(snapshot: WorkspaceSnapshot, widget: WidgetDraft): FieldDef | undefined {
+export function findGroupField(snapshot: WorkspaceSnapshot, widget: WidgetDraft): FieldDef | undefined {
   return snapshot.formVersions
     .filter((version) => version.processId === widget.processId)
     .flatMap((version) => version.fields.filter((field) => field.key === widget.groupByField))
@@ -33,6 +33,8 @@ export function getDefaultTitle(snapshot: WorkspaceSnapshot, widget: WidgetDraft
       return widget.groupBy
         ? i18n.t(`dashboard:chartTitles.${widget.groupBy}`)
         : i18n.t('dashboard:chartTitles.field', { label: findGroupField(snapshot, widget)?.label });
+    case 'coverage':
+      return i18n.t(`lists:coverage.titles.${widget.coverage?.period ?? 'month'}`);
     default:
       return i18n.t(`dashboard:types.${widget.type}.name`);
   }
@@ -53,11 +55,13 @@ export function getGroupLabel(
   widget: WidgetDraft,
   { value, filter }: RecordGroup,
   formatter: Formatter,
+  titlesByRecordId?: Record<string, string>,
 ): string {
   const processId = filter.processIds?.[0];
   const processName = findProcess(snapshot, processId)?.name ?? '';
   const field = findGroupField(snapshot, widget);
-  if (field) return formatFieldValue(field, value, { formatter, snapshot }) || i18n.t('dashboard:blankValue');
+  const context = { formatter, snapshot, titlesByRecordId };
+  if (field) return formatFieldValue(field, value, context) || i18n.t('dashboard:blankValue');
   if (widget.groupBy === 'status') return i18n.t(`records:statuses.${value as ProcessRecord['status']}`);
   if (widget.groupBy === 'process') return processName;
   return compact([findStepName(snapshot, processId, value), !widget.processId && processName]).join(' · ');

@@ -8,6 +8,8 @@ export type FieldType = FieldDef['type'];
 export interface FormatContext {
   formatter: Formatter;
   snapshot: Pick<WorkspaceSnapshot, 'members'>;
+  /** From `useReferenceTitles`. */
+  titlesByRecordId?: Record<string, string>;
 }
 
 /** A message for the Builder under each invalid attribute. */

@@ -67,6 +67,7 @@ function applyCreate({ entityId, payload }: CreateChange, context: ChangeContext
     workspaceId: snapshot.workspace.id,
     workflowVersionId: workflowVersion.id,
     recordNumber: '',
+    sourceRecordId: null,
     submitterId: snapshot.currentMember.userId,
     // Only a lookup table starts at a terminal step.
     status: startStep.terminal ? 'listed' : 'open',

@@ -3,6 +3,7 @@ import { getProcessAccess } from '@/lib/access/process-access';
 import { canActOnRecord, canReadRecord, isAssignee } from '@/lib/access/record-access';
 import type { FieldValueFilter, ProcessRecord, RecordFilter, WorkspaceSnapshot } from '@/lib/api/generated';
 import { isBlank } from '@/lib/fields/values';
+import { isRelatedRecord } from '@/lib/lookup-tables/references';
 import { findSearchMatch } from '@/lib/search/match-record';
 import { normalizeText } from '@/lib/search/normalize-text';
 import { getFormFields } from '@/lib/snapshots/lookups';
@@ -34,11 +35,11 @@ function hasFieldValue(record: ProcessRecord, { key, value }: FieldValueFilter):
 
 /** Records of lookup tables would outnumber the others, so a general list omits them. */
 function includesListedRecords(filter: RecordFilter): boolean {
-  const lookups = [filter.searchText, filter.recordNumber, filter.qrValue];
+  const lookups = [filter.searchText, filter.recordNumber, filter.qrValue, filter.relatedRecordId];
   return [filter.processIds?.length, filter.statuses?.length, filter.deleted, ...lookups].some(Boolean);
 }
 
-/** Returns a predicate that selects the readable records that match `filter`. */
+/** Returns a predicate that selects the readable records that match `filter`, apart from `unreferencedBy`. */
 export function createRecordPredicate(snapshot: WorkspaceSnapshot, filter: RecordFilter, now = Date.now()) {
   const { assigneeRoleIds, createdFrom, createdBefore, qrValue, fieldValue } = filter;
   const searchText = normalizeText(filter.searchText ?? '');
@@ -62,5 +63,6 @@ export function createRecordPredicate(snapshot: WorkspaceSnapshot, filter: Recor
     (recordNumber === undefined || record.recordNumber === recordNumber) &&
     (typeof qrValue !== 'string' || hasQrValue(snapshot, record, qrValue)) &&
     (!fieldValue || hasFieldValue(record, fieldValue)) &&
+    (!filter.relatedRecordId || isRelatedRecord(snapshot, record, filter.relatedRecordId)) &&
     (!searchText || findSearchMatch(snapshot, record, searchText) !== undefined);
 }

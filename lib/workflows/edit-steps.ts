@@ -37,7 +37,7 @@ function connectSteps(definition: WorkflowDefinition, from: Step, to: Step, cond
     (other) => haveSameTrigger(transition, other) && !other.condition,
   );
   return defaultTransition && !transition.condition
-    ? replaceTransition(definition, defaultTransition, transition)
+    ? replaceTransition(definition, defaultTransition, { ...defaultTransition, ...transition })
     : addTransition(definition, transition);
 }
 

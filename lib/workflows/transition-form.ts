@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Step } from '@/lib/api/generated';
+import type { LinkRule, Step } from '@/lib/api/generated';
 import { i18n } from '@/lib/i18n/i18n';
 import { ACTIONS } from '@/lib/workflows/actions';
 import type { EditableTransition, WorkflowDefinition } from '@/lib/workflows/definition';
@@ -11,6 +11,7 @@ export const transitionFormSchema = z.object({
   toStepId: z.string().min(1, { error: () => i18n.t('workflows:transitions.targetError') }),
   /** The target of a default transition to add: null for the suggested one, and an empty string for none. */
   defaultStepId: z.string().nullable(),
+  linkedRecord: z.custom<LinkRule>().nullable(),
 });
 
 export type TransitionFormValues = z.infer<typeof transitionFormSchema>;
@@ -25,6 +26,7 @@ export function getTransitionFormValues(
     action: transition?.action ?? unroutedAction ?? actions[0] ?? 'approve',
     toStepId: definition.steps.find(({ id }) => id === transition?.toStepId)?.id ?? '',
     defaultStepId: null,
+    linkedRecord: transition?.linkedRecord ?? null,
   };
 }
 

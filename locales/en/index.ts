@@ -6,6 +6,7 @@ import errors from './errors.json';
 import exportTexts from './exports.json';
 import fields from './fields.json';
 import imports from './imports.json';
+import lists from './lists.json';
 import notifications from './notifications.json';
 import processes from './processes.json';
 import publicForms from './public-forms.json';
@@ -27,6 +28,7 @@ export const en = {
   exports: exportTexts,
   fields,
   imports,
+  lists,
   notifications,
   processes,
   publicForms,

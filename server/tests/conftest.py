@@ -9,6 +9,7 @@ from formlane.core.models import Base
 from formlane.core.rate_limits import limiter
 from tests.support.expense_team import create_expense_team
 from tests.support.factory import Factory
+from tests.support.inspections import create_inspection_site
 from tests.support.recording_mailer import RecordingMailer
 
 
@@ -72,3 +73,8 @@ def owner(factory, workspace):
 @pytest.fixture
 def team(factory, workspace):
     return create_expense_team(factory, workspace, record_number_prefix="EXP")
+
+
+@pytest.fixture
+def site(factory, workspace, owner):
+    return create_inspection_site(factory, workspace, owner)

@@ -21,10 +21,10 @@ const record = buildRecord();
 const doneRecord = buildRecord({ values: { title: 'Taxi' }, status: 'done', currentStepId: 'approved' });
 
 function buildItem(widget: Partial<Widget> = {}, result: Partial<WidgetResult> = {}): DashboardItem {
-  const configuration = { title: null, processId: null, filter: {}, groupBy: null, groupByField: null };
+  const configuration = { title: null, processId: null, filter: {}, groupBy: null, groupByField: null, coverage: null };
   return {
     widget: { id: buildId(100), workspaceId: WORKSPACE_ID, type: 'count', order: 0, ...configuration, ...widget },
-    result: { count: 2, filter: {}, records: [], groups: [], hasMoreGroups: false, ...result },
+    result: { count: 2, filter: {}, records: [], groups: [], hasMoreGroups: false, totalCount: null, ...result },
   };
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CoverageOptions } from '@/components/dashboard/editor/coverage-options';
 import { WidgetOptions } from '@/components/dashboard/editor/widget-options';
 import { WidgetCard } from '@/components/dashboard/widgets/widget-card';
 import { Banner } from '@/components/ui/feedback/banner';
@@ -53,7 +54,11 @@ export function WidgetSheet({ editor }: { editor: SheetDraft<WidgetDraft> }) {
             value={draft.title ?? ''}
             onChangeText={(title) => changeDraft({ title: title || null })}
           />
-          <WidgetOptions draft={draft} onChange={changeDraft} />
+          {draft.coverage && draft.processId ? (
+            <CoverageOptions lookupTableId={draft.processId} coverage={draft.coverage} onChange={changeDraft} />
+          ) : (
+            <WidgetOptions draft={draft} onChange={changeDraft} />
+          )}
           <View className="gap-2">
             <SectionCaption>{t('editor.preview')}</SectionCaption>
             <WidgetPreview draft={draft} />

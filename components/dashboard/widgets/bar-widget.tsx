@@ -6,11 +6,12 @@ import { BarRow } from '@/components/dashboard/widgets/bar-row';
 import { WidgetFrame, WidgetPlaceholder } from '@/components/dashboard/widgets/widget-frame';
 import type { WidgetProps } from '@/components/dashboard/widgets/widget-props';
 import { Text } from '@/components/ui/text';
+import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
 import { useRecordNavigation } from '@/hooks/records/use-record-navigation';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { RecordGroup } from '@/lib/api/generated';
-import { formatDuration, getGroupLabel } from '@/lib/dashboard/widget-labels';
+import { findGroupField, formatDuration, getGroupLabel } from '@/lib/dashboard/widget-labels';
 
 const getBarValue = (group: RecordGroup) => group.averageSeconds ?? group.count;
 
@@ -21,6 +22,9 @@ export function BarWidget({ item, ...frameProps }: WidgetProps) {
   const formatter = useFormatter();
   const { openRecordList } = useRecordNavigation();
   const { widget, groups } = item;
+  const groupFields = compact([findGroupField(snapshot, widget)]);
+  const groupValues = groupFields.flatMap(({ key }) => groups.map(({ value }) => ({ [key]: value })));
+  const titlesByRecordId = useReferenceTitles(groupFields, groupValues);
   const hasDurations = groups.some((group) => group.averageSeconds !== null);
   const maxValue = Math.max(1, ...groups.map(getBarValue));
   const footnote = compact([
@@ -33,7 +37,7 @@ export function BarWidget({ item, ...frameProps }: WidgetProps) {
       {groups.length === 0 && <WidgetPlaceholder icon="bar-chart" message={t('noRecords')} />}
       <View className="pb-1">
         {groups.map((group, index) => {
-          const label = getGroupLabel(snapshot, widget, group, formatter);
+          const label = getGroupLabel(snapshot, widget, group, formatter, titlesByRecordId);
           const value = getBarValue(group);
           return (
             <BarRow

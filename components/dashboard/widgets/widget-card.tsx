@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { BarWidget } from '@/components/dashboard/widgets/bar-widget';
 import { CountWidget } from '@/components/dashboard/widgets/count-widget';
+import { CoverageWidget } from '@/components/dashboard/widgets/coverage-widget';
 import { ListWidget } from '@/components/dashboard/widgets/list-widget';
 import type { WidgetProps } from '@/components/dashboard/widgets/widget-props';
 import type { IconName } from '@/components/ui/icon';
@@ -19,6 +20,7 @@ export const WIDGET_VIEWS: Record<WidgetType, WidgetView> = {
   list: { icon: 'view-list', size: 'large', Component: ListWidget },
   bar: { icon: 'bar-chart', size: 'large', Component: BarWidget },
   stepTime: { icon: 'hourglass-bottom', size: 'large', Component: BarWidget },
+  coverage: { icon: 'donut-large', size: 'large', Component: CoverageWidget },
 };
 
 export const WIDGET_TYPES = Object.keys(WIDGET_VIEWS) as WidgetType[];

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FieldValueList } from '@/components/fields/field-value-list';
+import { StartButtons } from '@/components/lookup-tables/start-buttons';
 import { RecordQrButton } from '@/components/qr/codes/record-qr-button';
 import { ActionButtons } from '@/components/records/detail/action-buttons';
 import { ActionSheet, type ActionRequest } from '@/components/records/detail/action-sheet';
@@ -11,17 +12,19 @@ import { CommentButton } from '@/components/records/detail/comment-button';
 import { DeletedBanner } from '@/components/records/detail/deleted-banner';
 import { HistoryTimeline } from '@/components/records/detail/history-timeline';
 import { RecordMenu } from '@/components/records/detail/record-menu';
+import { RelatedRecords, SourceRecord } from '@/components/records/detail/related-records';
 import { StepProgress } from '@/components/records/detail/step-progress';
 import { RecordBadges } from '@/components/records/record-badges';
 import type { LoadedRecord } from '@/components/records/record-loader';
 import { Banner } from '@/components/ui/feedback/banner';
 import { Screen } from '@/components/ui/layout/screen';
 import { SectionCaption } from '@/components/ui/section-caption';
+import { useRecordTitle } from '@/hooks/records/use-record-title';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { canActOnRecord, isAssignee } from '@/lib/access/record-access';
 import { getErrorCodeMessage, getErrorMessage } from '@/lib/api/errors';
+import { listStartableReferrers } from '@/lib/lookup-tables/references';
 import { describeActionOutcome } from '@/lib/records/presentation/action-outcome';
-import { getRecordTitle } from '@/lib/records/record-title';
 import { findProcess, findStep, getFormFields } from '@/lib/snapshots/lookups';
 import type { Action } from '@/lib/workflows/actions';
 import { showToast } from '@/stores/toast-store';
@@ -32,7 +35,9 @@ export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
   const [actionRequest, setActionRequest] = useState<ActionRequest>();
   const [isActionSheetOpen, setIsActionSheetOpen] = useState(false);
 
-  const title = getRecordTitle(snapshot, record);
+  const title = useRecordTitle(record);
+  const referrers = listStartableReferrers(snapshot, record);
+  const canHaveRelatedRecords = record.status === 'listed' || record.stepEntryNumber > 1;
   const canAct = canActOnRecord(snapshot, record) && !record.isNextStepUnknown;
   const actions = canAct ? (findStep(snapshot, record.workflowVersionId, record.currentStepId)?.actions ?? []) : [];
 
@@ -54,7 +59,13 @@ export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
           <RecordMenu record={record} title={title} />
         </>
       }
-      footer={actions.length > 0 && <ActionButtons actions={actions} onPress={startAction} />}
+      footer={
+        referrers.length > 0 ? (
+          <StartButtons recordId={record.id} referrers={referrers} />
+        ) : (
+          actions.length > 0 && <ActionButtons actions={actions} onPress={startAction} />
+        )
+      }
       onRefresh={refetch}
     >
       <RecordBadges
@@ -69,6 +80,8 @@ export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
         values={record.values}
         changedKeys={record.changedAfterApprovalKeys}
       />
+      {record.sourceRecordId && <SourceRecord recordId={record.sourceRecordId} />}
+      {canHaveRelatedRecords && <RelatedRecords recordId={record.id} title={title} />}
       <View className="-mb-3 -mt-1 min-h-11 flex-row flex-wrap items-center justify-between">
         <SectionCaption>{t('history.title')}</SectionCaption>
         {!record.deleted && <CommentButton record={record} />}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { FieldDef, ValueChange } from '@/lib/api/generated';
@@ -9,7 +10,9 @@ import { formatFieldValue } from '@/lib/fields/values';
 
 /** The old and the new value of each field that an edit changed, in the order of the form. */
 export function ValueChanges({ fields, changes }: { fields: FieldDef[]; changes: ValueChange[] }) {
-  const context = { snapshot: useSnapshot(), formatter: useFormatter() };
+  const valueSets = changes.flatMap(({ key, oldValue, newValue }) => [{ [key]: oldValue }, { [key]: newValue }]);
+  const titlesByRecordId = useReferenceTitles(fields, valueSets);
+  const context = { snapshot: useSnapshot(), formatter: useFormatter(), titlesByRecordId };
 
   return fields.map((field) => {
     const change = changes.find(({ key }) => key === field.key);

@@ -6,12 +6,12 @@ import type { LoadedDraft } from '@/components/records/form/draft-loader';
 import { RecordForm } from '@/components/records/form/record-form';
 import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
 import { Screen } from '@/components/ui/layout/screen';
+import { useRecordTitle } from '@/hooks/records/use-record-title';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getEditableFieldKeys } from '@/lib/access/record-access';
 import { getErrorCodeMessage } from '@/lib/api/errors';
 import type { LocalRecord } from '@/lib/records/local-record';
-import { getRecordTitle } from '@/lib/records/record-title';
 import { startEdit } from '@/lib/records/start-edit';
 import { getFormFields } from '@/lib/snapshots/lookups';
 import { getChangeBaseValues, getChangeValues, type QueueEntry } from '@/lib/sync/queue/queue-entry';
@@ -26,6 +26,7 @@ type EditRecordFormProps = LoadedDraft & {
 export function EditRecordForm({ record, failedEntry, storedDraft, ...formProps }: EditRecordFormProps) {
   const { t } = useTranslation(['records', 'common']);
   const snapshot = useSnapshot();
+  const title = useRecordTitle(record);
   const goBack = useGoBack(`/records/${record.id}`);
   const failedEdit = failedEntry && {
     values: getChangeValues(failedEntry.change),
@@ -51,7 +52,7 @@ export function EditRecordForm({ record, failedEntry, storedDraft, ...formProps 
     <RecordForm
       {...formProps}
       overline={t('form.editing')}
-      title={getRecordTitle(snapshot, record)}
+      title={title}
       initialDraft={{ recordId: record.id, formVersionId: record.formVersionId, values: edit.values, baseValues }}
       readOnlyKeys={difference(visibleKeys, editableKeys)}
       submitLabel={t('common:actions.save')}

@@ -21,9 +21,11 @@ type NewRecordFormProps = LoadedDraft & {
   processId: string;
   /** A refused `create`, which this form corrects and replaces. */
   failedEntry?: QueueEntry;
+  /** Take precedence over the defaults of a new draft. */
+  presetValues?: FieldValues;
 };
 
-export function NewRecordForm({ processId, failedEntry, storedDraft, ...formProps }: NewRecordFormProps) {
+export function NewRecordForm({ processId, failedEntry, presetValues, storedDraft, ...formProps }: NewRecordFormProps) {
   const { t } = useTranslation('records');
   const router = useRouter();
   const goBack = useGoBack('/records');
@@ -44,7 +46,7 @@ export function NewRecordForm({ processId, failedEntry, storedDraft, ...formProp
   const formVersionId = process.currentFormVersionId;
   const firstValues = failedEntry
     ? getChangeValues(failedEntry.change)
-    : getDefaultValues(getFormFields(snapshot, formVersionId), snapshot.currentMember.userId);
+    : { ...getDefaultValues(getFormFields(snapshot, formVersionId), snapshot.currentMember.userId), ...presetValues };
 
   /** Returns the id of the record to open, if the member should see it next. */
   async function storeValues(values: FieldValues): Promise<string | undefined> {

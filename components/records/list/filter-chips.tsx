@@ -1,10 +1,12 @@
 import { omit } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { TableFilterChips } from '@/components/lookup-tables/table-filter-chips';
 import { DateFilterChip } from '@/components/records/list/date-filter-chip';
 import { ActiveFilterChip, FilterChip, type FilterProps } from '@/components/records/list/filter-chip';
 import { Chip, ChipRow } from '@/components/ui/inputs/chip';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { findFilteredTable } from '@/lib/lookup-tables/entries';
 import {
   listAssigneeOptions,
   listProcessOptions,
@@ -12,10 +14,15 @@ import {
   listStepOptions,
 } from '@/lib/records/presentation/filter-options';
 
+const WORKFLOW_PROPERTIES = ['statuses', 'stepIds', 'myTasks', 'unassigned', 'assigneeRoleIds', 'overdue'];
+
 export function FilterChips(props: FilterProps) {
   const { filter, onChange } = props;
   const { t } = useTranslation('records');
   const snapshot = useSnapshot();
+  const table = findFilteredTable(snapshot, filter);
+  const hasWorkflowFilter = WORKFLOW_PROPERTIES.some((property) => property in filter);
+  if (table && !hasWorkflowFilter) return <TableFilterChips table={table} {...props} />;
 
   return (
     <ChipRow>

@@ -16,6 +16,7 @@ import { MAX_SEARCH_TEXT_LENGTH, useSearchText } from '@/hooks/search/use-search
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { canStartProcess } from '@/lib/access/process-access';
 import type { RecordFilter } from '@/lib/api/generated';
+import { getDefaultSort } from '@/lib/lookup-tables/entries';
 import { listSortOptions } from '@/lib/records/presentation/filter-options';
 import { DEFAULT_RECORD_SORT } from '@/lib/records/sort-records';
 
@@ -25,7 +26,7 @@ export function RecordListScreen({ title, back, initialFilter = {} }: RecordList
   const { t } = useTranslation('records');
   const snapshot = useSnapshot();
   const [selectedFilter, setSelectedFilter] = useState(initialFilter);
-  const [selectedSort, setSelectedSort] = useState(DEFAULT_RECORD_SORT);
+  const [selectedSort, setSelectedSort] = useState(() => getDefaultSort(snapshot, initialFilter));
   const { typedText, setTypedText, searchText } = useSearchText();
 
   const filter = useMemo(
@@ -39,7 +40,8 @@ export function RecordListScreen({ title, back, initialFilter = {} }: RecordList
     : DEFAULT_RECORD_SORT;
   const list = useRecordList(filter, sort);
   const startableProcesses = snapshot.processes.filter(
-    (process) => canStartProcess(snapshot, process) && (filter.processIds?.includes(process.id) ?? true),
+    (process) =>
+      canStartProcess(snapshot, process) && (filter.processIds?.includes(process.id) ?? !process.isLookupTable),
   );
   const canSubmit = startableProcesses.length > 0 && !filter.deleted;
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { RecordCard } from '@/components/records/record-card';
 import { Banner } from '@/components/ui/feedback/banner';
 import { ErrorState } from '@/components/ui/feedback/error-state';
+import { OfflineState } from '@/components/ui/feedback/offline-state';
 import { SkeletonList } from '@/components/ui/feedback/skeleton';
 import { Spinner } from '@/components/ui/feedback/spinner';
 import { VirtualList } from '@/components/ui/lists/virtual-list';
@@ -28,6 +29,7 @@ export function RecordList({ list, sort, emptyState }: RecordListProps) {
   const { t } = useTranslation('records');
   const items = useMemo(() => buildListItems(list.records, sort), [list.records, sort]);
 
+  if (list.needsConnection) return <OfflineState onRetry={list.refetch} />;
   if (list.isLoading) return <SkeletonList />;
   if (items.length === 0) {
     return list.error ? <ErrorState message={getErrorMessage(list.error)} onRetry={list.refetch} /> : emptyState;

@@ -19,6 +19,7 @@ import {
   SCOPES,
   type PermissionChange,
 } from '@/lib/security/permissions';
+import { findProcess } from '@/lib/snapshots/lookups';
 import { getRoleName } from '@/lib/snapshots/names';
 
 type PermissionControlsProps = {
@@ -74,12 +75,14 @@ export function PermissionControls({ processId, permission, onChange, caption, i
             }
           />
         ))}
-        <SwitchRow
-          title={t('permissions.act')}
-          value={access.act}
-          isDisabled={areRightsDisabled}
-          onChange={(act) => changeRights({ act })}
-        />
+        {!findProcess(snapshot, processId)?.isLookupTable && (
+          <SwitchRow
+            title={t('permissions.act')}
+            value={access.act}
+            isDisabled={areRightsDisabled}
+            onChange={(act) => changeRights({ act })}
+          />
+        )}
         <SwitchRow title={t('permissions.admin')} value={access.admin} isDisabled={isDisabled} onChange={changeAdmin} />
         {access.admin ? (
           <ListRow icon="visibility" title={t('permissions.adminsSeeEveryField')} />

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ConditionEditor } from '@/components/conditions/condition-editor';
 import { SelectField } from '@/components/ui/inputs/select-field';
+import { MoreOptions } from '@/components/ui/more-options';
 import { ActionChips } from '@/components/workflows/action-chips';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import { FormSheet } from '@/components/workflows/form-sheet';
+import { LinkRuleEditor } from '@/components/workflows/transitions/link-rule-editor';
 import { useConditionEditor } from '@/hooks/conditions/use-condition-editor';
 import type { Step } from '@/lib/api/generated';
 import { haveSameTrigger, listStepOptions, type EditableTransition } from '@/lib/workflows/definition';
@@ -24,6 +26,7 @@ export function TransitionSheet({ step, transition }: { step: Step; transition: 
   const action = useController({ control, name: 'action' }).field;
   const target = useController({ control, name: 'toStepId' }).field;
   const defaultTarget = useController({ control, name: 'defaultStepId' }).field;
+  const linkRule = useController({ control, name: 'linkedRecord' }).field;
 
   const trigger = { fromStepId: step.id, action: action.value };
   const otherTransitions = (transition ? removeTransition(definition, transition) : definition).transitions;
@@ -35,7 +38,7 @@ export function TransitionSheet({ step, transition }: { step: Step; transition: 
   async function saveTransition() {
     const condition = await conditionEditor.submitCondition();
     if (!condition) return;
-    const next = { ...trigger, ...condition, toStepId: target.value };
+    const next = { ...trigger, ...condition, toStepId: target.value, linkedRecord: linkRule.value ?? undefined };
     let result = transition ? replaceTransition(definition, transition, next) : addTransition(definition, next);
     if (needsDefault && defaultStepId) result = addTransition(result, { ...trigger, toStepId: defaultStepId });
     workflow.editDefinition(result);
@@ -75,6 +78,9 @@ export function TransitionSheet({ step, transition }: { step: Step; transition: 
           onClear={() => defaultTarget.onChange('')}
         />
       )}
+      <MoreOptions isInitiallyExpanded={linkRule.value !== null}>
+        <LinkRuleEditor value={linkRule.value} onChange={linkRule.onChange} />
+      </MoreOptions>
     </FormSheet>
   );
 }

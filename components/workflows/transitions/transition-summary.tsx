@@ -6,6 +6,8 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import { useDescribeCondition } from '@/hooks/conditions/use-describe-condition';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { findProcess } from '@/lib/snapshots/lookups';
 import type { Action } from '@/lib/workflows/actions';
 import { getStepName, haveSameTrigger, type EditableTransition } from '@/lib/workflows/definition';
 
@@ -14,6 +16,11 @@ const ACTION_TONES = { approve: 'success', reject: 'danger', complete: 'info' } 
 export function ActionBadge({ action }: { action: Action }) {
   const { t } = useTranslation('records');
   return <Badge tone={ACTION_TONES[action]} label={t(`actions.${action}`)} className="shrink-0" />;
+}
+
+function LinkBadge({ processId }: { processId: string }) {
+  const { t } = useTranslation('lists');
+  return <Badge icon="add" label={findProcess(useSnapshot(), processId)?.name ?? t('link.unknownTarget')} />;
 }
 
 /** The action, the condition as a sentence, and the target step. */
@@ -34,6 +41,7 @@ export function TransitionSummary({ transition }: { transition: EditableTransiti
             {describeCondition(transition) || t('transitions.default')}
           </Text>
         )}
+        {transition.linkedRecord && <LinkBadge processId={transition.linkedRecord.processId} />}
       </View>
       <View className="max-w-[45%] flex-row items-center gap-1">
         <Icon name="arrow-forward" size={15} tone="muted" />

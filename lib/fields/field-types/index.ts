@@ -5,6 +5,7 @@ import { dateHandler } from '@/lib/fields/field-types/date';
 import { numberHandler } from '@/lib/fields/field-types/number';
 import { photoHandler } from '@/lib/fields/field-types/photo';
 import { qrValueHandler } from '@/lib/fields/field-types/qr-value';
+import { referenceHandler } from '@/lib/fields/field-types/reference';
 import { signatureHandler } from '@/lib/fields/field-types/signature';
 import { createTableHandler } from '@/lib/fields/field-types/table';
 import { textHandler } from '@/lib/fields/field-types/text';
@@ -28,4 +29,5 @@ export const FIELD_HANDLERS: Record<FieldType, FieldHandler> = {
   table: createTableHandler(COLUMN_HANDLERS),
   signature: signatureHandler,
   user: userHandler,
+  reference: referenceHandler,
 };

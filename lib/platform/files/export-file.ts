@@ -1,3 +1,5 @@
+import type { PaperSize } from '@/lib/platform/files/paper-size';
+
 const MAX_FILE_STEM_LENGTH = 60;
 const FALLBACK_FILE_STEM = 'Formlane';
 
@@ -5,7 +7,7 @@ const FALLBACK_FILE_STEM = 'Formlane';
 export type ExportFile = { name: string; mimeType: string; bytes: ArrayBuffer };
 
 /** `margin` is in points and repeats the `@page` margin of the document, which iOS ignores. */
-export type PrintOptions = { margin?: number };
+export type PrintOptions = { margin?: number; paperSize?: PaperSize };
 
 /** Turns a user's `title` into a name that every file system accepts and that contains no path. */
 export function buildFileName(title: string, extension: string): string {

@@ -1,4 +1,7 @@
-/** Opens the browser's print dialog, which also saves a PDF. expo-print would print the app instead of `html`. */
+/**
+ * Opens the browser's print dialog, which also saves a PDF. expo-print would print the app instead of `html`.
+ * A browser takes the paper size from the document's `@page` rule.
+ */
 export async function printHtml(html: string, title: string): Promise<void> {
   const frame = document.createElement('iframe');
   frame.title = title;

@@ -3,6 +3,7 @@ import { groupBy, uniq } from 'es-toolkit';
 import { listAdministeredProcesses } from '@/lib/access/process-access';
 import type { FieldDef, RecordFilter, RecordSort, WorkspaceSnapshot } from '@/lib/api/generated';
 import { i18n } from '@/lib/i18n/i18n';
+import { findFilteredTable, getDefaultSort } from '@/lib/lookup-tables/entries';
 import { findProcess, getFormFields } from '@/lib/snapshots/lookups';
 
 /** One choice of a picker, and the properties of the filter or the sort that it stands for. */
@@ -28,6 +29,7 @@ export function listProcessOptions(snapshot: WorkspaceSnapshot): FilterOption[] 
 export function listStepOptions(snapshot: WorkspaceSnapshot, { processIds }: RecordFilter): FilterOption[] {
   const steps = snapshot.workflowVersions
     .filter((version) => !processIds?.length || processIds.includes(version.processId))
+    .filter((version) => !findProcess(snapshot, version.processId)?.isLookupTable)
     .flatMap((version) => version.steps);
   return Object.entries(groupBy(steps, (step) => step.name)).map(([label, namedSteps]) => ({
     label,
@@ -59,7 +61,9 @@ export function listSortOptions(snapshot: WorkspaceSnapshot, { processIds }: Rec
     { label: i18n.t('records:sorts.recentlyUpdated'), selection: { by: 'updatedAt', direction: 'desc' } },
     { label: i18n.t('records:sorts.newest'), selection: { by: 'createdAt', direction: 'desc' } },
     { label: i18n.t('records:sorts.oldest'), selection: { by: 'createdAt', direction: 'asc' } },
-    { label: i18n.t('records:sorts.dueFirst'), selection: { by: 'dueAt', direction: 'asc' } },
+    findFilteredTable(snapshot, { processIds })
+      ? { label: i18n.t('lists:sortByTitle'), selection: getDefaultSort(snapshot, { processIds }) }
+      : { label: i18n.t('records:sorts.dueFirst'), selection: { by: 'dueAt', direction: 'asc' } },
     ...fieldOptions,
   ];
 }

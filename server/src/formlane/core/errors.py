@@ -62,6 +62,7 @@ class ErrorCode(StrEnum):
     RECORD_NOT_EDITABLE = auto()
     RECORD_TOO_LARGE = auto()
     USER_NOT_MEMBER = auto()
+    REFERENCE_UNAVAILABLE = auto()
 
     # Dashboard
     TOO_MANY_WIDGETS = auto()

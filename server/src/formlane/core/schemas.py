@@ -1,8 +1,9 @@
 """Marshmallow base classes and the fields that several features share."""
 
 from typing import Any
+from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
 
-from marshmallow import Schema, fields, validate
+from marshmallow import Schema, ValidationError, fields, validate
 
 from formlane.core.errors import ErrorCode
 
@@ -13,6 +14,13 @@ MAX_POSTGRES_INTEGER = 2**31 - 1
 def convert_to_camel_case(name: str) -> str:
     first_word, *other_words = name.split("_")
     return first_word + "".join(word.title() for word in other_words)
+
+
+def validate_time_zone(name: str) -> None:
+    try:
+        ZoneInfo(name)
+    except (ZoneInfoNotFoundError, ValueError, OSError) as error:
+        raise ValidationError("Must be an IANA time zone, such as Europe/Berlin.") from error
 
 
 class BaseSchema(Schema):

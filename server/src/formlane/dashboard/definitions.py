@@ -13,12 +13,31 @@ class WidgetType(StrEnum):
     BAR = "bar"
     MY_TASKS = "myTasks"
     STEP_TIME = "stepTime"
+    COVERAGE = "coverage"
 
 
 class GroupBy(StrEnum):
     STEP = "step"
     STATUS = "status"
     PROCESS = "process"
+
+
+class CoveragePeriod(StrEnum):
+    DAY = "day"
+    WEEK = "week"
+    MONTH = "month"
+    QUARTER = "quarter"
+    YEAR = "year"
+
+
+@dataclass(frozen=True)
+class Coverage:
+    """A record of a lookup table is covered if a record of `process_id` from the current period refers to it."""
+
+    process_id: UUID
+    period: CoveragePeriod
+    # Periods begin at midnight in this zone, so that every viewer gets the same period.
+    time_zone: str
 
 
 @dataclass(frozen=True)
@@ -32,6 +51,7 @@ class WidgetDefinition:
     record_filter: RecordFilter = field(default_factory=RecordFilter)
     group_by: GroupBy | None = None
     group_by_field: str | None = None
+    coverage: Coverage | None = None
 
 
 @dataclass(frozen=True)
@@ -54,3 +74,5 @@ class WidgetResult:
     records: list[RecordData] = field(default_factory=list)
     groups: list[RecordGroup] = field(default_factory=list)
     has_more_groups: bool = False
+    # For coverage, whose `count` has only the records that are not covered.
+    total_count: int | None = None

@@ -54,6 +54,9 @@ def add_details(member: Member, definition: WidgetDefinition, result: WidgetResu
             return add_groups(result, group_records(member, definition, record_filter))
         case WidgetType.STEP_TIME:
             return add_groups(result, groups.measure_step_times(member, record_filter))
+        case WidgetType.COVERAGE:
+            (total_count,) = count_records(member, [replace(record_filter, unreferenced_by=None)])
+            return replace(result, total_count=total_count)
 
 
 def compute_results(member: Member, definitions: Sequence[WidgetDefinition]) -> list[WidgetResult]:

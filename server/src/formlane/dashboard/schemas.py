@@ -2,14 +2,24 @@ from typing import Any
 
 from marshmallow import EXCLUDE, ValidationError, fields, post_load, validate, validates_schema
 
-from formlane.core.schemas import BaseSchema, NameField, ResponseSchema
-from formlane.dashboard.definitions import GroupBy, WidgetDefinition, WidgetType
+from formlane.core.schemas import BaseSchema, NameField, ResponseSchema, validate_time_zone
+from formlane.dashboard.definitions import Coverage, CoveragePeriod, GroupBy, WidgetDefinition, WidgetType
 from formlane.forms.schemas import FieldKeyField
 from formlane.records.queries.schemas import RecordFilterSchema
 from formlane.records.schemas import ProcessRecordSchema
 
 MAX_ORDER = 1_000_000
 MAX_ORDERED_ID_COUNT = 200
+
+
+class CoverageSchema(BaseSchema):
+    process_id = fields.UUID(required=True, metadata={"description": "The process whose records refer to the table."})
+    period = fields.Enum(CoveragePeriod, by_value=fields.String, required=True)
+    time_zone = fields.String(required=True, validate=validate_time_zone)
+
+    @post_load
+    def build_coverage(self, data: dict[str, Any], **_kwargs: Any) -> Coverage:
+        return Coverage(**data)
 
 
 class WidgetInputSchema(BaseSchema):
@@ -24,6 +34,7 @@ class WidgetInputSchema(BaseSchema):
     record_filter = fields.Nested(RecordFilterSchema, data_key="filter")
     group_by = fields.Enum(GroupBy, by_value=fields.String, allow_none=True)
     group_by_field = FieldKeyField(allow_none=True, metadata={"description": "An alternative to `groupBy`."})
+    coverage = fields.Nested(CoverageSchema, allow_none=True)
     order = fields.Integer(
         strict=True, validate=validate.Range(0, MAX_ORDER), metadata={"description": "A new widget defaults to last."}
     )
@@ -40,6 +51,13 @@ class WidgetInputSchema(BaseSchema):
         # A filter holds one field value, and each bar needs it for its own.
         if "record_filter" in data and data["record_filter"].field_value:
             raise ValidationError("Cannot be combined with `filter.fieldValue`.", "groupByField")
+
+    @validates_schema
+    def check_coverage(self, data: dict[str, Any], **_kwargs: Any) -> None:
+        if bool(data.get("coverage")) != (data["type"] == WidgetType.COVERAGE):
+            raise ValidationError("Must be set for a coverage widget, and for no other type.", "coverage")
+        if "record_filter" in data and data["record_filter"].unreferenced_by:
+            raise ValidationError("Must not have `unreferencedBy`, which is derived from `coverage`.", "filter")
 
     @post_load
     def build_definition(self, data: dict[str, Any], **_kwargs: Any) -> dict[str, Any]:
@@ -62,6 +80,7 @@ class WidgetSchema(ResponseSchema):
     record_filter = fields.Nested(RecordFilterSchema, data_key="filter", attribute="definition.record_filter")
     group_by = fields.Enum(GroupBy, by_value=fields.String, allow_none=True, attribute="definition.group_by")
     group_by_field = fields.String(allow_none=True, attribute="definition.group_by_field")
+    coverage = fields.Nested(CoverageSchema, allow_none=True, attribute="definition.coverage")
 
 
 class RecordCountSchema(ResponseSchema):
@@ -78,6 +97,7 @@ class WidgetResultSchema(RecordCountSchema):
     records = fields.List(fields.Nested(ProcessRecordSchema))
     groups = fields.List(fields.Nested(RecordGroupSchema))
     has_more_groups = fields.Boolean()
+    total_count = fields.Integer(allow_none=True, metadata={"description": "For coverage: `count` plus those covered."})
 
 
 class DashboardItemSchema(ResponseSchema):

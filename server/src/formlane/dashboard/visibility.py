@@ -9,8 +9,10 @@ from formlane.access.guards import build_unavailable_error
 from formlane.access.predicates import build_visible_process_predicate
 from formlane.access.rules import Member, ProcessAccess, Scope
 from formlane.core.database import db
+from formlane.core.request_parsing import build_field_error
 from formlane.dashboard.definitions import WidgetDefinition
 from formlane.dashboard.filters import build_widget_filter
+from formlane.forms.definitions import FieldDef
 from formlane.processes.models import Process
 from formlane.records.queries.definitions import RecordFilter
 from formlane.records.queries.visible_fields import list_visible_fields, require_visible_field
@@ -41,6 +43,8 @@ def check_references(member: Member, definition: WidgetDefinition) -> None:
         get_role(member.workspace_id, role_id)
     for parameter_name, key in get_field_keys_by_parameter(definition).items():
         require_visible_field(member, record_filter.process_ids, key, parameter_name)
+    if not WidgetVisibility(member).can_compute_coverage(definition):
+        raise build_field_error({"coverage.processId": ["Must be a process with a reference field to `processId`."]})
 
 
 def can_match_filter(access: ProcessAccess, record_filter: RecordFilter) -> bool:
@@ -60,12 +64,30 @@ class WidgetVisibility:
         return load_visible_process_ids(self.member)
 
     @cached_property
+    def visible_fields(self) -> list[tuple[UUID, FieldDef]]:
+        return list_visible_fields(self.member, [])
+
+    @cached_property
     def process_field_keys(self) -> set[tuple[UUID, str]]:
-        return {(process_id, field.key) for process_id, field in list_visible_fields(self.member, [])}
+        return {(process_id, field.key) for process_id, field in self.visible_fields}
+
+    def can_compute_coverage(self, definition: WidgetDefinition) -> bool:
+        """A member who reads only their own inspections would see those of their colleagues as missing."""
+        coverage = definition.coverage
+        if coverage is None:
+            return True
+        table_ids = {
+            field.lookup_table_id
+            for process_id, field in self.visible_fields
+            if process_id == coverage.process_id and field.lookup_table_id
+        }
+        return definition.process_id in table_ids and self.member.get_access(coverage.process_id).read == Scope.ALL
 
     def is_visible(self, definition: WidgetDefinition) -> bool:
         if self.member.is_admin:
             return True
+        if not self.can_compute_coverage(definition):
+            return False
         record_filter = build_widget_filter(definition)
         keys = get_field_keys_by_parameter(definition).values()
         return self.process_ids.issuperset(record_filter.process_ids) and any(

@@ -1,18 +1,9 @@
-from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
+from marshmallow import fields
 
-from marshmallow import ValidationError, fields
-
-from formlane.core.schemas import BaseSchema
+from formlane.core.schemas import BaseSchema, validate_time_zone
 from formlane.exports.writers import FileFormat
 from formlane.records.queries.definitions import RecordFilter, RecordSort
 from formlane.records.queries.schemas import RecordFilterSchema, RecordSortSchema
-
-
-def validate_time_zone(name: str) -> None:
-    try:
-        ZoneInfo(name)
-    except (ZoneInfoNotFoundError, ValueError, OSError) as error:
-        raise ValidationError("Must be an IANA time zone, such as Europe/Berlin.") from error
 
 
 class RecordExportSchema(BaseSchema):

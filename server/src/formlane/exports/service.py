@@ -18,6 +18,8 @@ from formlane.exports.labels import LABELS_BY_LANGUAGE, ExportLabels
 from formlane.exports.writers import ExportCell
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.field_types import format_value
+from formlane.forms.models import FormVersion
+from formlane.lookup_tables.titles import load_reference_titles
 from formlane.processes.models import Process
 from formlane.records.definitions import HistoryAction, RecordData
 from formlane.records.models import Record
@@ -68,6 +70,7 @@ class RecordTable:
         self.columns = load_columns(member, record_filter)
         self.names_by_user_id = load_user_names(member, self.labels)
         self.get_process = cache(partial(db.session.get_one, Process))
+        self.get_form_version = cache(partial(db.session.get_one, FormVersion))
         self.get_workflow_version = cache(partial(db.session.get_one, WorkflowVersion))
 
     def build_headers(self) -> list[str]:
@@ -80,24 +83,27 @@ class RecordTable:
             .order_by(*build_order(sort_value, sort))
             .execution_options(yield_per=FETCH_SIZE)
         )
-        for row in db.session.execute(statement):
-            record = RecordData(*row)
-            field_cells = [self.build_field_cell(column, record) for column in self.columns]
-            yield [record.record_number, *field_cells, *self.build_summary_cells(record)]
+        for rows in db.session.execute(statement).partitions():
+            records = [RecordData(*row) for row in rows]
+            forms = [(self.get_form_version(record.form_version_id).fields, record.values) for record in records]
+            names_by_id = self.names_by_user_id | load_reference_titles(self.member, forms, self.language)
+            for record in records:
+                field_cells = [self.build_field_cell(column, record, names_by_id) for column in self.columns]
+                yield [record.record_number, *field_cells, *self.build_summary_cells(record)]
 
-    def build_field_cell(self, column: FieldColumn, record: RecordData) -> ExportCell:
+    def build_field_cell(self, column: FieldColumn, record: RecordData, names_by_id: dict[str, str]) -> ExportCell:
         field = column.field_by_form_version_id.get(record.form_version_id)
         if field is None or field.key not in record.values:
             return None
-        return self.convert_value(field, record.values[field.key])
+        return self.convert_value(field, record.values[field.key], names_by_id)
 
-    def convert_value(self, field: FieldDef, value: Any) -> ExportCell:
+    def convert_value(self, field: FieldDef, value: Any, names_by_id: dict[str, str]) -> ExportCell:
         """Numbers and dates keep their type, so that a spreadsheet can sum and sort them."""
         if isinstance(value, int | float) and not isinstance(value, bool):
             return value
         if field.type == FieldType.DATE:
             return date.fromisoformat(value)
-        return format_value(field, value, self.language, self.names_by_user_id)
+        return format_value(field, value, self.language, names_by_id)
 
     def build_summary_cells(self, record: RecordData) -> list[ExportCell]:
         approver_ids = dict.fromkeys(entry.user_id for entry in record.history if entry.action == HistoryAction.APPROVE)

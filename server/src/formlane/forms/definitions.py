@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Any
+from uuid import UUID
 
 from formlane.expressions.definitions import Expression, Operator
 from formlane.expressions.parser import parse_expression
@@ -23,6 +24,7 @@ class FieldType(StrEnum):
     QR_VALUE = "qrValue"
     SIGNATURE = "signature"
     USER = "user"
+    REFERENCE = "reference"
     TABLE = "table"
 
 
@@ -86,6 +88,8 @@ class FieldDef:
     # Choice
     options: list[str] | None = None
     multiple: bool = False
+    # Reference
+    lookup_table_id: UUID | None = None
 
     @property
     def visibility_expression(self) -> Expression | None:

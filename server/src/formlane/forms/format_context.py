@@ -24,4 +24,5 @@ CONVENTIONS_BY_LANGUAGE = {
 @dataclass(frozen=True)
 class FormatContext:
     conventions: LocaleConventions
-    names_by_user_id: Mapping[str, str]
+    # The names of users, and the titles of the referenced records that the reader may read.
+    names_by_id: Mapping[str, str]

@@ -91,6 +91,7 @@ class ColumnDefSchema(BaseSchema):
 
 
 class FieldDefSchema(ColumnDefSchema):
+    lookup_table_id = fields.UUID(allow_none=True)
     section = NameField(max_length=200, allow_none=True)
     visibility_condition = NameField(max_length=MAX_EXPRESSION_LENGTH, allow_none=True)
     visibility_expression = fields.Nested(ExpressionSchema, allow_none=True)

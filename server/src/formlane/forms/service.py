@@ -12,6 +12,7 @@ from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.models import FormVersion
 from formlane.forms.validation import validate_definitions
 from formlane.live.events import LiveEvent, publish_workspace_event
+from formlane.lookup_tables.references import check_lookup_table_ids
 from formlane.processes.models import Process
 from formlane.security.derived_fields import update_derived_hidden_keys
 from formlane.security.grants import get_hidden_role_ids, set_hidden_fields
@@ -98,6 +99,7 @@ def save_form(
 ) -> FormVersion:
     hidden_role_ids = hidden_role_ids_by_field_key or {}
     check_form(field_definitions, title_field_key, hidden_role_ids)
+    check_lookup_table_ids(process.workspace_id, field_definitions)
     check_published_types(process, field_definitions)
     check_workflow_dependencies(process, field_definitions)
     form_version = create_form_version(member, process, field_definitions, title_field_key)

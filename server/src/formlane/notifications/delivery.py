@@ -15,10 +15,11 @@ from formlane.access.rules import Member, can_read_record
 from formlane.core.database import db
 from formlane.core.models import get_table
 from formlane.forms.models import FormVersion
+from formlane.forms.titles import list_title_keys
 from formlane.live.events import LiveEvent, publish_user_event
 from formlane.notifications.definitions import Recipient
 from formlane.notifications.models import Notification, NotificationRule
-from formlane.notifications.rendering import list_title_keys, select_template_values
+from formlane.notifications.rendering import select_template_values
 from formlane.outbox.models import EventType, OutboxEvent
 from formlane.records.models import Record
 from formlane.workflows.models import WorkflowVersion

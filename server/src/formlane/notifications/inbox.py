@@ -16,6 +16,7 @@ from formlane.core.database import db
 from formlane.core.languages import Language
 from formlane.forms.models import FormVersion
 from formlane.live.events import LiveEvent, publish_user_event
+from formlane.lookup_tables.titles import load_reference_titles
 from formlane.members.models import Membership
 from formlane.notifications.models import Notification
 from formlane.notifications.rendering import TemplateContext, render_template
@@ -66,7 +67,7 @@ def load_names_by_user_id(members: Sequence[Member]) -> dict[str, str]:
 
 
 def render_item(
-    row: Row[*tuple[Any, ...]], member: Member, language: Language, names_by_user_id: Mapping[str, str]
+    row: Row[*tuple[Any, ...]], member: Member, language: Language, names_by_id: Mapping[str, str]
 ) -> InboxItem:
     notification, form = row.Notification, row.FormVersion
     hidden_keys = member.get_access(notification.process_id).hidden_field_keys
@@ -80,7 +81,7 @@ def render_item(
         submitter_id=row.submitter_id,
         actor_id=notification.actor_id,
         action=notification.action,
-        names_by_user_id=names_by_user_id,
+        names_by_id=names_by_id,
         template_language=notification.language,
         reader_language=language,
     )
@@ -103,9 +104,13 @@ def load_inbox_page(
     rows = db.session.execute(statement).all()
 
     member_by_workspace_id = {member.workspace_id: member for member in members}
-    names_by_user_id = load_names_by_user_id(members) if rows else {}
+    names_by_id = load_names_by_user_id(members) if rows else {}
+    for member in members:
+        member_rows = [row for row in rows if row.Notification.workspace_id == member.workspace_id]
+        forms = [(row.FormVersion.fields, row.Notification.values) for row in member_rows]
+        names_by_id |= load_reference_titles(member, forms, language)
     items = [
-        render_item(row, member_by_workspace_id[row.Notification.workspace_id], language, names_by_user_id)
+        render_item(row, member_by_workspace_id[row.Notification.workspace_id], language, names_by_id)
         for row in rows[:limit]
     ]
     next_cursor = None

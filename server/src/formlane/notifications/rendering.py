@@ -5,8 +5,9 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from formlane.forms.definitions import FieldDef, FieldType, FieldValues
+from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import format_value
+from formlane.forms.titles import find_title
 from formlane.workflows.definitions import Action
 
 PLACEHOLDER_PATTERN = re.compile(r"\{([a-z0-9_.]+)\}")
@@ -32,15 +33,9 @@ class TemplateContext:
     submitter_id: UUID
     actor_id: UUID | None
     action: Action | None
-    names_by_user_id: Mapping[str, str]
+    names_by_id: Mapping[str, str]
     template_language: str
     reader_language: str
-
-
-def list_title_keys(fields: Sequence[FieldDef], title_field_key: str | None) -> list[str]:
-    """Return the keys that can supply the record's title, in order of preference."""
-    text_keys = [field.key for field in fields if field.type == FieldType.TEXT]
-    return [title_field_key, *text_keys] if title_field_key else text_keys
 
 
 def truncate_value(value: object) -> object:
@@ -57,22 +52,16 @@ def select_template_values(template: str, values: FieldValues, title_keys: Seque
     return {key: truncate_value(value) for key, value in values.items() if key in keys}
 
 
-def get_title(context: TemplateContext, text_by_key: Mapping[str, str]) -> str:
-    for key in list_title_keys(context.visible_fields, context.title_field_key):
-        if text := text_by_key.get(key, "").strip():
-            return text.splitlines()[0]
-    return context.process_name
-
-
 def render_template(template: str, context: TemplateContext) -> str:
     """An unknown, blank or hidden placeholder renders as empty."""
-    names = context.names_by_user_id
+    names = context.names_by_id
     text_by_key = {
         field.key: format_value(field, context.values.get(field.key), context.reader_language, names)
         for field in context.visible_fields
     }
+    title = find_title(context.visible_fields, context.title_field_key, text_by_key)
     text_by_placeholder = text_by_key | {
-        TITLE_PLACEHOLDER: get_title(context, text_by_key),
+        TITLE_PLACEHOLDER: title or context.process_name,
         "record.number": context.record_number,
         "record.process": context.process_name,
         "record.step": context.step_name,

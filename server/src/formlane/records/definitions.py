@@ -76,6 +76,7 @@ class RecordData:
     has_approval: bool = False
     locked_field_keys: list[str] = field(default_factory=list)
     changed_after_approval_keys: list[str] = field(default_factory=list)
+    source_record_id: UUID | None = None
     revision: int = 0
     sequence_number: int = 0
     deleted: bool = False

@@ -35,6 +35,9 @@ class Record(Base):
         Index(None, "submitter_id", "updated_at", "id"),
         Index("ix_records_deleted", "workspace_id", "updated_at", "id", postgresql_where=text("deleted")),
         Index("ix_records_due", "due_at", "id", postgresql_where=text("due_at IS NOT NULL")),
+        Index(
+            None, "source_record_id", "process_id", unique=True, postgresql_where=text("source_record_id IS NOT NULL")
+        ),
         build_gin_index("assignee_ids"),
         build_gin_index("all_assignee_ids"),
         build_gin_index("values", "jsonb_path_ops"),
@@ -48,6 +51,8 @@ class Record(Base):
     workflow_version_id: Mapped[UUID]
     record_number: Mapped[str]
     submitter_id: Mapped[UUID]
+    # The record whose transition created this one.
+    source_record_id: Mapped[UUID | None]
     # A blank value has no key.
     values: Mapped[dict[str, Any]]
     # One line of normalized text for each item of `search_keys`.

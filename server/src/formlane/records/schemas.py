@@ -72,6 +72,7 @@ class ProcessRecordSchema(AttributeSchema):
     workflow_version_id = fields.UUID()
     record_number = fields.String()
     submitter_id = fields.UUID()
+    source_record_id = fields.UUID(allow_none=True, metadata={"description": "The record whose transition created it."})
     values = fields.Dict(keys=fields.String())
     status = fields.Enum(RecordStatus, by_value=fields.String)
     current_step_id = fields.String()

@@ -32,6 +32,20 @@ class Step:
 
 
 @dataclass(frozen=True)
+class FieldCopy:
+    source_key: str
+    target_key: str
+
+
+@dataclass(frozen=True)
+class LinkRule:
+    """Creates a record in `process_id`, at most once for each source record."""
+
+    process_id: UUID
+    field_copies: tuple[FieldCopy, ...] = ()
+
+
+@dataclass(frozen=True)
 class Transition:
     """A transition without a `condition` is the default transition of its step and action."""
 
@@ -39,6 +53,7 @@ class Transition:
     action: Action
     to_step_id: str
     condition: str | None = None
+    linked_record: LinkRule | None = None
 
 
 class WorkflowGraph(Protocol):

@@ -7,6 +7,7 @@ from formlane.core.api import Blueprint
 from formlane.expressions.parser import try_parse_expression
 from formlane.expressions.schemas import CheckConditionSchema, ConditionCheckSchema
 from formlane.expressions.type_checking import validate_expression
+from formlane.linked_records.validation import check_link_targets
 from formlane.processes.locks import lock_process
 from formlane.workflows import service
 from formlane.workflows.draft_schemas import PublishWorkflowSchema, SaveWorkflowSchema, WorkflowDraftSchema
@@ -39,8 +40,9 @@ def get_workflow(process_id: UUID) -> service.DraftReport:
 @blueprint.response(200, WorkflowDraftSchema)
 def save_workflow(body: dict[str, Any], process_id: UUID) -> service.DraftReport:
     """Save the draft, which may be invalid, and get its validation issues."""
-    _, process = require_process_admin(process_id)
+    member, process = require_process_admin(process_id)
     lock_process(process)
+    check_link_targets(member, service.get_draft(process), body["definition"])
     service.save_draft(process, body["base_revision"], body["definition"])
     return service.build_draft_report(process)
 
@@ -55,6 +57,7 @@ def publish_workflow(body: dict[str, Any], process_id: UUID) -> WorkflowVersion:
     if "form_version_id" in body:
         service.check_form_version(process, body["form_version_id"])
     if "definition" in body:
+        check_link_targets(member, service.get_draft(process), body["definition"])
         service.save_draft(process, body["base_revision"], body["definition"])
     elif "base_revision" in body:
         service.check_base_revision(service.get_draft(process), body["base_revision"])

@@ -8,6 +8,7 @@ from formlane.core.schemas import BaseSchema, NameField, ResponseSchema
 from formlane.expressions.definitions import get_referenced_keys
 from formlane.expressions.parser import MAX_EXPRESSION_LENGTH, parse_expression
 from formlane.expressions.schemas import ExpressionIssueSchema, ExpressionSchema
+from formlane.linked_records.schemas import LinkRuleSchema
 from formlane.workflows.definitions import Action, Step, Transition
 from formlane.workflows.issues import IssueCode, Severity
 from formlane.workflows.models import WorkflowVersion
@@ -34,6 +35,7 @@ class TransitionSchema(BaseSchema):
     action = fields.Enum(Action, by_value=fields.String, required=True)
     to_step_id = NameField(required=True)
     condition = fields.String(allow_none=True, validate=validate.Length(max=MAX_EXPRESSION_LENGTH))
+    linked_record = fields.Nested(LinkRuleSchema, allow_none=True)
 
     @post_load
     def build_transition(self, data: dict[str, Any], **_kwargs: Any) -> Transition:

@@ -15,6 +15,7 @@ from formlane.expressions.definitions import Expression
 from formlane.expressions.parser import try_parse_expression
 from formlane.forms.definitions import FieldDef
 from formlane.forms.service import find_current_form_version
+from formlane.linked_records.validation import validate_link_rules
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.members.models import Membership, MembershipStatus
 from formlane.processes.models import Process, ProcessStatus
@@ -61,9 +62,11 @@ def count_members_by_role(workspace_id: UUID) -> dict[UUID, int]:
 
 
 def validate_draft(process: Process, draft: Workflow) -> list[ValidationIssue]:
+    fields = get_current_fields(process)
     if process.is_lookup_table:
-        return [] if get_current_fields(process) else [ValidationIssue(IssueCode.EMPTY_FORM)]
-    return validate_workflow(draft, get_current_fields(process), count_members_by_role(process.workspace_id))
+        return [] if fields else [ValidationIssue(IssueCode.EMPTY_FORM)]
+    issues = validate_workflow(draft, fields, count_members_by_role(process.workspace_id))
+    return issues + validate_link_rules(process, draft, fields)
 
 
 def get_valid_draft(process: Process) -> Workflow:

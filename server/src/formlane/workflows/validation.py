@@ -1,5 +1,6 @@
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
+from typing import TypeVar
 from uuid import UUID
 
 from formlane.forms.definitions import FieldDef
@@ -8,6 +9,8 @@ from formlane.workflows.definitions import Step, WorkflowGraph
 from formlane.workflows.issues import IssueCode, ValidationIssue
 
 MAX_STEP_COUNT = 50
+
+NodeId = TypeVar("NodeId")
 
 
 def validate_workflow(
@@ -84,7 +87,7 @@ def validate_reachability(workflow: WorkflowGraph) -> Iterator[ValidationIssue]:
             yield ValidationIssue(IssueCode.NO_PATH_TO_TERMINAL_STEP, step.id)
 
 
-def find_reachable_ids(initial_ids: set[str], edges: Iterable[tuple[str, str]]) -> set[str]:
+def find_reachable_ids(initial_ids: set[NodeId], edges: Iterable[tuple[NodeId, NodeId]]) -> set[NodeId]:
     successor_ids_by_id = defaultdict(set)
     for from_id, to_id in edges:
         successor_ids_by_id[from_id].add(to_id)

@@ -12,6 +12,7 @@ from formlane.forms.field_types.date import DateHandler
 from formlane.forms.field_types.number import NumberHandler
 from formlane.forms.field_types.photo import PhotoHandler
 from formlane.forms.field_types.qr_value import QrValueHandler
+from formlane.forms.field_types.reference import ReferenceHandler
 from formlane.forms.field_types.signature import SignatureHandler
 from formlane.forms.field_types.table import TableHandler
 from formlane.forms.field_types.text import TextHandler
@@ -33,6 +34,7 @@ HANDLERS_BY_TYPE: Mapping[FieldType, FieldHandler] = {
     FieldType.TABLE: TableHandler(COLUMN_HANDLERS_BY_TYPE),
     FieldType.SIGNATURE: SignatureHandler(),
     FieldType.USER: UserHandler(),
+    FieldType.REFERENCE: ReferenceHandler(),
 }
 
 
@@ -50,8 +52,8 @@ def merge_value(field: FieldDef, base: Any, local: Any, remote: Any) -> MergeRes
     return HANDLERS_BY_TYPE[field.type].merge_value(field, base, local, remote)
 
 
-def format_value(field: FieldDef, value: Any, language: str, names_by_user_id: Mapping[str, str]) -> str:
-    context = FormatContext(CONVENTIONS_BY_LANGUAGE[language], names_by_user_id)
+def format_value(field: FieldDef, value: Any, language: str, names_by_id: Mapping[str, str]) -> str:
+    context = FormatContext(CONVENTIONS_BY_LANGUAGE[language], names_by_id)
     return "" if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].format_value(field, value, context)
 
 
@@ -66,3 +68,7 @@ def get_attachment_ids(field: FieldDef, value: Any) -> list[UUID]:
 
 def get_user_ids(field: FieldDef, value: Any) -> list[UUID]:
     return [] if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].get_user_ids(value)
+
+
+def get_record_ids(field: FieldDef, value: Any) -> list[UUID]:
+    return [] if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].get_record_ids(value)

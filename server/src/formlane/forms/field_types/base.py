@@ -76,3 +76,6 @@ class FieldHandler(ABC):
 
     def get_user_ids(self, value: Any) -> list[UUID]:
         return []
+
+    def get_record_ids(self, value: Any) -> list[UUID]:
+        return []

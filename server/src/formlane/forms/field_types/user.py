@@ -16,7 +16,7 @@ class UserHandler(FieldHandler):
         return None if is_canonical_uuid(value) else ValueIssue(field.key, ValueIssueCode.INVALID_TYPE)
 
     def format_value(self, field: FieldDef, value: str, context: FormatContext) -> str:
-        return context.names_by_user_id.get(value, "")
+        return context.names_by_id.get(value, "")
 
     def get_user_ids(self, value: str) -> list[UUID]:
         return [UUID(value)]

@@ -301,6 +301,7 @@ def upgrade() -> None:
                 "record_not_editable",
                 "record_too_large",
                 "user_not_member",
+                "reference_unavailable",
                 "too_many_widgets",
                 name="errorcode",
                 native_enum=False,
@@ -494,6 +495,7 @@ def upgrade() -> None:
         sa.Column("workflow_version_id", sa.Uuid(), nullable=False),
         sa.Column("record_number", sa.Text(), nullable=False),
         sa.Column("submitter_id", sa.Uuid(), nullable=False),
+        sa.Column("source_record_id", sa.Uuid(), nullable=True),
         sa.Column("values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("search_keys", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -561,6 +563,13 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.create_index(
+        op.f("ix_records_source_record_id_process_id"),
+        "records",
+        ["source_record_id", "process_id"],
+        unique=True,
+        postgresql_where=sa.text("source_record_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_records_submitter_id_updated_at_id"), "records", ["submitter_id", "updated_at", "id"], unique=False
@@ -757,6 +766,11 @@ def downgrade() -> None:
         postgresql_with={"gin_pending_list_limit": 512},
     )
     op.drop_index(op.f("ix_records_submitter_id_updated_at_id"), table_name="records")
+    op.drop_index(
+        op.f("ix_records_source_record_id_process_id"),
+        table_name="records",
+        postgresql_where=sa.text("source_record_id IS NOT NULL"),
+    )
     op.drop_index(
         op.f("ix_records_search_text"),
         table_name="records",

@@ -19,6 +19,14 @@ class FieldValueFilter:
 
 
 @dataclass(frozen=True)
+class ReferrerFilter:
+    """The readable records of one process, as holders of references."""
+
+    process_id: UUID
+    created_from: datetime
+
+
+@dataclass(frozen=True)
 class RecordFilter:
     """A record must meet every criterion. None, False and an empty list select everything, except for `deleted`."""
 
@@ -38,11 +46,14 @@ class RecordFilter:
     record_number: str | None = None
     qr_value: str | None = None
     field_value: FieldValueFilter | None = None
+    # The records that hold this record in a visible reference field, or that one of its transitions created.
+    related_record_id: UUID | None = None
+    unreferenced_by: ReferrerFilter | None = None
 
     @property
     def includes_listed_records(self) -> bool:
         """Records of lookup tables would outnumber the others, so a general list omits them."""
-        lookups = (self.search_text, self.record_number, self.qr_value)
+        lookups = (self.search_text, self.record_number, self.qr_value, self.related_record_id)
         return any((self.process_ids, self.statuses, self.deleted, *lookups))
 
 

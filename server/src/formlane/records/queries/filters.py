@@ -19,6 +19,7 @@ from formlane.core.clock import get_current_time
 from formlane.forms.definitions import FieldType
 from formlane.records.models import Record
 from formlane.records.queries.definitions import FieldValueFilter, RecordFilter
+from formlane.records.queries.relations import build_related_predicate, build_unreferenced_predicate
 from formlane.records.queries.visible_fields import list_visible_fields, require_visible_field
 from formlane.search.normalization import normalize_text
 from formlane.search.predicates import build_search_predicate
@@ -75,6 +76,10 @@ def build_value_predicates(member: Member, record_filter: RecordFilter) -> Itera
         yield build_qr_value_predicate(member, record_filter.process_ids, record_filter.qr_value)
     if record_filter.field_value:
         yield build_field_value_predicate(member, record_filter.process_ids, record_filter.field_value)
+    if record_filter.related_record_id:
+        yield build_related_predicate(member, record_filter.related_record_id)
+    if record_filter.unreferenced_by:
+        yield build_unreferenced_predicate(member, record_filter.unreferenced_by)
 
 
 def build_unassigned_predicate(member: Member) -> Predicate:

@@ -4,7 +4,14 @@ from marshmallow import ValidationError, fields, post_dump, post_load, validate
 
 from formlane.core.schemas import BaseSchema, ResponseSchema
 from formlane.forms.schemas import FieldKeyField
-from formlane.records.queries.definitions import FieldValueFilter, RecordFilter, RecordSort, SortDirection, SortKey
+from formlane.records.queries.definitions import (
+    FieldValueFilter,
+    RecordFilter,
+    RecordSort,
+    ReferrerFilter,
+    SortDirection,
+    SortKey,
+)
 from formlane.records.schemas import ProcessRecordSchema
 from formlane.workflows.definitions import RecordStatus
 
@@ -32,6 +39,15 @@ class FieldValueFilterSchema(BaseSchema):
         return FieldValueFilter(**data)
 
 
+class ReferrerFilterSchema(BaseSchema):
+    process_id = fields.UUID(required=True)
+    created_from = fields.AwareDateTime(required=True)
+
+    @post_load
+    def build_filter(self, data: dict[str, Any], **_kwargs: Any) -> ReferrerFilter:
+        return ReferrerFilter(**data)
+
+
 class RecordFilterSchema(BaseSchema):
     process_ids = build_list_field(fields.UUID())
     step_ids = build_list_field(fields.String())
@@ -49,6 +65,11 @@ class RecordFilterSchema(BaseSchema):
     record_number = fields.String(allow_none=True, metadata={"description": "A whole record number, in any case."})
     qr_value = fields.String(allow_none=True, metadata={"description": "The exact value of any visible QR field."})
     field_value = fields.Nested(FieldValueFilterSchema, allow_none=True)
+    related_record_id = fields.UUID(
+        allow_none=True,
+        metadata={"description": "Records that refer to this record, or that one of its transitions created."},
+    )
+    unreferenced_by = fields.Nested(ReferrerFilterSchema, allow_none=True)
 
     @post_load
     def build_filter(self, data: dict[str, Any], **_kwargs: Any) -> RecordFilter:

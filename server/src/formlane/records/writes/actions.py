@@ -7,6 +7,7 @@ from uuid import UUID
 from formlane.access.rules import Member, can_act_on_record, is_assignee
 from formlane.core.errors import ErrorCode, ForbiddenError, ValidationError
 from formlane.forms.definitions import FieldValues
+from formlane.linked_records.service import create_linked_record
 from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
 from formlane.records.writes.batch import Author, RecordBatch, open_record_batch
 from formlane.records.writes.conflicts import check_seen_values, check_step_entry
@@ -70,7 +71,10 @@ def act_on_record(batch: RecordBatch, author: Author, record_id: UUID, request: 
     if not is_assignee(member, record):
         entry.on_behalf_of_id = next(iter(record.assignee_ids), None)
     follow_transition(record, workflow, selection.transition, selection.read_field_keys, entry.at)
-    return batch.add_revision(record, entry)
+    batch.add_revision(record, entry)
+    if selection.transition.linked_record:
+        create_linked_record(batch, member, record, selection.transition.linked_record)
+    return record
 
 
 def move_records(

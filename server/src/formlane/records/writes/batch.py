@@ -20,6 +20,7 @@ from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.notifications.tasks import drain_outbox
 from formlane.outbox.service import EVENT_TYPES_BY_HISTORY_ACTION, build_event_row
 from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
+from formlane.records.models import Record
 from formlane.records.queries.loading import load_records_by_id
 from formlane.records.writes import storage
 from formlane.workspaces.models import ChangeCounter
@@ -55,6 +56,7 @@ class RecordBatch:
         self._stored_record_ids = set(self.record_by_id)
         self._history_entries: list[HistoryEntryData] = []
         self._outbox_events: list[storage.TableRow] = []
+        self._referenced_record_by_id: dict[UUID, Record | None] = {}
         self._uploads_by_user_id: dict[UUID, Collection[Attachment]] = {}
 
     @cached_property
@@ -67,6 +69,14 @@ class RecordBatch:
 
     def get_fields(self, record: RecordData) -> list[FieldDef]:
         return self.definitions.form_version_by_id[record.form_version_id].fields
+
+    def find_referenced_record(self, record_id: UUID) -> RecordData | Record | None:
+        """Checks no access and no workspace."""
+        if record := self.record_by_id.get(record_id):
+            return record
+        if record_id not in self._referenced_record_by_id:
+            self._referenced_record_by_id[record_id] = db.session.get(Record, record_id)
+        return self._referenced_record_by_id[record_id]
 
     def find_readable_record(self, member: Member, record_id: UUID) -> RecordData | None:
         record = self.record_by_id.get(record_id)

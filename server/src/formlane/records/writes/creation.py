@@ -38,6 +38,7 @@ class Submission:
     values: FieldValues
     # When a device queued the record. None means now.
     queued_at: datetime | None = None
+    source_record_id: UUID | None = None
 
 
 def get_definitions(
@@ -110,6 +111,7 @@ def create_record(batch: RecordBatch, author: Author, submission: Submission) ->
         workflow_version_id=workflow_version.id,
         record_number=f"{process.record_number_prefix}-{process.record_counter + 1}",
         submitter_id=author.member.user_id,
+        source_record_id=submission.source_record_id,
         values={},
         current_step_id=workflow_version.start_step_id,
         step_entered_at=created_at,

@@ -9,11 +9,12 @@ from formlane.attachments.service import link_attachments
 from formlane.core.errors import ErrorCode, ForbiddenError, PayloadTooLargeError, ValidationError
 from formlane.core.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef, FieldValues
-from formlane.forms.field_types import get_attachment_ids, get_user_ids
+from formlane.forms.field_types import get_attachment_ids, get_record_ids, get_user_ids
 from formlane.forms.issues import ValueIssue
 from formlane.forms.rules.evaluation import FormState, evaluate_form
 from formlane.forms.rules.redaction import redact_field, redact_form
 from formlane.forms.validation import validate_entered_values, validate_state, validate_values
+from formlane.lookup_tables.references import can_reference_record
 from formlane.records.definitions import RecordData, ValueChange
 from formlane.records.writes.batch import RecordBatch
 from formlane.records.writes.conflicts import ChangeConflictError, build_edit_conflict
@@ -54,7 +55,7 @@ def check_values_size(values: FieldValues) -> None:
 
 
 def resolve_references(batch: RecordBatch, member: Member, record: RecordData, new_values: FieldValues) -> None:
-    """Check the users and link the attachments that `new_values` name. Nothing may fail after the links are made."""
+    """Check the users and records that `new_values` name, and link their attachments. Nothing may fail after that."""
     fields = [field for field in batch.get_fields(record) if field.key in new_values]
     for field in fields:
         for user_id in get_user_ids(field, new_values[field.key]):
@@ -62,6 +63,13 @@ def resolve_references(batch: RecordBatch, member: Member, record: RecordData, n
                 raise ValidationError(
                     f"values.{field.key}: user_id={user_id} is not an active member of the workspace",
                     ErrorCode.USER_NOT_MEMBER,
+                    {"fieldKeys": [field.key]},
+                )
+        for record_id in get_record_ids(field, new_values[field.key]):
+            if not can_reference_record(member, field, batch.find_referenced_record(record_id)):
+                raise ValidationError(
+                    f"values.{field.key}: record_id={record_id} is not a readable record of the field's lookup table",
+                    ErrorCode.REFERENCE_UNAVAILABLE,
                     {"fieldKeys": [field.key]},
                 )
     if any(get_attachment_ids(field, new_values[field.key]) for field in fields):

@@ -1,0 +1,1 @@
+"""Records that a transition creates in another process, such as a repair after a failed inspection."""

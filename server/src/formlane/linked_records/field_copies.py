@@ -1,0 +1,61 @@
+"""Decides which values may be copied. Publish refuses the other copies, and a running workflow skips them."""
+
+from collections.abc import Iterator, Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from formlane.access.members import build_process_access
+from formlane.access.rules import NO_ACCESS, ProcessAccess, Scope
+from formlane.core.database import db
+from formlane.forms.definitions import FieldDef, FieldType
+from formlane.security.models import Permission, Role
+from formlane.workflows.definitions import FieldCopy, LinkRule
+from formlane.workflows.issues import IssueCode
+
+# An attachment belongs to one record, and a table can hold attachments.
+UNCOPYABLE_FIELD_TYPES = {FieldType.PHOTO, FieldType.SIGNATURE, FieldType.TABLE}
+MATCHING_ATTRIBUTE_NAMES = ("type", "multiple", "unit", "currency", "lookup_table_id")
+
+
+def can_copy_field(source: FieldDef, target: FieldDef) -> bool:
+    """lib/linked-records/ repeats this rule for the editor, checked by the same test vectors."""
+    return (
+        source.type not in UNCOPYABLE_FIELD_TYPES
+        and target.calculation is None
+        and all(getattr(source, name) == getattr(target, name) for name in MATCHING_ATTRIBUTE_NAMES)
+        and set(source.options or []) <= set(target.options or [])
+    )
+
+
+def load_access_by_role_id(process_id: UUID) -> dict[UUID, ProcessAccess]:
+    statement = select(Permission).join(Role).where(Permission.process_id == process_id, ~Role.is_admin)
+    return {permission.role_id: build_process_access(permission) for permission in db.session.scalars(statement)}
+
+
+def find_revealing_copies(source_process_id: UUID, rule: LinkRule) -> Iterator[FieldCopy]:
+    """Yield each copy whose target is visible to a role that its source is hidden from."""
+    source_access_by_role_id = load_access_by_role_id(source_process_id)
+    restricted_keys = {key for access in source_access_by_role_id.values() for key in access.hidden_field_keys}
+    for role_id, target_access in load_access_by_role_id(rule.process_id).items():
+        if target_access.read == Scope.NONE:
+            continue
+        source_access = source_access_by_role_id.get(role_id, NO_ACCESS)
+        # A role without access would start with every restricted field hidden if it were granted some.
+        hidden_keys = source_access.hidden_field_keys if source_access.is_granted else restricted_keys
+        for field_copy in rule.field_copies:
+            if field_copy.source_key in hidden_keys and field_copy.target_key not in target_access.hidden_field_keys:
+                yield field_copy
+
+
+def find_copy_issues(
+    source_process_id: UUID, rule: LinkRule, source_fields: Sequence[FieldDef], target_fields: Sequence[FieldDef]
+) -> dict[FieldCopy, IssueCode]:
+    source_by_key = {field.key: field for field in source_fields}
+    target_by_key = {field.key: field for field in target_fields}
+    code_by_copy = dict.fromkeys(find_revealing_copies(source_process_id, rule), IssueCode.HIDDEN_FIELD_COPY)
+    for field_copy in rule.field_copies:
+        source, target = source_by_key.get(field_copy.source_key), target_by_key.get(field_copy.target_key)
+        if not (source and target and can_copy_field(source, target)):
+            code_by_copy[field_copy] = IssueCode.INCOMPATIBLE_FIELD_COPY
+    return code_by_copy

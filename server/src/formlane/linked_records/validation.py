@@ -1,0 +1,64 @@
+"""Checks the link rules of a draft workflow against the other processes of its workspace."""
+
+from collections.abc import Iterator, Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from formlane.access.guards import build_unavailable_error
+from formlane.access.rules import Member
+from formlane.core.database import db
+from formlane.forms.definitions import FieldDef
+from formlane.forms.models import FormVersion
+from formlane.linked_records.field_copies import find_copy_issues
+from formlane.processes.models import Process, ProcessStatus
+from formlane.workflows.definitions import LinkRule, WorkflowGraph
+from formlane.workflows.issues import IssueCode, IssueParameters, ValidationIssue
+from formlane.workflows.models import WorkflowVersion
+from formlane.workflows.validation import find_reachable_ids
+
+
+def get_link_rules(workflow: WorkflowGraph) -> set[LinkRule]:
+    return {transition.linked_record for transition in workflow.transitions if transition.linked_record}
+
+
+def check_link_targets(member: Member, saved_draft: WorkflowGraph, new_draft: WorkflowGraph) -> None:
+    """A rule writes to its target without anyone's permission, so only an admin of the target adds or changes one."""
+    for rule in get_link_rules(new_draft) - get_link_rules(saved_draft):
+        target = db.session.get(Process, rule.process_id)
+        if target is None or target.workspace_id != member.workspace_id or not member.get_access(target.id).admin:
+            raise build_unavailable_error("Process", rule.process_id)
+
+
+def load_published_links(workspace_id: UUID) -> list[tuple[UUID, UUID]]:
+    """Return `(source process id, target process id)` for each rule of a current workflow version."""
+    statement = (
+        select(WorkflowVersion)
+        .join(Process, Process.current_workflow_version_id == WorkflowVersion.id)
+        .where(Process.workspace_id == workspace_id)
+    )
+    versions = db.session.scalars(statement)
+    return [(version.process_id, rule.process_id) for version in versions for rule in get_link_rules(version)]
+
+
+def validate_rule(
+    process: Process, fields: Sequence[FieldDef], rule: LinkRule
+) -> Iterator[tuple[IssueCode, IssueParameters]]:
+    target = db.session.get_one(Process, rule.process_id)
+    if process.id in find_reachable_ids({target.id}, load_published_links(process.workspace_id)):
+        yield IssueCode.LINK_CYCLE, {}
+    elif target.status != ProcessStatus.PUBLISHED:
+        yield IssueCode.UNAVAILABLE_LINK_TARGET, {}
+    else:
+        target_fields = db.session.get_one(FormVersion, target.current_form_version_id).fields
+        for field_copy, code in find_copy_issues(process.id, rule, fields, target_fields).items():
+            yield code, {"field_key": field_copy.source_key}
+
+
+def validate_link_rules(process: Process, workflow: WorkflowGraph, fields: Sequence[FieldDef]) -> list[ValidationIssue]:
+    return [
+        ValidationIssue(code, transition.from_step_id, index, parameters)
+        for index, transition in enumerate(workflow.transitions)
+        if transition.linked_record
+        for code, parameters in validate_rule(process, fields, transition.linked_record)
+    ]

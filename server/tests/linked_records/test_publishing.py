@@ -1,0 +1,102 @@
+import json
+from pathlib import Path
+
+import pytest
+
+from formlane.forms.schemas import FieldDefSchema
+from formlane.linked_records.field_copies import can_copy_field
+
+COPY_VECTORS = json.loads((Path(__file__).parents[3] / "test-vectors" / "field-copies.json").read_text())
+
+
+def put_link_rule(actor, source, target, **source_key_by_target_key):
+    """Give the first transition of the draft of `source` a rule."""
+    draft = actor.client.get(f"/api/workflows/{source.id}").json
+    copies = [{"sourceKey": key, "targetKey": target_key} for target_key, key in source_key_by_target_key.items()]
+    draft["transitions"][0]["linkedRecord"] = {"processId": target.id, "fieldCopies": copies}
+    body = {key: draft[key] for key in ("startStepId", "steps", "transitions")}
+    return actor.client.put(f"/api/workflows/{source.id}", json=body | {"baseRevision": draft["revision"]})
+
+
+def publish_workflow(site, process):
+    """Return the codes of the issues that refuse it."""
+    response = site.owner.client.post(f"/api/workflows/{process.id}/publish", json={"permissions": []})
+    return [] if response.status_code == 200 else [issue["code"] for issue in response.json["details"]["issues"]]
+
+
+def test_valid_rule_is_published(site):
+    assert put_link_rule(site.owner, site.inspections, site.repairs, fault="notes").status_code == 200
+    assert publish_workflow(site, site.inspections) == []
+
+
+def test_copy_of_a_field_hidden_from_a_reader_of_the_target_is_refused(site):
+    site.save_permission(site.technician.role, site.inspections, read="all", hiddenFieldKeys=["notes"])
+
+    assert publish_workflow(site, site.inspections) == ["hiddenFieldCopy"]
+
+
+def test_copy_of_a_restricted_field_to_a_role_without_source_access_is_refused(factory, workspace, site):
+    site.save_permission(factory.create_role(workspace), site.inspections, read="all", hiddenFieldKeys=["notes"])
+
+    assert publish_workflow(site, site.inspections) == ["hiddenFieldCopy"]
+
+
+def test_copy_between_two_hidden_fields_is_published(site):
+    site.save_permission(site.technician.role, site.inspections, read="all", hiddenFieldKeys=["notes"])
+    site.save_permission(site.technician.role, site.repairs, read="all", hiddenFieldKeys=["fault"])
+
+    assert publish_workflow(site, site.inspections) == []
+
+
+@pytest.mark.parametrize("copies", [{"cost": "notes"}, {"fault": "unknown"}, {"unknown": "notes"}])
+def test_incompatible_copy_is_refused(site, copies):
+    put_link_rule(site.owner, site.inspections, site.repairs, **copies)
+
+    assert publish_workflow(site, site.inspections) == ["incompatibleFieldCopy"]
+
+
+def test_link_to_the_same_process_is_refused(site):
+    put_link_rule(site.owner, site.repairs, site.repairs)
+
+    assert publish_workflow(site, site.repairs) == ["linkCycle"]
+
+
+def test_cycle_through_another_process_is_refused(site):
+    put_link_rule(site.owner, site.repairs, site.inspections)
+
+    assert publish_workflow(site, site.repairs) == ["linkCycle"]
+
+
+def test_archived_target_is_refused(site):
+    site.owner.client.post(f"/api/processes/{site.repairs.id}/archive")
+
+    assert publish_workflow(site, site.inspections) == ["unavailableLinkTarget"]
+
+
+def test_target_in_another_workspace_is_refused(factory, site):
+    foreign_process = factory.create_process(factory.create_workspace())
+
+    assert put_link_rule(site.owner, site.inspections, foreign_process).status_code == 403
+
+
+def test_admin_of_only_the_source_cannot_change_a_rule(site):
+    site.save_permission(site.inspector.role, site.inspections, admin=True)
+
+    assert put_link_rule(site.inspector, site.inspections, site.repairs).status_code == 403
+
+
+def test_admin_of_only_the_source_can_keep_a_rule(site):
+    site.save_permission(site.inspector.role, site.inspections, admin=True)
+
+    assert (
+        put_link_rule(site.inspector, site.inspections, site.repairs, asset="asset", fault="notes").status_code == 200
+    )
+
+
+@pytest.mark.parametrize("vector", COPY_VECTORS, ids=lambda vector: vector["name"])
+def test_field_compatibility_matches_the_vectors(vector):
+    source, target = (
+        FieldDefSchema().load({"key": "a", "label": "A", **vector[side]}) for side in ("source", "target")
+    )
+
+    assert can_copy_field(source, target) is vector["expected"]
