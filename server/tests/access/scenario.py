@@ -3,7 +3,7 @@
 from functools import cached_property
 
 from formlane.access.rules import Scope
-from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.definitions import Calculation, CalculationOperator, FieldDef, FieldType
 from formlane.workflows.definitions import Action, Transition
 from tests.access.request_case import Level
 from tests.support.factory import EXPENSE_FIELDS, EXPENSE_TRANSITIONS, build_expense_steps
@@ -13,15 +13,25 @@ from tests.support.records import submit_record, update_record
 # The hidden field has the sentinel in its key, label, default, current value and previous value, and in a condition.
 SENTINEL = "ZEBRA"
 HIDDEN_KEY = "zebra_note"
+HIDDEN_CONDITION = f'{HIDDEN_KEY} CONTAINS "{SENTINEL}"'
 FIELDS = [
     # As the first text field, it is also the record's title for those who see it.
     FieldDef(HIDDEN_KEY, f"{SENTINEL} label", FieldType.TEXT, default_value=f"{SENTINEL} default"),
     *EXPENSE_FIELDS,
     FieldDef("receipt", "Receipt", FieldType.PHOTO, order=2),
     FieldDef("traveller", "Traveller", FieldType.USER, order=3),
+    FieldDef("remark", "Remark", FieldType.TEXT, order=4, visibility_condition=HIDDEN_CONDITION),
+    FieldDef(
+        "zebra_total",
+        f"{SENTINEL} total",
+        FieldType.NUMBER,
+        order=5,
+        visibility_condition=HIDDEN_CONDITION,
+        calculation=Calculation(CalculationOperator.ADD, ["amount", 1]),
+    ),
 ]
 TRANSITIONS = [
-    Transition("manager", Action.APPROVE, "director", f'{HIDDEN_KEY} CONTAINS "{SENTINEL}"'),
+    Transition("manager", Action.APPROVE, "director", HIDDEN_CONDITION),
     *EXPENSE_TRANSITIONS,
 ]
 
@@ -64,7 +74,9 @@ class Scenario:
     @cached_property
     def participant(self):
         rights = {"create": True, "read": Scope.ALL, "edit": Scope.ALL, "act": True}
-        self.factory.create_permission(self.role, self.process, hidden_field_keys=[HIDDEN_KEY], **rights)
+        self.factory.create_permission(
+            self.role, self.process, hidden_field_keys=[HIDDEN_KEY], derived_hidden_keys=["zebra_total"], **rights
+        )
         return self.factory.create_member(self.workspace, self.role)
 
     @cached_property

@@ -84,8 +84,9 @@ class TableHandler(FieldHandler):
             column.key: handler.merge_value(column, *(cells.get(column.key) for cells in (base or {}, local, remote)))
             for handler, column in columns
         }
-        merged_cells = {key: result.value for key, result in results.items() if result.value is not None}
-        return MergeResult(merged_cells, any(result.has_conflict for result in results.values()))
+        merged_cells = {key: result.value for key, result in results.items()}
+        filled_cells = {column.key: cell for _, column, cell in self.list_filled_cells(field, merged_cells)}
+        return MergeResult(filled_cells, any(result.has_conflict for result in results.values()))
 
     def merge_value(self, field: FieldDef, base: Any, local: Any, remote: Any) -> MergeResult:
         """Merge by row id, then by cell. New local rows follow the remote ones."""
