@@ -21,6 +21,7 @@ def main() -> None:
     settings = load_dev_settings()
     create_database_if_missing(settings)
     connect_to_redis(settings).close()
+    settings.attachment_directory.mkdir(parents=True, exist_ok=True)
     app = create_dev_app()
     with app.app_context():
         upgrade()

@@ -61,3 +61,4 @@ def reset_storage(settings: Settings) -> None:
         for key in client.scan_iter(f"{settings.redis_key_prefix}:*"):
             client.delete(key)
     shutil.rmtree(settings.attachment_directory, ignore_errors=True)
+    settings.attachment_directory.mkdir(parents=True)

@@ -14,7 +14,8 @@ export function applyChangeResult(entry: QueueEntry, result: ChangeResult): Queu
       return entry;
     case 'conflict': {
       const { conflict = null, record } = result;
-      const conflictRevision = record && conflict?.reason === 'valuesChanged' ? record.revision : null;
+      const isBaseOutdated = conflict?.reason === 'valuesChanged' || conflict?.reason === 'revisionLost';
+      const conflictRevision = record && isBaseOutdated ? record.revision : null;
       return { ...entry, attempts, status: 'conflict', conflict, conflictRevision, lastError: null };
     }
     case 'failed': {

@@ -25,7 +25,7 @@ export type QueueEntry = {
   lastError: ChangeError | null;
   /** Null for a conflict that was reported without details. */
   conflict: ChangeConflict | null;
-  /** The revision of the record whose changed values `conflict` lists. Null if it lists none. */
+  /** The revision on which a repeated action is based. Null if `conflict` is not about the record's values. */
   conflictRevision: number | null;
   /** Copies that keep the entry readable after the member loses access to the workspace or to a field. */
   labels: { processName: string; recordNumber: string; fields: FieldDef[]; members: MemberProfile[] };

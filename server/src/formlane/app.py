@@ -5,9 +5,9 @@ from flask import Flask
 from formlane.accounts import routes as account_routes
 from formlane.accounts.authentication import init_authentication
 from formlane.attachments import routes as attachment_routes
-from formlane.attachments.tasks import delete_unlinked_attachments
 from formlane.core.api import init_api
 from formlane.core.database import init_database
+from formlane.core.logs import init_request_logging
 from formlane.core.rate_limits import init_rate_limits
 from formlane.core.response_headers import init_response_headers
 from formlane.core.settings import Settings
@@ -17,10 +17,12 @@ from formlane.exports import routes as export_routes
 from formlane.forms import routes as form_routes
 from formlane.health import routes as health_routes
 from formlane.imports import routes as import_routes
-from formlane.imports.tasks import delete_expired_imports, resume_stalled_imports
+from formlane.imports.tasks import resume_stalled_imports
 from formlane.live.sockets import AsyncMode, init_sockets
 from formlane.mail.mailer import Mailer
 from formlane.mail.tasks import send_pending_emails
+from formlane.maintenance.restore import finish_restore
+from formlane.maintenance.tasks import delete_expired_rows, delete_unused_files
 from formlane.members import routes as member_routes
 from formlane.notifications import routes as notification_routes
 from formlane.notifications.tasks import drain_outbox, notify_overdue_records
@@ -61,9 +63,9 @@ INTERVAL_SECONDS_BY_TASK_NAME: dict[str, float] = {
     drain_outbox.name: 10,
     notify_overdue_records.name: 30,
     send_pending_emails.name: 15,
-    delete_unlinked_attachments.name: 3600,
     resume_stalled_imports.name: 30,
-    delete_expired_imports.name: 3600,
+    delete_expired_rows.name: 3600,
+    delete_unused_files.name: 6 * 3600,
 }
 
 
@@ -71,6 +73,8 @@ def create_app(settings: Settings, mailer: Mailer, async_mode: AsyncMode = "thre
     app = Flask("formlane", static_folder=None)
     app.extensions["settings"] = settings
     app.extensions["mailer"] = mailer
+    app.cli.add_command(finish_restore)
+    init_request_logging(app)
     init_database(app, settings)
     init_authentication(app, settings)
     init_rate_limits(app, settings)

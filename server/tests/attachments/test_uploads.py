@@ -4,9 +4,9 @@ import pytest
 import time_machine
 from PIL import ExifTags, Image
 
-from formlane.attachments.tasks import delete_unlinked_attachments
 from formlane.core.clock import get_current_time
 from formlane.forms.definitions import FieldDef, FieldType
+from formlane.maintenance.tasks import delete_unused_files
 from tests.support.images import (
     build_photo,
     encode_test_image,
@@ -26,7 +26,7 @@ def upload_and_download(actor, content, suffix=""):
 
 def run_cleanup_after(day_count):
     with time_machine.travel(get_current_time() + timedelta(days=day_count)):
-        delete_unlinked_attachments.delay()
+        delete_unused_files.delay()
 
 
 def test_photo_is_rotated_according_to_its_orientation_tag(owner):

@@ -7,6 +7,7 @@ import time_machine
 from formlane.core.clock import get_current_time
 from formlane.forms.definitions import Calculation, CalculationOperator, FieldDef, FieldType
 from formlane.imports import chunks, tasks
+from formlane.maintenance.tasks import IMPORT_UPLOAD_RETENTION, delete_expired_rows
 from formlane.members.models import MembershipStatus
 from formlane.outbox.service import claim_events
 from tests.support.records import query_records, submit_record
@@ -238,8 +239,8 @@ def test_abandoned_upload_expires_before_a_result(owner, team):
     abandoned_id = upload_file(owner, FIVE_EXPENSES)
     finished_id = import_file(owner, FIVE_EXPENSES, team.process)["id"]
 
-    with travel_ahead(tasks.UPLOAD_RETENTION + timedelta(hours=1)):
-        tasks.delete_expired_imports()
+    with travel_ahead(IMPORT_UPLOAD_RETENTION + timedelta(hours=1)):
+        delete_expired_rows()
 
     assert get_import(owner, abandoned_id)["code"] == "forbidden"
     assert get_import(owner, finished_id)["status"] == "completed"

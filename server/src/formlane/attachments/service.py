@@ -1,24 +1,21 @@
 from collections.abc import Sequence
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from formlane.access.guards import build_unavailable_error
 from formlane.access.rules import Member
 from formlane.attachments.images import decode_image, encode_image
 from formlane.attachments.models import Attachment
-from formlane.attachments.storage import ImageVariant, delete_files, write_file
-from formlane.core.clock import get_current_time
-from formlane.core.database import db, run_after_commit
+from formlane.attachments.storage import ImageVariant, write_file
+from formlane.core.database import db
 from formlane.core.errors import ErrorCode, ValidationError
 from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import get_attachment_ids
 
 MAX_EDGE_LENGTH = 2560
 THUMBNAIL_EDGE_LENGTH = 480
-UNLINKED_RETENTION = timedelta(days=7)
 
 
 def is_uploader(member: Member, attachment: Attachment) -> bool:
@@ -92,11 +89,3 @@ def link_attachments(member: Member, record_id: UUID, fields: Sequence[FieldDef]
     for attachment, field_key in field_keys_by_attachment.items():
         attachment.record_id = record_id
         attachment.field_key = field_key
-
-
-def delete_unlinked_attachments() -> None:
-    """A device whose change arrives after UNLINKED_RETENTION receives `attachment_missing` and uploads again."""
-    is_expired = Attachment.created_at < get_current_time() - UNLINKED_RETENTION
-    statement = delete(Attachment).where(Attachment.record_id.is_(None), is_expired).returning(Attachment)
-    for attachment in db.session.scalars(statement):
-        run_after_commit(delete_files, attachment)

@@ -1,13 +1,17 @@
 """The database session. Services flush; the request or the task commits once."""
 
+import select
 from collections.abc import Callable, Hashable
 from pathlib import Path
+from typing import Any
 
 import msgspec
+import psycopg
 from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import make_url
+from sqlalchemy.exc import DisconnectionError
 
 from formlane.core.models import Base
 from formlane.core.settings import Settings
@@ -40,12 +44,25 @@ def commit_successful_request(response: Response) -> Response:
     return response
 
 
+def check_pooled_connection(connection: psycopg.Connection[Any], *_pool_entries: Any) -> None:
+    """Make the pool replace a connection that PostgreSQL has closed, without the round trip of `pool_pre_ping`.
+
+    An idle connection has nothing to read unless the server has sent its final error or closed the socket.
+    """
+    poller = select.poll()
+    poller.register(connection.fileno(), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("PostgreSQL has closed the pooled connection")
+
+
 def init_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = make_url(settings.database_url).set(drivername="postgresql+psycopg")
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "json_serializer": msgspec.json.encode,
         "json_deserializer": msgspec.json.decode,
-        "connect_args": {"options": "-c timezone=UTC"},
+        # Without the timeouts (seconds and milliseconds), an unreachable host blocks a thread for minutes.
+        "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 10, "tcp_user_timeout": 30_000},
+        "pool_events": [(check_pooled_connection, "checkout")],
         # Statement parameters hold field values, which must stay out of the logs.
         "hide_parameters": True,
     }

@@ -12,6 +12,7 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     PAYLOAD_TOO_LARGE = auto()
     RATE_LIMITED = auto()
+    SERVICE_UNAVAILABLE = auto()
     UNAUTHORIZED = auto()
     VALIDATION_FAILED = auto()
     VERSION_CONFLICT = auto()
@@ -109,3 +110,8 @@ class PayloadTooLargeError(ApiError):
 class ValidationError(ApiError):
     status_code = 422
     default_code = ErrorCode.VALIDATION_FAILED
+
+
+class ServiceUnavailableError(ApiError):
+    status_code = 503
+    default_code = ErrorCode.SERVICE_UNAVAILABLE

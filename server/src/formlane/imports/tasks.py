@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import delete, or_, select
+from sqlalchemy import select
 
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
@@ -13,8 +13,6 @@ from formlane.imports.models import ImportJob, ImportStatus
 
 STALL_TIMEOUT = timedelta(seconds=30)
 MAX_RETRY_COUNT = 5
-UPLOAD_RETENTION = timedelta(days=1)
-RESULT_RETENTION = timedelta(days=30)
 
 
 @shared_task
@@ -36,12 +34,3 @@ def resume_stalled_imports() -> None:
             job.error_code = ErrorCode.INTERNAL_ERROR
         else:
             enqueue_after_commit(run_import, str(job.id))
-
-
-@shared_task
-def delete_expired_imports() -> None:
-    current_time = get_current_time()
-    is_abandoned = ImportJob.started_at.is_(None) & (ImportJob.created_at < current_time - UPLOAD_RETENTION)
-    db.session.execute(
-        delete(ImportJob).where(or_(is_abandoned, ImportJob.updated_at < current_time - RESULT_RETENTION))
-    )

@@ -1,3 +1,3 @@
 from tests.access.request_case import Level, RequestCase
 
-CASES = [RequestCase("checkHealth", Level.ANONYMOUS)]
+CASES = [RequestCase("checkHealth", Level.ANONYMOUS), RequestCase("checkReadiness", Level.ANONYMOUS)]

@@ -11,6 +11,9 @@ from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import merge_value
 from formlane.records.definitions import HistoryEntryData, RecordData
 
+# After the restore of a backup, an open record's revision continues at the next multiple of this number.
+REVISION_BLOCK_SIZE = 100_000
+
 
 class ConflictReason(StrEnum):
     # Both sides edited the same field.
@@ -19,6 +22,7 @@ class ConflictReason(StrEnum):
     VALUES_CHANGED = "valuesChanged"
     STEP_CHANGED = "stepChanged"
     STEP_REENTERED = "stepReentered"
+    REVISION_LOST = "revisionLost"
 
 
 @dataclass(frozen=True)
@@ -86,8 +90,19 @@ def build_edit_conflict(
     return replace(conflict, fields=field_conflicts)
 
 
+def is_lost_revision(record: RecordData, revision: int) -> bool:
+    """Whether `revision` was written before the restore of a backup that does not contain it."""
+    block_index, offset = divmod(revision, REVISION_BLOCK_SIZE)
+    is_before_restore = block_index < record.revision // REVISION_BLOCK_SIZE
+    # The first number of a block has no history entry: it is 0, or the revision that a restore assigned.
+    return is_before_restore and offset > 0 and all(entry.revision != revision for entry in record.history)
+
+
 def check_seen_values(record: RecordData, base_revision: int, user_id: UUID, hidden_keys: Set[str]) -> None:
     """Raise ChangeConflictError if a user other than `user_id` changed a visible field after `base_revision`."""
+    if is_lost_revision(record, base_revision):
+        last_entry = record.history[-1]
+        raise ChangeConflictError(ChangeConflict(ConflictReason.REVISION_LOST, [], last_entry.user_id, last_entry.at))
     seen_values: FieldValues = {}
     for entry in record.history:
         if entry.revision > base_revision and entry.user_id != user_id:
