@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { DesignerScreen } from '@/components/designer/designer-screen';
 import { FormDesigner, type FormDesignerProps } from '@/components/designer/form-designer';
-import { QueryContent } from '@/components/security/query-content';
+import { QueryContent } from '@/components/ui/feedback/query-content';
 import { createFormDesignQuery } from '@/hooks/designer/form-design-query';
 
 export function FormTab(props: Omit<FormDesignerProps, 'design'>) {

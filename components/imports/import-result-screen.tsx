@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ImportReport } from '@/components/imports/import-report';
-import { QueryContent } from '@/components/security/query-content';
 import { Button } from '@/components/ui/button';
+import { QueryContent } from '@/components/ui/feedback/query-content';
 import { Screen } from '@/components/ui/layout/screen';
 import { useImportJob, useImportStart } from '@/hooks/imports/use-import-queries';
 import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';

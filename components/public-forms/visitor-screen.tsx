@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VisitorForm } from '@/components/public-forms/visitor-form';
-import { QueryContent } from '@/components/security/query-content';
 import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { QueryContent } from '@/components/ui/feedback/query-content';
 import { Screen } from '@/components/ui/layout/screen';
 import { Logo } from '@/components/ui/logo';
 import { usePublicForm } from '@/hooks/public-forms/use-public-form';

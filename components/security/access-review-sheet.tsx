@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccessReviewList } from '@/components/security/permissions/access-review-list';
-import { QueryContent } from '@/components/security/query-content';
 import { Button } from '@/components/ui/button';
+import { QueryContent } from '@/components/ui/feedback/query-content';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useAccessReview } from '@/hooks/security/use-security-queries';
 import type { RolePermission } from '@/lib/api/generated';

@@ -2,7 +2,7 @@ import { useContext, useState } from 'react';
 
 import { DesignerContext } from '@/components/designer/designer-context';
 import { DesignerScreen } from '@/components/designer/designer-screen';
-import { QueryContent } from '@/components/security/query-content';
+import { QueryContent } from '@/components/ui/feedback/query-content';
 import { EditorContext, type SheetRequest, type SheetState } from '@/components/workflows/editor-context';
 import { WorkflowEditor } from '@/components/workflows/workflow-editor';
 import { useWorkflowDraft } from '@/hooks/workflows/use-workflow-draft';

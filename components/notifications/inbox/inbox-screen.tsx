@@ -3,9 +3,9 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InboxRow } from '@/components/notifications/inbox/inbox-row';
-import { QueryContent } from '@/components/security/query-content';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { QueryContent } from '@/components/ui/feedback/query-content';
 import { Spinner } from '@/components/ui/feedback/spinner';
 import { Chip, ChipRow } from '@/components/ui/inputs/chip';
 import { Screen } from '@/components/ui/layout/screen';

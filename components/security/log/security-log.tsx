@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SecurityEventCard } from '@/components/security/log/security-event-card';
-import { QueryContent } from '@/components/security/query-content';
 import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { QueryContent } from '@/components/ui/feedback/query-content';
 import { Spinner } from '@/components/ui/feedback/spinner';
 import { VirtualList } from '@/components/ui/lists/virtual-list';
 import { SectionCaption } from '@/components/ui/section-caption';

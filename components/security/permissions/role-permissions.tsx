@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ProcessIcon } from '@/components/processes/process-icon';
 import { PermissionControls } from '@/components/security/permissions/permission-controls';
-import { QueryContent } from '@/components/security/query-content';
 import { Banner } from '@/components/ui/feedback/banner';
+import { QueryContent } from '@/components/ui/feedback/query-content';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
 import { useSavedPermission } from '@/hooks/security/use-saved-permission';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormPreview } from '@/components/security/preview/form-preview';
 import { RecordPreview } from '@/components/security/preview/record-preview';
-import { QueryContent } from '@/components/security/query-content';
 import { Banner } from '@/components/ui/feedback/banner';
+import { QueryContent } from '@/components/ui/feedback/query-content';
 import { SegmentedControl } from '@/components/ui/inputs/segmented-control';
 import { Screen } from '@/components/ui/layout/screen';
 import { useRolePreview } from '@/hooks/security/use-security-queries';

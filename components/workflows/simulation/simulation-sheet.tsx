@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { FieldForm } from '@/components/fields/field-form';
 import { ActionButtons } from '@/components/records/detail/action-buttons';
-import { QueryContent } from '@/components/security/query-content';
 import { Button } from '@/components/ui/button';
+import { QueryContent } from '@/components/ui/feedback/query-content';
 import { IconButton } from '@/components/ui/icon-button';
 import { SectionCaption } from '@/components/ui/section-caption';
 import { Sheet } from '@/components/ui/sheets/sheet';
