@@ -7,6 +7,7 @@ import { SelectField } from '@/components/ui/inputs/select-field';
 import { TextField } from '@/components/ui/inputs/text-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useFieldForm } from '@/hooks/fields/use-field-form';
+import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
 import { useLinkCreation } from '@/hooks/public-forms/use-public-links';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
@@ -17,20 +18,21 @@ import { createId } from '@/lib/platform/ids';
 
 const MAX_LABEL_LENGTH = 60;
 /** The types that can name a place or a thing. */
-const PRESET_FIELD_TYPES: FieldDef['type'][] = ['text', 'choice', 'qrValue'];
+const PRESET_FIELD_TYPES: FieldDef['type'][] = ['text', 'choice', 'qrValue', 'reference'];
 
 type NewLinkFormProps = { processId: string; fields: FieldDef[]; onCreated: (link: PublicLink) => void };
 
 /** `fields` has the one field to fill in, or none. */
 function LinkInputs({ processId, fields, onCreated }: NewLinkFormProps) {
   const { t } = useTranslation('publicForms');
-  const context = { snapshot: useSnapshot(), formatter: useFormatter() };
   const [linkId] = useState(createId);
   const [values, setValues] = useState<FieldValues>({});
   const [typedLabel, setTypedLabel] = useState<string>();
   const form = useFieldForm({ fields, initialValues: {}, onValuesChange: setValues });
   const { mutate, isPending, error } = useLinkCreation(processId, linkId);
 
+  const titlesByRecordId = useReferenceTitles(fields, [values]);
+  const context = { snapshot: useSnapshot(), formatter: useFormatter(), titlesByRecordId };
   const valueText = fields.map((field) => formatFieldValue(field, values[field.key], context)).join('');
   const label = typedLabel ?? [...valueText].slice(0, MAX_LABEL_LENGTH).join('');
 

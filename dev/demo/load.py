@@ -5,6 +5,7 @@ from flask import Flask
 from sqlalchemy import select
 
 from dev.demo.dashboard import add_notification_rule, add_widgets
+from dev.demo.public_form import add_public_form
 from dev.demo.records import create_records
 from dev.demo.workspace import create_workspace
 from formlane.accounts.models import User
@@ -24,3 +25,4 @@ def load_demo_if_empty(app: Flask) -> None:
         add_widgets(workspace)
         add_notification_rule(workspace)
     create_records(workspace, now)
+    add_public_form(workspace)

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { ProcessRecord } from '@/lib/api/generated';
@@ -24,15 +25,21 @@ export function useRecordPrint(record: ProcessRecord, title: string) {
   const { t } = useTranslation('qr');
   const snapshot = useSnapshot();
   const formatter = useFormatter();
+  const fields = getFormFields(snapshot, record.formVersionId);
+  const previousValues = record.history.flatMap(({ valueChanges }) =>
+    valueChanges.map(({ key, oldValue }) => ({ [key]: oldValue })),
+  );
+  const titlesByRecordId = useReferenceTitles(fields, [record.values, ...previousValues]);
 
   return useMutation({
     async mutationFn() {
-      const attachmentIds = getAttachmentIds(getFormFields(snapshot, record.formVersionId), record.values);
+      const attachmentIds = getAttachmentIds(fields, record.values);
       const imageEntries = await Promise.all(attachmentIds.map(async (id) => [id, await findImageUrl(id)]));
       const page = await buildRecordPage({
         record,
         snapshot,
         formatter,
+        titlesByRecordId,
         imageUrlById: Object.fromEntries(imageEntries),
       });
       await printHtml(page, `${record.recordNumber} ${title}`, { margin: RECORD_PAGE_MARGIN });

@@ -3,10 +3,10 @@ import { compact, uniq } from 'es-toolkit';
 import type { FieldDef, HistoryEntry, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 import { buildDocument, html, Markup } from '@/lib/exports/html';
 import { RECORD_PAGE_STYLESHEET } from '@/lib/exports/record-page-styles';
+import type { FormatContext } from '@/lib/fields/field-handler';
 import { listRecordSections } from '@/lib/fields/sections';
 import type { TableRow } from '@/lib/fields/table-rows';
 import { formatFieldValue, getAttachmentIds, isBlank, type FieldValues } from '@/lib/fields/values';
-import type { Formatter } from '@/lib/formatting/formatter';
 import { i18n } from '@/lib/i18n/i18n';
 import { formatQrLink } from '@/lib/qr/links';
 import { buildQrSvg } from '@/lib/qr/qr-svg';
@@ -15,11 +15,10 @@ import { getRecordTitle } from '@/lib/records/record-title';
 import { findProcess, findStep, getFormFields } from '@/lib/snapshots/lookups';
 import { getMemberName } from '@/lib/snapshots/names';
 
-type PageContext = {
+type PageContext = FormatContext & {
   record: ProcessRecord;
   /** Its forms have no hidden fields, and the page shows only the fields of the form. */
   snapshot: WorkspaceSnapshot;
-  formatter: Formatter;
   /** Data URLs. An image that is not on the device has none. */
   imageUrlById: Partial<Record<string, string>>;
 };
@@ -113,7 +112,7 @@ function renderHistoryEntry(entry: HistoryEntry, context: PageContext): Markup {
 /** Returns an HTML document with the record's values, images, history and QR code. It loads nothing. */
 export async function buildRecordPage(context: PageContext): Promise<string> {
   const { record, snapshot, formatter } = context;
-  const title = getRecordTitle(snapshot, record);
+  const title = getRecordTitle(snapshot, record, context.titlesByRecordId);
   const overline = [snapshot.workspace.name, findProcess(snapshot, record.processId)?.name, record.recordNumber];
   const stepName = findStep(snapshot, record.workflowVersionId, record.currentStepId)?.name;
   const status = uniq(compact([i18n.t(`records:statuses.${record.status}`), stepName]));

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { SectionCaption } from '@/components/ui/section-caption';
 import { Text } from '@/components/ui/text';
 import { useCountOptions } from '@/hooks/imports/use-count-options';
+import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { ImportPreview } from '@/lib/api/generated';
@@ -19,15 +20,19 @@ const MAX_COLUMN_WIDTH = 220;
 function SampleTable({ preview: { columns, sampleRows } }: { preview: ImportPreview }) {
   const { t } = useTranslation('imports');
   const { fontScale } = useWindowDimensions();
-  const context = { snapshot: useSnapshot(), formatter: useFormatter() };
+  const fields = compact(columns.map(({ field }) => field));
+  const titlesByRecordId = useReferenceTitles(
+    fields,
+    sampleRows.map(({ values }) => values),
+  );
+  const context = { snapshot: useSnapshot(), formatter: useFormatter(), titlesByRecordId };
 
-  const tableColumns = columns.flatMap(({ field }) => {
-    if (!field) return [];
+  const tableColumns = fields.map((field) => {
     const texts = sampleRows.map(({ values }) => formatFieldValue(field, values[field.key], context) || '–');
     const textWidth = Math.max(field.label.length, ...texts.map((text) => text.length)) * CHARACTER_WIDTH;
     const width = clamp(textWidth + CELL_PADDING, MAX_COLUMN_WIDTH) * fontScale;
     const style = { width, flexGrow: 1, textAlign: field.type === 'number' ? 'right' : 'left' } as const;
-    return [{ field, texts, style }];
+    return { field, texts, style };
   });
 
   return (

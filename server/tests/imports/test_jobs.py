@@ -10,6 +10,7 @@ from formlane.imports import chunks, tasks
 from formlane.maintenance.tasks import IMPORT_UPLOAD_RETENTION, delete_expired_rows
 from formlane.members.models import MembershipStatus
 from formlane.outbox.service import claim_events
+from tests.support.lookup_tables import create_lookup_table
 from tests.support.records import query_records, submit_record
 from tests.support.spreadsheets import (
     build_csv,
@@ -109,6 +110,7 @@ def test_file_can_become_a_lookup_table(owner):
         ("", FieldType.TEXT, {"required": True}, "required"),
         ("'=1+1", FieldType.TEXT, {}, "=1+1"),
         ("012345", FieldType.QR_VALUE, {}, "012345"),
+        ("45666", FieldType.DATE, {}, "2025-01-09"),
         ("Nobody", FieldType.USER, {}, "unknownName"),
     ],
 )
@@ -124,6 +126,27 @@ def test_calculated_field_ignores_its_column(import_cell):
 
 def test_member_is_found_by_name(import_cell, owner):
     assert import_cell(owner.user.display_name.upper(), FieldType.USER) == str(owner.user.id)
+
+
+def test_reference_is_found_by_title(import_cell, owner):
+    assets = create_lookup_table(owner)
+    asset = submit_record(owner, assets, tag="FE-007")
+
+    assert import_cell("fe-007", FieldType.REFERENCE, lookup_table_id=assets.id) == asset["id"]
+
+
+def test_reference_to_an_unreadable_record_looks_like_an_unknown_one(factory, workspace, owner):
+    assets = create_lookup_table(owner)
+    submit_record(owner, assets, tag="FE-007")
+    process = factory.create_process(
+        workspace, [FieldDef("asset", "Asset", FieldType.REFERENCE, lookup_table_id=assets.id)]
+    )
+    importer = factory.create_member(workspace)
+    factory.create_permission(importer.role, process, admin=True)
+
+    job = import_file(importer, build_csv("Asset", "FE-007", "FE-008"), process)
+
+    assert [row["issues"][0]["code"] for row in list_rejected_rows(importer, job)] == ["unknownName", "unknownName"]
 
 
 def test_name_of_two_members_is_rejected(import_cell, factory, workspace, owner):

@@ -69,7 +69,15 @@ def test_chosen_header_row_replaces_the_detected_one(owner):
     assert get_field_keys(preview) == ["tag", "name"]
 
 
-def test_chosen_sheet_replaces_the_first_one(owner):
+def test_longest_sheet_is_the_default(owner):
+    workbook = build_workbook([["Tag"], ["A1"], ["A2"]])
+    cover = workbook.create_sheet("Cover", index=0)
+    cover["A1"], cover["A2"] = "Inventory", "January 2027"
+
+    assert get_field_keys(preview_file(owner, encode_workbook(workbook))) == ["tag"]
+
+
+def test_chosen_sheet_replaces_the_default_one(owner):
     workbook = build_workbook([["Tag"], ["A1"]])
     rooms = workbook.create_sheet("Rooms")
     rooms["A1"], rooms["A2"] = "Room", "Lobby"

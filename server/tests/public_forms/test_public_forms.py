@@ -1,5 +1,5 @@
 from types import SimpleNamespace
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -7,8 +7,9 @@ from formlane.access.visitors import VISITOR_USER_ID
 from formlane.forms.definitions import Calculation, CalculationOperator, FieldDef, FieldType
 from formlane.workflows.definitions import Action, Transition
 from tests.support.images import build_photo, get_attachment, upload_attachment
+from tests.support.lookup_tables import create_lookup_table
 from tests.support.public_forms import create_link, get_token, put_link
-from tests.support.records import query_records, update_record
+from tests.support.records import query_records, submit_record, update_record
 from tests.support.spreadsheets import build_csv, export_csv_rows, import_file
 
 FIELDS = [
@@ -216,6 +217,34 @@ def test_preset_of_a_private_field_is_written_and_not_shown(app, owner, process)
 
     assert visitor.get_form().json["presetValues"] == {}
     assert list_values(owner) == [{"fault": "Leak", "technician": str(owner.user.id)}]
+
+
+@pytest.fixture
+def asset(owner):
+    return submit_record(owner, create_lookup_table(owner), tag="ZEBRA")
+
+
+@pytest.fixture
+def asset_process(factory, workspace, asset):
+    field = FieldDef("asset", "Asset", FieldType.REFERENCE, lookup_table_id=UUID(asset["processId"]))
+    return factory.create_process(workspace, [FIELDS[0], field])
+
+
+def test_preset_reference_is_written_without_revealing_its_record(app, owner, asset, asset_process):
+    visitor = Visitor(app, asset_process, create_link(owner, asset_process, presetValues={"asset": asset["id"]}))
+
+    visitor.submit_form()
+
+    assert not any(text in visitor.get_form().text for text in ["ZEBRA", asset["id"], asset["processId"]])
+    assert list_values(owner) == [{"fault": "Leak", "asset": asset["id"]}]
+
+
+def test_visitor_cannot_choose_a_referenced_record(app, owner, asset, asset_process):
+    visitor = Visitor(app, asset_process, create_link(owner, asset_process))
+
+    response = visitor.submit_form(asset=asset["id"])
+
+    assert response.json["details"]["fields"] == {"payload.values.asset": ["unknownField"]}
 
 
 @pytest.mark.parametrize("preset_values", [{"room": "Attic"}, {"floor": "2"}, {"photos": [str(uuid4())]}])

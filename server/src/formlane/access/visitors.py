@@ -9,6 +9,7 @@ from formlane.forms.rules.dependencies import add_calculated_keys
 
 # The submitter of every record from a public form. No account or role has this id.
 VISITOR_USER_ID = UUID(int=0)
+VISITOR_NAME_BY_LANGUAGE = {"en": "Visitor", "de": "Gast", "es": "Visitante"}
 
 # The types whose input needs no data of the workspace. A new type is private until it is listed here.
 PUBLIC_FIELD_TYPES = {

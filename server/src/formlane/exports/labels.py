@@ -12,7 +12,6 @@ class ExportLabels:
     # In the order of `RecordTable.build_summary_cells`.
     summary_headers: list[str]
     text_by_status: dict[RecordStatus, str]
-    visitor: str
     deleted_user: str
 
 
@@ -26,7 +25,6 @@ LABELS_BY_LANGUAGE = {
             RecordStatus.REJECTED: "Rejected",
             RecordStatus.LISTED: "In list",
         },
-        visitor="Visitor",
         deleted_user="Deleted user",
     ),
     Language.GERMAN: ExportLabels(
@@ -38,7 +36,6 @@ LABELS_BY_LANGUAGE = {
             RecordStatus.REJECTED: "Abgelehnt",
             RecordStatus.LISTED: "In Liste",
         },
-        visitor="Gast",
         deleted_user="Gelöschtes Konto",
     ),
     Language.SPANISH: ExportLabels(
@@ -50,7 +47,6 @@ LABELS_BY_LANGUAGE = {
             RecordStatus.REJECTED: "Rechazado",
             RecordStatus.LISTED: "En lista",
         },
-        visitor="Visitante",
         deleted_user="Usuario eliminado",
     ),
 }

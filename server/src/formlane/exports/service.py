@@ -9,12 +9,12 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import Executable, func, select
 
 from formlane.access.rules import Member
-from formlane.access.visitors import VISITOR_USER_ID
+from formlane.access.visitors import VISITOR_NAME_BY_LANGUAGE, VISITOR_USER_ID
 from formlane.core.database import db
 from formlane.core.errors import ErrorCode, ValidationError
 from formlane.core.languages import Language
 from formlane.exports.columns import FieldColumn, list_field_columns
-from formlane.exports.labels import LABELS_BY_LANGUAGE, ExportLabels
+from formlane.exports.labels import LABELS_BY_LANGUAGE
 from formlane.exports.writers import ExportCell
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.field_types import format_value
@@ -50,12 +50,13 @@ def load_columns(member: Member, record_filter: RecordFilter) -> list[FieldColum
     return list_field_columns(member, process_ids, [group.form_version_id for group in groups])
 
 
-def load_user_names(member: Member, labels: ExportLabels) -> dict[str, str]:
+def load_user_names(member: Member, language: Language) -> dict[str, str]:
+    labels = LABELS_BY_LANGUAGE[language]
     names_by_user_id = {
         str(profile.user_id): labels.deleted_user if profile.is_deleted else profile.display_name
         for profile in list_member_profiles(member.workspace_id)
     }
-    return names_by_user_id | {str(VISITOR_USER_ID): labels.visitor}
+    return names_by_user_id | {str(VISITOR_USER_ID): VISITOR_NAME_BY_LANGUAGE[language]}
 
 
 class RecordTable:
@@ -68,7 +69,7 @@ class RecordTable:
         self.time_zone = time_zone
         self.labels = LABELS_BY_LANGUAGE[language]
         self.columns = load_columns(member, record_filter)
-        self.names_by_user_id = load_user_names(member, self.labels)
+        self.names_by_user_id = load_user_names(member, language)
         self.get_process = cache(partial(db.session.get_one, Process))
         self.get_form_version = cache(partial(db.session.get_one, FormVersion))
         self.get_workflow_version = cache(partial(db.session.get_one, WorkflowVersion))

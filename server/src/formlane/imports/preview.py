@@ -65,8 +65,11 @@ class ImportPreview:
 
 
 def select_sheet(sheets: Sequence[Sheet], name: str | None) -> Sheet:
+    """The default is the longest sheet, since the first one is often a cover."""
+    if name is None:
+        return max(sheets, key=lambda sheet: len(sheet.rows))
     for sheet in sheets:
-        if name in (None, sheet.name):
+        if sheet.name == name:
             return sheet
     raise build_field_error({"sheetName": ["Must be a visible sheet of the file that has data."]})
 

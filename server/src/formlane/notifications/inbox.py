@@ -10,6 +10,7 @@ from sqlalchemy import Row, and_, false, func, literal, or_, select, tuple_, upd
 
 from formlane.access.predicates import Predicate, build_readable_predicate
 from formlane.access.rules import Member
+from formlane.access.visitors import VISITOR_NAME_BY_LANGUAGE, VISITOR_USER_ID
 from formlane.accounts.models import User
 from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import db
@@ -105,6 +106,7 @@ def load_inbox_page(
 
     member_by_workspace_id = {member.workspace_id: member for member in members}
     names_by_id = load_names_by_user_id(members) if rows else {}
+    names_by_id[str(VISITOR_USER_ID)] = VISITOR_NAME_BY_LANGUAGE[language]
     for member in members:
         member_rows = [row for row in rows if row.Notification.workspace_id == member.workspace_id]
         forms = [(row.FormVersion.fields, row.Notification.values) for row in member_rows]

@@ -39,7 +39,7 @@ def create_link(
     member: Member, process: Process, link_id: UUID, label: str | None, preset_values: FieldValues
 ) -> PublicLink:
     """A link is immutable, because its poster is. A repeated request returns the first link."""
-    valid_values = select_valid_presets(process.workspace_id, get_published_form(process).fields, preset_values)
+    valid_values = select_valid_presets(member, get_published_form(process).fields, preset_values)
     if invalid_keys := sorted(preset_values.keys() - valid_values.keys()):
         raise build_field_error({f"presetValues.{key}": ["Must be a valid value of a field."] for key in invalid_keys})
     statement = insert(PublicLink).values(id=link_id, process_id=process.id, label=label, preset_values=preset_values)

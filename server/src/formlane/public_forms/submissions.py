@@ -12,6 +12,7 @@ from formlane.core.database import db
 from formlane.core.errors import ConflictError, ErrorCode, ForbiddenError, ValidationError
 from formlane.forms.definitions import FieldDef, FieldType, FieldValues
 from formlane.forms.models import FormVersion
+from formlane.lookup_tables.references import add_lookup_access
 from formlane.processes.models import Process, ProcessStatus
 from formlane.public_forms.models import PublicLink
 from formlane.public_forms.presets import select_valid_presets
@@ -54,8 +55,10 @@ def require_public_form(token: UUID, form_version_id: UUID | None = None) -> Pub
         message = f"form_version_id={form_version_id} is not a version of this form"
         raise ValidationError(message, ErrorCode.FORM_VERSION_OUTDATED)
     private_keys = get_private_field_keys(form_version.fields, get_hidden_role_ids(process))
-    set_reader(build_visitor(workspace.id, process.id, private_keys))
-    preset_values = select_valid_presets(workspace.id, form_version.fields, link.preset_values)
+    visitor = build_visitor(workspace.id, process.id, private_keys)
+    set_reader(visitor)
+    preset_reader = add_lookup_access(visitor, form_version.fields)
+    preset_values = select_valid_presets(preset_reader, form_version.fields, link.preset_values)
     return PublicForm(link, workspace, process, form_version, private_keys, preset_values)
 
 
@@ -72,7 +75,9 @@ def store_visitor_attachment(form: PublicForm, attachment_id: UUID, content: byt
 def submit_visitor_record(form: PublicForm, submission_id: UUID, values: FieldValues) -> None:
     # All visitors share one user id. Deriving the record id keeps each from addressing any record but their own.
     record_id = uuid5(form.link.token, str(submission_id))
-    writer = build_visitor(form.workspace.id, form.process.id, form.private_keys.difference(form.preset_values))
+    visitor = build_visitor(form.workspace.id, form.process.id, form.private_keys.difference(form.preset_values))
+    # A reference field is either private or overwritten by its preset, so the visitor never chooses a record.
+    writer = add_lookup_access(visitor, form.form_version.fields)
     submission = Submission(record_id, form.process.id, form.form_version.id, values | form.preset_values)
     with open_record_batch(lock_change_counter(form.workspace.id), [record_id], [form.form_version.id]) as batch:
         try:

@@ -1,9 +1,10 @@
 """Calendar dates as people write them: "15-01-2025", "1/15/25", "15. März 2025", "2025-01-15 09:30"."""
 
 import re
-from datetime import date
+from datetime import date, timedelta
 
 from dateutil import parser
+from openpyxl.utils.datetime import WINDOWS_EPOCH
 
 from formlane.imports.definitions import Cell, Notation
 from formlane.search.normalization import normalize_text
@@ -16,6 +17,9 @@ YEAR_LAST_PATTERN = re.compile(r"(\d{1,2})[-/.]+ ?(\d{1,2})[-/.]+ ?(\d{2}|\d{4})
 # Requires a day and a year, since dateutil would fill in a missing part. The year comes last.
 MONTH_NAME_PATTERN = re.compile(r"(?=.*[a-z]{3})\D*\d{1,2}\D+(\d{2}|\d{4})")
 
+
+# Five digits cover the years 1927 to 2173.
+SERIAL_PATTERN = re.compile(r"\d{5}")
 
 # English, German and Spanish, without accents.
 MONTH_NAMES = [
@@ -65,3 +69,10 @@ def parse_date(cell: Cell, notation: Notation) -> str | None:
     except ValueError:
         return None
     return parsed_date.isoformat() if parsed_date else None
+
+
+def parse_serial_date(cell: Cell) -> str | None:
+    """Read the day count that a spreadsheet shows for a date whose cell has lost its format."""
+    if not SERIAL_PATTERN.fullmatch(str(cell)):
+        return None
+    return (WINDOWS_EPOCH + timedelta(days=int(cell))).date().isoformat()

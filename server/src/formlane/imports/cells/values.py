@@ -8,7 +8,7 @@ from typing import Any
 
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.issues import ValueIssueCode
-from formlane.imports.cells.dates import parse_date
+from formlane.imports.cells.dates import parse_date, parse_serial_date
 from formlane.imports.cells.numbers import is_same_unit, parse_quantity, split_quantity
 from formlane.imports.definitions import Cell, ImportColumn, RowIssueCode
 from formlane.search.normalization import normalize_text
@@ -75,7 +75,7 @@ def parse_number_cell(cell: Cell, context: CellContext) -> float | None:
 def parse_date_cell(cell: Cell, context: CellContext) -> str | None:
     if is_blank_marker(cell) or context.column.notation is None:
         return None
-    iso_date = parse_date(cell, context.column.notation)
+    iso_date = parse_date(cell, context.column.notation) or parse_serial_date(cell)
     if iso_date is None:
         raise InvalidCellError(ValueIssueCode.INVALID_DATE)
     return iso_date
@@ -114,6 +114,7 @@ CELL_PARSER_BY_FIELD_TYPE: dict[FieldType, Callable[[Cell, CellContext], Any]] =
     FieldType.CHECKBOX: parse_checkbox_cell,
     FieldType.QR_VALUE: parse_text_cell,
     FieldType.USER: parse_name_cell,
+    FieldType.REFERENCE: parse_name_cell,
 }
 
 
