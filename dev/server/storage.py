@@ -10,6 +10,8 @@ from sqlalchemy import make_url
 
 from formlane.core.settings import Settings
 
+EMPTY_TEMPLATE_NAME = "template0"
+
 
 def connect_to_postgres(settings: Settings) -> psycopg.Connection[Any]:
     maintenance_url = make_url(settings.database_url).set(drivername="postgresql", database="postgres")
@@ -35,28 +37,27 @@ def get_database_name(settings: Settings) -> str:
     return str(make_url(settings.database_url).database)
 
 
-def create_database_if_missing(settings: Settings) -> None:
+def create_database_if_missing(settings: Settings, template_name: str = EMPTY_TEMPLATE_NAME) -> None:
     name = get_database_name(settings)
     with connect_to_postgres(settings) as connection:
         if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
             return
         try:
             # A cluster's default encoding can be SQL_ASCII.
-            connection.execute(
-                sql.SQL("CREATE DATABASE {} ENCODING UTF8 TEMPLATE template0").format(sql.Identifier(name))
-            )
+            statement = sql.SQL("CREATE DATABASE {} ENCODING UTF8 TEMPLATE {}")
+            connection.execute(statement.format(sql.Identifier(name), sql.Identifier(template_name)))
         except psycopg.errors.InsufficientPrivilege:
             raise SystemExit(
                 f"Cannot create database {name}. Set DATABASE_URL in .env to a user with CREATEDB."
             ) from None
 
 
-def reset_storage(settings: Settings) -> None:
-    """Delete everything stored under `settings` and create an empty database."""
+def reset_storage(settings: Settings, template_name: str = EMPTY_TEMPLATE_NAME) -> None:
+    """Delete everything stored under `settings` and create the database as a copy of `template_name`."""
     with connect_to_postgres(settings) as connection:
         database = sql.Identifier(get_database_name(settings))
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(database))
-    create_database_if_missing(settings)
+    create_database_if_missing(settings, template_name)
     with connect_to_redis(settings) as client:
         for key in client.scan_iter(f"{settings.redis_key_prefix}:*"):
             client.delete(key)
