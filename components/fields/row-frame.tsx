@@ -11,7 +11,7 @@ export function RowFrame({ field, error, children }: { field: FieldDef; error?: 
     <View>
       {children}
       {error || field.helpText ? (
-        <View className="pointer-events-none -mt-1.5 gap-1 px-3.5 pb-3">
+        <View className="pointer-events-none gap-1 px-3.5 pb-3">
           {error ? <FieldError message={error} /> : null}
           {field.helpText ? (
             <Text variant="meta" tone="muted">

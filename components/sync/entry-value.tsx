@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { PhotoGrid } from '@/components/attachments/photo-grid';
+import { EntryRows } from '@/components/sync/entry-rows';
 import { Text } from '@/components/ui/text';
 import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import type { FieldDef, MemberProfile } from '@/lib/api/generated';
-import { formatFieldValue, getAttachmentIds } from '@/lib/fields/values';
+import { listRows } from '@/lib/fields/table-rows';
+import { formatFieldValue, getAttachmentIds, isBlank } from '@/lib/fields/values';
 
 const MAX_EMPHASIZED_LENGTH = 12;
 
@@ -18,20 +19,26 @@ export function EntryValue({ field, value, members, isEmphasized = false }: Entr
   const formatter = useFormatter();
   const titlesByRecordId = useReferenceTitles([field], [{ [field.key]: value }]);
 
+  if (field.columns && !isBlank(value)) {
+    const context = { formatter, snapshot: { members } };
+    return <EntryRows label={field.label} columns={field.columns} rows={listRows(value)} context={context} />;
+  }
+
   const attachmentIds = getAttachmentIds([field], { [field.key]: value });
-  const photoGrid = attachmentIds.length > 0 && (
-    <PhotoGrid label={field.label} attachmentIds={attachmentIds} tileClassName="h-14 w-14" />
-  );
-  if (photoGrid && !field.columns) return photoGrid;
+  if (attachmentIds.length > 0) {
+    return <PhotoGrid label={field.label} attachmentIds={attachmentIds} tileClassName="h-14 w-14" />;
+  }
 
   const text = formatFieldValue(field, value, { formatter, snapshot: { members }, titlesByRecordId });
   const isLarge = isEmphasized && text !== '' && text.length <= MAX_EMPHASIZED_LENGTH;
   return (
-    <View className="max-w-full gap-2">
-      <Text selectable variant={isLarge ? 'subheading' : 'body'} tone={text ? 'foreground' : 'muted'}>
-        {text || t('blankValue')}
-      </Text>
-      {photoGrid}
-    </View>
+    <Text
+      selectable
+      variant={isLarge ? 'subheading' : 'body'}
+      tone={text ? 'foreground' : 'muted'}
+      className="max-w-full"
+    >
+      {text || t('blankValue')}
+    </Text>
   );
 }

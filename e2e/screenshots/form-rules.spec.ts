@@ -109,6 +109,13 @@ test('rules in the designer', async ({ page }) => {
 
   await getButton(page, 'Edit Line items').click();
   await captureScreen(page, 'rules-columns');
+  await getButton(page, 'Add a column').click();
+  await page.getByRole('dialog', { name: 'Add a column' }).getByText('Number').click();
+  await page.getByLabel('Calculation', { exact: true }).selectOption({ label: 'Multiply' });
+  await page.getByLabel('Fixed number 2').fill('0.19');
+  await captureScreen(page, 'rules-calculated-column');
+  await page.getByRole('dialog', { name: 'Number' }).getByRole('button', { name: 'Done' }).click();
+
   await getButton(page, 'Edit column Amount').click();
   await page.getByRole('dialog', { name: 'Number' }).getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByText('is still used by: Receipts')).toBeVisible();
@@ -116,6 +123,18 @@ test('rules in the designer', async ({ page }) => {
 
   await page.setViewportSize({ width: 1280, height: 800 });
   await captureScreen(page, 'rules-designer-wide');
+});
+
+test('a calculated total in the test run', async ({ page }) => {
+  await page.goto(`${(await createClaim(page)).designerPath}?tab=workflow`);
+  await getButton(page, 'Test run').click();
+  await getButton(page, 'Add a row to Line items').click();
+  await page.getByLabel('Description').fill('Flight');
+  await page.getByLabel('Amount', { exact: true }).fill('640');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Approve').click();
+  await page.getByRole('dialog').getByText('Director').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'rules-simulation');
 });
 
 test('line items', async ({ page }) => {
@@ -139,6 +158,8 @@ test('line items', async ({ page }) => {
   await getButton(page, 'Save').click();
   await getButton(page, 'Photo 1 of 1').scrollIntoViewIfNeeded();
   await captureScreen(page, 'rules-detail');
+  await page.getByText('→ €392.90').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'rules-history');
 });
 
 test('a conflict in one row', async ({ page, openDevice }) => {

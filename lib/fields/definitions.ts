@@ -22,5 +22,6 @@ export function summarizeField(field: FieldDef, formatter: Formatter): string {
       : getFieldTypeName(field.type),
     field.required && i18n.t('field.required'),
     ...(FIELD_HANDLERS[field.type].summarizeProperties?.(field, formatter) ?? []),
+    field.checks?.length && i18n.t('fields:summary.checkCount', { count: field.checks.length }),
   ]).join(' · ');
 }

@@ -6,7 +6,7 @@ import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { evaluateForm, findFailedCheck } from '@/lib/fields/rules/evaluation';
 import { validateInput } from '@/lib/fields/validate-input';
 import type { ValueIssue } from '@/lib/fields/value-issues';
-import { type FieldValues, getDefaultValue, isBlank } from '@/lib/fields/values';
+import { type FieldValues, getDefaultValue } from '@/lib/fields/values';
 import { i18n } from '@/lib/i18n/i18n';
 
 /** The validity of a default does not depend on the user whom it resolves to. */

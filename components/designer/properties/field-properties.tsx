@@ -35,7 +35,10 @@ function HiddenRolesField({ editor, field }: FieldEditorProps) {
   if (roles.length === 0) return null;
 
   return (
-    <FieldFrame label={t('properties.hiddenFrom')} help={t('properties.hiddenFromHelp')}>
+    <FieldFrame
+      label={t('properties.hiddenFrom')}
+      help={t(field.definition.calculation ? 'calculation.hiddenFromHelp' : 'properties.hiddenFromHelp')}
+    >
       <ChipRow isWrapping>
         {roles.map((role) => {
           const isHidden = hiddenRoleIds.includes(role.id);

@@ -96,7 +96,7 @@ function TableDisplay({ field, value: rows }: FieldDisplayProps<TableRow[]>) {
 }
 
 export const tableView: FieldView<TableRow[]> = {
-  icon: 'table-rows',
+  icon: 'table-chart',
   isAdvanced: true,
   Input: TableInput,
   Display: TableDisplay,

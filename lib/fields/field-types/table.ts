@@ -35,8 +35,12 @@ export function createTableHandler(columnHandlers: Partial<Record<FieldType, Fie
 
   function formatRow(field: FieldDef, row: TableRow, context: FormatContext): string {
     return listFilledCells(field, [row])
-      .map(({ handler, column, cell }) => `${column.label}: ${handler.formatValue(column, cell, context)}`)
-      .join(', ');
+      .map(({ handler, column, cell }) => {
+        const text = handler.formatValue(column, cell, context);
+        const needsLabel = column.type === 'checkbox' || (column.type === 'number' && !column.currency);
+        return needsLabel ? `${column.label}: ${text}` : text;
+      })
+      .join(' · ');
   }
 
   return {
@@ -66,6 +70,6 @@ export function createTableHandler(columnHandlers: Partial<Record<FieldType, Fie
         { key: 'photo', type: 'photo', label: i18n.t('fields:types.photo') },
       ],
     }),
-    summarizeProperties: ({ columns }) => [(columns ?? []).map(({ label }) => label).join(', ')],
+    summarizeProperties: ({ columns }) => [i18n.t('fields:summary.columnCount', { count: columns?.length ?? 0 })],
   };
 }

@@ -1,4 +1,5 @@
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import { resolveFieldConflict } from '@/lib/sync/queue/conflict-resolution';
 import { buildRecord, buildSnapshot, OTHER_USER_ID, TIMESTAMP } from '@/tests/factories';
 import { startDevice } from '@/tests/sync/test-device';
 
@@ -34,6 +35,21 @@ describe('a field conflict', () => {
     await device.syncNow();
 
     expect(device.server.records.findRecord(record.id).values).toEqual({ title: 'Remote', amount: 820 });
+  });
+
+  it.each(['local', 'remote'] as const)('sends the merged table for the resolution %s', async (resolution) => {
+    const [entry] = (await createFieldConflicts()).getEntries();
+    const mergedValues = { local: [{ id: 'a', values: { cost: 1 } }], remote: [{ id: 'a', values: { cost: 2 } }] };
+    const conflict = entry.conflict && {
+      ...entry.conflict,
+      fields: entry.conflict.fields.map((field) => ({ ...field, mergedValues })),
+    };
+
+    const resolvedEntry = resolveFieldConflict({ ...entry, conflict }, 'amount', resolution, 'next');
+
+    expect(resolvedEntry?.change).toMatchObject({
+      payload: { values: { amount: mergedValues[resolution] }, baseValues: { amount: 790 } },
+    });
   });
 
   it('is replaced at its queue index under a new change id', async () => {

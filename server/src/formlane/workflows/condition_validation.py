@@ -6,6 +6,7 @@ from formlane.expressions.definitions import Expression, list_comparisons
 from formlane.expressions.parser import parse_expression
 from formlane.expressions.type_checking import validate_expression
 from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.rules.dependencies import add_calculated_keys
 from formlane.workflows.definitions import Action, WorkflowGraph
 from formlane.workflows.issues import IssueCode, ValidationIssue
 
@@ -63,7 +64,10 @@ def find_optional_keys(group: ConditionGroup, fields: Sequence[FieldDef]) -> dic
         for comparison in list_comparisons(expression)
     ]
     # A checkbox that decides a transition has to be optional, because a required one is always ticked.
-    optional_keys = {field.key for field in fields if not field.required and field.type != FieldType.CHECKBOX}
+    entered_fields = [field for field in fields if not field.calculation and field.type != FieldType.CHECKBOX]
+    optional_keys = add_calculated_keys(
+        fields, [field.key for field in entered_fields if not field.required or field.visibility_condition]
+    )
     optional_keys -= {comparison.field_key for _, comparison in comparisons if comparison.value is None}
     index_by_key: dict[str, int] = {}
     for index, comparison in comparisons:
