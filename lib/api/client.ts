@@ -38,6 +38,7 @@ export function createApiClient({ origin, getToken, onUnauthorized, adapter }: A
     throw error;
   });
 
-  client.setConfig({ axios: instance, baseURL: origin });
+  // From an object, axios would drop the keys "constructor" and "prototype", which are valid field keys.
+  client.setConfig({ axios: instance, baseURL: origin, bodySerializer: (body) => JSON.stringify(body) });
   return instance;
 }

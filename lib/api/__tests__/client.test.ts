@@ -1,7 +1,7 @@
 import { FakeApiError, FakeHttpServer } from '@/dev/fake-api/fake-http-server';
 import { createApiClient } from '@/lib/api/client';
 import { getErrorMessage, parseApiError } from '@/lib/api/errors';
-import { checkHealth } from '@/lib/api/generated';
+import { checkHealth, saveForm } from '@/lib/api/generated';
 
 function createTestClient(token: string | null) {
   const server = new FakeHttpServer();
@@ -23,6 +23,15 @@ test('a request has the origin, the token, the language and a timeout of 15 seco
     timeout: 15_000,
     headers: { Authorization: 'Bearer token', 'Accept-Language': 'en' },
   });
+});
+
+test.each(['constructor', 'prototype'])('a request body retains the field key %s', async (key) => {
+  const { server } = createTestClient('token');
+  const body = { baseVersion: 0, fields: [], hiddenRoleIdsByFieldKey: { [key]: ['role'] } };
+
+  await saveForm({ path: { processId: 'process' }, body, throwOnError: false });
+
+  expect(JSON.stringify(server.requests[0]?.body)).toBe(JSON.stringify(body));
 });
 
 test('a 401 for the current token is reported', async () => {
