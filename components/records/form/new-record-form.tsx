@@ -10,6 +10,7 @@ import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { canStartProcess, getProcessAccess } from '@/lib/access/process-access';
 import { getErrorCodeMessage } from '@/lib/api/errors';
+import { migrateValues } from '@/lib/fields/migrate-values';
 import { getDefaultValues, type FieldValues } from '@/lib/fields/values';
 import { createId } from '@/lib/platform/ids';
 import { findProcess, getFormFields } from '@/lib/snapshots/lookups';
@@ -44,9 +45,14 @@ export function NewRecordForm({ processId, failedEntry, presetValues, storedDraf
   }
 
   const formVersionId = process.currentFormVersionId;
-  const firstValues = failedEntry
-    ? getChangeValues(failedEntry.change)
-    : { ...getDefaultValues(getFormFields(snapshot, formVersionId), snapshot.currentMember.userId), ...presetValues };
+  const fields = getFormFields(snapshot, formVersionId);
+  const { userId } = snapshot.currentMember;
+  const earlierInput =
+    storedDraft ??
+    (failedEntry && { formVersionId: failedEntry.formVersionId, values: getChangeValues(failedEntry.change) });
+  const firstValues = earlierInput
+    ? migrateValues(earlierInput.values, getFormFields(snapshot, earlierInput.formVersionId), fields, userId)
+    : { ...getDefaultValues(fields, userId), ...presetValues };
 
   /** Returns the id of the record to open, if the member should see it next. */
   async function storeValues(values: FieldValues): Promise<string | undefined> {
@@ -68,7 +74,7 @@ export function NewRecordForm({ processId, failedEntry, presetValues, storedDraf
     <RecordForm
       {...formProps}
       title={process.name}
-      initialDraft={{ recordId, formVersionId, values: storedDraft?.values ?? firstValues }}
+      initialDraft={{ recordId, formVersionId, values: firstValues }}
       submitLabel={t('form.submit')}
       storeValues={storeValues}
       onStored={leaveForm}
