@@ -174,7 +174,7 @@ describe('settings', () => {
   test('notifications can be switched off', async () => {
     await renderInWorkspace(<SettingsScreen />);
 
-    fireEvent.press(await screen.findByRole('switch', { name: 'Allow notifications' }));
+    fireEvent.press(await screen.findByRole('switch', { name: 'Notification permission' }));
 
     expect(usePreferencesStore.getState().areAlertsEnabled).toBe(false);
   });
