@@ -68,6 +68,7 @@ export function buildProcess(overrides: Partial<Process> = {}): Process {
     isLookupTable: false,
     isAvailableOffline: false,
     currentFormVersionId: FORM_VERSION_ID,
+    workflowId: PROCESS_ID,
     currentWorkflowVersionId: WORKFLOW_VERSION_ID,
     editedAt: TIMESTAMP,
     ...overrides,

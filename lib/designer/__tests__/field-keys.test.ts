@@ -1,4 +1,4 @@
-import { suggestFieldKey } from '@/lib/designer/field-keys';
+import { isValidFieldKey, suggestFieldKey } from '@/lib/designer/field-keys';
 
 describe('suggestFieldKey', () => {
   it.each([
@@ -17,4 +17,8 @@ describe('suggestFieldKey', () => {
 
     expect(key).toBe(`${'a'.repeat(38)}_2`);
   });
+});
+
+it('refuses the key __proto__, whose value zod would drop', () => {
+  expect(isValidFieldKey('__proto__')).toBe(false);
 });

@@ -91,6 +91,7 @@ def test_form_at_every_limit_is_accepted(owner, draft_id):
     [
         ([TITLE | {"key": "Title"}], {}, "fields.0.key"),
         ([TITLE | {"key": "k" * 41}], {}, "fields.0.key"),
+        ([TITLE | {"key": "__proto__"}], {}, "fields.0.key"),
         ([TITLE, TITLE], {}, "fields.1.key"),
         ([TITLE | {"key": f"key_{index}"} for index in range(101)], {}, "fields"),
         ([CATEGORY | {"options": [str(index) for index in range(51)]}], {}, "fields.0.options"),

@@ -29,6 +29,12 @@ def test_new_process_is_a_draft_with_the_default_icon(owner):
     assert (process["status"], process["icon"], process["color"]) == ("draft", "description", "orange")
 
 
+def test_process_has_the_id_of_its_workflow(owner):
+    process = put_process(owner).json
+
+    assert process["workflowId"] == owner.client.get(f"/api/workflows/{process['id']}").json["id"]
+
+
 def test_repeated_request_creates_one_process(owner):
     process_id = uuid4()
 

@@ -28,8 +28,11 @@ MAX_CHECK_COUNT = 5
 
 class FieldKeyField(fields.String):
     def __init__(self, **kwargs: Any) -> None:
-        # The lookahead is there because Python's `$` also matches before a final newline.
-        pattern = validate.Regexp(r"^[a-z0-9_]{1,40}(?!\n)$", error="Must be 1 to 40 characters from [a-z0-9_].")
+        # The app's validators drop the key `__proto__`. Python's `$` also matches before a final newline.
+        pattern = validate.Regexp(
+            r"^(?!__proto__$)[a-z0-9_]{1,40}(?!\n)$",
+            error="Must be 1 to 40 characters from [a-z0-9_], and not __proto__.",
+        )
         super().__init__(validate=pattern, **kwargs)
 
 

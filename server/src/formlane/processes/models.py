@@ -46,3 +46,8 @@ class Process(Base):
     # The last change to the name, the form or the workflow.
     edited_at: Mapped[CreationTime]
     archived_at: Mapped[datetime | None]
+
+    @property
+    def workflow_id(self) -> UUID:
+        """A process has exactly one workflow, which shares its id."""
+        return self.id

@@ -43,6 +43,7 @@ class ProcessSchema(ResponseSchema):
     is_lookup_table = fields.Boolean()
     is_available_offline = fields.Boolean()
     current_form_version_id = fields.UUID(allow_none=True)
+    workflow_id = fields.UUID()
     current_workflow_version_id = fields.UUID(allow_none=True)
     edited_at = fields.DateTime()
 

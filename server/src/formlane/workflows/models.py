@@ -13,13 +13,16 @@ class Workflow(Base):
 
     __tablename__ = "workflows"
 
-    id: Mapped[PrimaryKey]
-    process_id: Mapped[UUID] = mapped_column(ForeignKey("processes.id", ondelete="CASCADE"), unique=True)
+    process_id: Mapped[UUID] = mapped_column(ForeignKey("processes.id", ondelete="CASCADE"), primary_key=True)
     revision: Mapped[int] = mapped_column(default=0)
     start_step_id: Mapped[str | None]
     steps: Mapped[list[Step]] = mapped_column(TypedJson(list[Step]))
     transitions: Mapped[list[Transition]] = mapped_column(TypedJson(list[Transition]))
     published_at: Mapped[datetime | None]
+
+    @property
+    def id(self) -> UUID:
+        return self.process_id
 
 
 class WorkflowVersion(Base):

@@ -265,6 +265,7 @@ def upgrade() -> None:
                 "not_found",
                 "payload_too_large",
                 "rate_limited",
+                "service_unavailable",
                 "unauthorized",
                 "validation_failed",
                 "version_conflict",
@@ -627,7 +628,6 @@ def upgrade() -> None:
     )
     op.create_table(
         "workflows",
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("process_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("start_step_id", sa.Text(), nullable=True),
@@ -637,8 +637,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["process_id"], ["processes.id"], name=op.f("fk_workflows_process_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_workflows")),
-        sa.UniqueConstraint("process_id", name=op.f("uq_workflows_process_id")),
+        sa.PrimaryKeyConstraint("process_id", name=op.f("pk_workflows")),
     )
     op.create_table(
         "attachments",
