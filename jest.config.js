@@ -32,7 +32,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'unit',
       preset: 'jest-expo/ios',
-      testMatch: ['<rootDir>/{lib,stores,hooks,dev}/**/*.test.ts?(x)'],
+      testMatch: ['<rootDir>/{lib,stores,hooks,plugins,dev}/**/*.test.ts?(x)'],
     },
   ],
 };

@@ -3,6 +3,8 @@ const { escapeRegExp } = require('es-toolkit');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const withApiUrlCheck = require('./plugins/with-api-url-check');
+
 const IGNORED_DIRECTORIES = ['server', 'dist', 'dev/.state', 'test-results', 'playwright-report'];
 
 const config = getDefaultConfig(__dirname);
@@ -15,4 +17,4 @@ config.resolver.blockList = [
 // The browser's QR decoder.
 config.resolver.assetExts.push('wasm');
 
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(withApiUrlCheck(config), { input: './global.css', inlineRem: 16 });
