@@ -2,6 +2,7 @@ export type StorageEntry = [key: string, value: string];
 
 /** Durable storage on the device. Operations take effect in call order. */
 export type KeyValueStorage = {
+  listKeys: (prefix: string) => Promise<string[]>;
   /** Returns the values in the order of `keys`, with undefined for a missing key. */
   readValues: (keys: string[]) => Promise<(string | undefined)[]>;
   readByPrefix: (prefix: string) => Promise<StorageEntry[]>;

@@ -19,6 +19,10 @@ function createPrefixRange(prefix: string): IDBKeyRange {
 }
 
 export const storage: KeyValueStorage = {
+  listKeys: (prefix) =>
+    withStore('readonly', async (store) =>
+      (await promisifyRequest(store.getAllKeys(createPrefixRange(prefix)))).map(String),
+    ),
   readValues: (keys) => getMany(keys, withStore),
   readByPrefix: (prefix) =>
     withStore('readonly', async (store) => {

@@ -6,6 +6,7 @@ export function createMemoryStorage(disk: Map<string, string>, beforeOperation =
   const findEntries = (prefix: string) => [...disk].filter(([key]) => key.startsWith(prefix));
 
   return {
+    listKeys: (prefix) => beforeOperation().then(() => findEntries(prefix).map(([key]) => key)),
     readValues: (keys) => beforeOperation().then(() => keys.map((key) => disk.get(key))),
     readByPrefix: (prefix) => beforeOperation().then(() => findEntries(prefix)),
     writeEntries: (entries) => beforeOperation().then(() => entries.forEach(([key, text]) => disk.set(key, text))),
