@@ -13,3 +13,7 @@ export function getRetryDelayMs(retryCount: number): number {
 export function isPermanentFailure(status: number | null): boolean {
   return status !== null && status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }
+
+export function isServerFailure(status: number | null): boolean {
+  return status !== null && status >= 500;
+}

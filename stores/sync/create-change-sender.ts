@@ -4,7 +4,7 @@ import type { SyncDependencies } from '@/lib/sync/dependencies';
 import { MAX_BATCH_SIZE, selectUnblockedEntries, takeBatch } from '@/lib/sync/queue/batches';
 import { applyChangeResult, applyRequestError } from '@/lib/sync/queue/change-results';
 import type { QueueEntry } from '@/lib/sync/queue/queue-entry';
-import { isPermanentFailure } from '@/lib/sync/retry-policy';
+import { isPermanentFailure, isServerFailure } from '@/lib/sync/retry-policy';
 import type { AccountScope } from '@/stores/sync/create-queue-store';
 import type { SyncStores } from '@/stores/sync/sync-stores';
 
@@ -77,15 +77,20 @@ export function createChangeSender(
 
   return async function sendChanges(account: AccountScope): Promise<void> {
     let maxBatchSize = MAX_BATCH_SIZE;
+    // A 5xx can be specific to one file, so its entry waits for the next run while the other records are sent.
+    const uploadErrorsByEntryId = new Map<string, unknown>();
 
     while (!account.signal.aborted) {
       const { entries } = queue.store.getState();
       // Changes that need no upload go first, so that a slow photo does not hold them back.
       const batch = takeBatch(selectUnblockedEntries(entries, isUploaded), maxBatchSize);
       if (!batch[0]) {
-        const [nextEntry] = selectUnblockedEntries(entries);
-        if (!nextEntry) return;
-        await uploadAttachments(account, nextEntry);
+        const [nextEntry] = selectUnblockedEntries(entries, ({ id }) => !uploadErrorsByEntryId.has(id));
+        if (!nextEntry) break;
+        await uploadAttachments(account, nextEntry).catch((error: unknown) => {
+          if (!isServerFailure(parseApiError(error).status)) throw error;
+          uploadErrorsByEntryId.set(nextEntry.id, error);
+        });
         continue;
       }
 
@@ -99,5 +104,8 @@ export function createChangeSender(
         if (!shouldSplit) await handleRequestError(account, batch, error);
       }
     }
+
+    const [uploadError] = uploadErrorsByEntryId.values();
+    if (uploadError) throw uploadError;
   };
 }

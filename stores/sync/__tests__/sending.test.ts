@@ -203,3 +203,31 @@ describe('attachments', () => {
     expect(device.server.records.listRecords()).toMatchObject([{ id }]);
   });
 });
+
+describe('an upload that fails with a 5xx', () => {
+  async function startDeviceWithFailingUpload() {
+    const uploadAttachment = async (_workspaceId: string, attachmentId: string) => {
+      if (attachmentId === PHOTO_ID) throw Object.assign(new AxiosError('status=500'), { response: { status: 500 } });
+    };
+    const device = await startDevice({ server: createPhotoServer(), uploadAttachment });
+    await device.submitValues({ photos: [PHOTO_ID] });
+    return device;
+  }
+
+  it("does not hold back another record's photo", async () => {
+    const device = await startDeviceWithFailingUpload();
+
+    const id = await device.submitValues({ photos: [buildId(101)] });
+    await device.syncNow();
+
+    expect(device.server.records.listRecords()).toMatchObject([{ id }]);
+  });
+
+  it('schedules a retry', async () => {
+    const device = await startDeviceWithFailingUpload();
+
+    await device.syncNow();
+
+    expect(device.scheduler.store.getState().nextRetryAt).toBe(device.clock.getTime() + 5_000);
+  });
+});
