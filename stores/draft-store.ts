@@ -1,8 +1,7 @@
 // A draft's id is the process id for a new record, and the record id for an edit. A form that is started from a
 // record of a lookup table appends that record's id, so that each asset has its own draft.
-import { getAttachmentIds } from '@/lib/fields/values';
+import { extractIds } from '@/lib/attachments/orphaned-images';
 import { storage } from '@/lib/platform/storage';
-import { getFormFields } from '@/lib/snapshots/lookups';
 import { draftFormat, type Draft } from '@/lib/sync/drafts';
 import { pickChangedValues } from '@/lib/sync/queue/entry-content';
 import { getDraftPrefix } from '@/lib/sync/storage-keys';
@@ -34,12 +33,8 @@ export async function loadDraft(draftId: string): Promise<Draft | null> {
 /** Deletes the draft, and those of its photos and signatures that no queued change names. */
 export async function deleteDraft(draftId: string): Promise<void> {
   const key = getDraftKey(draftId);
-  const { snapshot, scope } = useWorkspaceStore.getState();
+  const { scope } = useWorkspaceStore.getState();
   const [text] = await storage.readValues([key]);
   await storage.removeKeys([key]);
-  const draft = draftFormat.parse(text);
-  if (!draft || !snapshot || scope?.signal.aborted) return;
-  await syncClient.queue.releaseAttachments(
-    getAttachmentIds(getFormFields(snapshot, draft.formVersionId), draft.values),
-  );
+  if (text && !scope?.signal.aborted) await syncClient.queue.releaseAttachments(extractIds(text));
 }

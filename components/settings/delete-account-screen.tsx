@@ -33,9 +33,8 @@ export function DeleteAccountScreen() {
   const unsentEntries = usePendingChangeStore((state) => state.entries);
   const { mutate, isPending, error } = useMutation({
     async mutationFn(deletedUserId: string) {
-      const attachmentIds = unsentEntries.flatMap((entry) => entry.attachmentIds);
       await deleteAccount();
-      await eraseUnsentWork(deletedUserId, attachmentIds);
+      await eraseUnsentWork(deletedUserId);
       await endSession('accountDeleted');
     },
     // The user may have become the owner of a workspace since the list was loaded.

@@ -1,12 +1,13 @@
-import { deleteLocalAttachment } from '@/lib/attachments/attachments';
+import { deleteOrphanedImages } from '@/lib/attachments/orphaned-images';
 import { storage } from '@/lib/platform/storage';
+import { logCacheError } from '@/lib/sync/cache-scope';
 import { getAccountDraftPrefix, getQueuePrefix } from '@/lib/sync/storage-keys';
 
-/** Removes the queue and the drafts of a deleted account from the device. It never rejects. */
-export async function eraseUnsentWork(userId: string, queuedAttachmentIds: string[]): Promise<void> {
+/** Removes the queue, the drafts and the images of a deleted account from the device. It never rejects. */
+export async function eraseUnsentWork(userId: string): Promise<void> {
   await Promise.allSettled([
     storage.removeByPrefix(getQueuePrefix(userId)),
     storage.removeByPrefix(getAccountDraftPrefix(userId)),
-    ...queuedAttachmentIds.map(deleteLocalAttachment),
   ]);
+  await deleteOrphanedImages(0).catch(logCacheError);
 }

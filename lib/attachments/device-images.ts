@@ -26,6 +26,11 @@ function createImageStore(getRoot: () => Directory): ImageStore {
       const file = getFile(name);
       return file.exists ? file.uri : undefined;
     },
+    async listNames() {
+      const directory = getDirectory();
+      const fileNames = directory.exists ? directory.list().map((file) => file.name) : [];
+      return fileNames.flatMap((fileName) => /^(.+)\.image$/.exec(fileName)?.[1] ?? []);
+    },
     async deleteImage(name) {
       const file = getFile(name);
       if (file.exists) file.delete();

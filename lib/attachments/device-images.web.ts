@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 
 import { decodeBase64 } from '@/lib/attachments/base64';
 import type { ImageStore } from '@/lib/attachments/image-store';
@@ -23,6 +23,7 @@ function createImageStore(databaseName: string): ImageStore {
       if (!objectUrlsByName.has(name)) objectUrlsByName.set(name, URL.createObjectURL(new Blob([bytes])));
       return objectUrlsByName.get(name);
     },
+    listNames: () => keys<string>(store),
     async deleteImage(name) {
       await del(name, store);
       revokeObjectUrl(name);

@@ -4,6 +4,7 @@ export interface ImageStore {
   writeBytes(name: string, bytes: ArrayBuffer): Promise<void>;
   readBytes(name: string): Promise<ArrayBuffer | undefined>;
   findUri(name: string): Promise<string | undefined>;
+  listNames(): Promise<string[]>;
   deleteImage(name: string): Promise<void>;
   deleteAllImages(): Promise<void>;
 }

@@ -6,8 +6,9 @@ import { getAttachmentIds, type FieldValues } from '@/lib/fields/values';
 import { i18n } from '@/lib/i18n/i18n';
 import { storage } from '@/lib/platform/storage';
 import { draftFormat, type Draft } from '@/lib/sync/drafts';
+import { VISITOR_DRAFT_PREFIX } from '@/lib/sync/storage-keys';
 
-const getDraftKey = (token: string) => `visitor-drafts/${token}`;
+const getDraftKey = (token: string) => VISITOR_DRAFT_PREFIX + token;
 
 /** A browser that denies storage has no draft. */
 export async function loadVisitorDraft(token: string): Promise<Draft | null> {

@@ -1,12 +1,12 @@
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
+import { getProcessAccess } from '@/lib/access/process-access';
 import type { WorkspaceSnapshot } from '@/lib/api/generated';
 import type { KeyValueStorage, StorageEntry } from '@/lib/platform/key-value-storage';
 import { getFormFields } from '@/lib/snapshots/lookups';
-import type { CacheScope } from '@/lib/sync/cache-scope';
 import { defineStorageFormat } from '@/lib/sync/storage-format';
-import { getDraftPrefix } from '@/lib/sync/storage-keys';
+import { getDraftPrefix, getFormDraftPrefix, type WorkspaceOwner } from '@/lib/sync/storage-keys';
 
 const valuesSchema = z.record(z.string(), z.unknown());
 
@@ -22,14 +22,27 @@ export type Draft = z.infer<typeof draftSchema>;
 
 export const draftFormat = defineStorageFormat(1, draftSchema);
 
+/** A designer's draft holds the whole form, which only an admin of the process may see. */
+async function deleteForbiddenFormDrafts(
+  storage: KeyValueStorage,
+  owner: WorkspaceOwner,
+  snapshot: WorkspaceSnapshot | null,
+): Promise<void> {
+  const prefix = getFormDraftPrefix(owner);
+  const keys = await storage.listKeys(prefix);
+  await storage.removeKeys(
+    keys.filter((key) => !snapshot || !getProcessAccess(snapshot, key.slice(prefix.length)).admin),
+  );
+}
+
 /** Removes the base values of fields that `snapshot` does not have. Null means that no field is visible. */
 export async function redactDrafts(
   storage: KeyValueStorage,
-  scope: CacheScope,
+  owner: WorkspaceOwner,
   snapshot: WorkspaceSnapshot | null,
 ): Promise<void> {
   const redactedEntries: StorageEntry[] = [];
-  for (const [key, text] of await storage.readByPrefix(getDraftPrefix(scope))) {
+  for (const [key, text] of await storage.readByPrefix(getDraftPrefix(owner))) {
     const draft = draftFormat.parse(text);
     if (!draft?.baseValues) continue;
     const visibleKeys = snapshot ? getFormFields(snapshot, draft.formVersionId).map((field) => field.key) : [];
@@ -37,4 +50,5 @@ export async function redactDrafts(
     redactedEntries.push([key, draftFormat.serialize({ ...draft, baseValues: pick(draft.baseValues, visibleKeys) })]);
   }
   await storage.writeEntries(redactedEntries);
+  await deleteForbiddenFormDrafts(storage, owner, snapshot);
 }

@@ -1,19 +1,26 @@
 /** Everything that came from the server is stored under this prefix, which sign-out removes. */
 export const CACHE_PREFIX = 'cache/';
 
-type WorkspaceOwner = { userId: string; workspaceId: string };
+export type WorkspaceOwner = { userId: string; workspaceId: string };
 
-export const getOpenWorkspaceKey = (userId: string) => `${CACHE_PREFIX}${userId}/open-workspace`;
-export const getQueriesKey = (userId: string) => `${CACHE_PREFIX}${userId}/queries`;
-export const getRecentSearchesKey = (userId: string) => `${CACHE_PREFIX}${userId}/recent-searches`;
+export const getAccountCachePrefix = (userId: string) => `${CACHE_PREFIX}${userId}/`;
+export const getOpenWorkspaceKey = (userId: string) => `${getAccountCachePrefix(userId)}open-workspace`;
+export const getQueriesKey = (userId: string) => `${getAccountCachePrefix(userId)}queries`;
+export const getRecentSearchesKey = (userId: string) => `${getAccountCachePrefix(userId)}recent-searches`;
 export const getWorkspacePrefix = ({ userId, workspaceId }: WorkspaceOwner) =>
-  `${CACHE_PREFIX}${userId}/${workspaceId}/`;
+  `${getAccountCachePrefix(userId)}${workspaceId}/`;
 export const getSnapshotKey = (owner: WorkspaceOwner) => `${getWorkspacePrefix(owner)}snapshot`;
 export const getFeedPositionKey = (owner: WorkspaceOwner) => `${getWorkspacePrefix(owner)}feed-position`;
 export const getRecordPrefix = (owner: WorkspaceOwner) => `${getWorkspacePrefix(owner)}records/`;
+export const getCameraRequestKey = (owner: WorkspaceOwner) => `${getWorkspacePrefix(owner)}camera-request`;
 
 // Unsent work, which sign-out keeps.
-export const getQueuePrefix = (userId: string) => `queue/${userId}/`;
-export const getAccountDraftPrefix = (userId: string) => `drafts/${userId}/`;
+export const QUEUE_PREFIX = 'queue/';
+export const DRAFT_PREFIX = 'drafts/';
+export const VISITOR_DRAFT_PREFIX = 'visitor-drafts/';
+
+export const getQueuePrefix = (userId: string) => `${QUEUE_PREFIX}${userId}/`;
+export const getAccountDraftPrefix = (userId: string) => `${DRAFT_PREFIX}${userId}/`;
 export const getDraftPrefix = ({ userId, workspaceId }: WorkspaceOwner) =>
   `${getAccountDraftPrefix(userId)}${workspaceId}/`;
+export const getFormDraftPrefix = (owner: WorkspaceOwner) => `${getDraftPrefix(owner)}forms/`;

@@ -1,6 +1,8 @@
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import { saveLocalAttachment } from '@/lib/attachments/attachments';
+import { localImages } from '@/lib/attachments/device-images';
 import { endSession } from '@/stores/auth-store';
-import { loadDraft, saveDraft } from '@/stores/draft-store';
+import { deleteDraft, loadDraft, saveDraft } from '@/stores/draft-store';
 import { createRecord } from '@/stores/pending-change-store';
 import { syncNow } from '@/stores/sync/sync-client';
 import {
@@ -13,8 +15,6 @@ import {
   PROCESS_ID,
 } from '@/tests/factories';
 import { signInToWorkspace } from '@/tests/sync/sign-in';
-
-jest.mock('@/lib/attachments/attachments', () => ({ clearDownloadedImages: async () => {} }));
 
 const draft = { recordId: buildId(100), formVersionId: FORM_VERSION_ID, values: { title: 'Taxi' } };
 
@@ -58,4 +58,13 @@ it('removes the base value of a newly hidden field', async () => {
   await syncNow();
 
   expect(await loadDraft(draft.recordId)).toEqual({ ...draft, baseValues: {} });
+});
+
+it('deletes the photo of a discarded draft although the form no longer has its field', async () => {
+  const attachmentId = await saveLocalAttachment(btoa('receipt'));
+  await saveDraft(PROCESS_ID, { ...draft, values: { receipt: [attachmentId] } });
+
+  await deleteDraft(PROCESS_ID);
+
+  expect(await localImages.listNames()).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import type { PendingChange, ProcessRecord } from '@/lib/api/generated';
+import type { PendingChange, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 import type { FieldValues } from '@/lib/fields/values';
 import { getFormFields } from '@/lib/snapshots/lookups';
 import type { SyncDependencies } from '@/lib/sync/dependencies';
@@ -14,7 +14,7 @@ type CorrectedInput = { values: FieldValues; formVersionId?: string; baseValues?
 /** What a member can do with a conflicting or failed change. A replacement keeps its index in the queue. */
 export function createQueueCommands(
   { createId }: SyncDependencies,
-  { queue, workspaces, requireAccount, requireSnapshot, onQueueChanged }: CommandContext,
+  { queue, requireAccount, requireSnapshot, onQueueChanged }: CommandContext,
 ) {
   /** An entry that has become pending may be in flight, so it is left alone. */
   async function updateEntries(entries: QueueEntry[], update: (entry: QueueEntry) => QueueEntry | null): Promise<void> {
@@ -48,16 +48,14 @@ export function createQueueCommands(
     });
   }
 
-  /** Removes from the open workspace's entries the server's values of fields that the member no longer sees. */
-  async function redactHiddenValues(): Promise<void> {
-    const { workspaceId, snapshot, isForbidden } = workspaces.store.getState();
-    if (!snapshot && !isForbidden) return;
+  /** Removes the server's values of fields that `snapshot` lacks. It is null if the user is no longer a member. */
+  async function redactHiddenValues(workspaceId: string, snapshot: WorkspaceSnapshot | null): Promise<void> {
     const getVisibleKeys = (entry: QueueEntry) =>
       snapshot ? getFormFields(snapshot, entry.formVersionId).map((field) => field.key) : [];
     const entries = queue.store
       .getState()
       .entries.filter((entry) => entry.workspaceId === workspaceId && entry.status !== 'pending')
-      .filter((entry) => hasHiddenServerValues(entry, getVisibleKeys(entry)) || (isForbidden && entry.conflict));
+      .filter((entry) => hasHiddenServerValues(entry, getVisibleKeys(entry)) || (!snapshot && entry.conflict));
     if (entries.length > 0)
       await updateEntries(entries, (entry) => redactEntry(entry, getVisibleKeys(entry), createId()));
   }

@@ -3,6 +3,7 @@ import type { SyncDependencies } from '@/lib/sync/dependencies';
 import { CACHE_PREFIX, getWorkspacePrefix } from '@/lib/sync/storage-keys';
 import { createCacheUpdater } from '@/stores/sync/create-cache-updater';
 import { createChangeSender } from '@/stores/sync/create-change-sender';
+import { createClosedWorkspaceChecker } from '@/stores/sync/create-closed-workspace-checker';
 import { createQueueCommands } from '@/stores/sync/create-queue-commands';
 import { createQueueStore, type AccountScope } from '@/stores/sync/create-queue-store';
 import { createRecordCommands } from '@/stores/sync/create-record-commands';
@@ -46,6 +47,7 @@ export function createSyncClient(dependencies: SyncDependencies) {
   const cache = createCacheUpdater(dependencies, stores);
   const queueCommands = createQueueCommands(dependencies, commandContext);
   const recordCommands = createRecordCommands(dependencies, commandContext);
+  const closedWorkspaces = createClosedWorkspaceChecker(dependencies, stores, queueCommands.redactHiddenValues);
 
   async function runSync(): Promise<void> {
     const currentAccount = account;
@@ -56,13 +58,16 @@ export function createSyncClient(dependencies: SyncDependencies) {
     } finally {
       // A change that cannot be sent must not keep a permission change from reaching the device.
       await cache.updateCache();
-      await queueCommands.redactHiddenValues();
+      const { workspaceId, snapshot, isForbidden } = workspaces.store.getState();
+      if (workspaceId && (snapshot || isForbidden)) await queueCommands.redactHiddenValues(workspaceId, snapshot);
+      await closedWorkspaces.runRequestedCheck(currentAccount);
     }
   }
 
-  /** Restarts the backoff, sends the queue and refreshes the open workspace. It never rejects. */
+  /** Restarts the backoff, sends the queue, refreshes the open workspace and checks the others. It never rejects. */
   function syncNow(): Promise<void> {
     cache.invalidateSnapshot();
+    closedWorkspaces.requestCheck();
     scheduler.resetBackoff();
     return scheduler.requestSync();
   }
@@ -117,6 +122,7 @@ export function createSyncClient(dependencies: SyncDependencies) {
     accountController = new AbortController();
     const { signal } = accountController;
     account = { userId, signal };
+    closedWorkspaces.requestCheck();
     const [workspaceId] = await Promise.all([workspaces.readSelectedId(userId), reloadQueue()]);
     if (!signal.aborted && !workspaces.store.getState().scope) await selectWorkspace(workspaceId);
   }

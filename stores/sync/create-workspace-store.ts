@@ -10,7 +10,7 @@ import { defineStorageFormat } from '@/lib/sync/storage-format';
 import { getOpenWorkspaceKey, getSnapshotKey } from '@/lib/sync/storage-keys';
 
 const workspaceIdFormat = defineStorageFormat(1, z.string().nullable());
-const snapshotFormat = defineStorageFormat<WorkspaceSnapshot>(1, zWorkspaceSnapshot);
+export const snapshotFormat = defineStorageFormat<WorkspaceSnapshot>(1, zWorkspaceSnapshot);
 
 type WorkspaceState = {
   /** Null while no workspace is open. */

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 
 import { queryClient } from '@/lib/api/query-client';
 import { clearDownloadedImages } from '@/lib/attachments/attachments';
+import { deleteOrphanedImages } from '@/lib/attachments/orphaned-images';
 import { subscribeToConnectivity } from '@/lib/platform/connectivity';
 import { deleteTemporaryFiles } from '@/lib/platform/files/temporary-files';
 import { storage } from '@/lib/platform/storage';
@@ -46,6 +47,7 @@ function followSession(): () => void {
 
 /** Connects the sync client to the session and the device, until the returned function is called. */
 export function startSync(): () => void {
+  deleteOrphanedImages().catch(logCacheError);
   const stopFollowingSession = followSession();
   const unsubscribeFromConnectivity = subscribeToConnectivity(syncClient.setConnected);
   const unsubscribeFromOtherTabs = storage.subscribeToOtherTabs?.(syncClient.reloadQueue);

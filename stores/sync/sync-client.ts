@@ -1,5 +1,6 @@
 import { client } from '@/lib/api/generated/client.gen';
 import { clearDownloadedImages, deleteLocalAttachment, uploadAttachment } from '@/lib/attachments/attachments';
+import { deleteTemporaryFiles } from '@/lib/platform/files/temporary-files';
 import { createId } from '@/lib/platform/ids';
 import { storage } from '@/lib/platform/storage';
 import { systemClock } from '@/lib/sync/clock';
@@ -10,7 +11,7 @@ import { createSyncClient } from '@/stores/sync/create-sync-client';
 async function dropServerData(): Promise<void> {
   const { scope, snapshot } = syncClient.workspaces.store.getState();
   resetWorkspaceQueries();
-  await Promise.all([clearDownloadedImages(), scope && redactDrafts(storage, scope, snapshot)]);
+  await Promise.all([clearDownloadedImages(), deleteTemporaryFiles(), scope && redactDrafts(storage, scope, snapshot)]);
 }
 
 /** The app's instance of the sync code. */

@@ -197,3 +197,37 @@ describe('the cache', () => {
     expect(device.getDiskText()).not.toMatch(/ZEBRA|Facilities/);
   });
 });
+
+describe('a workspace that is not open', () => {
+  it('keeps its cache while the permissions are unchanged', async () => {
+    const device = await startDeviceWithRecord();
+    await device.selectWorkspace(null);
+
+    await device.syncNow();
+
+    expect(device.getDiskText()).toContain('ZEBRA');
+  });
+
+  it('loses the values of a newly hidden field', async () => {
+    const device = await startDeviceWithRecord();
+    await device.selectWorkspace(null);
+    hideTitle(device.server);
+
+    await device.syncNow();
+
+    expect(device.getDiskText()).not.toContain('ZEBRA');
+  });
+
+  it("keeps only the member's own input after removal", async () => {
+    const device = await startDeviceWithRecord();
+    await device.goOffline();
+    await device.updateRecord(record, { values: { title: 'Mine' }, baseValues: { title: 'ZEBRA' } });
+    await device.selectWorkspace(null);
+    device.server.forcedError = new FakeApiError(403, 'forbidden');
+
+    await device.goOnline();
+
+    expect(device.getDiskText()).toContain('Mine');
+    expect(device.getDiskText()).not.toMatch(/ZEBRA|Facilities/);
+  });
+});
