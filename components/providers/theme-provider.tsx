@@ -3,10 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { colorScheme } from 'nativewind';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
-import { useResolvedTheme } from '@/hooks/ui/use-theme-colors';
+import { ThemeContext } from '@/hooks/ui/use-theme-colors';
 import { usePreferencesStore } from '@/stores/preferences-store';
 
 const NAVIGATION_THEMES = {
@@ -17,7 +17,8 @@ const NAVIGATION_THEMES = {
 /** Applies the theme preference to class names, navigators, the status bar and the platform's own controls. */
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const preference = usePreferencesStore((state) => state.theme);
-  const theme = useResolvedTheme();
+  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = preference === 'system' ? systemTheme : preference;
 
   useLayoutEffect(() => {
     if (Platform.OS === 'web') {
@@ -33,7 +34,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   return (
     <NavigationThemeProvider value={NAVIGATION_THEMES[theme]}>
       <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
-      {children}
+      <ThemeContext value={theme}>{children}</ThemeContext>
     </NavigationThemeProvider>
   );
 }

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useLocalRecords } from '@/hooks/records/use-local-records';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
@@ -37,7 +37,6 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
   const workspaceId = snapshot.workspace.id;
   const isOnline = useIsOnline();
   const isCacheLoaded = useRecordStore((state) => state.isLoaded);
-  const recordsById = useLocalRecords();
 
   // The cache lacks other members' references, so offline the last pages stand in for it.
   const needsPages = Boolean(filter.unreferencedBy);
@@ -51,7 +50,12 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
     ...(needsPages && !filter.searchText && { gcTime: Infinity, meta: { persist: true } }),
   });
   const isUnreachable = !isOnline || parseApiError(query.error).isNetworkError;
-  const pages = isUnreachable && !needsPages ? undefined : query.data?.pages;
+  const isAwaitingData = !isCacheLoaded || query.isLoading;
+
+  // Deferred, so that a list behind the current screen does not delay that screen's response to a write.
+  const recordsById = useDeferredValue(useLocalRecords());
+  const pages = useDeferredValue(isUnreachable && !needsPages ? undefined : query.data?.pages);
+  const wasAwaitingData = useDeferredValue(isAwaitingData);
 
   const allRecords = useMemo(() => {
     const isMatch = createRecordPredicate(snapshot, filter);
@@ -80,7 +84,7 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
 
   return {
     records,
-    isLoading: records.length === 0 && !pages && (!isCacheLoaded || query.isLoading),
+    isLoading: records.length === 0 && !pages && (isAwaitingData || wasAwaitingData),
     /** Whether `records` can be incomplete because the server cannot be reached. */
     isOffline: isUnreachable,
     /** Whether the device cannot tell which records match until it is online. */

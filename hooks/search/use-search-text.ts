@@ -9,6 +9,7 @@ const REQUEST_DELAY_MS = 200;
 /** The state of a search box. Online, `searchText` waits for a pause in typing, because it causes a request. */
 export function useSearchText() {
   const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim(), useIsOnline() ? REQUEST_DELAY_MS : 0);
+  const debouncedText = useDebouncedValue(typedText, REQUEST_DELAY_MS);
+  const searchText = (useIsOnline() ? debouncedText : typedText).trim();
   return { typedText, setTypedText, searchText };
 }

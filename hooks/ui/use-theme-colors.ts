@@ -1,13 +1,13 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 import { COLORS, type ThemeColors } from '@/constants/theme';
-import { usePreferencesStore } from '@/stores/preferences-store';
+
+/** One subscription to the device's colour scheme serves every icon on the screen. */
+export const ThemeContext = createContext<'light' | 'dark'>('light');
 
 /** Returns the theme preference, with `system` resolved to the device's colour scheme. */
 export function useResolvedTheme(): 'light' | 'dark' {
-  const preference = usePreferencesStore((state) => state.theme);
-  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return preference === 'system' ? systemTheme : preference;
+  return useContext(ThemeContext);
 }
 
 /** Returns the colour tokens as hex values, for props that take no class name. */

@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TableFilterChips } from '@/components/lookup-tables/table-filter-chips';
@@ -16,7 +17,7 @@ import {
 
 const WORKFLOW_PROPERTIES = ['statuses', 'stepIds', 'myTasks', 'unassigned', 'assigneeRoleIds', 'overdue'];
 
-export function FilterChips(props: FilterProps) {
+export const FilterChips = memo(function FilterChips(props: FilterProps) {
   const { filter, onChange } = props;
   const { t } = useTranslation('records');
   const snapshot = useSnapshot();
@@ -53,4 +54,4 @@ export function FilterChips(props: FilterProps) {
       )}
     </ChipRow>
   );
-}
+});
