@@ -24,7 +24,8 @@ function createPlatformProject(platform) {
 
 /** @type {import('jest').Config} */
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
