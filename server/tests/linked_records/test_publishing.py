@@ -41,6 +41,16 @@ def test_copy_of_a_restricted_field_to_a_role_without_source_access_is_refused(f
     assert publish_workflow(site, site.inspections) == ["hiddenFieldCopy"]
 
 
+def test_second_copy_of_a_hidden_field_is_refused(factory, workspace, site):
+    orders, buyer_role = factory.create_process(workspace), factory.create_role(workspace)
+    site.save_permission(buyer_role, site.inspections, read="all", hiddenFieldKeys=["notes"])
+    site.save_permission(buyer_role, orders, read="all")
+
+    put_link_rule(site.owner, site.repairs, orders, title="fault")
+
+    assert publish_workflow(site, site.repairs) == ["hiddenFieldCopy"]
+
+
 def test_copy_between_two_hidden_fields_is_published(site):
     site.save_permission(site.technician.role, site.inspections, read="all", hiddenFieldKeys=["notes"])
     site.save_permission(site.technician.role, site.repairs, read="all", hiddenFieldKeys=["fault"])

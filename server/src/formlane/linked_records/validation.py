@@ -1,9 +1,6 @@
 """Checks the link rules of a draft workflow against the other processes of its workspace."""
 
 from collections.abc import Iterator, Sequence
-from uuid import UUID
-
-from sqlalchemy import select
 
 from formlane.access.guards import build_unavailable_error
 from formlane.access.rules import Member
@@ -11,15 +8,11 @@ from formlane.core.database import db
 from formlane.forms.definitions import FieldDef
 from formlane.forms.models import FormVersion
 from formlane.linked_records.field_copies import find_copy_issues
+from formlane.linked_records.rules import get_link_rules, load_published_rules
 from formlane.processes.models import Process, ProcessStatus
 from formlane.workflows.definitions import LinkRule, WorkflowGraph
 from formlane.workflows.issues import IssueCode, IssueParameters, ValidationIssue
-from formlane.workflows.models import WorkflowVersion
 from formlane.workflows.validation import find_reachable_ids
-
-
-def get_link_rules(workflow: WorkflowGraph) -> set[LinkRule]:
-    return {transition.linked_record for transition in workflow.transitions if transition.linked_record}
 
 
 def check_link_targets(member: Member, saved_draft: WorkflowGraph, new_draft: WorkflowGraph) -> None:
@@ -30,22 +23,12 @@ def check_link_targets(member: Member, saved_draft: WorkflowGraph, new_draft: Wo
             raise build_unavailable_error("Process", rule.process_id)
 
 
-def load_published_links(workspace_id: UUID) -> list[tuple[UUID, UUID]]:
-    """Return `(source process id, target process id)` for each rule of a current workflow version."""
-    statement = (
-        select(WorkflowVersion)
-        .join(Process, Process.current_workflow_version_id == WorkflowVersion.id)
-        .where(Process.workspace_id == workspace_id)
-    )
-    versions = db.session.scalars(statement)
-    return [(version.process_id, rule.process_id) for version in versions for rule in get_link_rules(version)]
-
-
 def validate_rule(
     process: Process, fields: Sequence[FieldDef], rule: LinkRule
 ) -> Iterator[tuple[IssueCode, IssueParameters]]:
     target = db.session.get_one(Process, rule.process_id)
-    if process.id in find_reachable_ids({target.id}, load_published_links(process.workspace_id)):
+    edges = [(source_id, other.process_id) for source_id, other in load_published_rules(process.workspace_id)]
+    if process.id in find_reachable_ids({target.id}, edges):
         yield IssueCode.LINK_CYCLE, {}
     elif target.status != ProcessStatus.PUBLISHED:
         yield IssueCode.UNAVAILABLE_LINK_TARGET, {}
