@@ -136,7 +136,7 @@ describe('import', () => {
     expect(await screen.findByText('2 records imported')).toBeOnTheScreen();
     expect(findLastBody(server, '/start')).toEqual({
       options: { columnOverrides: [{ index: 0, notation: 'dayFirst' }] },
-      newProcess: { name: 'Fire extinguishers', isLookupTable: true },
+      newProcess: { name: 'Fire extinguishers', isLookupTable: true, isPrivate: false },
     });
   });
 

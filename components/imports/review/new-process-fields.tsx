@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '@/components/ui/inputs/field-frame';
 import { SegmentedControl } from '@/components/ui/inputs/segmented-control';
 import { TextField } from '@/components/ui/inputs/text-field';
+import { ListGroup } from '@/components/ui/lists/list-group';
+import { SwitchRow } from '@/components/ui/lists/list-row';
 import type { NewProcess } from '@/lib/api/generated';
 import { MAX_PROCESS_NAME_LENGTH } from '@/lib/processes/process-names';
 
@@ -31,6 +33,13 @@ export function NewProcessFields({ value, onChange }: NewProcessFieldsProps) {
           onChange={(kind) => onChange({ ...value, isLookupTable: kind === 'lookupTable' })}
         />
       </FieldFrame>
+      <ListGroup footnote={t('review.accessHelp')}>
+        <SwitchRow
+          title={t(`review.kinds.${selectedKind}.access`)}
+          value={!value.isPrivate}
+          onChange={(isShared) => onChange({ ...value, isPrivate: !isShared })}
+        />
+      </ListGroup>
     </>
   );
 }

@@ -34,7 +34,11 @@ export function ReviewScreen({ file, process, onChangeFile }: ReviewScreenProps)
   const { formatDate } = useFormatter();
   const getCountOptions = useCountOptions();
   const [options, setOptions] = useState<ImportOptions>({});
-  const [newProcess, setNewProcess] = useState({ name: suggestProcessName(file.name), isLookupTable: true });
+  const [newProcess, setNewProcess] = useState({
+    name: suggestProcessName(file.name),
+    isLookupTable: true,
+    isPrivate: false,
+  });
   const previewQuery = useImportPreview(file.importId, options);
   const start = useImportStart(file.importId);
   const { allowNavigation } = useUnsavedChangesGuard(Object.keys(options).length > 0);

@@ -10,6 +10,7 @@ from formlane.imports import chunks, tasks
 from formlane.maintenance.tasks import IMPORT_UPLOAD_RETENTION, delete_expired_rows
 from formlane.members.models import MembershipStatus
 from formlane.outbox.service import claim_events
+from formlane.security.models import Role
 from tests.support.lookup_tables import create_lookup_table
 from tests.support.records import query_records, submit_record
 from tests.support.spreadsheets import (
@@ -95,6 +96,19 @@ def test_file_can_become_a_lookup_table(owner):
     job = post_start(owner, upload_file(owner, FIVE_EXPENSES), {"name": "Assets", "isLookupTable": True}).json
 
     assert [record["status"] for record in query_records(owner, processIds=[job["processId"]])] == ["listed"] * 5
+
+
+@pytest.mark.parametrize(("is_private", "expected_count"), [(False, 5), (True, 0)])
+def test_participant_reads_a_new_lookup_table_unless_it_is_private(
+    factory, workspace, owner, is_private, expected_count
+):
+    role = factory.save_rows(Role(workspace_id=workspace.id, name="Participant", is_default_submitter=True))
+    participant = factory.create_member(workspace, role)
+    new_process = {"name": "Salaries", "isLookupTable": True, "isPrivate": is_private}
+
+    job = post_start(owner, upload_file(owner, FIVE_EXPENSES), new_process).json
+
+    assert len(query_records(participant, processIds=[job["processId"]])) == expected_count
 
 
 @pytest.mark.parametrize(

@@ -57,6 +57,7 @@ class ImportOptionsSchema(BaseSchema):
 class NewProcessSchema(BaseSchema):
     name = NameField(required=True)
     is_lookup_table = fields.Boolean()
+    is_private = fields.Boolean(metadata={"description": "Omits the permissions that Publish would propose."})
 
     @post_load
     def build_new_process(self, data: dict[str, Any], **_kwargs: Any) -> NewProcess:

@@ -29,7 +29,7 @@ from formlane.imports.reading.limits import check_row_count
 from formlane.imports.reading.tables import extract_table, suggest_header
 from formlane.imports.rows import build_row_issue
 from formlane.imports.tasks import run_import
-from formlane.lookup_tables.service import create_lookup_table
+from formlane.lookup_tables.service import create_draft_lookup_table
 from formlane.processes.models import Process
 from formlane.processes.publication import get_published_form
 from formlane.processes.service import create_process
@@ -43,6 +43,7 @@ RECENT_IMPORT_COUNT = 20
 class NewProcess:
     name: str
     is_lookup_table: bool = False
+    is_private: bool = False
 
 
 def can_use_import(member: Member, job: ImportJob) -> bool:
@@ -116,12 +117,10 @@ def create_target(
 ) -> FormVersion:
     if new_process is None:
         raise build_field_error({"newProcess": ["Required for a file that was uploaded without processId."]})
-    if new_process.is_lookup_table:
-        process = create_lookup_table(member, uuid4(), language, new_process.name, fields)
-    else:
-        process = create_process(member, uuid4(), language, new_process.name)
-        save_form(member, process, fields)
-        publish_draft(member, process, permissions=None)
+    create_draft = create_draft_lookup_table if new_process.is_lookup_table else create_process
+    process = create_draft(member, uuid4(), language, new_process.name)
+    save_form(member, process, fields)
+    publish_draft(member, process, permissions=[] if new_process.is_private else None)
     return get_published_form(process)
 
 
