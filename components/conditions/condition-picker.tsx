@@ -53,6 +53,7 @@ export function ConditionPicker({ fields, value: { operator, rows }, showsErrors
         />
         {rows.length > 1 && (
           <SegmentedControl
+            isCompact
             label={t('logicalOperator')}
             options={[
               { value: 'and', label: t('matchAll') },

@@ -66,6 +66,7 @@ export function PermissionControls({ processId, permission, onChange, caption, i
             className={areRightsDisabled ? 'opacity-40' : undefined}
             accessory={
               <SegmentedControl
+                isCompact
                 label={t(`permissions.${right}`)}
                 options={SCOPES.map((scope) => ({ value: scope, label: t(`permissions.scopes.${scope}`) }))}
                 value={access[right]}

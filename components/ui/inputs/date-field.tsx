@@ -48,12 +48,16 @@ export function DateField({
     >
       <View>
         <DateTrigger {...triggerProps}>
-          <FieldBox hasError={Boolean(error)} isCompact={isCompact} className={isClearable ? 'pr-11' : undefined}>
+          <FieldBox
+            hasError={Boolean(error)}
+            isCompact={isCompact}
+            className={isClearable ? 'pr-11' : 'justify-between'}
+          >
             <Text
               variant={isCompact ? 'secondary' : 'body'}
               tone={value ? 'foreground' : 'muted'}
               numberOfLines={1}
-              className="shrink grow"
+              className="shrink"
             >
               {value ? formatCalendarDate(value) : (placeholder ?? t('field.chooseDate'))}
             </Text>

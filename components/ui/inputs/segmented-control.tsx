@@ -14,6 +14,8 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void;
   /** `tab` switches between views, and `radio` sets a value. */
   role?: 'tab' | 'radio';
+  /** Sizes the control by its labels. On a phone, a row with a growing child takes all the available width. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   className?: string;
 };
@@ -24,6 +26,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   role = 'radio',
+  isCompact,
   isDisabled,
   className,
 }: SegmentedControlProps<Value>) {
@@ -50,7 +53,7 @@ export function SegmentedControl<Value extends string>({
             role={role}
             disabled={isDisabled}
             onPress={() => selectValue(option.value)}
-            className="min-w-[58px] shrink grow rounded-field py-1.5"
+            className={mergeClassNames('min-w-[58px] shrink rounded-field py-1.5', !isCompact && 'grow')}
             {...stateProps}
           >
             <View

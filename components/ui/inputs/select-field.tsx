@@ -38,12 +38,16 @@ export function SelectField<Value extends string>({
       className={className}
     >
       <SelectTrigger {...triggerProps}>
-        <FieldBox hasError={Boolean(error)} isCompact={isCompact} className={isCompact ? 'gap-0 pr-1.5' : undefined}>
+        <FieldBox
+          hasError={Boolean(error)}
+          isCompact={isCompact}
+          className={isCompact ? 'justify-between gap-0 pr-1.5' : 'justify-between'}
+        >
           <Text
             variant={isCompact ? 'secondary' : 'body'}
             tone={selectedOption ? 'foreground' : 'muted'}
             numberOfLines={1}
-            className="shrink grow"
+            className="shrink"
           >
             {selectedOption?.label ?? placeholder}
           </Text>
