@@ -14,6 +14,8 @@ export type SignaturePadHandle = {
 export type SignaturePadProps = {
   ref: Ref<SignaturePadHandle>;
   onStrokeEnd: () => void;
+  /** Called instead of `onCapture` if the strokes are gone, as after iOS has reloaded a background web view. */
+  onEmpty: () => void;
   /** Receives a data URL of a transparent PNG, cropped to the strokes. */
   onCapture: (dataUrl: string) => void;
 };

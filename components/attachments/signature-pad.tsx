@@ -9,7 +9,7 @@ const CANVAS_STYLESHEET = `
   .m-signature-pad--footer { display: none; }
 `;
 
-export function SignaturePad({ ref, onStrokeEnd, onCapture }: SignaturePadProps) {
+export function SignaturePad({ ref, onStrokeEnd, onEmpty, onCapture }: SignaturePadProps) {
   const canvasRef = useRef<SignatureViewRef>(null);
 
   useImperativeHandle(ref, () => ({
@@ -23,6 +23,7 @@ export function SignaturePad({ ref, onStrokeEnd, onCapture }: SignaturePadProps)
       trimWhitespace
       webStyle={CANVAS_STYLESHEET}
       onEnd={onStrokeEnd}
+      onEmpty={onEmpty}
       onOK={onCapture}
       {...PEN_OPTIONS}
     />

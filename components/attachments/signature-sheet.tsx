@@ -86,7 +86,12 @@ export function SignatureSheet({ title, isOpen, onClose, onSave }: SignatureShee
         aria-label={t('signature.pad')}
         className="h-56 shrink overflow-hidden rounded-card border border-border bg-white"
       >
-        <SignaturePad ref={padRef} onStrokeEnd={() => setStatus('drawn')} onCapture={saveImage} />
+        <SignaturePad
+          ref={padRef}
+          onStrokeEnd={() => setStatus('drawn')}
+          onEmpty={() => setStatus('empty')}
+          onCapture={saveImage}
+        />
         <View className="pointer-events-none absolute inset-x-6 bottom-12 h-px bg-black/20" />
       </View>
     </Sheet>

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import { buildFileName, type PrintOptions } from '@/lib/platform/files/export-file';
 import { getRegionalPaperSize } from '@/lib/platform/files/paper-size';
@@ -8,11 +9,19 @@ import { shareFile } from '@/lib/platform/files/sharing';
 // In points.
 const PAGE_DIMENSIONS = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
 
+/** WebKit prints lengths 7% too large, unless it has to shrink a document to the width of the page. */
+function setDocumentWidth(html: string, width: number): string {
+  return Platform.OS === 'ios'
+    ? html.replace('</head>', `<style>html { min-width: ${width}pt; }</style></head>`)
+    : html;
+}
+
 /** Renders `html` to a PDF named after `title` and opens the share sheet, which offers to print, save or send it. */
 export async function printHtml(html: string, title: string, options: PrintOptions = {}): Promise<void> {
   const { margin = 0, paperSize = getRegionalPaperSize() } = options;
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await printToFileAsync({ html, margins, ...PAGE_DIMENSIONS[paperSize] });
+  const { width, height } = PAGE_DIMENSIONS[paperSize];
+  const { uri } = await printToFileAsync({ html: setDocumentWidth(html, width - 2 * margin), margins, width, height });
   const renderedFile = new File(uri);
   const bytes = await renderedFile.arrayBuffer();
   renderedFile.delete();
