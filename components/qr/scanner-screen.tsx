@@ -28,8 +28,7 @@ export function ScannerScreen() {
         {syncBanner}
         {isLookupPending && <Banner icon="search" message={t('scanner.lookupPending')} />}
       </QrCamera>
-      {/* The sheet hides while one of its records is open, and returns with the scanner. */}
-      <PlainValueSheet value={isFocused ? plainValue : null} onClose={() => setPlainValue(null)} />
+      <PlainValueSheet value={plainValue} onClose={() => setPlainValue(null)} />
     </>
   );
 }

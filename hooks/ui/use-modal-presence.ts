@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useContext, useLayoutEffect } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
@@ -13,6 +14,8 @@ type ModalPresence = {
 
 /** Registers the modal `id` with the modal stack while `isOpen`. It stays mounted during its exit animation. */
 export function useModalPresence(id: string, isOpen: boolean): ModalPresence {
+  // A link can open another screen, which a native modal would cover.
+  const isRequested = useIsFocused() && isOpen;
   const parentId = useContext(ParentModalIdContext);
   const openModal = useModalStack((state) => state.openModal);
   const closeModal = useModalStack((state) => state.closeModal);
@@ -23,11 +26,11 @@ export function useModalPresence(id: string, isOpen: boolean): ModalPresence {
   );
 
   useLayoutEffect(() => {
-    if (!isOpen) return;
-    if (Keyboard.isVisible()) Keyboard.dismiss();
+    if (!isRequested) return;
+    if (Platform.OS !== 'web') Keyboard.dismiss();
     openModal({ id, parentId });
     return () => closeModal(id);
-  }, [isOpen, id, parentId, openModal, closeModal]);
+  }, [isRequested, id, parentId, openModal, closeModal]);
 
   return { isMounted, isVisible, isAriaHidden: Platform.OS === 'web' && !isTopmost };
 }

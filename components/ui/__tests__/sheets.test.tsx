@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { router } from 'expo-router';
+import { createRef, useState, type ReactNode } from 'react';
+import { Modal, Platform, type TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { TextField } from '@/components/ui/inputs/text-field';
 import { MenuSheet } from '@/components/ui/sheets/menu-sheet';
 import { OptionSheet } from '@/components/ui/sheets/option-sheet';
 import { Sheet } from '@/components/ui/sheets/sheet';
@@ -178,4 +180,26 @@ describe('showToast', () => {
 
     expect(within(screen.UNSAFE_getByType(Modal)).getByText('Saved')).toBeOnTheScreen();
   });
+});
+
+it('dismisses a sheet when a link opens another screen', async () => {
+  renderWithProviders(<OpenSheet />);
+  await screen.findByText('Step');
+
+  act(() => router.push('/records'));
+
+  await waitFor(() => expect(screen.UNSAFE_queryByType(Modal)).toBeNull());
+});
+
+it('focuses the input of a sheet after a delay only on Android', () => {
+  const inputRef = createRef<TextInput>();
+  renderWithProviders(
+    <OpenSheet>
+      <TextField ref={inputRef} autoFocus label="Name" />
+    </OpenSheet>,
+  );
+
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(inputRef.current?.focus).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

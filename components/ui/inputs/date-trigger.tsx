@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import type { DateTriggerProps } from '@/components/ui/inputs/trigger-props';
@@ -42,6 +42,7 @@ export function DateTrigger({
       clampCalendarDate(value || serializeCalendarDate(new Date()), minimumDate, maximumDate),
     );
     if (Platform.OS === 'android') {
+      Keyboard.dismiss();
       DateTimePickerAndroid.open({
         mode: 'date',
         value: initialDate,

@@ -1,7 +1,7 @@
 import type { Picker } from '@react-native-picker/picker';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { OptionPicker } from '@/components/ui/inputs/option-picker';
@@ -28,6 +28,7 @@ export function SelectTrigger<Value extends string>({
 
   function openPicker() {
     if (Platform.OS === 'android') {
+      Keyboard.dismiss();
       dialogPickerRef.current?.focus();
     } else {
       setWheelValue((selectedOption ?? options[0])?.value);

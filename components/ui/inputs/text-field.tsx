@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { FieldBox, FieldFrame, type FieldProps } from '@/components/ui/inputs/field-frame';
+import { useAutoFocus } from '@/hooks/ui/use-auto-focus';
 import { useThemeColors } from '@/hooks/ui/use-theme-colors';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
@@ -20,6 +21,8 @@ export type TextFieldProps = FieldProps &
   };
 
 export function TextField({
+  ref,
+  autoFocus,
   label,
   isCompact,
   isLabelHidden = isCompact,
@@ -36,6 +39,7 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation();
   const colors = useThemeColors();
+  const focusProps = useAutoFocus(ref, autoFocus);
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const passwordProps: TextInputProps = isPassword
@@ -80,6 +84,7 @@ export function TextField({
             'min-w-0 flex-1 self-stretch px-0 py-2 font-normal text-input text-foreground web:outline-none',
             inputProps.multiline && 'max-h-56 min-h-24 py-3 web:[field-sizing:content]',
           )}
+          {...focusProps}
           {...passwordProps}
           {...inputProps}
         />
