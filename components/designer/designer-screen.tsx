@@ -18,19 +18,21 @@ type DesignerScreenProps = Omit<ScreenProps, 'back' | 'title'> & {
   process: Process;
   /** Replaces the status badge, and makes leaving the designer ask for confirmation. */
   hasUnsavedChanges?: boolean;
+  onDiscard?: () => void;
 };
 
 /** The frame that each designer tab renders with its own header `actions`. */
 export function DesignerScreen({
   process,
   hasUnsavedChanges = false,
+  onDiscard,
   maxWidth,
   children,
   ...screenProps
 }: DesignerScreenProps) {
   const { t } = useTranslation(['designer', 'common']);
   const designer = useContext(DesignerContext);
-  useUnsavedChangesGuard(hasUnsavedChanges);
+  useUnsavedChangesGuard(hasUnsavedChanges, onDiscard);
 
   return (
     <Screen

@@ -22,9 +22,11 @@ import { useCanvasViewport } from '@/hooks/designer/use-canvas-viewport';
 import { useFormEditor } from '@/hooks/designer/use-form-editor';
 import { useFormSave } from '@/hooks/designer/use-form-save';
 import { usePaletteDrag } from '@/hooks/designer/use-palette-drag';
+import { useFormDraftStorage } from '@/hooks/designer/use-stored-form-draft';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import type { FormDesign, Process } from '@/lib/api/generated';
+import type { FormDraft } from '@/lib/designer/form-draft';
 
 export type FormDesignerHandle = { saveDraft: () => Promise<boolean> };
 
@@ -32,15 +34,18 @@ export type FormDesignerProps = {
   ref: Ref<FormDesignerHandle>;
   process: Process;
   design: FormDesign;
+  /** Read on the first render only. */
+  storedDraft: FormDraft | null;
   onUnsavedChange: (hasUnsavedChanges: boolean) => void;
 };
 
-export function FormDesigner({ ref, process, design, onUnsavedChange }: FormDesignerProps) {
+export function FormDesigner({ ref, process, design, storedDraft, onUnsavedChange }: FormDesignerProps) {
   const { t } = useTranslation(['designer', 'common']);
   const designer = useContext(DesignerContext);
   const isOnline = useIsOnline();
   const isWideLayout = useIsWideLayout();
-  const editor = useFormEditor(design);
+  const editor = useFormEditor(design, storedDraft);
+  const deleteStoredDraft = useFormDraftStorage(process.id, editor);
   const { checkDraft, saveDraft, isSaving, saveError, clearSaveError } = useFormSave(process, editor);
   const viewport = useCanvasViewport(editor.draft.fields);
   const drag = usePaletteDrag(viewport, editor.addField);
@@ -74,6 +79,7 @@ export function FormDesigner({ ref, process, design, onUnsavedChange }: FormDesi
       <DesignerScreen
         process={process}
         hasUnsavedChanges={editor.hasChanges}
+        onDiscard={deleteStoredDraft}
         isScrollable={false}
         maxWidth="wide"
         actions={

@@ -1,9 +1,11 @@
 import { without } from 'es-toolkit';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CameraRecoveryContext } from '@/hooks/attachments/use-camera-recovery';
 import { useInputImages } from '@/hooks/attachments/use-input-images';
 import { MAX_PHOTO_COUNT } from '@/lib/fields/field-types/photo';
+import { createId } from '@/lib/platform/ids';
 import {
   convertPhoto,
   exceedsPixelLimit,
@@ -13,18 +15,22 @@ import {
   pickPhotos,
   requestPhotoPermission,
 } from '@/lib/platform/photos';
+import { logCacheError } from '@/lib/sync/cache-scope';
+import { deleteCameraRequest } from '@/stores/camera-request-store';
 import { confirmAction } from '@/stores/confirmation-store';
 
 type PhotoListOptions = {
+  fieldKey: string;
   attachmentIds: string[];
   onChange: (attachmentIds: string[]) => void;
   registerTask?: (task: Promise<void>) => void;
 };
 
 /** Adds and removes the photos of one input. Neither may be called while `convertingCount` is above zero. */
-export function usePhotoList({ attachmentIds, onChange, registerTask }: PhotoListOptions) {
+export function usePhotoList({ fieldKey, attachmentIds, onChange, registerTask }: PhotoListOptions) {
   const { t } = useTranslation(['fields', 'common']);
   const { saveImage, releaseImage } = useInputImages();
+  const prepareRecovery = useContext(CameraRecoveryContext);
   const [convertingCount, setConvertingCount] = useState(0);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -50,6 +56,12 @@ export function usePhotoList({ attachmentIds, onChange, registerTask }: PhotoLis
     return photos.filter((photo) => !exceedsPixelLimit(photo)).slice(0, freeSlotCount);
   }
 
+  async function takePhoto(): Promise<PickedPhoto[]> {
+    const attachmentId = createId();
+    await prepareRecovery(attachmentId, { [fieldKey]: [...attachmentIds, attachmentId] });
+    return pickPhotos('camera', 1).finally(() => deleteCameraRequest().catch(logCacheError));
+  }
+
   async function addPhotos(source: PhotoSource) {
     const freeSlotCount = MAX_PHOTO_COUNT - attachmentIds.length;
     setErrorMessage(undefined);
@@ -57,7 +69,8 @@ export function usePhotoList({ attachmentIds, onChange, registerTask }: PhotoLis
       const isGranted = await requestPhotoPermission(source);
       setIsCameraDenied(!isGranted);
       if (!isGranted) return;
-      const task = storePhotos(applyLimits(await pickPhotos(source, freeSlotCount), freeSlotCount));
+      const photos = await (source === 'camera' ? takePhoto() : pickPhotos(source, freeSlotCount));
+      const task = storePhotos(applyLimits(photos, freeSlotCount));
       registerTask?.(task);
     } catch {
       setErrorMessage(t('photo.addFailed'));

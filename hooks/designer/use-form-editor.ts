@@ -31,9 +31,9 @@ import { showToast } from '@/stores/toast-store';
 export type FormEditor = ReturnType<typeof useFormEditor>;
 
 /** The draft of a form, its selected field and the edits that the designer offers. */
-export function useFormEditor(design: FormDesign) {
+export function useFormEditor(design: FormDesign, storedDraft: FormDraft | null) {
   const { t } = useTranslation('designer');
-  const [draft, setDraft] = useState(() => createFormDraft(design.formVersion));
+  const [draft, setDraft] = useState(() => storedDraft ?? createFormDraft(design.formVersion));
   const [selectedFieldId, selectField] = useState<string | null>(null);
   const hasChanges = useMemo(() => hasDraftChanges(draft, design), [draft, design]);
   const errorsByFieldId = useMemo(() => validateDraft(draft, design), [draft, design]);

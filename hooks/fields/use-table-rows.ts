@@ -1,7 +1,8 @@
 import { difference } from 'es-toolkit';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CameraRecoveryContext } from '@/hooks/attachments/use-camera-recovery';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { FieldDef } from '@/lib/api/generated';
 import { deleteLocalAttachment } from '@/lib/attachments/attachments';
@@ -16,11 +17,13 @@ export type TableRowsController = ReturnType<typeof useTableRows>;
 export function useTableRows(field: FieldDef, rows: TableRow[], onChange: (rows: TableRow[]) => void) {
   const { t } = useTranslation(['fields', 'common']);
   const { userId } = useSnapshot().currentMember;
+  const prepareFormRecovery = useContext(CameraRecoveryContext);
   const columns = field.columns ?? [];
   const listAttachmentIds = (tableRows: TableRow[]) => getAttachmentIds([field], { [field.key]: tableRows });
   const [initialAttachmentIds] = useState(() => listAttachmentIds(rows));
   const [selectedRow, selectRow] = useState<TableRow | null>(null);
   const savedRow = rows.find(({ id }) => id === selectedRow?.id);
+  const openRow = savedRow ?? selectedRow;
   const otherRows = rows.filter((row) => row !== savedRow);
 
   /** Deletes only files that this input added, since a queued change may still name an older one. */
@@ -36,6 +39,12 @@ export function useTableRows(field: FieldDef, rows: TableRow[], onChange: (rows:
     if (selectedRow && !isBlankNewRow) changeRows(upsertRow(rows, { id: selectedRow.id, values }));
   }
 
+  async function prepareRecovery(attachmentId: string, changedValues: FieldValues) {
+    if (!openRow) return;
+    const row = { id: openRow.id, values: { ...openRow.values, ...changedValues } };
+    await prepareFormRecovery(attachmentId, { [field.key]: upsertRow(rows, row) });
+  }
+
   async function removeOpenRow() {
     const options = { title: t('table.removeTitle'), confirmLabel: t('common:actions.remove'), isDestructive: true };
     if (savedRow && !(await confirmAction(options))) return;
@@ -45,7 +54,7 @@ export function useTableRows(field: FieldDef, rows: TableRow[], onChange: (rows:
 
   return {
     columns,
-    openRow: savedRow ?? selectedRow,
+    openRow,
     openRowNumber: (savedRow ? rows.indexOf(savedRow) : rows.length) + 1,
     canAddRow: otherRows.length + (selectedRow ? 1 : 0) < MAX_ROW_COUNT,
     selectRow,
@@ -53,5 +62,6 @@ export function useTableRows(field: FieldDef, rows: TableRow[], onChange: (rows:
     closeRow: () => selectRow(null),
     saveOpenRow,
     removeOpenRow,
+    prepareRecovery,
   };
 }

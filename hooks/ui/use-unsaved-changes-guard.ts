@@ -21,12 +21,19 @@ export function confirmDiscardChanges(): Promise<boolean> {
  * Asks for confirmation before the screen is removed, or the browser tab unloads, while `hasUnsavedChanges` is true.
  * Call `allowNavigation` before navigating in the same tick as a save, when `hasUnsavedChanges` is still stale.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { allowNavigation: () => void } {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): { allowNavigation: () => void } {
   const navigation = useNavigation();
   const isNavigationAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isNavigationAllowedRef.current || (await confirmDiscardChanges())) navigation.dispatch(data.action);
+    if (!isNavigationAllowedRef.current) {
+      if (!(await confirmDiscardChanges())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   useEffect(() => {

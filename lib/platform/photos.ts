@@ -1,6 +1,8 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+import { deleteCachedFile } from '@/lib/platform/files/temporary-files';
+
 export const MAX_MEGAPIXEL_COUNT = 64;
 
 /** Small print on a photographed A4 page stays legible at this size. */
@@ -24,6 +26,12 @@ export async function pickPhotos(source: PhotoSource, selectionLimit: number): P
   return assets ?? [];
 }
 
+/** Returns the photo that the camera delivered after Android had killed the app. */
+export async function takePendingPhoto(): Promise<PickedPhoto | undefined> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? result.assets?.[0] : undefined;
+}
+
 export function exceedsPixelLimit({ width, height }: PickedPhoto): boolean {
   return width * height > MAX_MEGAPIXEL_COUNT * 1_000_000;
 }
@@ -39,9 +47,11 @@ export async function convertPhoto(
   }
   // Both objects hold a decoded bitmap, which the garbage collector would free too late for a batch of photos.
   const image = await context.renderAsync().finally(() => context.release());
-  const { base64 } = await image
+  const { base64, uri: convertedUri } = await image
     .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true })
     .finally(() => image.release());
   if (!base64) throw new Error(`The image manipulator returned no base64 data for uri=${uri}.`);
+  // Both libraries leave a copy in the cache directory, which a sign-out would not remove.
+  await Promise.allSettled([uri, convertedUri].map(deleteCachedFile));
   return base64;
 }

@@ -10,7 +10,7 @@ import { getDraftPrefix, getFormDraftPrefix, type WorkspaceOwner } from '@/lib/s
 
 const valuesSchema = z.record(z.string(), z.unknown());
 
-const draftSchema = z.object({
+export const draftSchema = z.object({
   recordId: z.string(),
   formVersionId: z.string(),
   values: valuesSchema,

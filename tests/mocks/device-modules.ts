@@ -42,6 +42,7 @@ jest.mock('expo-camera', () => ({
 
 jest.mock('expo-image-picker', () => ({
   CameraType: { back: 'back' },
+  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
   requestCameraPermissionsAsync: jest.fn(async () => mockGrantedPermission),

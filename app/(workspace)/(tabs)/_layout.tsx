@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon, TabBar } from '@/components/navigation/tab-bar';
+import { useInterruptedForm } from '@/hooks/attachments/use-camera-recovery';
 import { useNotificationAlerts } from '@/hooks/notifications/use-notification-alerts';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 
@@ -9,6 +10,7 @@ export default function TabsLayout() {
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
   const inboxBadge = useNotificationAlerts();
+  useInterruptedForm();
 
   return (
     <Tabs

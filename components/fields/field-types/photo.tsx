@@ -26,7 +26,7 @@ function PhotoInput({ field, value, onChange, error, registerTask }: FieldInputP
   const { t } = useTranslation('fields');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const attachmentIds = value ?? [];
-  const photoList = usePhotoList({ attachmentIds, onChange, registerTask });
+  const photoList = usePhotoList({ fieldKey: field.key, attachmentIds, onChange, registerTask });
   const isIdle = photoList.convertingCount === 0;
 
   function chooseSource() {

@@ -6,6 +6,7 @@ import type { SubformProps } from '@/components/fields/field-view';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheets/sheet';
+import { CameraRecoveryContext } from '@/hooks/attachments/use-camera-recovery';
 import { useFieldForm, type FieldFormController } from '@/hooks/fields/use-field-form';
 import type { TableRowsController } from '@/hooks/fields/use-table-rows';
 import type { TableRow } from '@/lib/fields/table-rows';
@@ -16,7 +17,11 @@ type RowFormProps = Omit<RowSheetProps, 'label'> & { row: TableRow; ref: Ref<Fie
 function RowForm({ ref, row, table, Subform }: RowFormProps) {
   const form = useFieldForm({ fields: table.columns, initialValues: row.values, onValuesChange: table.saveOpenRow });
   useImperativeHandle(ref, () => form);
-  return <Subform form={form} fields={table.columns} />;
+  return (
+    <CameraRecoveryContext value={table.prepareRecovery}>
+      <Subform form={form} fields={table.columns} />
+    </CameraRecoveryContext>
+  );
 }
 
 /** Edits apply to the table at once, so that the draft has them and dismissing the sheet loses nothing. */

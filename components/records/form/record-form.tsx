@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/feedback/banner';
 import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
+import { CameraRecoveryContext, useCameraRecovery } from '@/hooks/attachments/use-camera-recovery';
 import { useFieldForm } from '@/hooks/fields/use-field-form';
 import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
@@ -60,6 +61,7 @@ export function RecordForm<Result>(props: RecordFormProps<Result>) {
       );
     },
   });
+  const prepareRecovery = useCameraRecovery(draftId, () => ({ ...initialDraft, values: form.getValues() }));
 
   async function submitValues(values: FieldValues) {
     try {
@@ -88,7 +90,9 @@ export function RecordForm<Result>(props: RecordFormProps<Result>) {
       }
     >
       {notice}
-      <FieldForm form={form} fields={fields} readOnlyKeys={readOnlyKeys} />
+      <CameraRecoveryContext value={prepareRecovery}>
+        <FieldForm form={form} fields={fields} readOnlyKeys={readOnlyKeys} />
+      </CameraRecoveryContext>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useBackButton } from '@/hooks/ui/use-back-button';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 
 export type BackLinkProps = {
@@ -19,6 +20,7 @@ export function BackLink({ label, fallbackHref, onPress }: BackLinkProps) {
   const { t } = useTranslation();
   const goBack = useGoBack(fallbackHref);
   const handlePress = onPress ?? goBack;
+  useBackButton(handlePress);
 
   return (
     <Pressable

@@ -16,3 +16,8 @@ export async function deleteTemporaryFiles(): Promise<void> {
   const directory = getDirectory();
   if (directory.exists) directory.delete();
 }
+
+/** Ignores a `uri` outside the cache directory, which may be the user's own file. */
+export async function deleteCachedFile(uri: string): Promise<void> {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+}

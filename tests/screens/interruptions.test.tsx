@@ -1,0 +1,140 @@
+import { act, cleanup, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
+import { router } from 'expo-router';
+import { BackHandler, Platform } from 'react-native';
+
+import ProcessDesignerRoute from '@/app/(workspace)/processes/[processId]';
+import NewRecordRoute from '@/app/(workspace)/records/new';
+import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import { useInterruptedForm } from '@/hooks/attachments/use-camera-recovery';
+import type { FieldDef } from '@/lib/api/generated';
+import { localImages } from '@/lib/attachments/device-images';
+import { loadDraft } from '@/stores/draft-store';
+import { loadFormDraft } from '@/stores/form-draft-store';
+import { syncNow } from '@/stores/sync/sync-client';
+import {
+  buildFormDesign,
+  buildFormVersion,
+  buildParticipantSnapshot,
+  buildSnapshot,
+  PROCESS_ID,
+} from '@/tests/factories';
+import { renderRoutesInWorkspace } from '@/tests/render-in-workspace';
+
+const DESIGNER_URL = `/processes/${PROCESS_ID}`;
+const FORM_URL = `/records/new?processId=${PROCESS_ID}`;
+const PHOTO_FIELD: FieldDef = { key: 'receipt', label: 'Receipt', type: 'photo' };
+
+const describeOnAndroid = Platform.OS === 'android' ? describe : () => {};
+
+function HomeRoute() {
+  useInterruptedForm();
+  return null;
+}
+
+/** Ends a running app without navigation, as a kill does. */
+function launchApp(server: FakeApiServer, initialUrl: string) {
+  cleanup();
+  const routes = { index: HomeRoute, 'records/new': NewRecordRoute, 'processes/[processId]': ProcessDesignerRoute };
+  return renderRoutesInWorkspace(routes, { server, initialUrl });
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe("the form designer's unsaved changes", () => {
+  async function addDateField() {
+    const server = new FakeApiServer({ snapshot: buildSnapshot() });
+    server.addRoute('GET', `/api/forms/${PROCESS_ID}/design`, () => buildFormDesign());
+    await launchApp(server, '/');
+    act(() => router.push(DESIGNER_URL));
+    await pressButton('Add Date field');
+    await pressButton('Done');
+    return server;
+  }
+
+  it('are restored after a kill', async () => {
+    const server = await addDateField();
+
+    await launchApp(server, DESIGNER_URL);
+
+    expect(await screen.findByRole('button', { name: 'Edit Date' })).toBeOnTheScreen();
+  });
+
+  it('are deleted when the Builder discards them', async () => {
+    await addDateField();
+
+    await pressButton('Processes');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(screen).toHavePathname('/'));
+    expect(await loadFormDraft(PROCESS_ID)).toBeNull();
+  });
+
+  it('are deleted when the Builder becomes a Participant', async () => {
+    const server = await addDateField();
+    server.snapshot = buildParticipantSnapshot({});
+
+    await act(syncNow);
+
+    expect(await loadFormDraft(PROCESS_ID)).toBeNull();
+  });
+});
+
+describeOnAndroid('a kill while the camera is open', () => {
+  async function openForm(field: FieldDef) {
+    const formVersions = [buildFormVersion({ fields: [field] })];
+    const server = new FakeApiServer({ snapshot: buildSnapshot({ formVersions }) });
+    await launchApp(server, FORM_URL);
+    return server;
+  }
+
+  async function takePhotoWithoutReturning() {
+    const assets = [{ uri: 'file:///receipt.jpg', width: 800, height: 600 }];
+    jest.mocked(launchCameraAsync).mockReturnValueOnce(new Promise(() => {}));
+    jest.mocked(getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets });
+    await pressButton(/^Add.*Receipt/);
+    await pressButton(/^Take/);
+    await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+  }
+
+  beforeEach(() => localImages.deleteAllImages());
+
+  it.each(['/', FORM_URL])('shows the photo in its form after a launch at %s', async (initialUrl) => {
+    const server = await openForm(PHOTO_FIELD);
+    await takePhotoWithoutReturning();
+
+    await launchApp(server, initialUrl);
+
+    expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  });
+
+  it('adds the photo to its table row', async () => {
+    const columns: FieldDef[] = [{ key: 'item', label: 'Item', type: 'text' }, PHOTO_FIELD];
+    const server = await openForm({ key: 'items', label: 'Items', type: 'table', columns });
+    await pressButton(/^Add.*Items/);
+    fireEvent.changeText(await screen.findByLabelText('Item'), 'Taxi');
+    await takePhotoWithoutReturning();
+
+    await launchApp(server, '/');
+
+    await screen.findByText('Continuing your draft');
+    const [attachmentId] = await localImages.listNames();
+    expect((await loadDraft(PROCESS_ID))?.values.items).toMatchObject([
+      { values: { item: 'Taxi', receipt: [attachmentId] } },
+    ]);
+  });
+});
+
+describeOnAndroid('the back button', () => {
+  it('stays in an app that a link has opened', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await launchApp(new FakeApiServer({ snapshot: buildSnapshot() }), FORM_URL);
+    await screen.findByRole('button', { name: 'Submit' });
+
+    act(() => void addEventListener.mock.lastCall?.[1]());
+
+    expect(screen).toHavePathname('/records');
+  });
+});
