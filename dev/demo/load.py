@@ -4,6 +4,7 @@ import time_machine
 from flask import Flask
 from sqlalchemy import select
 
+from dev.demo.assets import create_assets, inspect_assets
 from dev.demo.dashboard import add_notification_rule, add_widgets
 from dev.demo.public_form import add_public_form
 from dev.demo.records import create_records
@@ -24,5 +25,7 @@ def load_demo_if_empty(app: Flask) -> None:
         workspace = create_workspace(app)
         add_widgets(workspace)
         add_notification_rule(workspace)
+        asset_ids = create_assets(workspace)
+    inspect_assets(workspace, asset_ids, now)
     create_records(workspace, now)
     add_public_form(workspace)

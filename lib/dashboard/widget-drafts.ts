@@ -22,7 +22,16 @@ export type FilterPreset = keyof typeof FILTERS_BY_PRESET;
 export const FILTER_PRESETS = Object.keys(FILTERS_BY_PRESET) as FilterPreset[];
 
 const PRESET_PROPERTIES = ['statuses', 'overdue', 'submittedByMe', 'unassigned'] as const;
-const GROUPABLE_FIELD_TYPES: FieldDef['type'][] = ['choice', 'checkbox', 'user', 'text', 'qrValue', 'number', 'date'];
+const GROUPABLE_FIELD_TYPES: FieldDef['type'][] = [
+  'choice',
+  'checkbox',
+  'user',
+  'reference',
+  'text',
+  'qrValue',
+  'number',
+  'date',
+];
 
 export function createWidgetDraft(id: string, workspaceId: string, type: WidgetType): WidgetDraft {
   return {

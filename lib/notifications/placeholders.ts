@@ -35,6 +35,8 @@ function getExampleValue(field: FieldDef, userId: string): unknown {
 function listFieldPlaceholders(rule: NotificationRule, context: PlaceholderContext): Placeholder[] {
   const { snapshot, record } = context;
   return getFormFields(snapshot, findProcess(snapshot, rule.processId)?.currentFormVersionId).flatMap((field) => {
+    // A reference reads as a title, which the server resolves for each recipient.
+    if (field.lookupTableId) return { name: field.key, label: field.label, example: field.label };
     const exampleValue = getExampleValue(field, snapshot.currentMember.userId);
     if (exampleValue === undefined) return [];
     const example =

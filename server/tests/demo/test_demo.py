@@ -11,10 +11,15 @@ def list_record_statuses(app):
         return set(db.session.scalars(select(Record.status)))
 
 
-def test_demo_has_open_done_and_rejected_records(app):
+def test_demo_has_open_done_rejected_and_listed_records(app):
     load_demo_if_empty(app)
 
-    assert list_record_statuses(app) == {RecordStatus.OPEN, RecordStatus.DONE, RecordStatus.REJECTED}
+    assert list_record_statuses(app) == {
+        RecordStatus.OPEN,
+        RecordStatus.DONE,
+        RecordStatus.REJECTED,
+        RecordStatus.LISTED,
+    }
 
 
 def test_demo_is_not_loaded_into_a_database_with_an_account(app, factory):

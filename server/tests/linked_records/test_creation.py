@@ -94,8 +94,17 @@ def test_link_grants_no_access_to_the_linked_record(site, inspection):
     assert query_records(site.inspector, relatedRecordId=inspection["id"]) == []
 
 
-def test_field_hidden_after_publish_is_not_copied(site, asset, inspection):
+def test_hiding_a_field_hides_its_existing_copies(site, asset, inspection):
+    fail_inspection(site, inspection)
+
     site.save_permission(site.technician.role, site.inspections, read="all", hiddenFieldKeys=["notes"])
+
+    assert list_repair_values(site) == [{"asset": asset["id"]}]
+
+
+def test_field_hidden_after_publish_is_not_copied_into_a_visible_field(site, asset, inspection):
+    site.save_permission(site.technician.role, site.inspections, read="all", hiddenFieldKeys=["notes"])
+    site.save_permission(site.technician.role, site.repairs, read="all", hiddenFieldKeys=[])
 
     fail_inspection(site, inspection)
 

@@ -31,6 +31,7 @@ def test_valid_rule_is_published(site):
 
 def test_copy_of_a_field_hidden_from_a_reader_of_the_target_is_refused(site):
     site.save_permission(site.technician.role, site.inspections, read="all", hiddenFieldKeys=["notes"])
+    site.save_permission(site.technician.role, site.repairs, read="all", hiddenFieldKeys=[])
 
     assert publish_workflow(site, site.inspections) == ["hiddenFieldCopy"]
 

@@ -1,6 +1,7 @@
 """Decides which values may be copied. Publish refuses the other copies, and a running workflow skips them."""
 
-from collections.abc import Iterator, Sequence
+from collections import defaultdict
+from collections.abc import Iterator, Sequence, Set
 from uuid import UUID
 
 from sqlalchemy import select
@@ -12,8 +13,9 @@ from formlane.forms.definitions import FieldDef, FieldType
 from formlane.linked_records.rules import load_published_rules
 from formlane.processes.models import Process
 from formlane.security.models import Permission, Role
-from formlane.workflows.definitions import FieldCopy, LinkRule
+from formlane.workflows.definitions import FieldCopy, LinkRule, get_link_rules
 from formlane.workflows.issues import IssueCode
+from formlane.workflows.models import WorkflowVersion
 
 # An attachment belongs to one record, and a table can hold attachments.
 UNCOPYABLE_FIELD_TYPES = {FieldType.PHOTO, FieldType.SIGNATURE, FieldType.TABLE}
@@ -72,3 +74,14 @@ def find_copy_issues(
         if not (source and target and can_copy_field(source, target)):
             code_by_copy[field_copy] = IssueCode.INCOMPATIBLE_FIELD_COPY
     return code_by_copy
+
+
+def load_target_keys(source_process_id: UUID, source_keys: Set[str]) -> dict[UUID, set[str]]:
+    """Return, by process id, the fields into which any published version has copied one of `source_keys`."""
+    target_keys_by_process_id = defaultdict(set)
+    for version in db.session.scalars(select(WorkflowVersion).where(WorkflowVersion.process_id == source_process_id)):
+        for rule in get_link_rules(version):
+            for field_copy in rule.field_copies:
+                if field_copy.source_key in source_keys:
+                    target_keys_by_process_id[rule.process_id].add(field_copy.target_key)
+    return target_keys_by_process_id

@@ -11,6 +11,7 @@ from formlane.access.rules import NO_ACCESS, Member, ProcessAccess
 from formlane.core.database import db
 from formlane.core.request_parsing import build_field_error
 from formlane.forms.models import FormVersion
+from formlane.linked_records.field_copies import load_target_keys
 from formlane.processes.models import Process
 from formlane.security.definitions import PermissionGrant
 from formlane.security.derived_fields import update_derived_hidden_keys
@@ -89,6 +90,7 @@ def save_permission(member: Member, process: Process, grant: PermissionGrant) ->
     process_permissions = list_process_permissions(process.id)
     permission = find_permission(process_permissions, role.id)
     previous_rights = get_rights(permission)
+    previous_access = build_process_access(permission) if permission else NO_ACCESS
     previous_hidden_keys = set(permission.hidden_field_keys if permission else [])
     hidden_keys_source = build_base_grant(process_permissions, role.id) if grant.hidden_field_keys is None else grant
     hidden_keys = set(hidden_keys_source.hidden_field_keys or [])
@@ -109,4 +111,15 @@ def save_permission(member: Member, process: Process, grant: PermissionGrant) ->
         log_security_event(member, event_type, role_name=role.name, process_name=process.name, access=rights)
     log_field_event(member, SecurityEventType.FIELDS_HIDDEN, role, process, hidden_keys - previous_hidden_keys)
     log_field_event(member, SecurityEventType.FIELDS_UNHIDDEN, role, process, previous_hidden_keys - hidden_keys)
+    if new_keys := build_process_access(permission).hidden_field_keys - previous_access.hidden_field_keys:
+        hide_copied_fields(member, permission, new_keys)
     return permission
+
+
+def hide_copied_fields(member: Member, source: Permission, hidden_keys: frozenset[str]) -> None:
+    """Linked records can already hold copies of `hidden_keys`, so their fields are hidden from the same role."""
+    for process_id, target_keys in load_target_keys(source.process_id, hidden_keys).items():
+        grant = build_base_grant(list_process_permissions(process_id), source.role_id)
+        all_keys = sorted(target_keys.union(grant.hidden_field_keys or []))
+        if not grant.admin:
+            save_permission(member, db.session.get_one(Process, process_id), replace(grant, hidden_field_keys=all_keys))
