@@ -45,7 +45,7 @@ export function ReferenceInput({ field, value, onChange, error }: FieldInputProp
 
   return (
     <FieldFrame {...getFrameProps(field, error)}>
-      <FieldBox hasError={Boolean(error)} className="px-0">
+      <FieldBox hasError={Boolean(error)} className="pl-0">
         <Pressable
           aria-label={`${field.label}: ${valueText}`}
           onPress={() => setOpenPicker('search')}

@@ -6,7 +6,9 @@ import { Button } from '@/components/ui/button';
 import { QueryContent } from '@/components/ui/feedback/query-content';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useAccessReview } from '@/hooks/security/use-security-queries';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { RolePermission } from '@/lib/api/generated';
+import { findProcess } from '@/lib/snapshots/lookups';
 
 type AccessReviewSheetProps = {
   processId: string;
@@ -20,6 +22,9 @@ type AccessReviewSheetProps = {
 /** Reviews access for the workflow draft as it is saved on the server, so save the draft before opening this. */
 export function AccessReviewSheet({ processId, isOpen, isPublishing, onClose, onConfirm }: AccessReviewSheetProps) {
   const { t } = useTranslation('security');
+  const proposalKey = findProcess(useSnapshot(), processId)?.isLookupTable
+    ? 'review.proposedForList'
+    : 'review.proposed';
   const review = useAccessReview(processId, isOpen);
   const [editsByRoleId, setEditsByRoleId] = useState<Record<string, RolePermission>>();
   if (!isOpen && editsByRoleId) setEditsByRoleId(undefined);
@@ -36,7 +41,7 @@ export function AccessReviewSheet({ processId, isOpen, isPublishing, onClose, on
       isOpen={isOpen}
       onClose={onClose}
       title={t('review.title')}
-      subtitle={review.data && t(hasProposal ? 'review.proposed' : 'review.unchanged')}
+      subtitle={review.data && t(hasProposal ? proposalKey : 'review.unchanged')}
       footer={
         <Button
           label={t('review.confirm')}

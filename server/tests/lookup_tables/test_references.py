@@ -98,6 +98,15 @@ def test_form_refuses_a_table_of_another_workspace(factory, site):
     assert "fields.0.lookupTableId" in put_reference_field(site, lookupTableId=foreign_table.id).text
 
 
+@pytest.mark.parametrize(("read_scope", "expected_codes"), [("none", ["unreadableLookupTable"]), ("all", [])])
+def test_workflow_points_out_an_assignee_role_that_cannot_read_the_table(site, read_scope, expected_codes):
+    site.save_permission(site.technician.role, site.assets, read=read_scope)
+
+    issues = site.owner.client.get(f"/api/workflows/{site.repairs.id}").json["issues"]
+
+    assert [issue["code"] for issue in issues] == expected_codes
+
+
 def test_related_filter_selects_the_records_that_refer_to_a_record(site):
     asset = site.add_asset()
     inspection = site.submit_inspection(asset)

@@ -37,6 +37,7 @@ class IssueCode(StrEnum):
     SHADOWED_TRANSITION = "shadowedTransition"
     OPTIONAL_FIELD = "optionalField"
     ROLE_WITHOUT_MEMBERS = "roleWithoutMembers"
+    UNREADABLE_LOOKUP_TABLE = "unreadableLookupTable"
 
 
 ADVISORY_CODES = {
@@ -44,6 +45,7 @@ ADVISORY_CODES = {
     IssueCode.SHADOWED_TRANSITION,
     IssueCode.OPTIONAL_FIELD,
     IssueCode.ROLE_WITHOUT_MEMBERS,
+    IssueCode.UNREADABLE_LOOKUP_TABLE,
 }
 
 

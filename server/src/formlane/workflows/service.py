@@ -17,6 +17,7 @@ from formlane.forms.definitions import FieldDef
 from formlane.forms.service import find_current_form_version
 from formlane.linked_records.validation import validate_link_rules
 from formlane.live.events import LiveEvent, publish_workspace_event
+from formlane.lookup_tables.advisories import find_reference_advisories
 from formlane.members.models import Membership, MembershipStatus
 from formlane.processes.models import Process, ProcessStatus
 from formlane.security.definitions import PermissionGrant
@@ -66,7 +67,7 @@ def validate_draft(process: Process, draft: Workflow) -> list[ValidationIssue]:
     if process.is_lookup_table:
         return [] if fields else [ValidationIssue(IssueCode.EMPTY_FORM)]
     issues = validate_workflow(draft, fields, count_members_by_role(process.workspace_id))
-    return issues + validate_link_rules(process, draft, fields)
+    return [*issues, *validate_link_rules(process, draft, fields), *find_reference_advisories(draft, fields)]
 
 
 def get_valid_draft(process: Process) -> Workflow:
