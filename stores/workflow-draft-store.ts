@@ -79,11 +79,15 @@ export function createWorkflowDraftStore(sendDraft: (body: SaveWorkflow) => Prom
   });
 }
 
-function buildRequestBody({ startStepId, steps, transitions }: WorkflowDefinition, baseRevision: number): SaveWorkflow {
+function buildRequestBody(
+  { startStepId, steps, transitions, options }: WorkflowDefinition,
+  baseRevision: number,
+): SaveWorkflow {
   return {
     baseRevision,
     startStepId,
     steps,
+    options,
     transitions: transitions.map((transition) =>
       pick(transition, ['fromStepId', 'action', 'toStepId', 'condition', 'linkedRecord']),
     ),

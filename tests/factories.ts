@@ -53,6 +53,8 @@ export function buildMember(overrides: Partial<MemberProfile> = {}): MemberProfi
     displayName: 'Tom Weber',
     avatarUrl: null,
     isDeleted: false,
+    managerId: null,
+    delegationPeriod: null,
     ...overrides,
   };
 }
@@ -123,6 +125,7 @@ export function buildWorkflowVersion(overrides: Partial<WorkflowVersion> = {}): 
       { ...transition, action: 'approve', toStepId: 'approved' },
       { ...transition, action: 'reject', toStepId: 'rejected' },
     ],
+    options: {},
     publishedAt: TIMESTAMP,
     ...overrides,
   };
@@ -138,6 +141,7 @@ export function buildWorkflowDraft(overrides: Partial<WorkflowDraft> = {}): Work
     startStepId,
     steps,
     transitions: transitions.map(({ fromStepId, action, toStepId }) => ({ fromStepId, action, toStepId })),
+    options: {},
     publishedAt: null,
     issues: [],
     expressionsByCondition: {},
@@ -152,7 +156,7 @@ export function buildSnapshot(overrides: Partial<WorkspaceSnapshot> = {}): Works
   const roleId = overrides.currentMember?.roleId ?? BUILDER_ROLE_ID;
   return {
     workspace: { id: WORKSPACE_ID, name: 'Facilities', ownerId: USER_ID, createdAt: TIMESTAMP, archived: false },
-    currentMember: { userId: USER_ID, roleId, isOwner: true, isAdmin: true, accessVersion: '1' },
+    currentMember: { userId: USER_ID, roleId, isOwner: true, isAdmin: true, accessVersion: '1', delegators: [] },
     roles: [
       { id: BUILDER_ROLE_ID, workspaceId: WORKSPACE_ID, name: 'Builder', isAdmin: true },
       { id: PARTICIPANT_ROLE_ID, workspaceId: WORKSPACE_ID, name: 'Participant', isAdmin: false },
@@ -161,6 +165,7 @@ export function buildSnapshot(overrides: Partial<WorkspaceSnapshot> = {}): Works
     members: [buildMember({ userId: USER_ID, roleId, displayName: 'Maya Okafor' }), buildMember()],
     processes,
     accessByProcessId: Object.fromEntries(processes.map((process) => [process.id, ADMIN_ACCESS])),
+    actorRoleIdsByProcessId: Object.fromEntries(processes.map((process) => [process.id, [BUILDER_ROLE_ID]])),
     formVersions: [buildFormVersion()],
     workflowVersions: [buildWorkflowVersion()],
     ...overrides,
@@ -174,7 +179,14 @@ export function buildParticipantSnapshot(
 ): WorkspaceSnapshot {
   return buildSnapshot({
     workspace: { ...buildSnapshot().workspace, ownerId: OTHER_USER_ID },
-    currentMember: { userId: USER_ID, roleId: PARTICIPANT_ROLE_ID, isOwner: false, isAdmin: false, accessVersion: '2' },
+    currentMember: {
+      userId: USER_ID,
+      roleId: PARTICIPANT_ROLE_ID,
+      isOwner: false,
+      isAdmin: false,
+      accessVersion: '2',
+      delegators: [],
+    },
     accessByProcessId: { [PROCESS_ID]: { ...NO_ACCESS, ...access } },
     ...overrides,
   });
@@ -192,6 +204,8 @@ export function buildHistoryEntry(overrides: Partial<HistoryEntry> = {}): Histor
     at: TIMESTAMP,
     valueChanges: [],
     onBehalfOfId: null,
+    assigneeId: null,
+    automaticStepIds: [],
     changeId: null,
     ...overrides,
   };
@@ -218,6 +232,9 @@ export function buildRecord(overrides: Partial<ProcessRecord> = {}): ProcessReco
     assigneeRoleId: BUILDER_ROLE_ID,
     assigneeIds: [BUILDER_ROLE_ID],
     allAssigneeIds: [BUILDER_ROLE_ID],
+    pendingRoleIds: [],
+    preventSelfApproval: false,
+    isReturned: false,
     hasApproval: false,
     lockedFieldKeys: [],
     changedAfterApprovalKeys: [],

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MemberSettings } from '@/components/approvals/member-settings';
 import { confirmAdminChange } from '@/components/security/admin-confirmation';
 import { RoleSelectField } from '@/components/security/role-select-field';
 import { AdminRoleWarning } from '@/components/security/roles/admin-role-warning';
@@ -58,6 +59,7 @@ function MemberForm({ member, onClose }: Omit<MemberSheetProps, 'isOpen'>) {
     <>
       {isOwner && <Banner icon="verified-user" message={t('members.ownerProtected')} />}
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      <MemberSettings member={member} />
       {(!isOwner || isCurrentMember) && (
         <>
           <RoleSelectField label={t('roles.role')} value={roleId} onChange={setRoleId} />

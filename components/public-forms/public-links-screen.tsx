@@ -13,7 +13,7 @@ import { usePublicAccess } from '@/hooks/public-forms/use-public-links';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { PublicLink } from '@/lib/api/generated';
-import { findProcess, getFormFields } from '@/lib/snapshots/lookups';
+import { findProcess, getSubmissionFields } from '@/lib/snapshots/lookups';
 
 export function PublicLinksScreen({ processId }: { processId: string }) {
   const { t } = useTranslation('publicForms');
@@ -25,7 +25,7 @@ export function PublicLinksScreen({ processId }: { processId: string }) {
 
   const process = findProcess(snapshot, processId);
   if (!process) return <ForbiddenScreen />;
-  const fields = getFormFields(snapshot, process.currentFormVersionId);
+  const fields = getSubmissionFields(snapshot, process);
   const access = accessQuery.data;
   const isPublic = process.status === 'published' && Boolean(access?.links.length);
 

@@ -25,6 +25,8 @@ export function StepBadge({ record, label }: { record: LocalRecord; label?: stri
 
   if (record.status === 'listed') return null;
   if (record.isNextStepUnknown) return <Badge label={t('nextStepUnknown')} />;
+  if (record.status === 'withdrawn') return <Badge icon="block" label={t('statuses.withdrawn')} />;
+  if (record.isReturned) return <Badge tone="warning" icon="undo" label={t('returned')} />;
   return <Badge label={label ?? step?.name ?? t(`statuses.${record.status}`)} {...STATUS_STYLES[record.status]} />;
 }
 

@@ -64,7 +64,9 @@ export function TemplateContents({
             leading={<StepMarker number={index + 1} />}
             title={step.name}
             subtitle={compact([
-              step.roleKey && rolesByKey[step.roleKey]?.name,
+              compact([step.roleKey, ...step.parallelRoleKeys])
+                .map((roleKey) => rolesByKey[roleKey]?.name)
+                .join(' + '),
               step.dueHours && t('templates.dueHours', { count: step.dueHours }),
             ]).join(' · ')}
           />

@@ -8,7 +8,7 @@ from dev.demo.assets import create_assets, inspect_assets
 from dev.demo.dashboard import add_notification_rule, add_widgets
 from dev.demo.public_form import add_public_form
 from dev.demo.records import create_records
-from dev.demo.workspace import create_workspace
+from dev.demo.workspace import create_workspace, start_delegation_period
 from formlane.accounts.models import User
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
@@ -29,3 +29,4 @@ def load_demo_if_empty(app: Flask) -> None:
     inspect_assets(workspace, asset_ids, now)
     create_records(workspace, now)
     add_public_form(workspace)
+    start_delegation_period(workspace, now.date())

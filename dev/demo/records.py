@@ -27,6 +27,8 @@ def resolve_value(workspace: DemoWorkspace, account: DemoAccount, value: Any) ->
             path = f"/attachments/{attachment_id}?workspaceId={workspace.id}"
             account.send_request("PUT", path, DRAW_FUNCTION_BY_KIND[kind](text))
             return attachment_id
+        case {"cells": cells}:
+            return {"id": str(uuid4()), "values": resolve_value(workspace, account, cells)}
         case dict():
             return {key: resolve_value(workspace, account, item) for key, item in value.items()}
     return value

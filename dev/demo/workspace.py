@@ -1,15 +1,17 @@
 """Creates the demo workspace with its processes and members."""
 
 from dataclasses import dataclass
+from datetime import date, timedelta
 from typing import Any
 
 from flask import Flask
 
 from dev.demo.account import DemoAccount
-from dev.demo.logins import MEMBER_LOGINS, OWNER_LOGIN
+from dev.demo.logins import MEMBER_LOGINS, OWNER_LOGIN, Login
 
-PUBLISHED_TEMPLATE_IDS = ["expense_claim", "maintenance_request", "safety_inspection", "leave_request"]
-VIEWER_HIDDEN_KEYS_BY_TEMPLATE_ID = {"expense_claim": ["amount", "receipt", "bank_account"], "maintenance_request": []}
+PUBLISHED_TEMPLATE_IDS = ["expense_claim", "maintenance_request", "safety_inspection", "leave_request", "onboarding"]
+VIEWER_HIDDEN_KEYS_BY_TEMPLATE_ID = {"expense_claim": ["items", "bank_account"], "maintenance_request": []}
+MANAGER_BY_USERNAME = {"priya": "tom", "jonas": "nadia", "tom": "helen", "nadia": "helen"}
 
 
 @dataclass
@@ -46,8 +48,8 @@ def grant_viewer_permissions(workspace: DemoWorkspace) -> None:
         workspace.owner.send_request("PUT", "/permissions", permission)
 
 
-def add_members(app: Flask, workspace: DemoWorkspace) -> None:
-    for login in MEMBER_LOGINS:
+def add_members(app: Flask, workspace: DemoWorkspace, logins: list[Login]) -> None:
+    for login in logins:
         account = DemoAccount(app, login)
         account.role_id = workspace.get_role_id(login.role_name)
         invite = workspace.owner.send_request(
@@ -57,11 +59,29 @@ def add_members(app: Flask, workspace: DemoWorkspace) -> None:
         workspace.accounts_by_username[login.username] = account
 
 
+def set_managers(workspace: DemoWorkspace) -> None:
+    memberships = workspace.owner.send_request("GET", f"/members?workspaceId={workspace.id}")
+    membership_id_by_user_id = {membership["userId"]: membership["id"] for membership in memberships}
+    accounts = workspace.accounts_by_username
+    for username, manager_username in MANAGER_BY_USERNAME.items():
+        path = f"/members/{membership_id_by_user_id[accounts[username].user_id]}/manager"
+        workspace.owner.send_request("PUT", path, {"managerId": accounts[manager_username].user_id})
+
+
+def start_delegation_period(workspace: DemoWorkspace, today: date) -> None:
+    delegator, delegate = workspace.accounts_by_username["nadia"], workspace.accounts_by_username["tom"]
+    body = {"delegateId": delegate.user_id, "firstDay": str(today), "lastDay": str(today + timedelta(days=13))}
+    delegator.send_request("PUT", f"/workspaces/{workspace.id}/delegation-periods/{delegator.user_id}", body)
+
+
 def create_workspace(app: Flask) -> DemoWorkspace:
     owner = DemoAccount(app, OWNER_LOGIN)
     workspace_id = owner.send_request("POST", "/workspaces", {"name": "Harbour Works"})["id"]
     workspace = DemoWorkspace(workspace_id, {OWNER_LOGIN.username: owner}, {})
+    # Templates prevent self-approval only in a workspace with two members, and they create the other roles.
+    add_members(app, workspace, MEMBER_LOGINS[:1])
     publish_templates(workspace)
     grant_viewer_permissions(workspace)
-    add_members(app, workspace)
+    add_members(app, workspace, MEMBER_LOGINS[1:])
+    set_managers(workspace)
     return workspace

@@ -5,7 +5,7 @@ import { triggerHaptic } from '@/lib/platform/haptics';
 import { showToast } from '@/stores/toast-store';
 
 /** Runs a command that queues a change. `onStored` is called only if the device stored it. */
-export function useRecordCommand(runCommand: () => Promise<void>, onStored: () => void) {
+export function useRecordCommand<Input = void>(runCommand: (input: Input) => Promise<void>, onStored: () => void) {
   const { t } = useTranslation('records');
 
   return useMutation({

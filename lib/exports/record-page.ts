@@ -10,7 +10,7 @@ import { formatFieldValue, getAttachmentIds, isBlank, type FieldValues } from '@
 import { i18n } from '@/lib/i18n/i18n';
 import { formatQrLink } from '@/lib/qr/links';
 import { buildQrSvg } from '@/lib/qr/qr-svg';
-import { getAssigneeName } from '@/lib/records/presentation/assignees';
+import { describeHistoryEntry } from '@/lib/records/presentation/history';
 import { getRecordTitle } from '@/lib/records/record-title';
 import { findProcess, findStep, getFormFields } from '@/lib/snapshots/lookups';
 import { getMemberName } from '@/lib/snapshots/names';
@@ -92,16 +92,11 @@ function renderValueChanges(entry: HistoryEntry, context: PageContext): Markup[]
 
 function renderHistoryEntry(entry: HistoryEntry, context: PageContext): Markup {
   const { record, snapshot, formatter } = context;
-  const fromStep = findStep(snapshot, record.workflowVersionId, entry.fromStepId);
-  const toStep = findStep(snapshot, record.workflowVersionId, entry.toStepId);
-  const details = compact([
-    fromStep && toStep && `${fromStep.name} → ${toStep.name}`,
-    entry.onBehalfOfId && i18n.t('records:history.onBehalfOf', { name: getAssigneeName(snapshot, entry.onBehalfOfId) }),
-  ]);
+  const { subject, predicate, details } = describeHistoryEntry(snapshot, record, entry);
   return html`<tr>
     <th>${formatter.formatDateTime(entry.at)}</th>
     <td>
-      <strong>${getMemberName(snapshot, entry.userId)}</strong> ${i18n.t(`records:history.actions.${entry.action}`)}
+      <strong>${subject}</strong> ${predicate}
       <p class="muted">${details.join(' · ')}</p>
       ${renderValueChanges(entry, context)}
       ${entry.comment && html`<p class="comment">${renderText(entry.comment)}</p>`}
@@ -114,7 +109,9 @@ export async function buildRecordPage(context: PageContext): Promise<string> {
   const { record, snapshot, formatter } = context;
   const title = getRecordTitle(snapshot, record, context.titlesByRecordId);
   const overline = [snapshot.workspace.name, findProcess(snapshot, record.processId)?.name, record.recordNumber];
-  const stepName = findStep(snapshot, record.workflowVersionId, record.currentStepId)?.name;
+  const stepName = record.isReturned
+    ? i18n.t('records:returned')
+    : findStep(snapshot, record.workflowVersionId, record.currentStepId)?.name;
   const status = uniq(compact([i18n.t(`records:statuses.${record.status}`), stepName]));
   const qrSvg = await buildQrSvg(
     formatQrLink({ type: 'record', workspaceId: record.workspaceId, targetId: record.id }),

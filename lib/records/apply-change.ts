@@ -1,22 +1,13 @@
 // Predicts what the server does with a change. The server's result replaces the prediction.
-import { addHours } from 'date-fns/addHours';
 import { omitBy, union } from 'es-toolkit';
 
-import { isAssignee } from '@/lib/access/record-access';
-import type {
-  ActionChange,
-  CreateChange,
-  HistoryEntry,
-  PendingChange,
-  Step,
-  WorkspaceSnapshot,
-} from '@/lib/api/generated';
+import type { ActionChange, CreateChange, HistoryEntry, PendingChange, WorkspaceSnapshot } from '@/lib/api/generated';
+import { getOnBehalfOfId } from '@/lib/approvals/assignment';
+import { advanceRecord, predictAction, UNAPPROVED_STATE, UNASSIGNED_STATE } from '@/lib/approvals/predict-action';
 import { recalculateValues } from '@/lib/fields/rules/evaluation';
 import { isBlank, type FieldValues } from '@/lib/fields/values';
 import type { LocalRecord } from '@/lib/records/local-record';
-import { findProcess, findStep, findWorkflowVersion, getFormFields } from '@/lib/snapshots/lookups';
-import { getRecordStatus } from '@/lib/workflows/record-status';
-import { selectTransition } from '@/lib/workflows/select-transition';
+import { findProcess, findWorkflowVersion, getFormFields } from '@/lib/snapshots/lookups';
 
 type ChangeContext = { snapshot: WorkspaceSnapshot; changeId: string; at: string };
 type HistoryDetails = Partial<HistoryEntry> & Pick<HistoryEntry, 'action'>;
@@ -33,59 +24,48 @@ function appendHistory(record: LocalRecord, details: HistoryDetails, { snapshot,
     comment: null,
     valueChanges: [],
     onBehalfOfId: null,
+    assigneeId: null,
+    automaticStepIds: [],
     isPending: true,
     ...details,
   };
-  return { ...record, updatedAt: at, history: [...record.history, historyEntry] };
-}
-
-function getStepState(step: Step, at: string) {
-  const assigneeRoleId = step.terminal ? null : (step.assigneeRoleId ?? null);
-  return {
-    currentStepId: step.id,
-    stepEnteredAt: at,
-    dueAt: step.dueHours && !step.terminal ? addHours(at, step.dueHours).toISOString() : null,
-    assigneeRoleId,
-    assigneeIds: assigneeRoleId ? [assigneeRoleId] : [],
-  };
+  const allAssigneeIds = union(record.allAssigneeIds, record.assigneeIds);
+  return { ...record, allAssigneeIds, updatedAt: at, history: [...record.history, historyEntry] };
 }
 
 function applyCreate({ entityId, payload }: CreateChange, context: ChangeContext): LocalRecord | undefined {
   const { snapshot, at } = context;
-  const workflowVersion = findWorkflowVersion(
-    snapshot,
-    findProcess(snapshot, payload.processId)?.currentWorkflowVersionId,
-  );
-  const startStep = findStep(snapshot, workflowVersion?.id, workflowVersion?.startStepId);
-  if (!workflowVersion || !startStep) return undefined;
+  const process = findProcess(snapshot, payload.processId);
+  const version = findWorkflowVersion(snapshot, process?.currentWorkflowVersionId);
+  if (!version) return undefined;
 
-  const stepState = getStepState(startStep, at);
   const record: LocalRecord = {
     ...payload,
-    ...stepState,
+    ...UNASSIGNED_STATE,
+    ...UNAPPROVED_STATE,
     id: entityId,
     workspaceId: snapshot.workspace.id,
-    workflowVersionId: workflowVersion.id,
+    workflowVersionId: version.id,
     recordNumber: '',
     sourceRecordId: null,
     submitterId: snapshot.currentMember.userId,
-    // Only a lookup table starts at a terminal step.
-    status: startStep.terminal ? 'listed' : 'open',
-    stepEntryNumber: 1,
-    allAssigneeIds: stepState.assigneeIds,
-    hasApproval: false,
-    lockedFieldKeys: [],
-    changedAfterApprovalKeys: [],
+    status: 'open',
+    currentStepId: version.startStepId,
+    stepEnteredAt: at,
+    stepEntryNumber: 0,
+    allAssigneeIds: [],
     revision: 0,
     createdAt: at,
     updatedAt: at,
     deleted: false,
     history: [],
   };
-  return appendHistory(record, { action: 'create', toStepId: startStep.id }, context);
+  const prediction = advanceRecord(record, version.startStepId, 'complete', { snapshot, version, at });
+  const status = process?.isLookupTable ? 'listed' : prediction.record.status;
+  return appendHistory({ ...prediction.record, status }, { action: 'create', ...prediction.path }, context);
 }
 
-function applyUpdate(record: LocalRecord, values: FieldValues, context: ChangeContext): LocalRecord {
+function editValues(record: LocalRecord, values: FieldValues, context: ChangeContext) {
   const valueChanges = Object.entries(values).map(([key, newValue]) => ({
     key,
     oldValue: record.values[key] ?? null,
@@ -97,39 +77,31 @@ function applyUpdate(record: LocalRecord, values: FieldValues, context: ChangeCo
     values: omitBy(recalculateValues(fields, { ...record.values, ...values }), isBlank),
     changedAfterApprovalKeys: union(record.changedAfterApprovalKeys, record.hasApproval ? Object.keys(values) : []),
   };
+  return { updatedRecord, valueChanges };
+}
+
+function applyUpdate(record: LocalRecord, values: FieldValues, context: ChangeContext): LocalRecord {
+  const { updatedRecord, valueChanges } = editValues(record, values, context);
   return appendHistory(updatedRecord, { action: 'update', valueChanges }, context);
 }
 
 function applyAction(record: LocalRecord, { payload }: ActionChange, context: ChangeContext): LocalRecord {
   const { snapshot, at } = context;
-  const { action, fromStepId, stepEntryNumber, comment = null } = payload;
-  const workflowVersion = findWorkflowVersion(snapshot, record.workflowVersionId);
+  const { action, fromStepId, stepEntryNumber, comment = null, assigneeId = null, values = {} } = payload;
+  const version = findWorkflowVersion(snapshot, record.workflowVersionId);
   const isAtStepEntry = record.currentStepId === fromStepId && record.stepEntryNumber === stepEntryNumber;
-  if (!workflowVersion || !isAtStepEntry) return record;
+  if (!version || !(action === 'withdraw' ? record.status === 'open' : isAtStepEntry)) return record;
 
-  const onBehalfOfId = isAssignee(snapshot, record) ? null : (record.assigneeIds[0] ?? null);
-  const details = { action, fromStepId, comment, onBehalfOfId };
-  const selection = selectTransition(workflowVersion, fromStepId, action, record.values);
-  if (selection.status === 'none') return record;
-  const hasApproval = record.hasApproval || action === 'approve';
-  if (selection.status === 'decidedByServer') {
-    const waitingRecord = { ...record, hasApproval, assigneeIds: [], dueAt: null, isNextStepUnknown: true };
-    return appendHistory(waitingRecord, details, context);
-  }
-
-  const nextStep = findStep(snapshot, workflowVersion.id, selection.transition.toStepId);
-  if (!nextStep) return record;
-  const stepState = getStepState(nextStep, at);
-  const movedRecord = {
-    ...record,
-    ...stepState,
-    hasApproval,
-    status: getRecordStatus(nextStep, action),
-    stepEntryNumber: stepEntryNumber + 1,
-    allAssigneeIds: union(record.allAssigneeIds, stepState.assigneeIds),
-    lockedFieldKeys: union(record.lockedFieldKeys, selection.readFieldKeys),
-  };
-  return appendHistory(movedRecord, { ...details, toStepId: nextStep.id }, context);
+  const { updatedRecord, valueChanges } = editValues(record, values, context);
+  const prediction = predictAction(updatedRecord, payload, { snapshot, version, at });
+  if (!prediction) return record;
+  const parallelRoleId = record.pendingRoleIds.length > 0 ? assigneeId : null;
+  const onBehalfOfId = action === 'withdraw' ? null : getOnBehalfOfId(snapshot, record, parallelRoleId);
+  // A delegate keeps read access to a record on which they have acted.
+  const isDelegated = snapshot.currentMember.delegators.some(({ userId }) => userId === onBehalfOfId);
+  const allAssigneeIds = union(record.allAssigneeIds, isDelegated ? [snapshot.currentMember.userId] : []);
+  const details = { action, fromStepId, comment, assigneeId, onBehalfOfId, valueChanges, ...prediction.path };
+  return appendHistory({ ...prediction.record, allAssigneeIds }, details, context);
 }
 
 /** Returns `record` after `change`, made at the time `at`. The revision stays the server's. */

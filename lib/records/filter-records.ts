@@ -1,7 +1,8 @@
 // The filters of server/src/formlane/records/queries/filters.py, for cached records.
 import { getProcessAccess } from '@/lib/access/process-access';
-import { canActOnRecord, canReadRecord, isAssignee } from '@/lib/access/record-access';
+import { canReadRecord, hasTask } from '@/lib/access/record-access';
 import type { FieldValueFilter, ProcessRecord, RecordFilter, WorkspaceSnapshot } from '@/lib/api/generated';
+import { hasActors } from '@/lib/approvals/assignment';
 import { isBlank } from '@/lib/fields/values';
 import { isRelatedRecord } from '@/lib/lookup-tables/references';
 import { findSearchMatch } from '@/lib/search/match-record';
@@ -13,13 +14,8 @@ function isSelected<Value>(selectedValues: Value[] | undefined, value: Value): b
   return !selectedValues?.length || selectedValues.includes(value);
 }
 
-/** The snapshot lacks the permissions of other roles, so this finds only assignees without an active member. */
 function isUnassigned(snapshot: WorkspaceSnapshot, record: ProcessRecord): boolean {
-  const hasAssignee = snapshot.members.some(
-    ({ status, userId, roleId }) =>
-      status === 'active' && (record.assigneeIds.includes(userId) || record.assigneeIds.includes(roleId)),
-  );
-  return record.status === 'open' && getProcessAccess(snapshot, record.processId).admin && !hasAssignee;
+  return record.status === 'open' && getProcessAccess(snapshot, record.processId).admin && !hasActors(snapshot, record);
 }
 
 function hasQrValue(snapshot: WorkspaceSnapshot, record: ProcessRecord, qrValue: string): boolean {
@@ -51,12 +47,13 @@ export function createRecordPredicate(snapshot: WorkspaceSnapshot, filter: Recor
     (record.status !== 'listed' || includesListedRecords(filter)) &&
     isSelected(filter.processIds, record.processId) &&
     isSelected(filter.stepIds, record.currentStepId) &&
+    !(filter.stepIds?.length && record.status === 'withdrawn') &&
     isSelected(filter.statuses, record.status) &&
     isSelected(filter.submitterIds, record.submitterId) &&
     (!assigneeRoleIds?.length || assigneeRoleIds.some((roleId) => record.assigneeIds.includes(roleId))) &&
     (!createdFrom || Date.parse(record.createdAt) >= Date.parse(createdFrom)) &&
     (!createdBefore || Date.parse(record.createdAt) < Date.parse(createdBefore)) &&
-    (!filter.myTasks || (isAssignee(snapshot, record) && canActOnRecord(snapshot, record))) &&
+    (!filter.myTasks || hasTask(snapshot, record)) &&
     (!filter.submittedByMe || record.submitterId === snapshot.currentMember.userId) &&
     (!filter.overdue || (record.dueAt !== null && Date.parse(record.dueAt) < now)) &&
     (!filter.unassigned || isUnassigned(snapshot, record)) &&

@@ -39,6 +39,18 @@ export function findStep(
   return findWorkflowVersion(snapshot, workflowVersionId)?.steps.find((step) => step.id === stepId);
 }
 
+/** Returns the keys that the workflow version omits from the submission form. */
+export function getStepOnlyKeys(snapshot: WorkspaceSnapshot, workflowVersionId: OptionalId): string[] {
+  const steps = findWorkflowVersion(snapshot, workflowVersionId)?.steps ?? [];
+  return steps.flatMap(({ stepFields = [] }) => stepFields.filter((field) => field.isStepOnly).map(({ key }) => key));
+}
+
+/** Returns the fields with which a new record of `process` is submitted. */
+export function getSubmissionFields(snapshot: WorkspaceSnapshot, process: Process | undefined): FieldDef[] {
+  const stepOnlyKeys = getStepOnlyKeys(snapshot, process?.currentWorkflowVersionId);
+  return getFormFields(snapshot, process?.currentFormVersionId).filter(({ key }) => !stepOnlyKeys.includes(key));
+}
+
 export function findRole(snapshot: WorkspaceSnapshot, roleId: OptionalId): Role | undefined {
   return snapshot.roles.find((role) => role.id === roleId);
 }

@@ -1,4 +1,4 @@
-import type { Expression, Step, Transition, WorkflowDraft } from '@/lib/api/generated';
+import type { Expression, Step, Transition, WorkflowDraft, WorkflowOptions } from '@/lib/api/generated';
 import { i18n } from '@/lib/i18n/i18n';
 
 export const MAX_STEP_COUNT = 50;
@@ -9,7 +9,12 @@ export type Condition = { condition?: string | null; expression?: Expression | n
 export type EditableTransition = Transition & Condition;
 
 /** The part of a workflow that the editor changes. */
-export type WorkflowDefinition = { startStepId: string | null; steps: Step[]; transitions: EditableTransition[] };
+export type WorkflowDefinition = {
+  startStepId: string | null;
+  steps: Step[];
+  transitions: EditableTransition[];
+  options?: WorkflowOptions;
+};
 
 export function attachExpression(draft: WorkflowDraft, transition: Transition): EditableTransition {
   const { condition } = transition;
@@ -19,7 +24,7 @@ export function attachExpression(draft: WorkflowDraft, transition: Transition): 
 
 export function getDefinition(draft: WorkflowDraft): WorkflowDefinition {
   const transitions = draft.transitions.map((transition) => attachExpression(draft, transition));
-  return { startStepId: draft.startStepId, steps: draft.steps, transitions };
+  return { startStepId: draft.startStepId, steps: draft.steps, transitions, options: draft.options };
 }
 
 export function getStepName(steps: readonly Step[], stepId: string | null | undefined): string {

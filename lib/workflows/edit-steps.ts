@@ -96,6 +96,7 @@ export function removeStep(definition: WorkflowDefinition, stepId: string): Work
   const openSteps = steps.filter(({ terminal }) => !terminal);
   const nextStartStep = openSteps.find(({ id }) => id === successorId) ?? openSteps[0];
   return {
+    ...definition,
     startStepId: definition.startStepId === stepId ? (nextStartStep?.id ?? null) : definition.startStepId,
     steps,
     transitions: uniqBy(transitions.flatMap(redirectTransition), getTransitionKey),

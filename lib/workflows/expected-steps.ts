@@ -18,8 +18,12 @@ export function getExpectedSteps(version: WorkflowVersion, currentStepId: string
     const previousIds = findShortestPath(version, currentStepId).filter((id) => !remainingIds.includes(id));
     stepIds = [...previousIds, ...remainingIds];
   }
-  const steps = stepIds.flatMap((id) => version.steps.filter((step) => step.id === id));
-  return { steps, currentIndex: stepIds.indexOf(currentStepId), isComplete: Boolean(steps.at(-1)?.terminal) };
+  const steps = stepIds.flatMap((id) => version.steps.filter((step) => step.id === id && !step.automatic));
+  const currentIndex = Math.max(
+    steps.findIndex(({ id }) => id === currentStepId),
+    0,
+  );
+  return { steps, currentIndex, isComplete: Boolean(steps.at(-1)?.terminal) };
 }
 
 function followForwardActions(version: WorkflowVersion, firstStepId: string, values: FieldValues): string[] {

@@ -17,14 +17,13 @@ export function describeIssues(
   snapshot: WorkspaceSnapshot,
 ): DescribedIssue[] {
   return draft.issues.map((issue) => {
-    const { action, fieldKey, limit, expressionIssue } = issue.parameters;
-    const step = draft.steps.find(({ id }) => id === issue.stepId);
+    const { action, fieldKey, limit, roleId, expressionIssue } = issue.parameters;
     const transition = issue.transitionIndex === null ? undefined : draft.transitions[issue.transitionIndex];
     const message = i18n.t(`workflows:issues.${issue.code}`, {
       limit,
       action: action && i18n.t(`records:actions.${action}`),
       field: getFieldLabel(fields, fieldKey),
-      role: getRoleName(snapshot, step?.assigneeRoleId),
+      role: getRoleName(snapshot, roleId),
       target: getStepName(draft.steps, transition?.toStepId),
       detail: expressionIssue && describeExpressionIssue(expressionIssue, fields),
     });

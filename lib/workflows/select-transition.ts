@@ -1,6 +1,6 @@
 import { union } from 'es-toolkit';
 
-import type { PublishedTransition, WorkflowVersion } from '@/lib/api/generated';
+import type { PublishedTransition, Step, WorkflowVersion } from '@/lib/api/generated';
 import { evaluateExpression } from '@/lib/expressions/evaluate-expression';
 import { getReferencedKeys } from '@/lib/expressions/referenced-keys';
 import type { FieldValues } from '@/lib/fields/values';
@@ -30,4 +30,26 @@ export function selectTransition(
     if (!expression || evaluateExpression(expression, values)) return { status: 'matched', transition, readFieldKeys };
   }
   return { status: 'none' };
+}
+
+type Destination = { step: Step; automaticStepIds: string[]; readFieldKeys: string[] };
+
+/** Returns the step at which a record that is sent to `stepId` stops, or undefined if a hidden field decides it. */
+export function resolveAutomaticSteps(
+  version: WorkflowVersion,
+  stepId: string,
+  values: FieldValues,
+): Destination | undefined {
+  const step = version.steps.find(({ id }) => id === stepId);
+  if (!step?.automatic) return step && { step, automaticStepIds: [], readFieldKeys: [] };
+  const selection = selectTransition(version, stepId, 'complete', values);
+  if (selection.status !== 'matched') return undefined;
+  const destination = resolveAutomaticSteps(version, selection.transition.toStepId, values);
+  return (
+    destination && {
+      step: destination.step,
+      automaticStepIds: [stepId, ...destination.automaticStepIds],
+      readFieldKeys: union(selection.readFieldKeys, destination.readFieldKeys),
+    }
+  );
 }

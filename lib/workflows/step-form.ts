@@ -1,3 +1,4 @@
+import { isEqual, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Step } from '@/lib/api/generated';
@@ -8,6 +9,20 @@ import { addStartStep, addStep, updateStep } from '@/lib/workflows/edit-steps';
 
 export const MAX_STEP_NAME_LENGTH = 60;
 const MAX_DUE_HOURS = 24 * 365;
+
+/** The settings behind "More options", with the values of a step that uses none of them. */
+const DEFAULT_STEP_OPTIONS: StepOptions = {
+  automatic: false,
+  assigneeType: 'role',
+  assigneeFieldKey: null,
+  parallelRoleIds: [],
+  preventSelfApproval: false,
+  escalationRoleId: null,
+  actionOptions: [],
+  stepFields: [],
+};
+
+export type StepOptions = Required<Omit<Step, 'id' | 'name' | 'terminal' | 'assigneeRoleId' | 'actions' | 'dueHours'>>;
 
 const t = i18n.getFixedT(null, 'workflows', 'steps.errors');
 
@@ -22,20 +37,38 @@ export const stepFormSchema = z
     actions: z.array(z.enum(ACTIONS)),
     dueHoursText: z.string().trim(),
     isStart: z.boolean(),
+    options: z.custom<StepOptions>(),
     /** Only for a new step. */
     predecessorId: z.string().nullable(),
   })
-  .refine(({ terminal, assigneeRoleId }) => terminal || assigneeRoleId !== null, {
+  .refine((values) => !isTask(values) || values.assigneeRoleId !== null, {
     path: ['assigneeRoleId'],
     error: () => t('assignee'),
   })
-  .refine(({ terminal, actions }) => terminal || actions.length > 0, { path: ['actions'], error: () => t('actions') })
-  .refine(({ terminal, dueHoursText }) => terminal || isValidDueHoursText(dueHoursText), {
+  .refine((values) => !isTask(values) || values.actions.length > 0, { path: ['actions'], error: () => t('actions') })
+  .refine((values) => !isTask(values) || isValidDueHoursText(values.dueHoursText), {
     path: ['dueHoursText'],
     error: () => t('dueHours', { limit: MAX_DUE_HOURS }),
+  })
+  .refine((values) => !isTask(values) || !values.options.escalationRoleId || values.dueHoursText !== '', {
+    path: ['dueHoursText'],
+    error: () => t('escalation'),
   });
 
 export type StepFormValues = z.infer<typeof stepFormSchema>;
+
+function isTask({ terminal, options }: { terminal: boolean; options: StepOptions }): boolean {
+  return !terminal && !options.automatic;
+}
+
+function getStepOptions(step: Step | undefined): StepOptions {
+  const names = Object.keys(DEFAULT_STEP_OPTIONS) as (keyof StepOptions)[];
+  return pick({ ...DEFAULT_STEP_OPTIONS, ...step }, names);
+}
+
+export function hasStepOptions(step: Step | undefined): boolean {
+  return !isEqual(getStepOptions(step), DEFAULT_STEP_OPTIONS);
+}
 
 function isValidDueHoursText(text: string): boolean {
   return text === '' || (/^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= MAX_DUE_HOURS);
@@ -50,13 +83,30 @@ export function getStepFormValues(definition: WorkflowDefinition, step: Step | u
     actions: step?.actions?.length ? step.actions : ['approve', 'reject'],
     dueHoursText: String(step?.dueHours ?? ''),
     isStart: definition.startStepId === (step?.id ?? null),
+    options: getStepOptions(step),
     predecessorId: definition.steps.findLast(({ terminal }) => !terminal)?.id ?? null,
   };
 }
 
-function buildStep(id: string, { name, terminal, assigneeRoleId, actions, dueHoursText }: StepFormValues): Step {
+function buildStep(
+  id: string,
+  { name, terminal, assigneeRoleId, actions, dueHoursText, options }: StepFormValues,
+): Step {
   if (terminal) return { id, name, terminal, assigneeRoleId: null, actions: [], dueHours: null };
-  return { id, name, terminal, assigneeRoleId, actions, dueHours: Number(dueHoursText) || null };
+  if (options.automatic) return { id, name, automatic: true, actions: ['complete'] };
+  return {
+    ...options,
+    id,
+    name,
+    terminal,
+    assigneeRoleId,
+    actions,
+    dueHours: Number(dueHoursText) || null,
+    parallelRoleIds: options.parallelRoleIds.filter((roleId) => roleId !== assigneeRoleId),
+    actionOptions: options.actionOptions
+      .map((entry) => ({ ...entry, label: entry.label?.trim() || null }))
+      .filter(({ action, label, requiresComment }) => actions.includes(action) && (label ?? requiresComment)),
+  };
 }
 
 /** Updates the step `stepId`, or adds it. `condition` limits which records reach a new step. */

@@ -1,4 +1,5 @@
 import accounts from './accounts.json';
+import approvals from './approvals.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
 import designer from './designer.json';
@@ -21,6 +22,7 @@ import workspaces from './workspaces.json';
 
 export const en = {
   accounts,
+  approvals,
   common,
   dashboard,
   designer,

@@ -1,4 +1,4 @@
-import type { PendingChange, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
+import type { ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 import type { FieldValues } from '@/lib/fields/values';
 import { getFormFields } from '@/lib/snapshots/lookups';
 import type { SyncDependencies } from '@/lib/sync/dependencies';
@@ -8,7 +8,7 @@ import { markPending, type QueueEntry } from '@/lib/sync/queue/queue-entry';
 import { hasHiddenServerValues, redactEntry } from '@/lib/sync/queue/redaction';
 import type { CommandContext } from '@/stores/sync/sync-stores';
 
-/** `formVersionId` applies to a `create` and `baseValues` to an `update`. */
+/** `formVersionId` applies to a `create` and `baseValues` to an `update` or an `action`. */
 type CorrectedInput = { values: FieldValues; formVersionId?: string; baseValues?: FieldValues };
 
 /** What a member can do with a conflicting or failed change. A replacement keeps its index in the queue. */
@@ -27,11 +27,11 @@ export function createQueueCommands(
   function replaceFailedChange(failedEntry: QueueEntry, input: CorrectedInput): Promise<void> {
     return updateEntries([failedEntry], (entry) => {
       const { values, baseValues = {}, formVersionId = entry.formVersionId } = input;
-      const envelope = { ...entry.change, id: createId() };
-      const change: PendingChange =
-        envelope.op === 'create'
-          ? { ...envelope, payload: { processId: entry.processId, formVersionId, values } }
-          : { ...envelope, op: 'update', payload: pickChangedValues({ values, baseValues }) };
+      const change = { ...entry.change, id: createId() };
+      if (change.op === 'create') change.payload = { processId: entry.processId, formVersionId, values };
+      if (change.op === 'update' || change.op === 'action') {
+        change.payload = { ...change.payload, ...pickChangedValues({ values, baseValues }) };
+      }
       if (change.op === 'update' && Object.keys(change.payload.values).length === 0) return null;
       const snapshot = requireSnapshot();
       const definitions = { fields: getFormFields(snapshot, formVersionId), members: snapshot.members };

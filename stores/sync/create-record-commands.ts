@@ -8,6 +8,7 @@ import { getChangeValues } from '@/lib/sync/queue/queue-entry';
 import type { CommandContext } from '@/stores/sync/sync-stores';
 
 type ChangeTarget = Pick<ProcessRecord, 'id' | 'processId' | 'formVersionId' | 'recordNumber' | 'revision'>;
+type ActionInput = Pick<ActionPayload, 'assigneeId'> & { edit?: ValueEdit };
 
 /** The writes that a member can make. Each resolves once its change is stored, and rejects if it cannot be stored. */
 export function createRecordCommands(
@@ -84,9 +85,21 @@ export function createRecordCommands(
   }
 
   /** `record` must be the record that was on screen, because its revision and step entry detect a conflict. */
-  function actOnRecord(record: ProcessRecord, action: ActionPayload['action'], comment?: string): Promise<void> {
+  function actOnRecord(
+    record: ProcessRecord,
+    action: ActionPayload['action'],
+    comment?: string,
+    { assigneeId, edit }: ActionInput = {},
+  ): Promise<void> {
     const { currentStepId: fromStepId, stepEntryNumber } = record;
-    const payload = { action, fromStepId, stepEntryNumber, comment: comment?.trim() || null };
+    const payload = {
+      action,
+      fromStepId,
+      stepEntryNumber,
+      comment: comment?.trim() || null,
+      ...(assigneeId && { assigneeId }),
+      ...(edit && pickChangedValues(edit)),
+    };
     return enqueueChange(record, { ...buildEnvelope(record), op: 'action', payload });
   }
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,62 +11,15 @@ import type {
 import { FormattedValue } from '@/components/fields/formatted-value';
 import { DynamicDefaultInput } from '@/components/fields/property-inputs';
 import { RowFrame } from '@/components/fields/row-frame';
-import { Button } from '@/components/ui/button';
-import { ListRow } from '@/components/ui/lists/list-row';
-import { OptionSheet, type SheetOption } from '@/components/ui/sheets/option-sheet';
+import { MemberSelectRow } from '@/components/members/member-select-row';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import type { WorkspaceSnapshot } from '@/lib/api/generated';
 import { CURRENT_USER_DEFAULT } from '@/lib/fields/field-types/user';
 import { findMember } from '@/lib/snapshots/lookups';
-import { getMemberName, getRoleName } from '@/lib/snapshots/names';
-
-function getMemberOptions(snapshot: WorkspaceSnapshot): SheetOption[] {
-  const collator = new Intl.Collator();
-  return snapshot.members
-    .filter((member) => member.status === 'active')
-    .sort((left, right) => collator.compare(left.displayName, right.displayName))
-    .map((member) => ({
-      value: member.userId,
-      label: member.displayName,
-      description: getRoleName(snapshot, member.roleId),
-      leading: <UserAvatar displayName={member.displayName} avatarUrl={member.avatarUrl} />,
-    }));
-}
 
 function UserInput({ field, value, onChange, error }: FieldInputProps<string>) {
-  const { t } = useTranslation();
-  const snapshot = useSnapshot();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const valueText = value ? getMemberName(snapshot, value) : t('field.choose');
-
-  function clearValue() {
-    setIsSheetOpen(false);
-    onChange(null);
-  }
-
   return (
     <RowFrame field={field} error={error}>
-      <ListRow
-        aria-label={`${field.label}: ${valueText}`}
-        title={field.label}
-        isRequired={field.required}
-        value={valueText}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <OptionSheet
-        isSearchable
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={field.label}
-        options={isSheetOpen ? getMemberOptions(snapshot) : []}
-        value={value}
-        onChange={onChange}
-        footer={
-          value && !field.required ? (
-            <Button variant="neutral" label={t('actions.clear')} onPress={clearValue} />
-          ) : undefined
-        }
-      />
+      <MemberSelectRow label={field.label} isRequired={field.required} value={value} onChange={onChange} />
     </RowFrame>
   );
 }

@@ -11,7 +11,7 @@ import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { ColumnOverride, ImportColumn, ImportPreview, Process } from '@/lib/api/generated';
 import { zColumnOverride } from '@/lib/api/generated/zod.gen';
 import { getFieldTypeName } from '@/lib/fields/definitions';
-import { getFormFields } from '@/lib/snapshots/lookups';
+import { getSubmissionFields } from '@/lib/snapshots/lookups';
 
 const NEW_FIELD_TYPES = zColumnOverride.shape.fieldType.unwrap().options;
 
@@ -50,7 +50,7 @@ type ColumnListProps = {
 /** Each column with its field of `process`, or with the type of its new field. */
 export function ColumnList({ preview, process, onChange }: ColumnListProps) {
   const { t } = useTranslation('imports');
-  const fields = getFormFields(useSnapshot(), process?.currentFormVersionId);
+  const fields = getSubmissionFields(useSnapshot(), process);
   const isImportable = (key: string) => preview.importableFieldKeys.includes(key);
   const fieldOptions = fields.filter(({ key }) => isImportable(key)).map(({ key, label }) => ({ value: key, label }));
   const typeOptions = NEW_FIELD_TYPES.map((type) => ({ value: type, label: getFieldTypeName(type) }));

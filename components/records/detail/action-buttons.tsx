@@ -1,32 +1,50 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
-import type { Action } from '@/lib/workflows/actions';
+import type { Step } from '@/lib/api/generated';
+import { findActionOptions, type RecordAction } from '@/lib/workflows/actions';
 
 /** In display order: the main action is last, under the thumb. */
-const BUTTON_STYLES: Record<Action, Pick<ButtonProps, 'variant' | 'icon'>> = {
+const BUTTON_STYLES: Partial<Record<RecordAction, Pick<ButtonProps, 'variant' | 'icon'>>> = {
+  withdraw: { variant: 'danger' },
   reject: { variant: 'danger' },
+  returnToSubmitter: { variant: 'neutral' },
+  resubmit: { variant: 'primary', icon: 'send' },
   complete: { variant: 'primary', icon: 'done-all' },
   approve: { variant: 'approve', icon: 'check' },
 };
 
-export function ActionButton({ action, ...buttonProps }: Omit<ButtonProps, 'label'> & { action: Action }) {
+type ActionButtonProps = Omit<ButtonProps, 'label'> & { step: Step | undefined; action: RecordAction };
+
+export function ActionButton({ step, action, ...buttonProps }: ActionButtonProps) {
   const { t } = useTranslation('records');
-  return <Button label={t(`actions.${action}`)} {...BUTTON_STYLES[action]} {...buttonProps} />;
+  const label = findActionOptions(step, action)?.label ?? t(`actions.${action}`);
+  return <Button label={label} {...BUTTON_STYLES[action]} {...buttonProps} />;
 }
 
-export function ActionButtons({ actions, onPress }: { actions: Action[]; onPress: (action: Action) => void }) {
-  const orderedActions = (Object.keys(BUTTON_STYLES) as Action[]).filter((action) => actions.includes(action));
+type ActionButtonsProps = {
+  step: Step | undefined;
+  actions: RecordAction[];
+  onPress: (action: RecordAction) => void;
+  /** A further button before those of `actions`. */
+  children?: ReactNode;
+};
+
+export function ActionButtons({ step, actions, onPress, children }: ActionButtonsProps) {
+  const orderedActions = (Object.keys(BUTTON_STYLES) as RecordAction[]).filter((action) => actions.includes(action));
 
   return (
     <View className="flex-row flex-wrap gap-2">
+      {children}
       {orderedActions.map((action) => (
         <ActionButton
           key={action}
+          step={step}
           action={action}
           onPress={() => onPress(action)}
-          className={action === 'reject' ? 'grow' : 'grow-[3]'}
+          className={BUTTON_STYLES[action]?.icon ? 'grow-[3]' : 'grow'}
         />
       ))}
     </View>

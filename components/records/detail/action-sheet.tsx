@@ -1,46 +1,106 @@
-import { useState } from 'react';
+import { omit, pick } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FieldForm } from '@/components/fields/field-form';
 import { ActionButton } from '@/components/records/detail/action-buttons';
 import { CommentField } from '@/components/records/detail/comment-field';
+import { Banner } from '@/components/ui/feedback/banner';
+import { SelectField } from '@/components/ui/inputs/select-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
+import type { ActionRequest, ActionSheetState } from '@/hooks/approvals/use-action-sheet';
+import { useFieldForm } from '@/hooks/fields/use-field-form';
 import { useRecordCommand } from '@/hooks/records/use-record-command';
-import type { LocalRecord } from '@/lib/records/local-record';
-import type { Action } from '@/lib/workflows/actions';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { getErrorCodeMessage } from '@/lib/api/errors';
+import { listSelectableRoleIds } from '@/lib/approvals/assignment';
+import { getActionFields, requiresComment } from '@/lib/approvals/available-actions';
+import { recalculateValues } from '@/lib/fields/rules/evaluation';
+import { describeActionOutcome } from '@/lib/records/presentation/action-outcome';
+import { findStep, getFormFields } from '@/lib/snapshots/lookups';
+import { getRoleName } from '@/lib/snapshots/names';
+import { findActionOptions, isTransitionAction } from '@/lib/workflows/actions';
+import { deleteDraft, saveDraft } from '@/stores/draft-store';
 import { actOnRecord } from '@/stores/pending-change-store';
-
-export type ActionRequest = {
-  action: Action;
-  /** The record as it was on screen at the press. If it changes behind the sheet, the action conflicts. */
-  record: LocalRecord;
-  outcome: string;
-};
-
-type ActionSheetProps = { request: ActionRequest; isOpen: boolean; onClose: () => void };
+import { showToast } from '@/stores/toast-store';
 
 /** Confirms an action. Without it, a double press would also act on the next step if the member holds that too. */
-export function ActionSheet({ request: { action, record, outcome }, isOpen, onClose }: ActionSheetProps) {
-  const { t } = useTranslation('records');
-  const [comment, setComment] = useState('');
-  const command = useRecordCommand(
-    () => actOnRecord(record, action, comment),
-    () => {
-      onClose();
-      setComment('');
+export function ActionSheet({ request, state }: { request: ActionRequest; state: ActionSheetState }) {
+  const { action, record, draftId, edit } = request;
+  const { t } = useTranslation(['records', 'approvals']);
+  const snapshot = useSnapshot();
+  const step = findStep(snapshot, record.workflowVersionId, record.currentStepId);
+  const fields = useMemo(() => getActionFields(snapshot, record, action), [snapshot, record, action]);
+  const fieldKeys = fields.map(({ key }) => key);
+  const baseValues = pick(edit.baseValues, fieldKeys);
+  const roleIds = isTransitionAction(action) ? listSelectableRoleIds(snapshot, record) : [];
+  const [assigneeId, setAssigneeId] = useState(roleIds.at(0));
+  const [values, setValues] = useState(() => pick(edit.values, fieldKeys));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const form = useFieldForm({
+    fields,
+    initialValues: edit.values,
+    onValuesChange(newValues) {
+      setValues(newValues);
+      const draft = { recordId: record.id, formVersionId: record.formVersionId, values: newValues, baseValues };
+      saveDraft(draftId, draft).catch(() => showToast({ tone: 'danger', message: t('notStored') }));
     },
-  );
+  });
+  const command = useRecordCommand(async () => {
+    const stepEdit = fields.length > 0 ? { values: form.getValues(), baseValues } : undefined;
+    await actOnRecord(record, action, state.comment, { assigneeId, edit: stepEdit });
+    if (stepEdit) await deleteDraft(draftId);
+  }, state.finishAction);
+
+  const allFields = getFormFields(snapshot, record.formVersionId);
+  const recordValues = recalculateValues(allFields, { ...omit(record.values, fieldKeys), ...values });
+  const outcome = describeActionOutcome(snapshot, { ...record, values: recordValues }, { action, assigneeId });
+  const isCommentRequired = requiresComment(step, action);
+  const isCommentMissing = isCommentRequired && state.isOpen && !state.comment.trim();
+
+  function submitAction() {
+    setIsSubmitted(true);
+    void form.submit(() => {
+      if (outcome && !isCommentMissing) command.mutate();
+    });
+  }
 
   return (
     <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t(`actions.titles.${action}`)}
+      isOpen={state.isOpen}
+      onClose={state.closeSheet}
+      title={findActionOptions(step, action)?.label ?? t(`actions.titles.${action}`)}
       subtitle={outcome}
       footer={
-        <ActionButton action={action} isLoading={command.isPending} isDisabled={!isOpen} onPress={command.mutate} />
+        <>
+          {isSubmitted && !outcome && <Banner tone="danger" message={getErrorCodeMessage('no_matching_transition')} />}
+          <ActionButton
+            step={step}
+            action={action}
+            isLoading={command.isPending}
+            isDisabled={!state.isOpen}
+            onPress={submitAction}
+          />
+        </>
       }
     >
-      <CommentField label={t('comments.optionalLabel')} value={comment} onChangeText={setComment} />
+      {roleIds.length > 1 && (
+        <SelectField
+          label={t('approvals:parallel.role')}
+          options={roleIds.map((roleId) => ({ value: roleId, label: getRoleName(snapshot, roleId) }))}
+          value={assigneeId}
+          onChange={setAssigneeId}
+        />
+      )}
+      {fields.length > 0 && <FieldForm form={form} fields={fields} />}
+      <CommentField
+        label={t(isCommentRequired ? 'comments.label' : 'comments.optionalLabel')}
+        isRequired={isCommentRequired}
+        error={isSubmitted && isCommentMissing ? getErrorCodeMessage('comment_required') : undefined}
+        value={state.comment}
+        onChangeText={state.setComment}
+      />
     </Sheet>
   );
 }

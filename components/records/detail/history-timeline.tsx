@@ -12,8 +12,8 @@ import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { HistoryEntry } from '@/lib/api/generated';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { getAssigneeName } from '@/lib/records/presentation/assignees';
-import { findStep, getFormFields } from '@/lib/snapshots/lookups';
-import { getMemberName } from '@/lib/snapshots/names';
+import { describeHistoryEntry } from '@/lib/records/presentation/history';
+import { getFormFields } from '@/lib/snapshots/lookups';
 
 const ACTION_STYLES: Record<HistoryEntry['action'], { icon: IconName; tone: Tone }> = {
   create: { icon: 'send', tone: 'neutral' },
@@ -25,6 +25,12 @@ const ACTION_STYLES: Record<HistoryEntry['action'], { icon: IconName; tone: Tone
   delete: { icon: 'delete', tone: 'danger' },
   restore: { icon: 'restore', tone: 'neutral' },
   move: { icon: 'alt-route', tone: 'neutral' },
+  returnToSubmitter: { icon: 'undo', tone: 'warning' },
+  resubmit: { icon: 'send', tone: 'neutral' },
+  withdraw: { icon: 'block', tone: 'neutral' },
+  claimTask: { icon: 'front-hand', tone: 'info' },
+  reassignTask: { icon: 'switch-account', tone: 'info' },
+  escalate: { icon: 'schedule', tone: 'danger' },
 };
 
 /** Who has the record now, then its history, newest first. */
@@ -33,15 +39,10 @@ export function HistoryTimeline({ record }: { record: LocalRecord }) {
   const snapshot = useSnapshot();
   const formatter = useFormatter();
 
-  function describeEntry(entry: LocalRecord['history'][number]): string {
-    const fromStep = findStep(snapshot, record.workflowVersionId, entry.fromStepId);
-    const toStep = findStep(snapshot, record.workflowVersionId, entry.toStepId);
-    return compact([
-      fromStep && toStep && `${fromStep.name} → ${toStep.name}`,
-      entry.onBehalfOfId && t('history.onBehalfOf', { name: getAssigneeName(snapshot, entry.onBehalfOfId) }),
-      `${formatter.formatDayHeading(entry.at)}, ${formatter.formatTime(entry.at)}`,
-      entry.isPending && t('history.notSent'),
-    ]).join(' · ');
+  function describeEntry(entry: LocalRecord['history'][number]) {
+    const { details, ...sentence } = describeHistoryEntry(snapshot, record, entry);
+    const time = `${formatter.formatDayHeading(entry.at)}, ${formatter.formatTime(entry.at)}`;
+    return { ...sentence, details: compact([...details, time, entry.isPending && t('history.notSent')]).join(' · ') };
   }
 
   return (
@@ -60,9 +61,7 @@ export function HistoryTimeline({ record }: { record: LocalRecord }) {
         <TimelineItem
           key={entry.id}
           {...ACTION_STYLES[entry.action]}
-          subject={getMemberName(snapshot, entry.userId)}
-          predicate={t(`history.actions.${entry.action}`)}
-          details={describeEntry(entry)}
+          {...describeEntry(entry)}
           isLast={entry === record.history[0]}
         >
           {entry.action !== 'create' && (

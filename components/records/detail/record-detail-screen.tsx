@@ -1,13 +1,15 @@
-import { compact } from 'es-toolkit';
-import { useState } from 'react';
+import { compact, difference } from 'es-toolkit';
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ParallelProgress } from '@/components/approvals/parallel-progress';
+import { TaskNotices } from '@/components/approvals/task-notices';
 import { FieldValueList } from '@/components/fields/field-value-list';
 import { StartButtons } from '@/components/lookup-tables/start-buttons';
 import { RecordQrButton } from '@/components/qr/codes/record-qr-button';
 import { ActionButtons } from '@/components/records/detail/action-buttons';
-import { ActionSheet, type ActionRequest } from '@/components/records/detail/action-sheet';
+import { ActionSheet } from '@/components/records/detail/action-sheet';
 import { CommentButton } from '@/components/records/detail/comment-button';
 import { DeletedBanner } from '@/components/records/detail/deleted-banner';
 import { HistoryTimeline } from '@/components/records/detail/history-timeline';
@@ -16,36 +18,40 @@ import { RelatedRecords, SourceRecord } from '@/components/records/detail/relate
 import { StepProgress } from '@/components/records/detail/step-progress';
 import { RecordBadges } from '@/components/records/record-badges';
 import type { LoadedRecord } from '@/components/records/record-loader';
+import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { Screen } from '@/components/ui/layout/screen';
 import { SectionCaption } from '@/components/ui/section-caption';
+import { useActionSheet } from '@/hooks/approvals/use-action-sheet';
 import { useRecordTitle } from '@/hooks/records/use-record-title';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import { canActOnRecord, isAssignee } from '@/lib/access/record-access';
-import { getErrorCodeMessage, getErrorMessage } from '@/lib/api/errors';
+import { hasTask } from '@/lib/access/record-access';
+import { getErrorMessage } from '@/lib/api/errors';
+import { listAvailableActions } from '@/lib/approvals/available-actions';
 import { listStartableReferrers } from '@/lib/lookup-tables/references';
-import { describeActionOutcome } from '@/lib/records/presentation/action-outcome';
-import { findProcess, findStep, getFormFields } from '@/lib/snapshots/lookups';
-import type { Action } from '@/lib/workflows/actions';
-import { showToast } from '@/stores/toast-store';
+import { findProcess, findStep, getFormFields, getStepOnlyKeys } from '@/lib/snapshots/lookups';
+import type { RecordAction } from '@/lib/workflows/actions';
+
+const MENU_ACTIONS: RecordAction[] = ['claimTask', 'reassignTask', 'withdraw'];
 
 export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
   const { t } = useTranslation('records');
   const snapshot = useSnapshot();
-  const [actionRequest, setActionRequest] = useState<ActionRequest>();
-  const [isActionSheetOpen, setIsActionSheetOpen] = useState(false);
+  const router = useRouter();
+  const actionSheet = useActionSheet(record);
 
   const title = useRecordTitle(record);
   const referrers = listStartableReferrers(snapshot, record);
   const canHaveRelatedRecords = record.status === 'listed' || record.stepEntryNumber > 1;
-  const canAct = canActOnRecord(snapshot, record) && !record.isNextStepUnknown;
-  const actions = canAct ? (findStep(snapshot, record.workflowVersionId, record.currentStepId)?.actions ?? []) : [];
+  const step = findStep(snapshot, record.workflowVersionId, record.currentStepId);
+  const actions = difference(listAvailableActions(snapshot, record), MENU_ACTIONS);
+  const stepOnlyKeys = getStepOnlyKeys(snapshot, record.workflowVersionId);
+  const fields = getFormFields(snapshot, record.formVersionId).filter(
+    ({ key }) => key in record.values || !stepOnlyKeys.includes(key),
+  );
 
-  function startAction(action: Action) {
-    const outcome = describeActionOutcome(snapshot, record, action);
-    if (!outcome) return showToast({ tone: 'danger', message: getErrorCodeMessage('no_matching_transition') });
-    setActionRequest({ action, record, outcome });
-    setIsActionSheetOpen(true);
+  function openEditForm() {
+    router.push({ pathname: '/records/[recordId]/edit', params: { recordId: record.id } });
   }
 
   return (
@@ -56,30 +62,42 @@ export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
       actions={
         <>
           {!record.deleted && <RecordQrButton record={record} title={title} />}
-          <RecordMenu record={record} title={title} />
+          <RecordMenu
+            record={record}
+            title={title}
+            onEdit={openEditForm}
+            onWithdraw={() => actionSheet.startAction('withdraw')}
+          />
         </>
       }
       footer={
         referrers.length > 0 ? (
           <StartButtons recordId={record.id} referrers={referrers} />
         ) : (
-          actions.length > 0 && <ActionButtons actions={actions} onPress={startAction} />
+          actions.length > 0 && (
+            <ActionButtons step={step} actions={actions} onPress={actionSheet.startAction}>
+              {record.isReturned && (
+                <Button
+                  variant="tinted"
+                  icon="edit"
+                  label={t('actions.correct')}
+                  onPress={openEditForm}
+                  className="grow"
+                />
+              )}
+            </ActionButtons>
+          )
         )
       }
       onRefresh={refetch}
     >
-      <RecordBadges
-        record={record}
-        stepLabel={canAct && isAssignee(snapshot, record) ? t('detail.waitingForYou') : undefined}
-      />
+      <RecordBadges record={record} stepLabel={hasTask(snapshot, record) ? t('detail.waitingForYou') : undefined} />
       {error && <Banner tone="danger" message={getErrorMessage(error)} onRetry={refetch} />}
       {record.deleted && <DeletedBanner recordId={record.id} />}
       <StepProgress record={record} />
-      <FieldValueList
-        fields={getFormFields(snapshot, record.formVersionId)}
-        values={record.values}
-        changedKeys={record.changedAfterApprovalKeys}
-      />
+      <TaskNotices record={record} />
+      {step && record.pendingRoleIds.length > 0 && <ParallelProgress record={record} step={step} />}
+      <FieldValueList fields={fields} values={record.values} changedKeys={record.changedAfterApprovalKeys} />
       {record.sourceRecordId && <SourceRecord recordId={record.sourceRecordId} />}
       {canHaveRelatedRecords && <RelatedRecords recordId={record.id} title={title} />}
       <View className="-mb-3 -mt-1 min-h-11 flex-row flex-wrap items-center justify-between">
@@ -87,8 +105,8 @@ export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
         {!record.deleted && <CommentButton record={record} />}
       </View>
       <HistoryTimeline record={record} />
-      {actionRequest && (
-        <ActionSheet request={actionRequest} isOpen={isActionSheetOpen} onClose={() => setIsActionSheetOpen(false)} />
+      {actionSheet.request && (
+        <ActionSheet key={actionSheet.request.id} request={actionSheet.request} state={actionSheet} />
       )}
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReassignSheet } from '@/components/approvals/reassign-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet, type MenuAction } from '@/components/ui/sheets/menu-sheet';
 import { useRecordPrint } from '@/hooks/exports/use-record-print';
@@ -10,17 +10,25 @@ import { useRecordCommand } from '@/hooks/records/use-record-command';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { canDeleteRecord, getEditableFieldKeys } from '@/lib/access/record-access';
+import { listAvailableActions } from '@/lib/approvals/available-actions';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { confirmAction } from '@/stores/confirmation-store';
-import { deleteRecord } from '@/stores/pending-change-store';
+import { actOnRecord, deleteRecord } from '@/stores/pending-change-store';
 import { showToast } from '@/stores/toast-store';
 
-export function RecordMenu({ record, title }: { record: LocalRecord; title: string }) {
+type RecordMenuProps = { record: LocalRecord; title: string; onEdit: () => void; onWithdraw: () => void };
+
+export function RecordMenu({ record, title, onEdit, onWithdraw }: RecordMenuProps) {
   const { t } = useTranslation(['records', 'common', 'exports']);
-  const router = useRouter();
   const goBack = useGoBack('/records');
   const snapshot = useSnapshot();
   const [isOpen, setIsOpen] = useState(false);
+  const [isReassigning, setIsReassigning] = useState(false);
+  const availableActions = listAvailableActions(snapshot, record);
+  const claim = useRecordCommand(
+    () => actOnRecord(record, 'claimTask'),
+    () => showToast({ message: t('actions.claimed') }),
+  );
   const print = useRecordPrint(record, title);
   const deletion = useRecordCommand(
     () => deleteRecord(record),
@@ -44,9 +52,26 @@ export function RecordMenu({ record, title }: { record: LocalRecord; title: stri
     getEditableFieldKeys(snapshot, record).length > 0 && {
       label: t('common:actions.edit'),
       icon: 'edit',
-      onPress: () => router.push({ pathname: '/records/[recordId]/edit', params: { recordId: record.id } }),
+      onPress: onEdit,
+    },
+    availableActions.includes('claimTask') && {
+      label: t('actions.claimTask'),
+      description: t('actions.titles.claimTask'),
+      icon: 'front-hand',
+      onPress: claim.mutate,
+    },
+    availableActions.includes('reassignTask') && {
+      label: t('actions.reassignTask'),
+      icon: 'switch-account',
+      onPress: () => setIsReassigning(true),
     },
     { label: t('exports:record.print'), icon: 'print', onPress: print.mutate },
+    availableActions.includes('withdraw') && {
+      label: t('actions.withdraw'),
+      icon: 'block',
+      isDestructive: true,
+      onPress: onWithdraw,
+    },
     canDeleteRecord(snapshot, record) && {
       label: t('common:actions.delete'),
       icon: 'delete',
@@ -64,6 +89,7 @@ export function RecordMenu({ record, title }: { record: LocalRecord; title: stri
         onPress={() => setIsOpen(true)}
       />
       <MenuSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} actions={actions} />
+      <ReassignSheet record={record} isOpen={isReassigning} onClose={() => setIsReassigning(false)} />
     </>
   );
 }

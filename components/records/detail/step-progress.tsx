@@ -15,7 +15,7 @@ const CURRENT_STEP_CLASS_NAMES = { open: 'bg-brand', done: 'bg-success', rejecte
 export function StepProgress({ record }: { record: LocalRecord }) {
   const { t } = useTranslation('records');
   const workflowVersion = findWorkflowVersion(useSnapshot(), record.workflowVersionId);
-  if (!workflowVersion || record.status === 'listed') return null;
+  if (!workflowVersion || record.isReturned || record.status === 'listed' || record.status === 'withdrawn') return null;
 
   const { steps, currentIndex } = getExpectedSteps(workflowVersion, record.currentStepId, record.values);
   const currentClassName = CURRENT_STEP_CLASS_NAMES[record.status];

@@ -11,15 +11,15 @@ import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getEditableFieldKeys } from '@/lib/access/record-access';
 import { getErrorCodeMessage } from '@/lib/api/errors';
+import { getActionFields, getEditFields } from '@/lib/approvals/available-actions';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { startEdit } from '@/lib/records/start-edit';
-import { getFormFields } from '@/lib/snapshots/lookups';
 import { getChangeBaseValues, getChangeValues, type QueueEntry } from '@/lib/sync/queue/queue-entry';
 import { replaceFailedChange, updateRecord } from '@/stores/pending-change-store';
 
 type EditRecordFormProps = LoadedDraft & {
   record: LocalRecord;
-  /** A refused `update`, which this form corrects and replaces. */
+  /** A refused `update` or `action`, which this form corrects and replaces. */
   failedEntry?: QueueEntry;
 };
 
@@ -32,8 +32,11 @@ export function EditRecordForm({ record, failedEntry, storedDraft, ...formProps 
     values: getChangeValues(failedEntry.change),
     baseValues: getChangeBaseValues(failedEntry.change),
   };
+  const failedAction = failedEntry?.change.op === 'action' && failedEntry.change.payload.action;
+  const fields = failedAction ? getActionFields(snapshot, record, failedAction) : getEditFields(snapshot, record);
+  const visibleKeys = fields.map((field) => field.key);
   // Captured when editing starts. If the record is approved meanwhile, the server refuses and the input is kept.
-  const [editableKeys] = useState(() => getEditableFieldKeys(snapshot, record));
+  const [editableKeys] = useState(() => (failedAction ? visibleKeys : getEditableFieldKeys(snapshot, record)));
   const [edit] = useState(() => startEdit(record.values, editableKeys, storedDraft ?? failedEdit));
 
   if (editableKeys.length === 0) {
@@ -45,7 +48,6 @@ export function EditRecordForm({ record, failedEntry, storedDraft, ...formProps 
   }
 
   // A field that becomes hidden leaves the form, which must not count as clearing it.
-  const visibleKeys = getFormFields(snapshot, record.formVersionId).map((field) => field.key);
   const baseValues = pick(edit.baseValues, visibleKeys);
 
   return (
@@ -54,6 +56,7 @@ export function EditRecordForm({ record, failedEntry, storedDraft, ...formProps 
       overline={t('form.editing')}
       title={title}
       initialDraft={{ recordId: record.id, formVersionId: record.formVersionId, values: edit.values, baseValues }}
+      fields={fields}
       readOnlyKeys={difference(visibleKeys, editableKeys)}
       submitLabel={t('common:actions.save')}
       storeValues={(values) =>

@@ -13,7 +13,7 @@ import { getErrorCodeMessage } from '@/lib/api/errors';
 import { migrateValues } from '@/lib/fields/migrate-values';
 import { getDefaultValues, type FieldValues } from '@/lib/fields/values';
 import { createId } from '@/lib/platform/ids';
-import { findProcess, getFormFields } from '@/lib/snapshots/lookups';
+import { findProcess, getFormFields, getSubmissionFields } from '@/lib/snapshots/lookups';
 import { getChangeValues, type QueueEntry } from '@/lib/sync/queue/queue-entry';
 import { createRecord, replaceFailedChange } from '@/stores/pending-change-store';
 import { showToast } from '@/stores/toast-store';
@@ -45,7 +45,7 @@ export function NewRecordForm({ processId, failedEntry, presetValues, storedDraf
   }
 
   const formVersionId = process.currentFormVersionId;
-  const fields = getFormFields(snapshot, formVersionId);
+  const fields = getSubmissionFields(snapshot, process);
   const { userId } = snapshot.currentMember;
   const earlierInput =
     storedDraft ??
@@ -75,6 +75,7 @@ export function NewRecordForm({ processId, failedEntry, presetValues, storedDraf
       {...formProps}
       title={process.name}
       initialDraft={{ recordId, formVersionId, values: firstValues }}
+      fields={fields}
       submitLabel={t('form.submit')}
       storeValues={storeValues}
       onStored={leaveForm}

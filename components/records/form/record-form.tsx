@@ -11,10 +11,9 @@ import { Text } from '@/components/ui/text';
 import { CameraRecoveryContext, useCameraRecovery } from '@/hooks/attachments/use-camera-recovery';
 import { useFieldForm } from '@/hooks/fields/use-field-form';
 import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
-import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import type { FieldDef } from '@/lib/api/generated';
 import type { FieldValues } from '@/lib/fields/values';
 import { triggerHaptic } from '@/lib/platform/haptics';
-import { getFormFields } from '@/lib/snapshots/lookups';
 import type { Draft } from '@/lib/sync/drafts';
 import { deleteDraft, saveDraft } from '@/stores/draft-store';
 
@@ -25,6 +24,7 @@ type RecordFormProps<Result> = {
   draftId: string;
   /** The form version and the first values. It is stored with the current values on every keystroke. */
   initialDraft: Draft;
+  fields: FieldDef[];
   readOnlyKeys?: string[];
   submitLabel: string;
   /** Queues the change. If it rejects, the form stays open with its values. */
@@ -45,9 +45,9 @@ function DraftIndicator() {
 }
 
 export function RecordForm<Result>(props: RecordFormProps<Result>) {
-  const { title, overline, notice, draftId, initialDraft, readOnlyKeys, submitLabel, storeValues, onStored } = props;
+  const { title, overline, notice, draftId, initialDraft, fields, readOnlyKeys, submitLabel, storeValues, onStored } =
+    props;
   const { t } = useTranslation(['records', 'common']);
-  const fields = getFormFields(useSnapshot(), initialDraft.formVersionId);
   const [storageStatus, setStorageStatus] = useState<'untouched' | 'saved' | 'failed'>('untouched');
   const { allowNavigation } = useUnsavedChangesGuard(storageStatus === 'failed');
 

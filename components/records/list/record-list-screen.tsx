@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BatchApprovalButton } from '@/components/approvals/batch-approval-button';
 import { ExportButton } from '@/components/exports/export-button';
 import { EmptyList } from '@/components/records/list/empty-list';
 import { FilterChips } from '@/components/records/list/filter-chips';
@@ -71,6 +72,7 @@ export function RecordListScreen({ title, back, initialFilter = {} }: RecordList
         onChangeText={setTypedText}
       />
       <FilterChips filter={selectedFilter} onChange={setSelectedFilter} />
+      {filter.myTasks && <BatchApprovalButton tasks={list.records} />}
       <RecordList
         // A new query starts at the top of the list.
         key={JSON.stringify([selectedFilter, sort])}

@@ -23,6 +23,8 @@ const TILE_BY_EVENT_TYPE: Record<SecurityEvent['type'], { icon: IconName; tone: 
   inviteRevoked: { icon: 'block', tone: 'neutral' },
   memberJoined: { icon: 'person-add', tone: 'success' },
   memberRoleChanged: { icon: 'swap-horiz', tone: 'info' },
+  managerChanged: { icon: 'supervisor-account', tone: 'info' },
+  delegationChanged: { icon: 'beach-access', tone: 'info' },
   memberRemoved: { icon: 'person-remove', tone: 'danger' },
   memberLeft: { icon: 'logout', tone: 'neutral' },
   ownershipTransferred: { icon: 'key', tone: 'warning' },

@@ -11,7 +11,7 @@ import { useDiscardEntry } from '@/hooks/sync/use-discard-entry';
 import { useEntryContext } from '@/hooks/sync/use-entry-context';
 import { useTimeLabel } from '@/hooks/sync/use-time-label';
 import { getChangeName, getFailureReason } from '@/lib/sync/queue/entry-texts';
-import { getChangeComment, type QueueEntry } from '@/lib/sync/queue/queue-entry';
+import { getChangeComment, getChangeValues, type QueueEntry } from '@/lib/sync/queue/queue-entry';
 import { retryChange } from '@/stores/pending-change-store';
 import { showErrorToast } from '@/stores/toast-store';
 import { openWorkspace, useWorkspaceStore } from '@/stores/workspace-store';
@@ -31,7 +31,7 @@ export function FailedChangeCard({ entry }: { entry: QueueEntry }) {
   const [isEditingComment, setIsEditingComment] = useState(false);
 
   const { change, labels, createdAt } = entry;
-  const hasForm = (change.op === 'create' || change.op === 'update') && !isRemoved;
+  const hasForm = (change.op === 'create' || Object.keys(getChangeValues(change)).length > 0) && !isRemoved;
   const hasComment = getChangeComment(change) !== null;
   const subtitle = compact([getChangeName(change), labels.processName, getTimeLabel(createdAt)]).join(' · ');
 
@@ -49,7 +49,10 @@ export function FailedChangeCard({ entry }: { entry: QueueEntry }) {
       <EntryButtons
         buttons={compact([
           hasForm && { label: t('actions.edit'), onPress: () => openEntryForm(entry) },
-          hasComment && { label: t('actions.edit'), onPress: () => setIsEditingComment(true) },
+          hasComment && {
+            label: t(hasForm ? 'sync:changes.comment' : 'actions.edit'),
+            onPress: () => setIsEditingComment(true),
+          },
           { label: t('actions.retry'), onPress: () => retryChange(entry).catch(showErrorToast) },
           { label: t('actions.discard'), variant: 'neutral', onPress: () => discardEntry(entry).catch(showErrorToast) },
         ])}

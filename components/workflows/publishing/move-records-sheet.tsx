@@ -21,7 +21,7 @@ export function MoveRecordsSheet() {
   const groups = useOutdatedRecords(process).data ?? [];
   const { mutation, movedCount } = useMoveRecords(process);
   const currentSteps = findWorkflowVersion(snapshot, process.currentWorkflowVersionId)?.steps ?? [];
-  const targetSteps = currentSteps.filter(({ terminal }) => !terminal);
+  const targetSteps = currentSteps.filter(({ terminal, automatic }) => !terminal && !automatic);
   // A step that the current version still has maps to itself.
   const [stepMapping, setStepMapping] = useState(() => Object.fromEntries(targetSteps.map(({ id }) => [id, id])));
   const [totalCount, setTotalCount] = useState(0);

@@ -20,7 +20,7 @@ import { getReferencedKeys } from '@/lib/expressions/referenced-keys';
 import { addInputKeys } from '@/lib/fields/rules/dependencies';
 import { evaluateForm } from '@/lib/fields/rules/evaluation';
 import { getDefaultValues } from '@/lib/fields/values';
-import type { Action } from '@/lib/workflows/actions';
+import type { RecordAction } from '@/lib/workflows/actions';
 
 const SIMULATION_DELAY_MS = 250;
 
@@ -30,7 +30,7 @@ export function SimulationSheet() {
   const { process, fields, draft, sheet, closeSheet } = useEditorContext();
   const conditionKeys = addInputKeys(fields, Object.values(draft.expressionsByCondition).flatMap(getReferencedKeys));
   const conditionFields = fields.filter(({ key }) => conditionKeys.includes(key));
-  const [actions, setActions] = useState<Action[]>([]);
+  const [actions, setActions] = useState<RecordAction[]>([]);
   const [values, setValues] = useState(() => getDefaultValues(conditionFields, currentMember.userId));
   const form = useFieldForm({
     fields: conditionFields,
@@ -54,27 +54,30 @@ export function SimulationSheet() {
     gcTime: 0,
   });
   const currentStep = draft.steps.find(({ id }) => id === query.data?.currentStepId);
+  const availableActions = query.data?.availableActions ?? [];
   // Changed values can end the path before the last of `actions`.
-  const takenActions = query.data?.actions.filter(({ transition }) => transition).map(({ action }) => action) ?? [];
+  const takenActions = query.data?.actions.filter(({ isRefused }) => !isRefused).map(({ action }) => action) ?? [];
 
-  const footer = currentStep?.terminal ? (
-    <Button variant="tinted" icon="replay" label={t('simulation.restart')} onPress={() => setActions([])} />
-  ) : (
-    <View className="flex-row items-center gap-2.5">
-      <IconButton
-        icon="undo"
-        label={t('simulation.undo')}
-        isDisabled={actions.length === 0}
-        onPress={() => setActions(actions.slice(0, Math.max((query.data?.actions.length ?? 0) - 1, 0)))}
-      />
-      <View className="flex-1">
-        <ActionButtons
-          actions={currentStep?.actions ?? []}
-          onPress={(action) => setActions([...takenActions, action])}
+  const footer =
+    query.data && query.data.status !== 'open' ? (
+      <Button variant="tinted" icon="replay" label={t('simulation.restart')} onPress={() => setActions([])} />
+    ) : (
+      <View className="flex-row items-center gap-2.5">
+        <IconButton
+          icon="undo"
+          label={t('simulation.undo')}
+          isDisabled={actions.length === 0}
+          onPress={() => setActions(actions.slice(0, Math.max((query.data?.actions.length ?? 0) - 1, 0)))}
         />
+        <View className="flex-1">
+          <ActionButtons
+            step={currentStep}
+            actions={availableActions.filter((action) => action !== 'withdraw')}
+            onPress={(action) => setActions([...takenActions, action])}
+          />
+        </View>
       </View>
-    </View>
-  );
+    );
 
   return (
     <Sheet
@@ -90,6 +93,14 @@ export function SimulationSheet() {
         <QueryContent query={query}>
           {(simulation) => <SimulationTimeline simulation={simulation} values={simulation.values} />}
         </QueryContent>
+        {availableActions.includes('withdraw') && (
+          <Button
+            variant="plain"
+            size="compact"
+            label={t('simulation.withdraw')}
+            onPress={() => setActions([...takenActions, 'withdraw'])}
+          />
+        )}
       </View>
     </Sheet>
   );

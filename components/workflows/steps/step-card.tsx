@@ -12,7 +12,7 @@ import { useEditorContext } from '@/components/workflows/editor-context';
 import { TransitionSummary } from '@/components/workflows/transitions/transition-summary';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { Step } from '@/lib/api/generated';
-import { getRoleName } from '@/lib/snapshots/names';
+import { describeAssignee, describeStepRules } from '@/lib/approvals/describe-step';
 import { mergeClassNames } from '@/lib/ui/class-names';
 import { listTransitions } from '@/lib/workflows/definition';
 import { isBlocking, type DescribedIssue } from '@/lib/workflows/issues';
@@ -37,14 +37,15 @@ type StepCardProps = { step: Step; issues: DescribedIssue[]; isHighlighted: bool
 export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
   const { t } = useTranslation('workflows');
   const snapshot = useSnapshot();
-  const { definition, openSheet } = useEditorContext();
+  const { definition, fields, openSheet } = useEditorContext();
   const transitions = listTransitions(definition, step.id);
   const hasAlternatives = uniqBy(transitions, ({ action }) => action).length < transitions.length;
   const summary = compact([
     step.id === definition.startStepId && t('steps.start'),
     step.terminal && t('steps.terminal'),
-    step.assigneeRoleId && getRoleName(snapshot, step.assigneeRoleId),
+    describeAssignee(snapshot, step, fields),
     step.dueHours && t('steps.dueIn', { hours: step.dueHours }),
+    ...describeStepRules(snapshot, step, fields),
   ]).join(' · ');
 
   return (

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SortableList, type SortableItemInfo, type SortableListRef } from '@/components/ui/lists/sortable-list';
 import { useEditorContext } from '@/components/workflows/editor-context';
+import { WorkflowOptionInputs } from '@/components/workflows/options/workflow-options';
 import { StepCard } from '@/components/workflows/steps/step-card';
 import { StepMarker } from '@/components/workflows/steps/step-marker';
 import { FLOATING_BUTTON_CLEARANCE } from '@/constants/layout';
@@ -63,6 +64,7 @@ export function StepList({ issues, highlight, header }: StepListProps) {
       }
       onReorder={(reorderedSteps) => workflow.editDefinition({ ...definition, steps: reorderedSteps })}
       ListHeaderComponent={header}
+      ListFooterComponent={<WorkflowOptionInputs />}
       contentContainerStyle={{ paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }}
     />
   );

@@ -8,8 +8,10 @@ import { SegmentedControl } from '@/components/ui/inputs/segmented-control';
 import { SelectField } from '@/components/ui/inputs/select-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { SwitchRow } from '@/components/ui/lists/list-row';
+import { MoreOptions } from '@/components/ui/more-options';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import { FormSheet } from '@/components/workflows/form-sheet';
+import { StepOptionInputs } from '@/components/workflows/options/step-options';
 import { StepIndexRow } from '@/components/workflows/steps/step-index-row';
 import { TaskFields } from '@/components/workflows/steps/task-fields';
 import { useConditionEditor } from '@/hooks/conditions/use-condition-editor';
@@ -20,6 +22,7 @@ import { removeStep } from '@/lib/workflows/edit-steps';
 import {
   applyStepForm,
   getStepFormValues,
+  hasStepOptions,
   MAX_STEP_NAME_LENGTH,
   stepFormSchema,
   type StepFormValues,
@@ -34,6 +37,7 @@ export function StepSheet({ step }: { step: Step | undefined }) {
     defaultValues: getStepFormValues(definition, step),
   });
   const [terminal, isStart, predecessorId] = useWatch({ control, name: ['terminal', 'isStart', 'predecessorId'] });
+  const { automatic } = useWatch({ control, name: 'options' });
   const canHavePredecessor = !step && !terminal && !isStart;
   const canHaveCondition = canHavePredecessor && predecessorId !== null;
 
@@ -85,7 +89,7 @@ export function StepSheet({ step }: { step: Step | undefined }) {
         maxLength={MAX_STEP_NAME_LENGTH}
         enterKeyHint="done"
       />
-      {!terminal && <TaskFields control={control} />}
+      {!terminal && !automatic && <TaskFields control={control} />}
       {canHavePredecessor && (
         <Controller
           control={control}
@@ -122,6 +126,11 @@ export function StepSheet({ step }: { step: Step | undefined }) {
           )}
           {step && <StepIndexRow stepId={step.id} />}
         </ListGroup>
+      )}
+      {!terminal && (
+        <MoreOptions isInitiallyExpanded={hasStepOptions(step)}>
+          <StepOptionInputs control={control} />
+        </MoreOptions>
       )}
     </FormSheet>
   );

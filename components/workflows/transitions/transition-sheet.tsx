@@ -59,7 +59,9 @@ export function TransitionSheet({ step, transition }: { step: Step; transition: 
       onSubmit={handleSubmit(saveTransition)}
       onDelete={transition && (() => deleteTransition(transition))}
     >
-      <ActionChips role="radio" label={t('action')} selectedActions={[action.value]} onPress={action.onChange} />
+      {!step.automatic && (
+        <ActionChips role="radio" label={t('action')} selectedActions={[action.value]} onPress={action.onChange} />
+      )}
       <ConditionEditor editor={conditionEditor} label={t('condition')} />
       <SelectField
         label={t('target')}

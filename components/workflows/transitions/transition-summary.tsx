@@ -5,17 +5,31 @@ import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useEditorContext } from '@/components/workflows/editor-context';
+import type { Tone } from '@/constants/theme';
 import { useDescribeCondition } from '@/hooks/conditions/use-describe-condition';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { findProcess } from '@/lib/snapshots/lookups';
-import type { Action } from '@/lib/workflows/actions';
+import { findActionOptions, type RecordAction } from '@/lib/workflows/actions';
 import { getStepName, haveSameTrigger, type EditableTransition } from '@/lib/workflows/definition';
 
-const ACTION_TONES = { approve: 'success', reject: 'danger', complete: 'info' } as const;
+const ACTION_TONES: Partial<Record<RecordAction, Tone>> = {
+  approve: 'success',
+  reject: 'danger',
+  complete: 'info',
+  returnToSubmitter: 'warning',
+};
 
-export function ActionBadge({ action }: { action: Action }) {
-  const { t } = useTranslation('records');
-  return <Badge tone={ACTION_TONES[action]} label={t(`actions.${action}`)} className="shrink-0" />;
+export function ActionBadge({ stepId, action }: { stepId: string; action: RecordAction }) {
+  const { t } = useTranslation(['records', 'approvals']);
+  const step = useEditorContext().definition.steps.find(({ id }) => id === stepId);
+  if (step?.automatic) return <Badge icon="bolt" label={t('approvals:step.automatic')} className="shrink-0" />;
+  return (
+    <Badge
+      tone={ACTION_TONES[action]}
+      label={findActionOptions(step, action)?.label ?? t(`actions.${action}`)}
+      className="shrink-0"
+    />
+  );
 }
 
 function LinkBadge({ processId }: { processId: string }) {
@@ -35,7 +49,7 @@ export function TransitionSummary({ transition }: { transition: EditableTransiti
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-        <ActionBadge action={transition.action} />
+        <ActionBadge stepId={transition.fromStepId} action={transition.action} />
         {hasConditionalSibling && (
           <Text variant="meta" tone="muted" className="max-w-full">
             {describeCondition(transition) || t('transitions.default')}

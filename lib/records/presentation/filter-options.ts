@@ -13,7 +13,7 @@ type FilterOption = ListOption<RecordFilter>;
 const SORTABLE_FIELD_TYPES: FieldDef['type'][] = ['number', 'date'];
 
 export function listStatusOptions(): FilterOption[] {
-  return (['open', 'done', 'rejected'] as const).map((status) => ({
+  return (['open', 'done', 'rejected', 'withdrawn'] as const).map((status) => ({
     label: i18n.t(`records:statuses.${status}`),
     selection: { statuses: [status] },
   }));

@@ -48,7 +48,8 @@ export function resolveFieldConflict(
 }
 
 export function canRepeatAction(change: PendingChange, record: ProcessRecord): boolean {
-  return change.op === 'action' && record.status === 'open' && record.currentStepId === change.payload.fromStepId;
+  if (change.op !== 'action' || record.isReturned !== (change.payload.action === 'resubmit')) return false;
+  return record.status === 'open' && record.currentStepId === change.payload.fromStepId;
 }
 
 /**

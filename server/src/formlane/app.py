@@ -29,6 +29,7 @@ from formlane.notifications.tasks import drain_outbox, notify_overdue_records
 from formlane.processes import routes as process_routes
 from formlane.public_forms import routes as public_form_routes
 from formlane.records import routes as record_routes
+from formlane.records.tasks import escalate_overdue_records
 from formlane.search import routes as search_routes
 from formlane.security import routes as security_routes
 from formlane.snapshots import routes as snapshot_routes
@@ -62,6 +63,7 @@ BLUEPRINTS = [
 INTERVAL_SECONDS_BY_TASK_NAME: dict[str, float] = {
     drain_outbox.name: 10,
     notify_overdue_records.name: 30,
+    escalate_overdue_records.name: 30,
     send_pending_emails.name: 15,
     resume_stalled_imports.name: 30,
     delete_expired_rows.name: 3600,

@@ -1,10 +1,11 @@
 """The workspace in which every RequestCase runs. Its parts are created on first use."""
 
+from dataclasses import replace
 from functools import cached_property
 
 from formlane.access.rules import Scope
 from formlane.forms.definitions import Calculation, CalculationOperator, FieldDef, FieldType
-from formlane.workflows.definitions import Action, Transition
+from formlane.workflows.definitions import Action, StepField, Transition
 from tests.access.request_case import Level
 from tests.support.factory import EXPENSE_FIELDS, EXPENSE_TRANSITIONS, build_expense_steps
 from tests.support.images import upload_attachment
@@ -55,6 +56,7 @@ class Scenario:
     @cached_property
     def process(self):
         steps = build_expense_steps(self.role, self.role)
+        steps[0] = replace(steps[0], step_fields=[StepField(HIDDEN_KEY, required=True)])
         return self.factory.create_process(self.workspace, FIELDS, steps, TRANSITIONS)
 
     @cached_property

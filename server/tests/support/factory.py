@@ -14,7 +14,7 @@ from formlane.forms.models import FormVersion
 from formlane.members.models import Membership, MembershipStatus
 from formlane.processes.models import Process, ProcessStatus
 from formlane.security.models import Permission, Role
-from formlane.workflows.definitions import Action, Step, Transition
+from formlane.workflows.definitions import Action, Step, Transition, WorkflowOptions
 from formlane.workflows.models import Workflow, WorkflowVersion
 from formlane.workspaces.models import ChangeCounter, Workspace
 
@@ -103,7 +103,7 @@ class Factory:
         return self.create_member(workspace, self.create_role(workspace, "Builder", is_admin=True), user)
 
     def create_process(
-        self, workspace, fields=EXPENSE_FIELDS, steps=None, transitions=EXPENSE_TRANSITIONS, **attributes
+        self, workspace, fields=EXPENSE_FIELDS, steps=None, transitions=EXPENSE_TRANSITIONS, options=None, **attributes
     ):
         """Create a published process that starts at `steps[0]`. By default, `amount > 500` goes to "director"."""
         steps = steps or build_expense_steps(self.create_role(workspace), self.create_role(workspace))
@@ -121,6 +121,7 @@ class Factory:
         )
         form = {"process_id": process.id, "fields": fields, "created_by": workspace.owner_id}
         workflow = {"process_id": process.id, "start_step_id": steps[0].id, "steps": steps, "transitions": transitions}
+        workflow["options"] = options or WorkflowOptions()
         return self.save_rows(
             process,
             FormVersion(id=process.current_form_version_id, version=1, **form),

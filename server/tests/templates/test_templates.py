@@ -1,4 +1,5 @@
 from types import SimpleNamespace
+from uuid import uuid4
 
 import pytest
 
@@ -13,6 +14,7 @@ EXPECTED_STEP_IDS = {
     "expense_claim": ["manager", "director", "payment", "paid"],
     "leave_request": ["manager", "review", "approved"],
     "maintenance_request": ["triage", "repair", "sign_off", "fixed"],
+    "onboarding": ["preparation", None, None, "welcome", "started"],
     "purchase_order": ["manager", "director", "ordering", "ordered"],
     "safety_inspection": ["review", "correction", "follow_up", "closed"],
     "visitor_pass": ["manager", "arrival", "departure", "left"],
@@ -51,6 +53,9 @@ def build_value(actor, field):
             return "2027-03-01"
         case "choice":
             return field["options"][-1]
+        case "table":
+            cells = {column["key"]: build_value(actor, column) for column in field["columns"]}
+            return [{"id": str(uuid4()), "values": cells}]
         case "checkbox":
             return True
         case "photo":
@@ -65,7 +70,15 @@ def build_value(actor, field):
 
 def submit_filled_record(actor, process):
     fields = actor.client.get(f"/api/forms/{process.id}").json["fields"]
-    return submit_record(actor, process, **{field["key"]: build_value(actor, field) for field in fields})
+    steps = get_snapshot(actor)["workflowVersions"][0]["steps"]
+    step_only_keys = {field["key"] for step in steps for field in step["stepFields"] if field["isStepOnly"]}
+    values = {field["key"]: build_value(actor, field) for field in fields if field["key"] not in step_only_keys}
+    return submit_record(actor, process, **values)
+
+
+def complete_step(actor, record, step):
+    values = {field.key: "Example" for field in step.step_fields if field.required}
+    return act_on_record(actor, record, step.actions[0], values=values)
 
 
 @pytest.fixture
@@ -76,12 +89,17 @@ def participant(factory, workspace):
 @pytest.mark.parametrize("language", list(Language))
 @pytest.mark.parametrize("template_id", list(TEMPLATE_PATHS_BY_ID))
 def test_template_publishes_and_runs_to_a_terminal_step(factory, workspace, owner, participant, template_id, language):
-    record = submit_filled_record(participant, publish_template(owner, template_id, language))
+    submitter = owner if template_id == "onboarding" else participant
+    record = submit_filled_record(submitter, publish_template(owner, template_id, language))
 
     for _ in EXPECTED_STEP_IDS[template_id][1:]:
         step = next(step for step in load_template(template_id, language).steps if step.id == record["currentStepId"])
-        assignee = create_member_of_role(factory, workspace, record["assigneeRoleId"])
-        record = act_on_record(assignee, record, step.actions[0])
+        assignee = (
+            create_member_of_role(factory, workspace, record["assigneeIds"][0])
+            if step.assignee_type != "submitter"
+            else submitter
+        )
+        record = complete_step(assignee, record, step)
 
     assert [entry["toStepId"] for entry in record["history"]] == EXPECTED_STEP_IDS[template_id]
     assert record["status"] == "done"
@@ -101,6 +119,21 @@ def test_template_form_can_be_saved_again(owner, template_id, language):
 @pytest.mark.parametrize("template_id", list(TEMPLATE_PATHS_BY_ID))
 def test_template_icon_is_a_process_icon(template_id):
     assert load_template(template_id, Language.ENGLISH).icon in PROCESS_ICONS
+
+
+@pytest.mark.parametrize("template_id", list(TEMPLATE_PATHS_BY_ID))
+def test_only_member_of_a_workspace_finishes_their_own_record(owner, template_id):
+    record = submit_filled_record(owner, publish_template(owner, template_id))
+    step_by_id = {step.id: step for step in load_template(template_id, Language.ENGLISH).steps}
+
+    for _ in EXPECTED_STEP_IDS[template_id][1:]:
+        record = complete_step(owner, record, step_by_id[record["currentStepId"]])
+
+    assert record["status"] == "done"
+
+
+def test_approval_template_prevents_self_approval_in_a_workspace_with_two_members(owner, participant):
+    assert submit_filled_record(participant, publish_template(owner))["preventSelfApproval"]
 
 
 def test_template_creates_a_draft_in_the_request_language(owner):

@@ -85,6 +85,14 @@ def require_workspace_admin(workspace_id: UUID) -> Member:
     return member
 
 
+def require_self_or_admin(workspace_id: UUID, user_id: UUID) -> Member:
+    """Lock the change counter for a write that concerns the member `user_id`."""
+    member = require_locked_member(workspace_id)
+    if member.user_id != user_id:
+        check_workspace_admin(member)
+    return member
+
+
 def check_workspace_owner(member: Member) -> None:
     if not member.is_owner:
         raise ForbiddenError(f"user_id={member.user_id} is not the owner of workspace_id={member.workspace_id}")

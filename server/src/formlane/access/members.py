@@ -6,13 +6,34 @@ from hashlib import sha256
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import Row, bindparam, func, select, type_coerce
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import aliased
 
-from formlane.access.rules import ADMIN_ACCESS, Member, ProcessAccess
+from formlane.access.rules import ADMIN_ACCESS, Delegator, Member, ProcessAccess
+from formlane.core.clock import get_current_time
 from formlane.core.database import db
-from formlane.members.models import Membership, MembershipStatus
+from formlane.core.models import TypedJson
+from formlane.members.models import DelegationPeriod, Membership, MembershipStatus
 from formlane.security.models import Permission, Role
 from formlane.workspaces.models import ChangeCounter, Workspace
+
+DELEGATOR = aliased(Membership)
+DELEGATOR_JSON = func.json_build_object("user_id", DELEGATOR.user_id, "role_id", DELEGATOR.role_id)
+DELEGATORS_SUBQUERY = (
+    select(func.json_agg(aggregate_order_by(DELEGATOR_JSON, DELEGATOR.user_id)))
+    .where(
+        DelegationPeriod.workspace_id == Membership.workspace_id,
+        DelegationPeriod.delegate_id == Membership.user_id,
+        DelegationPeriod.starts_at <= bindparam("current_time"),
+        DelegationPeriod.ends_at > bindparam("current_time"),
+        DELEGATOR.workspace_id == DelegationPeriod.workspace_id,
+        DELEGATOR.user_id == DelegationPeriod.user_id,
+        DELEGATOR.status == MembershipStatus.ACTIVE,
+    )
+    .correlate(Membership)
+    .scalar_subquery()
+)
 
 # One row for each member and permission. The statements are built once because every request runs one.
 MEMBERS_STATEMENT = (
@@ -25,6 +46,7 @@ MEMBERS_STATEMENT = (
         Role.updated_at,
         Workspace.owner_id,
         ChangeCounter.epoch,
+        type_coerce(DELEGATORS_SUBQUERY, TypedJson(list[Delegator])).label("delegators"),
         Permission.process_id,
         Permission.create,
         Permission.read,
@@ -73,16 +95,20 @@ def build_member(rows: Sequence[Row[*tuple[Any, ...]]]) -> Member:
         access_by_process_id={row.process_id: build_process_access(row) for row in rows if row.process_id},
         # A digest of every input to the member's access, so no writer has to remember to replace it.
         access_version=sha256(repr(rows).encode()).hexdigest()[:16],
+        delegators=membership.delegators or (),
     )
 
 
 def find_member(workspace_id: UUID, user_id: UUID) -> Member | None:
-    rows = db.session.execute(MEMBER_STATEMENT, {"workspace_id": workspace_id, "user_id": user_id}).all()
+    parameters = {"workspace_id": workspace_id, "user_id": user_id, "current_time": get_current_time()}
+    rows = db.session.execute(MEMBER_STATEMENT, parameters).all()
     return build_member(rows) if rows else None
 
 
 def list_members(workspace_id: UUID) -> list[Member]:
     rows_by_user_id = defaultdict(list)
-    for row in db.session.execute(MEMBERS_STATEMENT, {"workspace_id": workspace_id}):
+    for row in db.session.execute(
+        MEMBERS_STATEMENT, {"workspace_id": workspace_id, "current_time": get_current_time()}
+    ):
         rows_by_user_id[row.user_id].append(row)
     return [build_member(rows) for rows in rows_by_user_id.values()]

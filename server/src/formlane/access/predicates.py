@@ -1,6 +1,7 @@
 """The access rules as SQL predicates, for queries over many rows."""
 
 from collections.abc import Callable
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, false, or_, true
 
@@ -20,6 +21,28 @@ def build_process_predicate(member: Member, is_included: Callable[[ProcessAccess
     return Record.process_id.in_(process_ids) if process_ids else false()
 
 
+def build_exclusion_predicate(user_id: UUID) -> Predicate:
+    return and_(Record.prevent_self_approval, Record.submitter_id == user_id)
+
+
+def build_delegated_predicate(member: Member) -> Predicate:
+    """Select the records that wait for `member` as a delegate."""
+    delegator_predicates = [
+        and_(
+            Record.assignee_ids.overlap([delegator.user_id, delegator.role_id]),
+            ~build_exclusion_predicate(delegator.user_id),
+        )
+        for delegator in member.delegators
+    ]
+    if not delegator_predicates:
+        return false()
+    return and_(or_(*delegator_predicates), ~Record.is_returned, ~build_exclusion_predicate(member.user_id))
+
+
+def is_create_only(access: ProcessAccess) -> bool:
+    return access.create and access.read == Scope.NONE
+
+
 def build_read_scope_predicate(member: Member) -> Predicate:
     """Select, among the workspace's records, those that the member's `read` permissions cover, deleted or not."""
     return or_(
@@ -30,8 +53,22 @@ def build_read_scope_predicate(member: Member) -> Predicate:
         ),
         and_(
             build_process_predicate(member, lambda access: access.read == Scope.OWN and access.act),
-            Record.all_assignee_ids.overlap(member.assignee_ids),
+            or_(Record.all_assignee_ids.overlap(member.assignee_ids), build_delegated_predicate(member)),
         ),
+        and_(
+            build_process_predicate(member, is_create_only), Record.is_returned, Record.submitter_id == member.user_id
+        ),
+    )
+
+
+def build_temporary_access_predicate(member: Member) -> Predicate:
+    """Select the records that `member` reads, or may have read, only for as long as they wait for the member."""
+    were_delegated = [
+        Record.all_assignee_ids.overlap([delegator.user_id, delegator.role_id]) for delegator in member.delegators
+    ]
+    return or_(
+        and_(build_process_predicate(member, lambda access: access.act), or_(false(), *were_delegated)),
+        and_(build_process_predicate(member, is_create_only), Record.all_assignee_ids.contains([member.user_id])),
     )
 
 
@@ -51,10 +88,11 @@ def build_deleted_predicate(member: Member) -> Predicate:
 
 def build_task_predicate(member: Member) -> Predicate:
     """Select, among readable records, those that wait for an action by `member`."""
+    is_assigned = and_(Record.assignee_ids.overlap(member.assignee_ids), ~build_exclusion_predicate(member.user_id))
     return and_(
         Record.status == RecordStatus.OPEN,
-        Record.assignee_ids.overlap(member.assignee_ids),
-        build_process_predicate(member, lambda access: access.act),
+        or_(is_assigned, build_delegated_predicate(member)),
+        or_(build_process_predicate(member, lambda access: access.act), Record.is_returned),
     )
 
 

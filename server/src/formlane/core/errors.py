@@ -56,12 +56,15 @@ class ErrorCode(StrEnum):
 
     # Records
     ACTION_NOT_ALLOWED = auto()
+    ASSIGNEE_NOT_ALLOWED = auto()
+    COMMENT_REQUIRED = auto()
     FIELD_LOCKED = auto()
     FORM_VERSION_OUTDATED = auto()
     NO_MATCHING_TRANSITION = auto()
     RECORD_NOT_DELETABLE = auto()
     RECORD_NOT_EDITABLE = auto()
     RECORD_TOO_LARGE = auto()
+    SUBMITTER_UNAVAILABLE = auto()
     USER_NOT_MEMBER = auto()
     REFERENCE_UNAVAILABLE = auto()
 

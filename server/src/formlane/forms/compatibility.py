@@ -11,6 +11,7 @@ from formlane.forms.models import FormVersion
 from formlane.processes.models import Process, ProcessStatus
 from formlane.workflows.condition_validation import validate_conditions
 from formlane.workflows.models import WorkflowVersion
+from formlane.workflows.step_validation import validate_field_references
 
 
 def build_published_predicate(process: Process) -> ColumnElement[bool]:
@@ -45,7 +46,7 @@ def check_published_types(process: Process, fields: Sequence[FieldDef]) -> None:
 
 
 def check_workflow_dependencies(process: Process, fields: Sequence[FieldDef]) -> None:
-    """Refuse `fields` if a condition of the published workflow would be invalid with them."""
+    """Refuse `fields` if a condition or a step of the published workflow would be invalid with them."""
     if process.current_workflow_version_id is None:
         return
     workflow = db.session.get_one(WorkflowVersion, process.current_workflow_version_id)
@@ -56,11 +57,16 @@ def check_workflow_dependencies(process: Process, fields: Sequence[FieldDef]) ->
         for issue in issues
         if issue.step_id == step.id
     )
-    if dependencies:
-        details = [
-            {"stepName": step_name, "fieldKey": issue.field_key, "option": issue.option}
-            for step_name, issue in dependencies
-        ]
+    details = [
+        {"stepName": step_name, "fieldKey": issue.field_key, "option": issue.option}
+        for step_name, issue in dependencies
+    ]
+    details += [
+        {"stepName": step.name, "fieldKey": issue.parameters["field_key"], "option": None}
+        for step in workflow.steps
+        for issue in validate_field_references(step, fields)
+    ]
+    if details:
         raise ValidationError(
             f"The published workflow depends on fields or options that the form lacks: {details}",
             ErrorCode.FIELD_USED_BY_WORKFLOW,

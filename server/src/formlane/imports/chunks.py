@@ -12,6 +12,7 @@ from formlane.imports.definitions import RowIssue, RowIssueCode, SheetRow
 from formlane.imports.models import ImportJob, ImportStatus
 from formlane.imports.names import load_name_indexes
 from formlane.imports.rows import RowParser, build_row_issue
+from formlane.processes.publication import list_submission_fields
 from formlane.records.writes.batch import Author, RecordBatch, open_record_batch
 from formlane.records.writes.creation import Submission, create_record
 from formlane.workspaces.change_counter import lock_change_counter
@@ -43,7 +44,7 @@ def write_chunk(job: ImportJob, rows: list[SheetRow]) -> bool:
     """Return False if another worker has written `rows` first."""
     form_version = db.session.get_one(FormVersion, job.form_version_id)
     name_indexes = load_name_indexes(require_importer(job, form_version.process_id), job.columns)
-    parser = RowParser(job.header, job.columns, form_version.fields, name_indexes)
+    parser = RowParser(job.header, job.columns, list_submission_fields(form_version), name_indexes)
     parsed_rows = [parser.parse_row(row) for row in rows]
 
     counter = lock_change_counter(job.workspace_id)

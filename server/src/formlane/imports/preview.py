@@ -17,6 +17,7 @@ from formlane.imports.models import ImportJob, ImportStatus
 from formlane.imports.names import load_name_indexes
 from formlane.imports.reading.tables import Table, extract_table, get_header_candidates, suggest_header
 from formlane.imports.rows import ParsedRow, RowParser, build_excerpt, build_row_issue
+from formlane.processes.publication import list_submission_fields
 
 SAMPLE_ROW_COUNT = 5
 VALIDATED_ROW_COUNT = 2000
@@ -98,13 +99,14 @@ def build_plan(job: ImportJob, options: ImportOptions, form_version: FormVersion
     """`form_version` is None if the job creates its process."""
     if job.status != ImportStatus.UPLOADED:
         raise ConflictError(f"import_id={job.id} has already been started")
-    importable_fields = list(filter(is_importable, form_version.fields)) if form_version else None
+    target_fields = list_submission_fields(form_version) if form_version else []
+    importable_fields = list(filter(is_importable, target_fields)) if form_version else None
     check_field_keys(options.column_overrides, importable_fields or [])
     sheets = msgspec.msgpack.decode(job.encoded_sheets, type=list[Sheet])
     sheet = select_sheet(sheets, options.sheet_name)
     table = extract_table(sheet, select_header(sheet, options.header_row_number))
     columns = map_columns(table, options.column_overrides, importable_fields)
-    form_fields = form_version.fields if form_version else [column.field for column in columns if column.field]
+    form_fields = target_fields if form_version else [column.field for column in columns if column.field]
     return ImportPlan(sheets, sheet, table, columns, form_fields)
 
 

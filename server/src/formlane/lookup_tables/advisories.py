@@ -12,7 +12,7 @@ from formlane.workflows.issues import IssueCode, ValidationIssue
 
 def find_reference_advisories(workflow: WorkflowGraph, fields: Sequence[FieldDef]) -> Iterator[ValidationIssue]:
     """Point out each step whose role would not see which record a reference field holds."""
-    role_ids = {step.assignee_role_id for step in workflow.steps}
+    role_ids = {role_id for step in workflow.steps for role_id in step.role_ids}
     for field in fields:
         if field.lookup_table_id is None:
             continue
@@ -24,5 +24,7 @@ def find_reference_advisories(workflow: WorkflowGraph, fields: Sequence[FieldDef
         statement = select(Role.id).where(Role.id.in_(role_ids), ~Role.is_admin, ~can_read_table)
         excluded_role_ids = set(db.session.scalars(statement))
         for step in workflow.steps:
-            if step.assignee_role_id in excluded_role_ids:
-                yield ValidationIssue(IssueCode.UNREADABLE_LOOKUP_TABLE, step.id, parameters={"field_key": field.key})
+            for role_id in sorted(excluded_role_ids.intersection(step.role_ids)):
+                yield ValidationIssue(
+                    IssueCode.UNREADABLE_LOOKUP_TABLE, step.id, parameters={"field_key": field.key, "role_id": role_id}
+                )

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 from formlane.access.guards import (
@@ -6,6 +7,7 @@ from formlane.access.guards import (
     check_workspace_owner,
     require_entity,
     require_locked_member,
+    require_self_or_admin,
     require_workspace_admin,
     require_workspace_owner,
 )
@@ -14,7 +16,7 @@ from formlane.core.api import Blueprint
 from formlane.core.languages import get_request_language
 from formlane.core.rate_limits import is_failed_attempt, limiter
 from formlane.core.schemas import WorkspaceQuerySchema
-from formlane.members import invites, schemas, service
+from formlane.members import delegation, invites, schemas, service
 from formlane.members.models import Membership
 from formlane.workspaces.models import Workspace
 from formlane.workspaces.schemas import WorkspaceSchema
@@ -44,6 +46,33 @@ def change_member_role(membership_id: UUID, role_id: UUID) -> None:
     member = require_locked_member(membership.workspace_id)
     check_workspace_admin(member)
     service.change_member_role(member, membership_id, role_id)
+
+
+@blueprint.put("/members/<uuid:membership_id>/manager")
+@blueprint.arguments(schemas.ChangeMemberManagerSchema, as_kwargs=True)
+@blueprint.response(204)
+def change_member_manager(membership_id: UUID, manager_id: UUID | None) -> None:
+    """Set or clear a member's manager. Tasks that are already assigned keep their assignee."""
+    _, membership = require_entity(Membership, membership_id)
+    member = require_locked_member(membership.workspace_id)
+    check_workspace_admin(member)
+    service.change_member_manager(member, membership_id, manager_id)
+
+
+@blueprint.put("/workspaces/<uuid:workspace_id>/delegation-periods/<uuid:user_id>")
+@blueprint.arguments(schemas.DelegationInputSchema)
+@blueprint.response(204)
+def save_delegation_period(body: dict[str, Any], workspace_id: UUID, user_id: UUID) -> None:
+    """Set the days on which a delegate receives a member's tasks. It replaces the member's earlier period."""
+    member = require_self_or_admin(workspace_id, user_id)
+    delegation.save_delegation_period(member, user_id, delegation.DelegationRequest(**body))
+
+
+@blueprint.delete("/workspaces/<uuid:workspace_id>/delegation-periods/<uuid:user_id>")
+@blueprint.response(204)
+def delete_delegation_period(workspace_id: UUID, user_id: UUID) -> None:
+    """End or cancel a member's delegation period."""
+    delegation.delete_delegation_period(require_self_or_admin(workspace_id, user_id), user_id)
 
 
 @blueprint.delete("/members/<uuid:membership_id>")

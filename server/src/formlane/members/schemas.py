@@ -1,8 +1,20 @@
-from marshmallow import fields
+from datetime import date
+
+from marshmallow import fields, validate
 
 from formlane.accounts.schemas import EmailField
 from formlane.core.schemas import BaseSchema, NameField, ResponseSchema
 from formlane.members.models import MembershipStatus
+
+
+def validate_delegation_day(day: date) -> None:
+    validate.Range(date(2000, 1, 1), date(2999, 12, 31))(day)
+
+
+class DelegationPeriodSchema(ResponseSchema):
+    delegate_id = fields.UUID()
+    first_day = fields.Date()
+    last_day = fields.Date()
 
 
 class MemberProfileSchema(ResponseSchema):
@@ -14,6 +26,8 @@ class MemberProfileSchema(ResponseSchema):
     display_name = fields.String()
     avatar_url = fields.String(allow_none=True)
     is_deleted = fields.Boolean()
+    manager_id = fields.UUID(allow_none=True)
+    delegation_period = fields.Nested(DelegationPeriodSchema, attribute="DelegationPeriod", allow_none=True)
 
 
 class MembershipSchema(ResponseSchema):
@@ -29,6 +43,17 @@ class MembershipSchema(ResponseSchema):
 
 class ChangeMemberRoleSchema(BaseSchema):
     role_id = fields.UUID(required=True)
+
+
+class ChangeMemberManagerSchema(BaseSchema):
+    manager_id = fields.UUID(required=True, allow_none=True, metadata={"description": "A user id."})
+
+
+class DelegationInputSchema(BaseSchema):
+    delegate_id = fields.UUID(required=True)
+    first_day = fields.Date(required=True, validate=validate_delegation_day)
+    last_day = fields.Date(required=True, validate=validate_delegation_day)
+    utc_offset_minutes = fields.Integer(strict=True, validate=validate.Range(-12 * 60, 14 * 60))
 
 
 class InviteSchema(ResponseSchema):

@@ -4,14 +4,15 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, delete, select
+from sqlalchemy import Row, delete, or_, select
 
 from formlane.access.guards import build_unavailable_error
 from formlane.access.rules import Member
 from formlane.accounts.models import User
 from formlane.core.database import db
 from formlane.core.errors import ConflictError, ErrorCode
-from formlane.members.models import Membership, MembershipStatus
+from formlane.core.request_parsing import build_field_error
+from formlane.members.models import DelegationPeriod, Membership, MembershipStatus
 from formlane.security.log import log_security_event
 from formlane.security.models import SecurityEventType
 from formlane.security.roles import get_role
@@ -36,6 +37,14 @@ def get_membership(membership_id: UUID, status: MembershipStatus) -> Membership:
     if membership is None or membership.status != status:
         raise build_unavailable_error("Membership", membership_id)
     return membership
+
+
+def check_active_member(workspace_id: UUID, user_id: UUID) -> None:
+    statement = select(Membership.id).filter_by(
+        workspace_id=workspace_id, user_id=user_id, status=MembershipStatus.ACTIVE
+    )
+    if db.session.scalar(statement) is None:
+        raise build_unavailable_error("Member", user_id)
 
 
 def check_not_owner(membership: Membership) -> None:
@@ -64,6 +73,18 @@ def change_member_role(member: Member, membership_id: UUID, role_id: UUID) -> No
     )
 
 
+def change_member_manager(member: Member, membership_id: UUID, manager_id: UUID | None) -> None:
+    membership = get_membership(membership_id, MembershipStatus.ACTIVE)
+    if manager_id == membership.manager_id:
+        return
+    if manager_id == membership.user_id:
+        raise build_field_error({"managerId": ["Must differ from the member's own user id."]})
+    if manager_id:
+        check_active_member(member.workspace_id, manager_id)
+    membership.manager_id = manager_id
+    log_security_event(member, SecurityEventType.MANAGER_CHANGED, subject_user_id=membership.user_id)
+
+
 def remove_member(member: Member, membership_id: UUID) -> None:
     membership = get_membership(membership_id, MembershipStatus.ACTIVE)
     check_not_owner(membership)
@@ -74,6 +95,12 @@ def remove_member(member: Member, membership_id: UUID) -> None:
             Membership.workspace_id == membership.workspace_id,
             Membership.status == MembershipStatus.INVITED,
             Membership.invited_by == membership.user_id,
+        )
+    )
+    db.session.execute(
+        delete(DelegationPeriod).where(
+            DelegationPeriod.workspace_id == membership.workspace_id,
+            or_(DelegationPeriod.user_id == membership.user_id, DelegationPeriod.delegate_id == membership.user_id),
         )
     )
     is_leaving = membership.user_id == member.user_id

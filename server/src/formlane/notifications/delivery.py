@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import defer
 
 from formlane.access.members import list_members
-from formlane.access.rules import Member, can_read_record
+from formlane.access.rules import Member, can_read_record, get_represented_ids
 from formlane.core.database import db
 from formlane.core.models import get_table
 from formlane.forms.models import FormVersion
@@ -35,7 +35,8 @@ RECORDS_STATEMENT = (
 
 def matches_event(rule: NotificationRule, event: OutboxEvent) -> bool:
     step_id = event.from_step_id if rule.trigger == EventType.ACTION_TAKEN else event.step_id
-    return rule.trigger in event.event_types and rule.step_id in (None, step_id) and rule.action in (None, event.action)
+    has_action = rule.action is None or str(rule.action) == event.action
+    return rule.trigger in event.event_types and rule.step_id in (None, step_id) and has_action
 
 
 def match_rules(events: Sequence[OutboxEvent]) -> Iterator[tuple[OutboxEvent, NotificationRule]]:
@@ -50,9 +51,9 @@ def match_rules(events: Sequence[OutboxEvent]) -> Iterator[tuple[OutboxEvent, No
 
 def is_recipient(member: Member, rule: NotificationRule, event: OutboxEvent, record: Record) -> bool:
     is_match_by_recipient = {
-        Recipient.ROLE: member.role_id in rule.recipient_role_ids,
-        Recipient.ASSIGNEE: any(assignee_id in event.assignee_ids for assignee_id in member.assignee_ids),
-        Recipient.SUBMITTER: member.user_id == record.submitter_id,
+        Recipient.ROLE: member.role_id in rule.recipient_role_ids and not event.is_reassignment,
+        Recipient.ASSIGNEE: not get_represented_ids(member, record).keys().isdisjoint(event.assignee_ids),
+        Recipient.SUBMITTER: member.user_id == record.submitter_id and not event.is_reassignment,
     }
     return any(is_match_by_recipient[recipient] for recipient in rule.recipients) and can_read_record(member, record)
 

@@ -11,6 +11,7 @@ from formlane.core.languages import Language
 from formlane.core.models import Base, CreationTime, PrimaryKey, TypedJson
 from formlane.notifications.definitions import Recipient
 from formlane.outbox.models import EventType
+from formlane.records.definitions import HistoryAction
 from formlane.workflows.definitions import Action
 
 
@@ -50,7 +51,7 @@ class Notification(Base):
     event_id: Mapped[UUID]
     rule_id: Mapped[UUID]
     trigger: Mapped[EventType]
-    action: Mapped[Action | None]
+    action: Mapped[HistoryAction | None]
     actor_id: Mapped[UUID | None]
     step_name: Mapped[str]
     template: Mapped[str]

@@ -8,16 +8,34 @@ from uuid import UUID
 from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import format_value
 from formlane.forms.titles import find_title
-from formlane.workflows.definitions import Action
+from formlane.records.definitions import HistoryAction
 
 PLACEHOLDER_PATTERN = re.compile(r"\{([a-z0-9_.]+)\}")
 TITLE_PLACEHOLDER = "record.title"
 MAX_STORED_TEXT_LENGTH = 300
 
 ACTION_VERBS_BY_LANGUAGE = {
-    "en": {Action.APPROVE: "approved", Action.REJECT: "rejected", Action.COMPLETE: "completed"},
-    "de": {Action.APPROVE: "genehmigt", Action.REJECT: "abgelehnt", Action.COMPLETE: "abgeschlossen"},
-    "es": {Action.APPROVE: "aprobó", Action.REJECT: "rechazó", Action.COMPLETE: "completó"},
+    "en": {
+        HistoryAction.APPROVE: "approved",
+        HistoryAction.REJECT: "rejected",
+        HistoryAction.COMPLETE: "completed",
+        HistoryAction.RETURN_TO_SUBMITTER: "sent back",
+        HistoryAction.WITHDRAW: "withdrew",
+    },
+    "de": {
+        HistoryAction.APPROVE: "genehmigt",
+        HistoryAction.REJECT: "abgelehnt",
+        HistoryAction.COMPLETE: "abgeschlossen",
+        HistoryAction.RETURN_TO_SUBMITTER: "zurückgeschickt",
+        HistoryAction.WITHDRAW: "zurückgezogen",
+    },
+    "es": {
+        HistoryAction.APPROVE: "aprobó",
+        HistoryAction.REJECT: "rechazó",
+        HistoryAction.COMPLETE: "completó",
+        HistoryAction.RETURN_TO_SUBMITTER: "devolvió",
+        HistoryAction.WITHDRAW: "retiró",
+    },
 }
 
 
@@ -32,7 +50,7 @@ class TemplateContext:
     step_name: str
     submitter_id: UUID
     actor_id: UUID | None
-    action: Action | None
+    action: HistoryAction | None
     names_by_id: Mapping[str, str]
     template_language: str
     reader_language: str

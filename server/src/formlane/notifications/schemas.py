@@ -5,6 +5,7 @@ from marshmallow import EXCLUDE, ValidationError, fields, post_load, validate, v
 from formlane.core.schemas import BaseSchema, NameField, ResponseSchema
 from formlane.notifications.definitions import Recipient, RuleDefinition
 from formlane.outbox.models import EventType
+from formlane.records.definitions import HistoryAction
 from formlane.workflows.definitions import Action
 
 MAX_TEMPLATE_LENGTH = 500
@@ -63,7 +64,7 @@ class NotificationSchema(ResponseSchema):
     user_id = fields.UUID(attribute="notification.user_id")
     record_id = fields.UUID(attribute="notification.record_id")
     trigger = fields.Enum(EventType, by_value=fields.String, attribute="notification.trigger")
-    action = fields.Enum(Action, by_value=fields.String, allow_none=True, attribute="notification.action")
+    action = fields.Enum(HistoryAction, by_value=fields.String, allow_none=True, attribute="notification.action")
     actor_id = fields.UUID(allow_none=True, attribute="notification.actor_id")
     read = fields.Boolean(attribute="notification.read")
     created_at = fields.DateTime(attribute="notification.created_at")

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from formlane.core.models import Base, CreationTime, PrimaryKey
-from formlane.workflows.definitions import Action
+from formlane.records.definitions import HistoryAction
 
 
 class EventType(StrEnum):
@@ -28,10 +28,12 @@ class OutboxEvent(Base):
     # EventType values. A submission and an action also enter a step, so they have two.
     event_types: Mapped[list[str]]
     actor_id: Mapped[UUID | None]
-    action: Mapped[Action | None]
+    action: Mapped[HistoryAction | None]
     from_step_id: Mapped[str | None]
     step_id: Mapped[str]
     step_entry_number: Mapped[int]
     assignee_ids: Mapped[list[UUID]]
+    # The step is new only to `assignee_ids`, so nobody else is notified.
+    is_reassignment: Mapped[bool] = mapped_column(default=False)
     values: Mapped[dict[str, Any]]
     created_at: Mapped[CreationTime] = mapped_column(index=True)

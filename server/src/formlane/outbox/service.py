@@ -12,6 +12,11 @@ from formlane.workflows.definitions import Action
 EVENT_TYPES_BY_HISTORY_ACTION = {
     HistoryAction.CREATE: [EventType.RECORD_CREATED, EventType.STEP_ENTERED],
     HistoryAction.MOVE: [EventType.STEP_ENTERED],
+    HistoryAction.RESUBMIT: [EventType.STEP_ENTERED],
+    HistoryAction.REASSIGN_TASK: [EventType.STEP_ENTERED],
+    HistoryAction.ESCALATE: [EventType.STEP_ENTERED],
+    HistoryAction.RETURN_TO_SUBMITTER: [EventType.ACTION_TAKEN],
+    HistoryAction.WITHDRAW: [EventType.ACTION_TAKEN],
     **{HistoryAction(action): [EventType.ACTION_TAKEN, EventType.STEP_ENTERED] for action in Action},
 }
 
@@ -19,6 +24,10 @@ EVENT_TYPES_BY_HISTORY_ACTION = {
 def build_event_row(record: RecordData, entry: HistoryEntryData) -> dict[str, Any]:
     """Return the OutboxEvent columns for `entry`. `record` is the revision that `entry` produced."""
     event_types = EVENT_TYPES_BY_HISTORY_ACTION[entry.action]
+    if EventType.ACTION_TAKEN in event_types and entry.to_step_id is None:
+        # A parallel step still waits for other roles.
+        event_types = [EventType.ACTION_TAKEN]
+    is_reassignment = entry.action in (HistoryAction.REASSIGN_TASK, HistoryAction.ESCALATE)
     return {
         "id": uuid4(),
         "workspace_id": record.workspace_id,
@@ -30,7 +39,8 @@ def build_event_row(record: RecordData, entry: HistoryEntryData) -> dict[str, An
         "from_step_id": entry.from_step_id,
         "step_id": record.current_step_id,
         "step_entry_number": record.step_entry_number,
-        "assignee_ids": record.assignee_ids,
+        "assignee_ids": [entry.assignee_id] if is_reassignment else record.assignee_ids,
+        "is_reassignment": is_reassignment,
         "values": record.values,
         "created_at": entry.at,
     }

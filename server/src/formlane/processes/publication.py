@@ -1,8 +1,13 @@
+from uuid import UUID
+
 from formlane.core.database import db
 from formlane.core.errors import ErrorCode, ValidationError
 from formlane.core.request_parsing import build_field_error
+from formlane.forms.definitions import FieldDef
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process, ProcessStatus
+from formlane.workflows.definitions import get_step_only_keys
+from formlane.workflows.models import WorkflowVersion
 
 
 def get_published_form(process: Process) -> FormVersion:
@@ -12,3 +17,14 @@ def get_published_form(process: Process) -> FormVersion:
     if process.status != ProcessStatus.PUBLISHED:
         raise build_field_error({"processId": ["Must be a published process."]})
     return db.session.get_one(FormVersion, process.current_form_version_id)
+
+
+def load_step_only_keys(process_id: UUID) -> set[str]:
+    """Return the keys that the current workflow version omits from the submission form."""
+    version_id = db.session.get_one(Process, process_id).current_workflow_version_id
+    return get_step_only_keys(db.session.get_one(WorkflowVersion, version_id)) if version_id else set()
+
+
+def list_submission_fields(form_version: FormVersion) -> list[FieldDef]:
+    step_only_keys = load_step_only_keys(form_version.process_id)
+    return [field for field in form_version.fields if field.key not in step_only_keys]

@@ -114,6 +114,7 @@ def duplicate_process(member: Member, source: Process, name: str) -> Process:
             start_step_id=workflow.start_step_id,
             steps=workflow.steps,
             transitions=workflow.transitions,
+            options=workflow.options,
         )
     )
     copy_permissions(member, source, process)

@@ -12,9 +12,9 @@ from formlane.access.rules import Member
 from formlane.access.visitors import get_private_field_keys
 from formlane.core.database import db
 from formlane.core.request_parsing import build_field_error
-from formlane.forms.definitions import FieldValues
+from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.processes.models import Process
-from formlane.processes.publication import get_published_form
+from formlane.processes.publication import get_published_form, list_submission_fields, load_step_only_keys
 from formlane.public_forms.models import PublicLink
 from formlane.public_forms.presets import select_valid_presets
 from formlane.security.grants import get_hidden_role_ids
@@ -29,9 +29,13 @@ class PublicAccess:
     private_field_keys: list[str]
 
 
+def load_private_keys(process: Process, fields: Sequence[FieldDef]) -> frozenset[str]:
+    return get_private_field_keys(fields, load_step_only_keys(process.id).union(get_hidden_role_ids(process)))
+
+
 def build_public_access(process: Process) -> PublicAccess:
     links = select(PublicLink).where(PublicLink.process_id == process.id).order_by(PublicLink.created_at)
-    private_keys = get_private_field_keys(get_current_fields(process), get_hidden_role_ids(process))
+    private_keys = load_private_keys(process, get_current_fields(process))
     return PublicAccess(db.session.scalars(links).all(), sorted(private_keys))
 
 
@@ -39,7 +43,7 @@ def create_link(
     member: Member, process: Process, link_id: UUID, label: str | None, preset_values: FieldValues
 ) -> PublicLink:
     """A link is immutable, because its poster is. A repeated request returns the first link."""
-    valid_values = select_valid_presets(member, get_published_form(process).fields, preset_values)
+    valid_values = select_valid_presets(member, list_submission_fields(get_published_form(process)), preset_values)
     if invalid_keys := sorted(preset_values.keys() - valid_values.keys()):
         raise build_field_error({f"presetValues.{key}": ["Must be a valid value of a field."] for key in invalid_keys})
     statement = insert(PublicLink).values(id=link_id, process_id=process.id, label=label, preset_values=preset_values)

@@ -6,7 +6,7 @@ from uuid import UUID, uuid5
 from sqlalchemy import select
 
 from formlane.access.reader import set_reader
-from formlane.access.visitors import build_visitor, get_private_field_keys, list_input_types
+from formlane.access.visitors import build_visitor, list_input_types
 from formlane.attachments.service import store_attachment
 from formlane.core.database import db
 from formlane.core.errors import ConflictError, ErrorCode, ForbiddenError, ValidationError
@@ -14,12 +14,13 @@ from formlane.forms.definitions import FieldDef, FieldType, FieldValues
 from formlane.forms.models import FormVersion
 from formlane.lookup_tables.references import add_lookup_access
 from formlane.processes.models import Process, ProcessStatus
+from formlane.processes.publication import list_submission_fields
 from formlane.public_forms.models import PublicLink
 from formlane.public_forms.presets import select_valid_presets
+from formlane.public_forms.service import load_private_keys
 from formlane.records.writes.batch import Author, open_record_batch
 from formlane.records.writes.conflicts import ChangeConflictError
 from formlane.records.writes.creation import Submission, create_record
-from formlane.security.grants import get_hidden_role_ids
 from formlane.workspaces.change_counter import lock_change_counter
 from formlane.workspaces.models import Workspace
 
@@ -54,11 +55,11 @@ def require_public_form(token: UUID, form_version_id: UUID | None = None) -> Pub
     if form_version is None or form_version.process_id != process.id:
         message = f"form_version_id={form_version_id} is not a version of this form"
         raise ValidationError(message, ErrorCode.FORM_VERSION_OUTDATED)
-    private_keys = get_private_field_keys(form_version.fields, get_hidden_role_ids(process))
+    private_keys = load_private_keys(process, form_version.fields)
     visitor = build_visitor(workspace.id, process.id, private_keys)
     set_reader(visitor)
     preset_reader = add_lookup_access(visitor, form_version.fields)
-    preset_values = select_valid_presets(preset_reader, form_version.fields, link.preset_values)
+    preset_values = select_valid_presets(preset_reader, list_submission_fields(form_version), link.preset_values)
     return PublicForm(link, workspace, process, form_version, private_keys, preset_values)
 
 

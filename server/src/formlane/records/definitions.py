@@ -21,6 +21,12 @@ class HistoryAction(StrEnum):
     RESTORE = "restore"
     # An admin moved the record to another workflow version.
     MOVE = "move"
+    RETURN_TO_SUBMITTER = "returnToSubmitter"
+    RESUBMIT = "resubmit"
+    WITHDRAW = "withdraw"
+    CLAIM_TASK = "claimTask"
+    REASSIGN_TASK = "reassignTask"
+    ESCALATE = "escalate"
 
 
 @dataclass(slots=True)
@@ -47,6 +53,10 @@ class HistoryEntryData:
     from_step_entered_at: datetime | None = None
     # The assignee, a role or a user, in whose stead `user_id` acted.
     on_behalf_of_id: UUID | None = None
+    # The new assignee of a reassignment or an escalation. At a parallel step, the role for which the action counted.
+    assignee_id: UUID | None = None
+    # The steps between `from_step_id` and `to_step_id`.
+    automatic_step_ids: list[str] = field(default_factory=list)
     comment: str | None = None
     value_changes: list[ValueChange] = field(default_factory=list)
 
@@ -73,6 +83,10 @@ class RecordData:
     assignee_role_id: UUID | None = None
     assignee_ids: list[UUID] = field(default_factory=list)
     all_assignee_ids: list[UUID] = field(default_factory=list)
+    pending_role_ids: list[UUID] = field(default_factory=list)
+    prevent_self_approval: bool = False
+    is_returned: bool = False
+    escalates_at: datetime | None = None
     has_approval: bool = False
     locked_field_keys: list[str] = field(default_factory=list)
     changed_after_approval_keys: list[str] = field(default_factory=list)

@@ -38,6 +38,7 @@ class Record(Base):
         Index(
             None, "source_record_id", "process_id", unique=True, postgresql_where=text("source_record_id IS NOT NULL")
         ),
+        Index("ix_records_escalation", "escalates_at", postgresql_where=text("escalates_at IS NOT NULL")),
         build_gin_index("assignee_ids"),
         build_gin_index("all_assignee_ids"),
         build_gin_index("values", "jsonb_path_ops"),
@@ -68,6 +69,13 @@ class Record(Base):
     # The roles and users that may act now, and those that were assigned at any time, now included.
     assignee_ids: Mapped[list[UUID]] = mapped_column(default=list)
     all_assignee_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    # The roles of a parallel step that have not acted yet. Empty at any other step.
+    pending_role_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    # A copy of the current step's setting, so that access needs no workflow.
+    prevent_self_approval: Mapped[bool] = mapped_column(default=False)
+    # The record waits for its submitter to resubmit it.
+    is_returned: Mapped[bool] = mapped_column(default=False)
+    escalates_at: Mapped[datetime | None]
 
     has_approval: Mapped[bool] = mapped_column(default=False)
     # Keys that a transition's condition has read.
@@ -97,5 +105,7 @@ class HistoryEntry(Base):
     to_step_id: Mapped[str | None]
     from_step_entered_at: Mapped[datetime | None]
     on_behalf_of_id: Mapped[UUID | None]
+    assignee_id: Mapped[UUID | None]
+    automatic_step_ids: Mapped[list[str]] = mapped_column(default=list)
     comment: Mapped[str | None]
     value_changes: Mapped[list[ValueChange]] = mapped_column(TypedJson(list[ValueChange]))

@@ -40,8 +40,13 @@ class HistoryEntrySchema(AttributeSchema):
     at = fields.DateTime()
     value_changes = fields.List(fields.Nested(ValueChangeSchema))
     on_behalf_of_id = fields.UUID(
-        allow_none=True, metadata={"description": "The assigned role or user in whose stead an admin acted."}
+        allow_none=True, metadata={"description": "The assigned role or user for whom an admin or a delegate acted."}
     )
+    assignee_id = fields.UUID(
+        allow_none=True,
+        metadata={"description": "The new assignee or, at a parallel step, the role for which the action counted."},
+    )
+    automatic_step_ids = fields.List(fields.String())
     change_id = fields.UUID(allow_none=True, metadata={"description": "The PendingChange that produced the entry."})
 
 
@@ -82,6 +87,9 @@ class ProcessRecordSchema(AttributeSchema):
     assignee_role_id = fields.UUID(allow_none=True)
     assignee_ids = fields.List(fields.UUID())
     all_assignee_ids = fields.List(fields.UUID())
+    pending_role_ids = fields.List(fields.UUID(), metadata={"description": "Who has yet to act at a parallel step."})
+    prevent_self_approval = fields.Boolean()
+    is_returned = fields.Boolean()
     has_approval = fields.Boolean()
     locked_field_keys = fields.List(fields.String())
     changed_after_approval_keys = fields.List(fields.String())

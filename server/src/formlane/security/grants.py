@@ -19,7 +19,7 @@ from formlane.security.permissions import (
     save_permission,
 )
 from formlane.security.roles import list_roles
-from formlane.workflows.definitions import Step
+from formlane.workflows.definitions import AssigneeType, Step
 from formlane.workflows.models import Workflow, WorkflowVersion
 
 
@@ -31,7 +31,11 @@ class AccessReviewEntry:
 
 
 def get_assignee_role_ids(steps: Iterable[Step]) -> set[UUID]:
-    return {step.assignee_role_id for step in steps if step.assignee_role_id and not step.terminal}
+    return {role_id for step in steps if not step.terminal for role_id in step.role_ids}
+
+
+def has_submitter_step(steps: Iterable[Step]) -> bool:
+    return any(step.assignee_type == AssigneeType.SUBMITTER for step in steps)
 
 
 def get_published_steps(process: Process) -> list[Step]:
@@ -39,11 +43,13 @@ def get_published_steps(process: Process) -> list[Step]:
     return db.session.get_one(WorkflowVersion, version_id).steps if version_id else []
 
 
-def review_access(process: Process, steps: Iterable[Step]) -> list[AccessReviewEntry]:
+def review_access(process: Process, steps: Sequence[Step]) -> list[AccessReviewEntry]:
     """List the permission that each role except the admin roles would have after `steps` are published."""
     permissions = list_process_permissions(process.id)
     assignee_role_ids = get_assignee_role_ids(steps)
-    new_assignee_role_ids = assignee_role_ids - get_assignee_role_ids(get_published_steps(process))
+    published_steps = get_published_steps(process)
+    new_assignee_role_ids = assignee_role_ids - get_assignee_role_ids(published_steps)
+    assigns_submitters = has_submitter_step(steps) and not has_submitter_step(published_steps)
     is_first_publish = process.current_workflow_version_id is None
     needs_submitter = is_first_publish and not any(permission.create for permission in permissions)
     entries = []
@@ -55,6 +61,8 @@ def review_access(process: Process, steps: Iterable[Step]) -> list[AccessReviewE
             grant = add_assignee_access(grant)
         if needs_submitter and role.is_default_submitter and not grant.admin:
             grant = replace(grant, read=Scope.ALL) if process.is_lookup_table else add_submitter_access(grant)
+        if assigns_submitters and grant.create and not grant.admin:
+            grant = add_assignee_access(grant)
         entries.append(AccessReviewEntry(grant, grant != base_grant, role.id in assignee_role_ids))
     return entries
 
@@ -64,13 +72,13 @@ def review_draft_access(process: Process) -> list[AccessReviewEntry]:
     return review_access(process, steps)
 
 
-def propose_publish_permissions(process: Process, steps: Iterable[Step]) -> list[PermissionGrant]:
+def propose_publish_permissions(process: Process, steps: Sequence[Step]) -> list[PermissionGrant]:
     """List the smallest permission changes with which a workflow of `steps` works."""
     return [entry.permission for entry in review_access(process, steps) if entry.is_proposed]
 
 
 def apply_publish_permissions(
-    member: Member, process: Process, steps: Iterable[Step], permissions: Sequence[PermissionGrant] | None
+    member: Member, process: Process, steps: Sequence[Step], permissions: Sequence[PermissionGrant] | None
 ) -> None:
     """Save the reviewed `permissions`, or the proposal if they are None.
 

@@ -52,6 +52,8 @@ class SecurityEventType(StrEnum):
     INVITE_REVOKED = "inviteRevoked"
     MEMBER_JOINED = "memberJoined"
     MEMBER_ROLE_CHANGED = "memberRoleChanged"
+    MANAGER_CHANGED = "managerChanged"
+    DELEGATION_CHANGED = "delegationChanged"
     MEMBER_REMOVED = "memberRemoved"
     MEMBER_LEFT = "memberLeft"
     OWNERSHIP_TRANSFERRED = "ownershipTransferred"

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import case, func, or_, select, update
 
 from formlane.access.members import build_process_access
 from formlane.access.rules import Member
@@ -30,7 +30,13 @@ from formlane.workspaces.change_counter import lock_change_counter
 
 def replace_step_assignees(steps: Sequence[Step], role: Role, replacement: Role) -> list[Step]:
     return [
-        replace(step, assignee_role_id=replacement.id) if step.assignee_role_id == role.id else step for step in steps
+        replace(
+            step,
+            assignee_role_id=replacement.id if step.assignee_role_id == role.id else step.assignee_role_id,
+            escalation_role_id=replacement.id if step.escalation_role_id == role.id else step.escalation_role_id,
+            parallel_role_ids=replace_role_id(step.parallel_role_ids, role, replacement),
+        )
+        for step in steps
     ]
 
 
@@ -67,16 +73,18 @@ def transfer_act_permission(member: Member, process: Process, role: Role, replac
 def reassign_records(role: Role, replacement: Role) -> None:
     """Move the records that wait for `role`. The replacement gains no access to those that `role` has finished."""
     counter = lock_change_counter(role.workspace_id)
+    is_step_role = Record.assignee_role_id == role.id
     assigned_records = (
         select(Record.id, func.row_number().over(order_by=Record.sequence_number).label("row_number"))
-        .where(Record.workspace_id == role.workspace_id, Record.assignee_role_id == role.id)
+        .where(Record.workspace_id == role.workspace_id, or_(is_step_role, Record.assignee_ids.contains([role.id])))
         .subquery()
     )
     statement = (
         update(Record)
         .where(Record.id == assigned_records.c.id)
         .values(
-            assignee_role_id=replacement.id,
+            assignee_role_id=case((is_step_role, replacement.id), else_=Record.assignee_role_id),
+            pending_role_ids=func.array_replace(Record.pending_role_ids, role.id, replacement.id),
             assignee_ids=func.array_replace(Record.assignee_ids, role.id, replacement.id),
             all_assignee_ids=func.array_replace(Record.all_assignee_ids, role.id, replacement.id),
             sequence_number=assigned_records.c.row_number + counter.sequence_number,

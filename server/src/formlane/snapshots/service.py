@@ -3,16 +3,17 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, and_, func, or_, select
 
 from formlane.access.predicates import build_visible_process_predicate
 from formlane.access.rules import Member, ProcessAccess
 from formlane.accounts.models import User
+from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.forms.models import FormVersion
-from formlane.members.models import Membership
+from formlane.members.models import DelegationPeriod, Membership
 from formlane.processes.models import Process
-from formlane.security.models import Role
+from formlane.security.models import Permission, Role
 from formlane.workflows.models import WorkflowVersion
 from formlane.workspaces.models import Workspace
 
@@ -25,6 +26,7 @@ class WorkspaceSnapshot:
     members: Sequence[Row[*tuple[Any, ...]]]
     processes: Sequence[Process]
     access_by_process_id: dict[UUID, ProcessAccess]
+    actor_role_ids_by_process_id: dict[UUID, list[UUID]]
     form_versions: Sequence[FormVersion]
     workflow_versions: Sequence[WorkflowVersion]
 
@@ -35,15 +37,35 @@ def list_member_profiles(workspace_id: UUID) -> Sequence[Row[*tuple[Any, ...]]]:
             Membership.user_id,
             Membership.role_id,
             Membership.status,
+            Membership.manager_id,
+            DelegationPeriod,
             User.display_name,
             User.avatar_url,
             User.deleted_at.is_not(None).label("is_deleted"),
         )
+        .select_from(Membership)
         .join(User, User.id == Membership.user_id)
+        .outerjoin(
+            DelegationPeriod,
+            and_(
+                DelegationPeriod.workspace_id == Membership.workspace_id,
+                DelegationPeriod.user_id == Membership.user_id,
+                DelegationPeriod.ends_at > get_current_time(),
+            ),
+        )
         .where(Membership.workspace_id == workspace_id)
         .order_by(User.display_name, User.id)
     )
     return db.session.execute(statement).all()
+
+
+def list_roles_with_act_permissions(workspace_id: UUID) -> list[tuple[Role, Sequence[UUID]]]:
+    """Pair each role with the ids of the processes in which a permission lets it act."""
+    process_ids = select(func.array_agg(Permission.process_id)).where(
+        Permission.role_id == Role.id, or_(Permission.act, Permission.admin)
+    )
+    statement = select(Role, process_ids.scalar_subquery()).where(Role.workspace_id == workspace_id)
+    return [(role, ids or []) for role, ids in db.session.execute(statement.order_by(Role.created_at))]
 
 
 def build_snapshot(member: Member) -> WorkspaceSnapshot:
@@ -51,16 +73,20 @@ def build_snapshot(member: Member) -> WorkspaceSnapshot:
         select(Process).where(build_visible_process_predicate(member)).order_by(Process.name, Process.id)
     ).all()
     process_ids = [process.id for process in processes]
-    roles = select(Role).where(Role.workspace_id == member.workspace_id).order_by(Role.created_at)
+    role_rows = list_roles_with_act_permissions(member.workspace_id)
     form_versions = select(FormVersion).where(FormVersion.process_id.in_(process_ids))
     workflow_versions = select(WorkflowVersion).where(WorkflowVersion.process_id.in_(process_ids))
     return WorkspaceSnapshot(
         workspace=db.session.get_one(Workspace, member.workspace_id),
         current_member=member,
-        roles=db.session.scalars(roles).all(),
+        roles=[role for role, _ in role_rows],
         members=list_member_profiles(member.workspace_id),
         processes=processes,
         access_by_process_id={process_id: member.get_access(process_id) for process_id in process_ids},
+        actor_role_ids_by_process_id={
+            process_id: [role.id for role, act_ids in role_rows if role.is_admin or process_id in act_ids]
+            for process_id in process_ids
+        },
         form_versions=db.session.scalars(form_versions.order_by(FormVersion.created_at)).all(),
         workflow_versions=db.session.scalars(workflow_versions.order_by(WorkflowVersion.published_at)).all(),
     )

@@ -8,7 +8,7 @@ from uuid import UUID
 import msgspec
 from sqlalchemy import and_, bindparam, or_, select
 
-from formlane.access.predicates import Predicate, build_read_scope_predicate
+from formlane.access.predicates import Predicate, build_read_scope_predicate, build_temporary_access_predicate
 from formlane.access.rules import Member, can_read_record
 from formlane.core.clock import get_current_time
 from formlane.core.cursors import decode_cursor, encode_cursor
@@ -62,11 +62,13 @@ def build_feed_predicate(member: Member, cursor: FeedCursor) -> Predicate:
         Record.status == RecordStatus.OPEN,
         Record.updated_at > get_current_time() - FIRST_SYNC_PERIOD,
     )
+    # The page lists those of these records that are no longer readable as removed.
+    is_temporary = build_temporary_access_predicate(member)
     return and_(
         Record.workspace_id == member.workspace_id,
-        build_read_scope_predicate(member),
+        or_(build_read_scope_predicate(member), and_(is_temporary, is_after_first_sync)),
         or_(
-            and_(~Record.deleted, build_sync_scope_predicate(member), is_current),
+            and_(~Record.deleted, or_(build_sync_scope_predicate(member), is_temporary), is_current),
             and_(~Record.deleted, build_offline_predicate(member)),
             # A device also caches the readable records that it has listed, so deletions are not limited to the scope.
             and_(Record.deleted, is_after_first_sync),

@@ -13,7 +13,7 @@ from formlane.core.schemas import (
 from formlane.records.schemas import ProcessRecordSchema
 from formlane.records.writes.conflicts import ConflictReason
 from formlane.sync.definitions import ChangeOperation, ChangeStatus
-from formlane.workflows.definitions import Action
+from formlane.workflows.schemas import RecordActionField
 
 MAX_CHANGE_COUNT = 200
 MAX_COMMENT_LENGTH = 10_000
@@ -41,10 +41,13 @@ class UpdatePayloadSchema(BaseSchema):
 
 
 class ActionPayloadSchema(BaseSchema):
-    action = fields.Enum(Action, by_value=fields.String, required=True)
+    action = RecordActionField(required=True)
     from_step_id = fields.String(required=True)
     step_entry_number = CounterField(required=True)
     comment = fields.String(allow_none=True, validate=validate.Length(max=MAX_COMMENT_LENGTH))
+    assignee_id = fields.UUID(
+        metadata={"description": "The new assignee of `reassignTask`. At a parallel step, the role to act for."}
+    )
     values = build_values_field()
     base_values = build_values_field()
 

@@ -17,9 +17,11 @@ from formlane.records.writes.batch import Author, RecordBatch, open_record_batch
 from formlane.records.writes.conflicts import ChangeConflict, ChangeConflictError
 from formlane.records.writes.creation import Submission, create_record
 from formlane.records.writes.operations import comment_on_record, delete_record, update_record
+from formlane.records.writes.task_actions import take_task_action
 from formlane.sync.definitions import ChangeOperation, ChangeStatus, PendingChange
 from formlane.sync.models import AppliedChange
 from formlane.sync.parsing import MalformedChange
+from formlane.workflows.definitions import TaskAction
 from formlane.workspaces.models import ChangeCounter
 
 APPLIED_STATUSES_STATEMENT = select(AppliedChange.change_id, AppliedChange.status).where(
@@ -59,6 +61,8 @@ def run_operation(batch: RecordBatch, member: Member, change: PendingChange) -> 
             return update_record(batch, author, record_id, **change.payload)
         case ChangeOperation.ACTION:
             request = ActionRequest(base_revision=change.base_revision, **change.payload)
+            if isinstance(request.action, TaskAction):
+                return take_task_action(batch, author, record_id, request)
             return act_on_record(batch, author, record_id, request)
         case ChangeOperation.COMMENT:
             return comment_on_record(batch, author, record_id, **change.payload)

@@ -7,7 +7,7 @@ from formlane.dashboard.definitions import WidgetDefinition
 from formlane.forms.definitions import FieldDef
 from formlane.notifications.definitions import RuleDefinition
 from formlane.processes.models import ProcessColor
-from formlane.workflows.definitions import Action, Transition
+from formlane.workflows.definitions import Action, ActionOptions, AssigneeType, StepField, Transition, WorkflowOptions
 
 
 @dataclass(frozen=True)
@@ -18,6 +18,13 @@ class TemplateStep:
     actions: list[Action] = field(default_factory=list)
     due_hours: int | None = None
     terminal: bool = False
+    assignee_type: AssigneeType = AssigneeType.ROLE
+    parallel_role_keys: list[str] = field(default_factory=list)
+    escalation_role_key: str | None = None
+    # Applies only if the workspace has a second member, since its only member could otherwise finish no record.
+    prevent_self_approval: bool = False
+    action_options: list[ActionOptions] = field(default_factory=list)
+    step_fields: list[StepField] = field(default_factory=list)
 
 
 @dataclass(frozen=True)
@@ -49,3 +56,4 @@ class Template:
     # In addition to the rules that every new process has.
     rules: list[RuleDefinition]
     widgets: list[WidgetDefinition]
+    options: WorkflowOptions = field(default_factory=WorkflowOptions)

@@ -11,6 +11,7 @@ class TemplateStepSchema(ResponseSchema):
     id = fields.String()
     name = fields.String()
     role_key = fields.String(allow_none=True)
+    parallel_role_keys = fields.List(fields.String())
     due_hours = fields.Integer(allow_none=True)
     terminal = fields.Boolean()
 

@@ -25,9 +25,11 @@ def validate_conditions(workflow: WorkflowGraph, fields: Sequence[FieldDef]) -> 
 
 
 def find_condition_advisories(workflow: WorkflowGraph, fields: Sequence[FieldDef]) -> Iterator[ValidationIssue]:
+    automatic_ids = {step.id for step in workflow.steps if step.automatic}
     for (step_id, action), group in group_valid_conditions(workflow, fields).items():
         expressions = [expression for expression in group.values() if expression]
-        if len(expressions) == len(group) and not is_exhaustive(expressions, fields):
+        # For an automatic step, this is a blocking issue of its own.
+        if step_id not in automatic_ids and len(expressions) == len(group) and not is_exhaustive(expressions, fields):
             yield ValidationIssue(IssueCode.MISSING_DEFAULT_TRANSITION, step_id, parameters={"action": action})
         for index in find_shadowed_indexes(group):
             yield ValidationIssue(IssueCode.SHADOWED_TRANSITION, step_id, index, {"action": action})

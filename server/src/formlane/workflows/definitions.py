@@ -13,12 +13,47 @@ class Action(StrEnum):
     COMPLETE = "complete"
 
 
+class TaskAction(StrEnum):
+    """The actions that follow no transition."""
+
+    RETURN_TO_SUBMITTER = "returnToSubmitter"
+    RESUBMIT = "resubmit"
+    WITHDRAW = "withdraw"
+    CLAIM_TASK = "claimTask"
+    REASSIGN_TASK = "reassignTask"
+
+
+class AssigneeType(StrEnum):
+    ROLE = "role"
+    SUBMITTER = "submitter"
+    MANAGER = "manager"
+    USER_FIELD = "userField"
+
+
 class RecordStatus(StrEnum):
     OPEN = "open"
     DONE = "done"
     REJECTED = "rejected"
+    WITHDRAWN = "withdrawn"
     # A record of a lookup table. It is never a task and never closed.
     LISTED = "listed"
+
+
+@dataclass(frozen=True)
+class ActionOptions:
+    action: Action
+    label: str | None = None
+    requires_comment: bool = False
+
+
+@dataclass(frozen=True)
+class StepField:
+    """A field that the assignee fills in together with an action."""
+
+    key: str
+    required: bool = False
+    # The submission form omits the field.
+    is_step_only: bool = False
 
 
 @dataclass(frozen=True)
@@ -29,6 +64,26 @@ class Step:
     actions: list[Action] = field(default_factory=list)
     due_hours: int | None = None
     terminal: bool = False
+    # Takes its action, COMPLETE, as soon as a record arrives.
+    automatic: bool = False
+    # With any type but ROLE, `assignee_role_id` is the fallback.
+    assignee_type: AssigneeType = AssigneeType.ROLE
+    assignee_field_key: str | None = None
+    # Each of these must act, as must `assignee_role_id`.
+    parallel_role_ids: list[UUID] = field(default_factory=list)
+    prevent_self_approval: bool = False
+    # Becomes a further assignee when the step is overdue.
+    escalation_role_id: UUID | None = None
+    action_options: list[ActionOptions] = field(default_factory=list)
+    step_fields: list[StepField] = field(default_factory=list)
+
+    @property
+    def required_role_ids(self) -> list[UUID]:
+        return list(dict.fromkeys(filter(None, [self.assignee_role_id, *self.parallel_role_ids])))
+
+    @property
+    def role_ids(self) -> list[UUID]:
+        return list(dict.fromkeys(filter(None, [*self.required_role_ids, self.escalation_role_id])))
 
 
 @dataclass(frozen=True)
@@ -56,6 +111,12 @@ class Transition:
     linked_record: LinkRule | None = None
 
 
+@dataclass(frozen=True)
+class WorkflowOptions:
+    allows_return: bool = False
+    allows_withdrawal: bool = False
+
+
 class WorkflowGraph(Protocol):
     """A draft, a published version or a `WorkflowDefinition`."""
 
@@ -65,6 +126,8 @@ class WorkflowGraph(Protocol):
     def steps(self) -> Sequence[Step]: ...
     @property
     def transitions(self) -> Sequence[Transition]: ...
+    @property
+    def options(self) -> WorkflowOptions: ...
 
 
 @dataclass(frozen=True)
@@ -72,10 +135,13 @@ class WorkflowDefinition:
     start_step_id: str | None
     steps: list[Step]
     transitions: list[Transition]
+    options: WorkflowOptions = field(default_factory=WorkflowOptions)
 
 
 def get_definition(workflow: WorkflowGraph) -> WorkflowDefinition:
-    return WorkflowDefinition(workflow.start_step_id, list(workflow.steps), list(workflow.transitions))
+    return WorkflowDefinition(
+        workflow.start_step_id, list(workflow.steps), list(workflow.transitions), workflow.options
+    )
 
 
 def get_link_rules(workflow: WorkflowGraph) -> set[LinkRule]:
@@ -87,6 +153,10 @@ def get_step(workflow: WorkflowGraph, step_id: str | None) -> Step:
         if step.id == step_id:
             return step
     raise LookupError(f"The workflow has no step with step_id={step_id!r}")
+
+
+def get_step_only_keys(workflow: WorkflowGraph) -> set[str]:
+    return {step_field.key for step in workflow.steps for step_field in step.step_fields if step_field.is_step_only}
 
 
 def get_record_status(step: Step, action: Action) -> RecordStatus:

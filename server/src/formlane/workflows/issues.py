@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from enum import StrEnum
 from typing import TypedDict
+from uuid import UUID
 
 from formlane.expressions.type_checking import ExpressionIssue
 from formlane.workflows.definitions import Action
@@ -33,6 +34,17 @@ class IssueCode(StrEnum):
     LINK_CYCLE = "linkCycle"
     INCOMPATIBLE_FIELD_COPY = "incompatibleFieldCopy"
     HIDDEN_FIELD_COPY = "hiddenFieldCopy"
+    AUTOMATIC_STEP_CYCLE = "automaticStepCycle"
+    AUTOMATIC_STEP_WITHOUT_DEFAULT = "automaticStepWithoutDefault"
+    LINK_BEFORE_FIRST_TASK = "linkBeforeFirstTask"
+    INVALID_ASSIGNEE_FIELD = "invalidAssigneeField"
+    INVALID_STEP_FIELD = "invalidStepField"
+    EXCLUDED_ASSIGNEE = "excludedAssignee"
+    PARALLEL_USER_ASSIGNEE = "parallelUserAssignee"
+    AMBIGUOUS_PARALLEL_ACTION = "ambiguousParallelAction"
+    ESCALATION_WITHOUT_DUE_HOURS = "escalationWithoutDueHours"
+    HIDDEN_ASSIGNEE_FIELD = "hiddenAssigneeField"
+    HIDDEN_STEP_FIELD = "hiddenStepField"
     MISSING_DEFAULT_TRANSITION = "missingDefaultTransition"
     SHADOWED_TRANSITION = "shadowedTransition"
     OPTIONAL_FIELD = "optionalField"
@@ -41,6 +53,8 @@ class IssueCode(StrEnum):
 
 
 ADVISORY_CODES = {
+    IssueCode.HIDDEN_ASSIGNEE_FIELD,
+    IssueCode.HIDDEN_STEP_FIELD,
     IssueCode.MISSING_DEFAULT_TRANSITION,
     IssueCode.SHADOWED_TRANSITION,
     IssueCode.OPTIONAL_FIELD,
@@ -53,6 +67,7 @@ class IssueParameters(TypedDict, total=False):
     action: Action
     field_key: str
     limit: int
+    role_id: UUID
     expression_issue: ExpressionIssue
 
 

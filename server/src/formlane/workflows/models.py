@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from formlane.core.models import Base, CreationTime, PrimaryKey, TypedJson
-from formlane.workflows.definitions import Step, Transition
+from formlane.workflows.definitions import Step, Transition, WorkflowOptions
 
 
 class Workflow(Base):
@@ -18,6 +18,7 @@ class Workflow(Base):
     start_step_id: Mapped[str | None]
     steps: Mapped[list[Step]] = mapped_column(TypedJson(list[Step]))
     transitions: Mapped[list[Transition]] = mapped_column(TypedJson(list[Transition]))
+    options: Mapped[WorkflowOptions] = mapped_column(TypedJson(WorkflowOptions), default=WorkflowOptions())
     published_at: Mapped[datetime | None]
 
     @property
@@ -37,4 +38,5 @@ class WorkflowVersion(Base):
     start_step_id: Mapped[str]
     steps: Mapped[list[Step]] = mapped_column(TypedJson(list[Step]))
     transitions: Mapped[list[Transition]] = mapped_column(TypedJson(list[Transition]))
+    options: Mapped[WorkflowOptions] = mapped_column(TypedJson(WorkflowOptions), default=WorkflowOptions())
     published_at: Mapped[CreationTime]

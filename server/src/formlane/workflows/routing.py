@@ -7,7 +7,7 @@ from typing import Any
 from formlane.expressions.definitions import get_referenced_keys
 from formlane.expressions.evaluation import evaluate_expression
 from formlane.expressions.parser import parse_expression
-from formlane.workflows.definitions import Action, Transition, WorkflowGraph
+from formlane.workflows.definitions import Action, Step, Transition, WorkflowGraph, get_step
 
 
 @dataclass(frozen=True)
@@ -40,3 +40,20 @@ def select_transition(
             return TransitionSelection(transition, skipped_transitions)
         skipped_transitions.append(transition)
     return TransitionSelection(None, skipped_transitions)
+
+
+def resolve_automatic_steps(
+    workflow: WorkflowGraph, step_id: str | None, values: Mapping[str, Any]
+) -> tuple[Step, dict[str, TransitionSelection]]:
+    """Return the step at which a record that is sent to `step_id` stops, and the selection of each step on the way.
+
+    Validation ensures that automatic steps have a default transition and form no cycle.
+    """
+    step = get_step(workflow, step_id)
+    selection_by_step_id = {}
+    while step.automatic:
+        selection = selection_by_step_id[step.id] = select_transition(workflow, step.id, Action.COMPLETE, values)
+        if selection.transition is None:
+            raise LookupError(f"Automatic step_id={step.id} has no default transition")
+        step = get_step(workflow, selection.transition.to_step_id)
+    return step, selection_by_step_id

@@ -21,12 +21,13 @@ from formlane.lookup_tables.advisories import find_reference_advisories
 from formlane.members.models import Membership, MembershipStatus
 from formlane.processes.models import Process, ProcessStatus
 from formlane.security.definitions import PermissionGrant
-from formlane.security.grants import apply_publish_permissions
+from formlane.security.grants import apply_publish_permissions, get_hidden_role_ids
 from formlane.security.models import Role
 from formlane.workflows.definitions import WorkflowDefinition, get_definition
 from formlane.workflows.issues import IssueCode, ValidationIssue, get_blocking_issues
 from formlane.workflows.models import Workflow, WorkflowVersion
 from formlane.workflows.schemas import WorkflowIssueSchema
+from formlane.workflows.step_validation import find_hidden_field_advisories
 from formlane.workflows.validation import validate_workflow
 
 
@@ -67,6 +68,7 @@ def validate_draft(process: Process, draft: Workflow) -> list[ValidationIssue]:
     if process.is_lookup_table:
         return [] if fields else [ValidationIssue(IssueCode.EMPTY_FORM)]
     issues = validate_workflow(draft, fields, count_members_by_role(process.workspace_id))
+    issues += find_hidden_field_advisories(draft.steps, get_hidden_role_ids(process))
     return [*issues, *validate_link_rules(process, draft, fields), *find_reference_advisories(draft, fields)]
 
 
@@ -104,8 +106,14 @@ def check_base_revision(draft: Workflow, base_revision: int) -> None:
 def check_assignee_roles(process: Process, definition: WorkflowDefinition) -> None:
     role_ids = set(db.session.scalars(select(Role.id).where(Role.workspace_id == process.workspace_id)))
     for index, step in enumerate(definition.steps):
-        if step.assignee_role_id and step.assignee_role_id not in role_ids:
-            raise build_field_error({f"steps.{index}.assigneeRoleId": ["Must be a role of the workspace."]})
+        role_ids_by_attribute = {
+            "assigneeRoleId": {step.assignee_role_id},
+            "parallelRoleIds": set[UUID | None](step.parallel_role_ids),
+            "escalationRoleId": {step.escalation_role_id},
+        }
+        for attribute, step_role_ids in role_ids_by_attribute.items():
+            if not role_ids.issuperset(step_role_ids - {None}):
+                raise build_field_error({f"steps.{index}.{attribute}": ["Must be a role of the workspace."]})
 
 
 def save_draft(process: Process, base_revision: int, definition: WorkflowDefinition) -> None:
@@ -120,6 +128,7 @@ def save_draft(process: Process, base_revision: int, definition: WorkflowDefinit
     draft.start_step_id = definition.start_step_id
     draft.steps = definition.steps
     draft.transitions = definition.transitions
+    draft.options = definition.options
     draft.revision += 1
     process.edited_at = get_current_time()
     db.session.flush()
@@ -146,6 +155,7 @@ def publish_draft(member: Member, process: Process, permissions: Sequence[Permis
         start_step_id=draft.start_step_id,
         steps=draft.steps,
         transitions=draft.transitions,
+        options=draft.options,
     )
     db.session.add(version)
     db.session.flush()

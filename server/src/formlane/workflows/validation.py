@@ -7,6 +7,7 @@ from formlane.forms.definitions import FieldDef
 from formlane.workflows.condition_validation import find_condition_advisories, validate_conditions
 from formlane.workflows.definitions import Step, WorkflowGraph
 from formlane.workflows.issues import IssueCode, ValidationIssue
+from formlane.workflows.step_validation import validate_field_references, validate_step_options
 
 MAX_STEP_COUNT = 50
 
@@ -22,6 +23,7 @@ def validate_workflow(
     issues += validate_reachability(workflow)
     for step in workflow.steps:
         issues += validate_step(workflow, step, member_count_by_role_id)
+        issues += validate_field_references(step, fields)
     issues += validate_transition_references(workflow)
     issues += validate_conditions(workflow, fields)
     issues += find_condition_advisories(workflow, fields)
@@ -48,16 +50,37 @@ def validate_step(
         if step.assignee_role_id or step.actions:
             yield ValidationIssue(IssueCode.ASSIGNED_TERMINAL_STEP, step.id)
         return
+    if step.automatic:
+        yield from validate_automatic_step(workflow, step)
+        return
     if step.assignee_role_id is None or step.assignee_role_id not in member_count_by_role_id:
         yield ValidationIssue(IssueCode.MISSING_ASSIGNEE, step.id)
-    elif member_count_by_role_id[step.assignee_role_id] == 0:
-        yield ValidationIssue(IssueCode.ROLE_WITHOUT_MEMBERS, step.id)
+    for role_id in step.role_ids:
+        if member_count_by_role_id.get(role_id) == 0:
+            yield ValidationIssue(IssueCode.ROLE_WITHOUT_MEMBERS, step.id, parameters={"role_id": role_id})
+    yield from validate_step_options(step)
     if not step.actions:
         yield ValidationIssue(IssueCode.MISSING_ACTIONS, step.id)
     routed_actions = {transition.action for transition in workflow.transitions if transition.from_step_id == step.id}
     for action in step.actions:
         if action not in routed_actions:
             yield ValidationIssue(IssueCode.MISSING_TRANSITION, step.id, parameters={"action": action})
+
+
+def validate_automatic_step(workflow: WorkflowGraph, step: Step) -> Iterator[ValidationIssue]:
+    transitions = [transition for transition in workflow.transitions if transition.from_step_id == step.id]
+    if all(transition.condition for transition in transitions):
+        yield ValidationIssue(IssueCode.AUTOMATIC_STEP_WITHOUT_DEFAULT, step.id)
+    automatic_ids = {other.id for other in workflow.steps if other.automatic}
+    edges = [
+        (other.from_step_id, other.to_step_id) for other in workflow.transitions if other.from_step_id in automatic_ids
+    ]
+    if step.id in find_reachable_ids({transition.to_step_id for transition in transitions}, edges):
+        yield ValidationIssue(IssueCode.AUTOMATIC_STEP_CYCLE, step.id)
+    # Only an assignee's action creates a linked record, not a submission.
+    is_initial = step.id in find_reachable_ids({workflow.start_step_id or ""}, edges)
+    if is_initial and any(transition.linked_record for transition in transitions):
+        yield ValidationIssue(IssueCode.LINK_BEFORE_FIRST_TASK, step.id)
 
 
 def validate_transition_references(workflow: WorkflowGraph) -> Iterator[ValidationIssue]:

@@ -13,7 +13,30 @@ def get_member_path(scenario):
     return {"membershipId": scenario.member.membership.id}
 
 
+def get_user_path(scenario):
+    return {"userId": scenario.owner.user.id}
+
+
+def build_delegation_body(scenario):
+    return {"delegateId": scenario.referenced.member.user.id, "firstDay": "2027-03-01", "lastDay": "2027-03-05"}
+
+
 CASES = [
+    RequestCase(
+        "changeMemberManager",
+        Level.WORKSPACE_ADMIN,
+        path=get_member_path,
+        body=lambda scenario: {"managerId": scenario.referenced.owner.user.id},
+        reference="managerId",
+    ),
+    RequestCase(
+        "saveDelegationPeriod",
+        Level.WORKSPACE_ADMIN,
+        path=get_user_path,
+        body=build_delegation_body,
+        reference="delegateId",
+    ),
+    RequestCase("deleteDelegationPeriod", Level.WORKSPACE_ADMIN, path=get_user_path),
     RequestCase("listMembers", Level.WORKSPACE_ADMIN),
     RequestCase(
         "changeMemberRole",

@@ -103,6 +103,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workspace_id", name=op.f("pk_change_counters")),
     )
     op.create_table(
+        "delegation_periods",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("delegate_id", sa.Uuid(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("last_day", sa.Date(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_delegation_periods_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "user_id", name=op.f("pk_delegation_periods")),
+    )
+    op.create_index(op.f("ix_delegation_periods_delegate_id"), "delegation_periods", ["delegate_id"], unique=False)
+    op.create_table(
         "processes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -172,6 +187,8 @@ def upgrade() -> None:
                 "inviteRevoked",
                 "memberJoined",
                 "memberRoleChanged",
+                "managerChanged",
+                "delegationChanged",
                 "memberRemoved",
                 "memberLeft",
                 "ownershipTransferred",
@@ -295,12 +312,15 @@ def upgrade() -> None:
                 "import_too_many_rows",
                 "workflow_invalid",
                 "action_not_allowed",
+                "assignee_not_allowed",
+                "comment_required",
                 "field_locked",
                 "form_version_outdated",
                 "no_matching_transition",
                 "record_not_deletable",
                 "record_not_editable",
                 "record_too_large",
+                "submitter_unavailable",
                 "user_not_member",
                 "reference_unavailable",
                 "too_many_widgets",
@@ -333,6 +353,7 @@ def upgrade() -> None:
             sa.Enum("invited", "active", "removed", name="membershipstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("manager_id", sa.Uuid(), nullable=True),
         sa.Column("invite_code", sa.Text(), nullable=True),
         sa.Column("invite_email", sa.Text(), nullable=True),
         sa.Column("invite_expires_at", sa.DateTime(timezone=True), nullable=True),
@@ -410,7 +431,26 @@ def upgrade() -> None:
         ),
         sa.Column(
             "action",
-            sa.Enum("approve", "reject", "complete", name="action", native_enum=False, length=32),
+            sa.Enum(
+                "create",
+                "update",
+                "approve",
+                "reject",
+                "complete",
+                "comment",
+                "delete",
+                "restore",
+                "move",
+                "returnToSubmitter",
+                "resubmit",
+                "withdraw",
+                "claimTask",
+                "reassignTask",
+                "escalate",
+                name="historyaction",
+                native_enum=False,
+                length=32,
+            ),
             nullable=True,
         ),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
@@ -502,7 +542,9 @@ def upgrade() -> None:
         sa.Column("search_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column(
             "status",
-            sa.Enum("open", "done", "rejected", "listed", name="recordstatus", native_enum=False, length=32),
+            sa.Enum(
+                "open", "done", "rejected", "withdrawn", "listed", name="recordstatus", native_enum=False, length=32
+            ),
             nullable=False,
         ),
         sa.Column("current_step_id", sa.Text(), nullable=False),
@@ -512,6 +554,10 @@ def upgrade() -> None:
         sa.Column("assignee_role_id", sa.Uuid(), nullable=True),
         sa.Column("assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("all_assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("pending_role_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("prevent_self_approval", sa.Boolean(), nullable=False),
+        sa.Column("is_returned", sa.Boolean(), nullable=False),
+        sa.Column("escalates_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("has_approval", sa.Boolean(), nullable=False),
         sa.Column("locked_field_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("changed_after_approval_keys", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -552,6 +598,13 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_records_due", "records", ["due_at", "id"], unique=False, postgresql_where=sa.text("due_at IS NOT NULL")
+    )
+    op.create_index(
+        "ix_records_escalation",
+        "records",
+        ["escalates_at"],
+        unique=False,
+        postgresql_where=sa.text("escalates_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_records_process_id_updated_at_id"), "records", ["process_id", "updated_at", "id"], unique=False
@@ -619,6 +672,7 @@ def upgrade() -> None:
         sa.Column("start_step_id", sa.Text(), nullable=False),
         sa.Column("steps", postgresql.JSONB(), nullable=False),
         sa.Column("transitions", postgresql.JSONB(), nullable=False),
+        sa.Column("options", postgresql.JSONB(), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["process_id"], ["processes.id"], name=op.f("fk_workflow_versions_process_id"), ondelete="CASCADE"
@@ -633,6 +687,7 @@ def upgrade() -> None:
         sa.Column("start_step_id", sa.Text(), nullable=True),
         sa.Column("steps", postgresql.JSONB(), nullable=False),
         sa.Column("transitions", postgresql.JSONB(), nullable=False),
+        sa.Column("options", postgresql.JSONB(), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["process_id"], ["processes.id"], name=op.f("fk_workflows_process_id"), ondelete="CASCADE"
@@ -681,6 +736,12 @@ def upgrade() -> None:
                 "delete",
                 "restore",
                 "move",
+                "returnToSubmitter",
+                "resubmit",
+                "withdraw",
+                "claimTask",
+                "reassignTask",
+                "escalate",
                 name="historyaction",
                 native_enum=False,
                 length=32,
@@ -693,6 +754,8 @@ def upgrade() -> None:
         sa.Column("to_step_id", sa.Text(), nullable=True),
         sa.Column("from_step_entered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("on_behalf_of_id", sa.Uuid(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("automatic_step_ids", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("comment", sa.Text(), nullable=True),
         sa.Column("value_changes", postgresql.JSONB(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -721,13 +784,33 @@ def upgrade() -> None:
         sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column(
             "action",
-            sa.Enum("approve", "reject", "complete", name="action", native_enum=False, length=32),
+            sa.Enum(
+                "create",
+                "update",
+                "approve",
+                "reject",
+                "complete",
+                "comment",
+                "delete",
+                "restore",
+                "move",
+                "returnToSubmitter",
+                "resubmit",
+                "withdraw",
+                "claimTask",
+                "reassignTask",
+                "escalate",
+                name="historyaction",
+                native_enum=False,
+                length=32,
+            ),
             nullable=True,
         ),
         sa.Column("from_step_id", sa.Text(), nullable=True),
         sa.Column("step_id", sa.Text(), nullable=False),
         sa.Column("step_entry_number", sa.Integer(), nullable=False),
         sa.Column("assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_reassignment", sa.Boolean(), nullable=False),
         sa.Column("values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -778,6 +861,7 @@ def downgrade() -> None:
         postgresql_with={"gin_pending_list_limit": 512},
     )
     op.drop_index(op.f("ix_records_process_id_updated_at_id"), table_name="records")
+    op.drop_index("ix_records_escalation", table_name="records", postgresql_where=sa.text("escalates_at IS NOT NULL"))
     op.drop_index("ix_records_due", table_name="records", postgresql_where=sa.text("due_at IS NOT NULL"))
     op.drop_index("ix_records_deleted", table_name="records", postgresql_where=sa.text("deleted"))
     op.drop_index(
@@ -820,6 +904,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_roles_workspace_id"), table_name="roles")
     op.drop_table("roles")
     op.drop_table("processes")
+    op.drop_index(op.f("ix_delegation_periods_delegate_id"), table_name="delegation_periods")
+    op.drop_table("delegation_periods")
     op.drop_table("change_counters")
     op.drop_table("applied_changes")
     op.drop_index(op.f("ix_workspaces_owner_id"), table_name="workspaces")

@@ -1,16 +1,13 @@
 """Turns a RecordFilter into SQL. Lists, widgets and exports share it, so their numbers agree."""
 
-from collections import defaultdict
 from collections.abc import Iterator
 from uuid import UUID
 
 from sqlalchemy import and_, false, or_
 
-from formlane.access.members import list_members
 from formlane.access.predicates import (
     Predicate,
     build_deleted_predicate,
-    build_process_predicate,
     build_readable_predicate,
     build_task_predicate,
 )
@@ -20,6 +17,7 @@ from formlane.forms.definitions import FieldType
 from formlane.records.models import Record
 from formlane.records.queries.definitions import FieldValueFilter, RecordFilter
 from formlane.records.queries.relations import build_related_predicate, build_unreferenced_predicate
+from formlane.records.queries.unassigned_records import build_unassigned_predicate
 from formlane.records.queries.visible_fields import list_visible_fields, require_visible_field
 from formlane.search.normalization import normalize_text
 from formlane.search.predicates import build_search_predicate
@@ -43,6 +41,7 @@ def build_column_predicates(record_filter: RecordFilter) -> Iterator[Predicate]:
         yield Record.status != RecordStatus.LISTED
     if record_filter.step_ids:
         yield Record.current_step_id.in_(record_filter.step_ids)
+        yield Record.status != RecordStatus.WITHDRAWN
     if record_filter.statuses:
         yield Record.status.in_(record_filter.statuses)
     if record_filter.assignee_role_ids:
@@ -80,27 +79,6 @@ def build_value_predicates(member: Member, record_filter: RecordFilter) -> Itera
         yield build_related_predicate(member, record_filter.related_record_id)
     if record_filter.unreferenced_by:
         yield build_unreferenced_predicate(member, record_filter.unreferenced_by)
-
-
-def build_unassigned_predicate(member: Member) -> Predicate:
-    """Select, in the processes that `member` administers, the open records on which no assignee may act."""
-    admin_ids: set[UUID] = set()
-    actor_ids_by_process_id: dict[UUID, set[UUID]] = defaultdict(set)
-    for candidate in list_members(member.workspace_id):
-        if candidate.is_admin:
-            admin_ids.update(candidate.assignee_ids)
-        for process_id, access in candidate.access_by_process_id.items():
-            if access.act:
-                actor_ids_by_process_id[process_id].update(candidate.assignee_ids)
-    has_actor = or_(
-        Record.assignee_ids.overlap(list(admin_ids)),
-        *(
-            and_(Record.process_id == process_id, Record.assignee_ids.overlap(list(actor_ids)))
-            for process_id, actor_ids in actor_ids_by_process_id.items()
-        ),
-    )
-    is_administered = build_process_predicate(member, lambda access: access.admin)
-    return and_(Record.status == RecordStatus.OPEN, is_administered, ~has_actor)
 
 
 def build_qr_value_predicate(member: Member, process_ids: list[UUID], qr_value: str) -> Predicate:

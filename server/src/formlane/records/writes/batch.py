@@ -8,6 +8,7 @@ from functools import cached_property
 from uuid import UUID
 
 from formlane.access.guards import build_unavailable_error
+from formlane.access.members import list_members
 from formlane.access.rules import Member, can_read_record
 from formlane.attachments.models import Attachment
 from formlane.attachments.service import lock_unlinked_attachments
@@ -23,6 +24,7 @@ from formlane.records.definitions import HistoryAction, HistoryEntryData, Record
 from formlane.records.models import Record
 from formlane.records.queries.loading import load_records_by_id
 from formlane.records.writes import storage
+from formlane.workflows.models import WorkflowVersion
 from formlane.workspaces.models import ChangeCounter
 
 
@@ -63,6 +65,26 @@ class RecordBatch:
     def active_user_ids(self) -> Collection[UUID | None]:
         return storage.load_active_user_ids(self.counter.workspace_id)
 
+    @cached_property
+    def member_by_user_id(self) -> dict[UUID, Member]:
+        return {member.user_id: member for member in list_members(self.counter.workspace_id)}
+
+    @cached_property
+    def delegate_by_user_id(self) -> dict[UUID, Member]:
+        members = self.member_by_user_id.values()
+        return {delegator.user_id: member for member in members for delegator in member.delegators}
+
+    @cached_property
+    def manager_id_by_user_id(self) -> dict[UUID | None, UUID | None]:
+        return storage.load_manager_ids(self.counter.workspace_id)
+
+    @cached_property
+    def restricted_fields(self) -> set[tuple[UUID, str]]:
+        return storage.load_restricted_fields(self.counter.workspace_id)
+
+    def get_workflow(self, record: RecordData) -> WorkflowVersion:
+        return self.definitions.workflow_version_by_id[record.workflow_version_id]
+
     def lock_uploads(self, member: Member) -> None:
         if member.user_id not in self._uploads_by_user_id:
             self._uploads_by_user_id[member.user_id] = lock_unlinked_attachments(member)
@@ -92,6 +114,7 @@ class RecordBatch:
     def add_revision(self, record: RecordData, entry: HistoryEntryData) -> RecordData:
         # An edit of a locked field's inputs would change its value, so they are locked with it.
         record.locked_field_keys = sorted(add_input_keys(self.get_fields(record), record.locked_field_keys))
+        record.all_assignee_ids = list(dict.fromkeys(record.all_assignee_ids + record.assignee_ids))
         self.counter.sequence_number += 1
         record.sequence_number = self.counter.sequence_number
         record.revision = entry.revision

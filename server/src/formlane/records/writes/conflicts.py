@@ -10,6 +10,7 @@ from uuid import UUID
 from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import merge_value
 from formlane.records.definitions import HistoryEntryData, RecordData
+from formlane.workflows.definitions import RecordStatus
 
 # After the restore of a backup, an open record's revision continues at the next multiple of this number.
 REVISION_BLOCK_SIZE = 100_000
@@ -98,16 +99,22 @@ def is_lost_revision(record: RecordData, revision: int) -> bool:
     return is_before_restore and offset > 0 and all(entry.revision != revision for entry in record.history)
 
 
-def check_seen_values(record: RecordData, base_revision: int, user_id: UUID, hidden_keys: Set[str]) -> None:
-    """Raise ChangeConflictError if a user other than `user_id` changed a visible field after `base_revision`."""
+def check_seen_values(
+    record: RecordData, base_revision: int, user_id: UUID, hidden_keys: Set[str], step_keys: Set[str]
+) -> None:
+    """Raise ChangeConflictError if a user other than `user_id` changed a visible field after `base_revision`.
+
+    What the other roles of a parallel step have filled into its `step_keys` is no conflict.
+    """
     if is_lost_revision(record, base_revision):
         last_entry = record.history[-1]
         raise ChangeConflictError(ChangeConflict(ConflictReason.REVISION_LOST, [], last_entry.user_id, last_entry.at))
     seen_values: FieldValues = {}
     for entry in record.history:
         if entry.revision > base_revision and entry.user_id != user_id:
+            is_parallel_action = entry.from_step_id == record.current_step_id and entry.to_step_id is None
             for change in entry.value_changes:
-                if change.key not in hidden_keys:
+                if change.key not in hidden_keys and not (is_parallel_action and change.key in step_keys):
                     seen_values.setdefault(change.key, change.old_value)
     if seen_values:
         raise ChangeConflictError(build_value_conflict(ConflictReason.VALUES_CHANGED, record, seen_values))
@@ -117,6 +124,7 @@ def check_step_entry(record: RecordData, step_id: str, step_entry_number: int) -
     """Raise ChangeConflictError if `record` has left `step_id` since `step_entry_number`, even if it has returned."""
     if (record.current_step_id, record.step_entry_number) == (step_id, step_entry_number):
         return
-    reason = ConflictReason.STEP_REENTERED if record.current_step_id == step_id else ConflictReason.STEP_CHANGED
+    is_at_step = record.current_step_id == step_id and record.status == RecordStatus.OPEN and not record.is_returned
+    reason = ConflictReason.STEP_REENTERED if is_at_step else ConflictReason.STEP_CHANGED
     entry = next(entry for entry in reversed(record.history) if entry.to_step_id)
     raise ChangeConflictError(ChangeConflict(reason, [], entry.user_id, entry.at))

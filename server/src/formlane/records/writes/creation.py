@@ -8,14 +8,14 @@ from formlane.access.guards import build_unavailable_error
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.errors import ErrorCode, ValidationError
-from formlane.forms.definitions import FieldValues
+from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import are_values_equal
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process, ProcessStatus
 from formlane.records.definitions import HistoryAction, RecordData
+from formlane.records.writes.assignment import advance_record
 from formlane.records.writes.batch import Author, RecordBatch
 from formlane.records.writes.operations import update_record
-from formlane.records.writes.steps import enter_step
 from formlane.records.writes.values import (
     check_values,
     check_values_size,
@@ -23,7 +23,7 @@ from formlane.records.writes.values import (
     get_visible_fields,
     resolve_references,
 )
-from formlane.workflows.definitions import RecordStatus, get_step
+from formlane.workflows.definitions import RecordStatus, get_step_only_keys
 from formlane.workflows.models import WorkflowVersion
 from formlane.workflows.routing import get_condition_keys
 
@@ -75,13 +75,19 @@ def check_form_version(form_version: FormVersion, workflow_version: WorkflowVers
         )
 
 
-def resubmit_record(batch: RecordBatch, author: Author, record: RecordData, submission: Submission) -> RecordData:
+def get_submission_fields(batch: RecordBatch, member: Member, record: RecordData) -> list[FieldDef]:
+    """The rule of a linked record may also fill in the fields that the submission form omits."""
+    step_only_keys = set() if record.source_record_id else get_step_only_keys(batch.get_workflow(record))
+    return [field for field in get_visible_fields(batch, member, record) if field.key not in step_only_keys]
+
+
+def repeat_submission(batch: RecordBatch, author: Author, record: RecordData, submission: Submission) -> RecordData:
     """A draft that survived its own submission is sent again under the same record id. Its differences are an edit."""
     member = author.member
     origin = (record.workspace_id, record.process_id, record.submitter_id)
     if origin != (member.workspace_id, submission.process_id, member.user_id):
         raise build_unavailable_error("Record", record.id)
-    fields = get_visible_fields(batch, member, record)
+    fields = get_submission_fields(batch, member, record)
     check_values(fields, submission.values)
     first_values = record.values | {
         change.key: change.old_value for entry in reversed(record.history) for change in entry.value_changes
@@ -97,7 +103,7 @@ def resubmit_record(batch: RecordBatch, author: Author, record: RecordData, subm
 
 def create_record(batch: RecordBatch, author: Author, submission: Submission) -> RecordData:
     if existing_record := batch.record_by_id.get(submission.record_id):
-        return resubmit_record(batch, author, existing_record, submission)
+        return repeat_submission(batch, author, existing_record, submission)
     process, form_version, workflow_version = get_definitions(batch, author.member, submission)
     check_process_status(process, submission.queued_at)
     check_form_version(form_version, workflow_version)
@@ -118,17 +124,16 @@ def create_record(batch: RecordBatch, author: Author, submission: Submission) ->
         created_at=created_at,
         updated_at=created_at,
     )
-    fields, values = get_visible_fields(batch, author.member, record), submission.values
+    fields, values = get_submission_fields(batch, author.member, record), submission.values
     check_values(fields, values)
     record.values = evaluate_record_form(batch, author.member, record, values).values
     check_values_size(record.values)
     resolve_references(batch, author.member, record, record.values)
 
     process.record_counter += 1
-    enter_step(record, get_step(workflow_version, workflow_version.start_step_id), created_at)
-    if process.is_lookup_table:
-        record.status = RecordStatus.LISTED
     entry = author.build_entry(record, HistoryAction.CREATE)
     entry.at = created_at
-    entry.to_step_id = record.current_step_id
+    advance_record(batch, record, workflow_version, workflow_version.start_step_id, entry)
+    if process.is_lookup_table:
+        record.status = RecordStatus.LISTED
     return batch.add_revision(record, entry)

@@ -4,18 +4,54 @@ from datetime import datetime, timedelta
 
 from formlane.records.definitions import RecordData
 from formlane.workflows.definitions import Action, Step, Transition, WorkflowGraph, get_record_status, get_step
+from formlane.workflows.routing import get_condition_keys, resolve_automatic_steps
+
+
+def leave_step(record: RecordData, left_at: datetime) -> None:
+    record.step_entry_number += 1
+    record.step_entered_at = left_at
+    record.due_at = record.escalates_at = None
+    record.assignee_role_id = None
+    record.assignee_ids = []
+    record.pending_role_ids = []
+    record.prevent_self_approval = record.is_returned = False
 
 
 def enter_step(record: RecordData, step: Step, entered_at: datetime, action: Action = Action.COMPLETE) -> None:
-    role_id = None if step.terminal else step.assignee_role_id
+    """Assign the step's roles. `assignment.assign_step_user` then replaces them if the step names a user."""
+    leave_step(record, entered_at)
     record.current_step_id = step.id
     record.status = get_record_status(step, action)
-    record.step_entry_number += 1
-    record.step_entered_at = entered_at
-    record.due_at = entered_at + timedelta(hours=step.due_hours) if step.due_hours and not step.terminal else None
-    record.assignee_role_id = role_id
-    record.assignee_ids = [role_id] if role_id else []
-    record.all_assignee_ids = list(dict.fromkeys(record.all_assignee_ids + record.assignee_ids))
+    if step.terminal:
+        return
+    record.due_at = entered_at + timedelta(hours=step.due_hours) if step.due_hours else None
+    record.escalates_at = record.due_at if step.escalation_role_id else None
+    record.assignee_role_id = step.assignee_role_id
+    record.assignee_ids = step.required_role_ids
+    record.pending_role_ids = step.required_role_ids if step.parallel_role_ids else []
+    record.prevent_self_approval = step.prevent_self_approval
+
+
+def route_record(
+    record: RecordData, workflow: WorkflowGraph, step_id: str | None, entered_at: datetime, action: Action
+) -> list[Transition]:
+    """Enter `step_id` or, if it is automatic, the step that it leads to. Return the transitions on the way."""
+    step, selection_by_step_id = resolve_automatic_steps(workflow, step_id, record.values)
+    enter_step(record, step, entered_at, action)
+    locked_keys = set(record.locked_field_keys)
+    for selection in selection_by_step_id.values():
+        locked_keys |= selection.read_field_keys
+    if step.step_fields:
+        # In a loop, the assignee must be able to change what only this step's conditions read, as they will again.
+        locked_keys &= get_condition_keys(other for other in workflow.transitions if other.from_step_id != step.id)
+    record.locked_field_keys = sorted(locked_keys)
+    return [selection.transition for selection in selection_by_step_id.values() if selection.transition]
+
+
+def reset_approvals(record: RecordData) -> None:
+    record.has_approval = False
+    record.locked_field_keys = []
+    record.changed_after_approval_keys = []
 
 
 def restarts_approvals(workflow: WorkflowGraph, transition: Transition) -> bool:
@@ -41,15 +77,9 @@ def restarts_approvals(workflow: WorkflowGraph, transition: Transition) -> bool:
     return True
 
 
-def follow_transition(
-    record: RecordData, workflow: WorkflowGraph, transition: Transition, read_keys: set[str], acted_at: datetime
-) -> None:
+def apply_decision(record: RecordData, workflow: WorkflowGraph, transition: Transition, read_keys: set[str]) -> None:
     """`read_keys` are the fields that the conditions read while `transition` was selected."""
-    enter_step(record, get_step(workflow, transition.to_step_id), acted_at, transition.action)
     if restarts_approvals(workflow, transition):
-        record.has_approval = False
-        record.locked_field_keys = []
-        record.changed_after_approval_keys = []
+        reset_approvals(record)
     else:
-        record.has_approval = record.has_approval or transition.action == Action.APPROVE
         record.locked_field_keys = sorted(read_keys.union(record.locked_field_keys))

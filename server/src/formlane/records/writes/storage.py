@@ -18,6 +18,7 @@ from formlane.records.definitions import HistoryEntryData, RecordData
 from formlane.records.models import HistoryEntry, Record
 from formlane.records.queries.loading import RECORD_COLUMN_NAMES
 from formlane.search.documents import LINE_SEPARATOR, build_search_document
+from formlane.security.models import Permission
 from formlane.workflows.models import WorkflowVersion
 
 TableRow = dict[str, Any]
@@ -75,6 +76,19 @@ def load_active_user_ids(workspace_id: UUID) -> set[UUID | None]:
         Membership.workspace_id == workspace_id, Membership.status == MembershipStatus.ACTIVE
     )
     return set(db.session.scalars(statement))
+
+
+def load_manager_ids(workspace_id: UUID) -> dict[UUID | None, UUID | None]:
+    statement = select(Membership.user_id, Membership.manager_id).where(Membership.workspace_id == workspace_id)
+    return dict(db.session.execute(statement).all())
+
+
+def load_restricted_fields(workspace_id: UUID) -> set[tuple[UUID, str]]:
+    """Return the process id and the key of each field that is hidden from at least one role."""
+    statement = select(Permission.process_id, Permission.hidden_field_keys).where(
+        Permission.process_id == Process.id, Process.workspace_id == workspace_id
+    )
+    return {(process_id, key) for process_id, keys in db.session.execute(statement) for key in keys}
 
 
 def build_record_row(record: RecordData, fields: Sequence[FieldDef]) -> TableRow:

@@ -1,6 +1,7 @@
 """The checks that apply to every write of field values."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Sequence, Set
+from dataclasses import replace
 
 import msgspec
 
@@ -19,12 +20,16 @@ from formlane.records.definitions import RecordData, ValueChange
 from formlane.records.writes.batch import RecordBatch
 from formlane.records.writes.conflicts import ChangeConflictError, build_edit_conflict
 from formlane.records.writes.merging import apply_value_changes, merge_values
+from formlane.workflows.definitions import get_step_only_keys
 
 MAX_VALUES_BYTE_COUNT = 1024 * 1024
 
 
 def get_visible_fields(batch: RecordBatch, member: Member, record: RecordData) -> list[FieldDef]:
-    return redact_form(batch.get_fields(record), member.get_access(record.process_id).hidden_field_keys)
+    """A field that the submission form omits can be required only by its step."""
+    fields = redact_form(batch.get_fields(record), member.get_access(record.process_id).hidden_field_keys)
+    step_only_keys = get_step_only_keys(batch.get_workflow(record))
+    return [replace(field, required=False) if field.key in step_only_keys else field for field in fields]
 
 
 def evaluate_record_form(batch: RecordBatch, member: Member, record: RecordData, values: FieldValues) -> FormState:
@@ -96,10 +101,18 @@ def apply_form_rules(
 
 
 def edit_values(
-    batch: RecordBatch, member: Member, record: RecordData, values: FieldValues, base_values: FieldValues
+    batch: RecordBatch,
+    member: Member,
+    record: RecordData,
+    values: FieldValues,
+    base_values: FieldValues,
+    step_keys: Set[str] = frozenset(),
 ) -> list[ValueChange]:
-    """Merge the edit from `base_values` to `values` into `record`, and return what changed."""
-    if not can_edit_record(member, record):
+    """Merge the edit from `base_values` to `values` into `record`, and return what changed.
+
+    `step_keys` are the fields that the member fills in as an assignee, for which no `edit` permission is needed.
+    """
+    if not (can_edit_record(member, record) or (step_keys and values.keys() <= step_keys)):
         message = f"role_id={member.role_id} lacks permission 'edit' on record_id={record.id} in its current state"
         raise ForbiddenError(message, ErrorCode.RECORD_NOT_EDITABLE)
     fields = [field for field in get_visible_fields(batch, member, record) if field.key in values]
@@ -107,8 +120,10 @@ def edit_values(
 
     merge = merge_values(fields, base_values, values, record.values)
     written_keys = {change.key for change in merge.changes}.union(merge.conflicting_keys)
-    if locked_keys := sorted(written_keys - get_editable_field_keys(member, record, written_keys)):
-        message = f"A transition's condition has read the fields {locked_keys} of record_id={record.id}"
+    step_only_keys = get_step_only_keys(batch.get_workflow(record))
+    editable_keys = get_editable_field_keys(member, record, written_keys, step_only_keys) | step_keys
+    if locked_keys := sorted(written_keys - editable_keys):
+        message = f"The fields {locked_keys} of record_id={record.id} were read by a condition or belong to a step"
         raise ForbiddenError(message, ErrorCode.FIELD_LOCKED, {"fieldKeys": locked_keys})
     if merge.conflicting_keys:
         conflicting_fields = [field for field in fields if field.key in merge.conflicting_keys]
@@ -118,6 +133,6 @@ def edit_values(
     record.values = apply_value_changes(record.values, changes)
     check_values_size(record.values)
     if record.has_approval:
-        changed_keys = {change.key for change in changes}
+        changed_keys = {change.key for change in changes} - (step_only_keys & step_keys)
         record.changed_after_approval_keys = sorted(changed_keys.union(record.changed_after_approval_keys))
     return changes

@@ -2,8 +2,8 @@ from marshmallow import fields, validate
 
 from formlane.core.schemas import BaseSchema, NameField, ResponseSchema
 from formlane.records.schemas import ProcessRecordSchema
-from formlane.workflows.definitions import Action, RecordStatus
-from formlane.workflows.schemas import TransitionSchema
+from formlane.workflows.definitions import RecordStatus
+from formlane.workflows.schemas import RecordActionField, TransitionSchema
 
 MAX_SIMULATED_ACTION_COUNT = 200
 MAX_MAPPED_STEP_COUNT = 1000
@@ -12,24 +12,29 @@ MAX_MAPPED_STEP_COUNT = 1000
 class SimulateWorkflowSchema(BaseSchema):
     values = fields.Dict(keys=fields.String(), values=fields.Raw(allow_none=True), required=True)
     actions = fields.List(
-        fields.Enum(Action, by_value=fields.String),
+        RecordActionField(),
         required=True,
         validate=validate.Length(max=MAX_SIMULATED_ACTION_COUNT),
     )
 
 
 class SimulatedActionSchema(ResponseSchema):
-    """`transition` is null if none matches. The conditions of `skippedTransitions` are false."""
+    """`isRefused` means that no transition matches. The conditions of `skippedTransitions` are false."""
 
     step_id = fields.String()
-    action = fields.Enum(Action, by_value=fields.String)
+    action = RecordActionField()
+    role_id = fields.UUID(allow_none=True)
+    is_refused = fields.Boolean()
     transition = fields.Nested(TransitionSchema, attribute="selection.transition", allow_none=True)
     skipped_transitions = fields.List(fields.Nested(TransitionSchema), attribute="selection.skipped_transitions")
 
 
 class SimulationSchema(ResponseSchema):
     actions = fields.List(fields.Nested(SimulatedActionSchema))
-    current_step_id = fields.String()
+    current_step_id = fields.String(attribute="step.id")
+    pending_role_ids = fields.List(fields.UUID())
+    is_returned = fields.Boolean()
+    available_actions = fields.List(RecordActionField())
     status = fields.Enum(RecordStatus, by_value=fields.String)
 
 

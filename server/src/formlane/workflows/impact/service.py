@@ -11,7 +11,7 @@ from formlane.core.database import db
 from formlane.core.request_parsing import build_field_error
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process
-from formlane.records.definitions import RecordData
+from formlane.records.definitions import HistoryAction, RecordData
 from formlane.records.models import Record
 from formlane.records.queries.definitions import RecordFilter, RecordSort, SortKey
 from formlane.records.queries.paging import load_record_page
@@ -49,11 +49,14 @@ class MoveResult:
 
 
 def list_recorded_actions(record: RecordData) -> list[tuple[str, Action]]:
-    return [
-        (entry.from_step_id, Action(entry.action))
-        for entry in record.history
-        if entry.from_step_id and entry.action.name in Action.__members__
-    ]
+    """List the actions that followed a transition since the record was last submitted."""
+    actions: list[tuple[str, Action]] = []
+    for entry in record.history:
+        if entry.action == HistoryAction.RETURN_TO_SUBMITTER:
+            actions.clear()
+        elif entry.from_step_id and entry.to_step_id and entry.action.name in Action.__members__:
+            actions.append((entry.from_step_id, Action(entry.action)))
+    return actions
 
 
 def replay_records(member: Member, process: Process) -> Replay:
@@ -119,11 +122,11 @@ def move_outdated_records(member: Member, process: Process, step_mapping: Mappin
     version = find_published_version(process)
     if version is None:
         return MoveResult(moved_count=0, has_more=False)
-    # A move to a terminal step would close a record without anyone's decision.
-    target_ids = {step.id for step in version.steps if not step.terminal}
+    # A move to a terminal or an automatic step could close a record without anyone's decision.
+    target_ids = {step.id for step in version.steps if not (step.terminal or step.automatic)}
     for old_step_id, new_step_id in step_mapping.items():
         if new_step_id not in target_ids:
-            message = "Must be a non-terminal step of the current version."
+            message = "Must be a step of the current version that is neither terminal nor automatic."
             raise build_field_error({f"stepMapping.{old_step_id}": [message]})
     statement = select(Record.id).where(
         build_outdated_predicate(process),

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { getErrorCodeMessage } from '@/lib/api/errors';
+import { listSelectableRoleIds } from '@/lib/approvals/assignment';
+import { getActionFields } from '@/lib/approvals/available-actions';
+import { createId } from '@/lib/platform/ids';
+import type { LocalRecord } from '@/lib/records/local-record';
+import { describeActionOutcome } from '@/lib/records/presentation/action-outcome';
+import { startEdit } from '@/lib/records/start-edit';
+import type { ValueEdit } from '@/lib/sync/queue/entry-content';
+import type { RecordAction } from '@/lib/workflows/actions';
+import { loadDraft } from '@/stores/draft-store';
+import { showToast } from '@/stores/toast-store';
+
+export type ActionRequest = {
+  id: string;
+  action: RecordAction;
+  /** The record as it was on screen at the press. If it changes behind the sheet, the action conflicts. */
+  record: LocalRecord;
+  /** The step's fields have one draft for each step entry. */
+  draftId: string;
+  edit: ValueEdit;
+};
+
+export type ActionSheetState = ReturnType<typeof useActionSheet>;
+
+/** The state of an ActionSheet. Its input survives closing the sheet and choosing another action. */
+export function useActionSheet(record: LocalRecord) {
+  const snapshot = useSnapshot();
+  const [request, setRequest] = useState<ActionRequest>();
+  const [isOpen, setIsOpen] = useState(false);
+  const [comment, setComment] = useState('');
+
+  async function startAction(action: RecordAction) {
+    const fieldKeys = getActionFields(snapshot, record, action).map(({ key }) => key);
+    const assigneeId = listSelectableRoleIds(snapshot, record).at(0);
+    if (fieldKeys.length === 0 && !describeActionOutcome(snapshot, record, { action, assigneeId })) {
+      return showToast({ tone: 'danger', message: getErrorCodeMessage('no_matching_transition') });
+    }
+    const draftId = `${record.id}:${record.stepEntryNumber}`;
+    const draft = fieldKeys.length > 0 ? await loadDraft(draftId).catch(() => null) : null;
+    setRequest({
+      id: createId(),
+      action,
+      record,
+      draftId,
+      edit: startEdit(record.values, fieldKeys, draft ?? undefined),
+    });
+    setIsOpen(true);
+  }
+
+  function finishAction() {
+    setIsOpen(false);
+    setComment('');
+  }
+
+  return { request, isOpen, comment, setComment, startAction, finishAction, closeSheet: () => setIsOpen(false) };
+}
