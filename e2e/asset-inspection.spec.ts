@@ -8,6 +8,7 @@ import { buildAssetValues, createInspectionProcesses, TABLE_NAME } from './suppo
 import { enterWorkspace } from './support/devices';
 import { downloadFile } from './support/downloads';
 import { test } from './support/fake-camera';
+import { chooseImportFile } from './support/imports';
 import { printLabels } from './support/labels';
 import { getButton } from './support/locators';
 import { waitForServiceWorker } from './support/offline';
@@ -22,9 +23,7 @@ async function importAssets(page: Page, assetCount: number) {
   const buffer = Buffer.from(['Tag;Location;Type', ...rows].join('\n'));
   await page.getByRole('tab', { name: 'Processes' }).click();
   await getButton(page, 'Import a spreadsheet').first().click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a file').click();
-  await (await fileChooser).setFiles({ name: `${TABLE_NAME}.csv`, mimeType: 'text/csv', buffer });
+  await chooseImportFile(page, { name: `${TABLE_NAME}.csv`, buffer });
   await page.getByRole('radio', { name: 'New list' }).click();
   await getButton(page, `Import ${assetCount} rows`).click();
   await expect(page.getByText(`${assetCount} records imported`)).toBeVisible({ timeout: 60_000 });

@@ -38,7 +38,7 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
   const isOnline = useIsOnline();
   const isCacheLoaded = useRecordStore((state) => state.isLoaded);
 
-  // The cache lacks other members' references, so offline the last pages stand in for it.
+  // The cache lacks other members' references, so the last fetched pages are also used offline.
   const needsPages = Boolean(filter.unreferencedBy);
 
   const query = useInfiniteQuery({
@@ -61,8 +61,8 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
     const isMatch = createRecordPredicate(snapshot, filter);
     if (filter.unreferencedBy) {
       const coveredIds = collectCoveredIds(snapshot, recordsById.values(), filter.unreferencedBy);
-      const items = (pages ?? []).flatMap((page) => page.items).filter(({ id }) => !coveredIds.has(id));
-      return items.flatMap(({ id }) => recordsById.get(id) ?? []).filter(isMatch);
+      const missingItems = pages?.flatMap((page) => page.items).filter(({ id }) => !coveredIds.has(id)) ?? [];
+      return missingItems.flatMap(({ id }) => recordsById.get(id) ?? []).filter(isMatch);
     }
     if (pages) return mergeRecordPages({ pages, recordsById, isMatch, getReceiptTime, sort });
     return sortRecords([...recordsById.values()].filter(isMatch), sort);

@@ -10,10 +10,10 @@ from formlane.access.members import build_process_access
 from formlane.access.rules import NO_ACCESS, ProcessAccess, Scope
 from formlane.core.database import db
 from formlane.forms.definitions import FieldDef, FieldType
-from formlane.linked_records.rules import load_published_rules
+from formlane.linked_records.rules import get_link_rules, load_published_rules
 from formlane.processes.models import Process
 from formlane.security.models import Permission, Role
-from formlane.workflows.definitions import FieldCopy, LinkRule, get_link_rules
+from formlane.workflows.definitions import FieldCopy, LinkRule
 from formlane.workflows.issues import IssueCode
 from formlane.workflows.models import WorkflowVersion
 

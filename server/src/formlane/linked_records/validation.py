@@ -10,7 +10,7 @@ from formlane.forms.models import FormVersion
 from formlane.linked_records.field_copies import find_copy_issues
 from formlane.linked_records.rules import get_link_rules, load_published_rules
 from formlane.processes.models import Process, ProcessStatus
-from formlane.workflows.definitions import LinkRule, WorkflowGraph, get_link_rules
+from formlane.workflows.definitions import LinkRule, WorkflowGraph
 from formlane.workflows.issues import IssueCode, IssueParameters, ValidationIssue
 from formlane.workflows.validation import find_reachable_ids
 

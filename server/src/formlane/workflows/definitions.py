@@ -144,10 +144,6 @@ def get_definition(workflow: WorkflowGraph) -> WorkflowDefinition:
     )
 
 
-def get_link_rules(workflow: WorkflowGraph) -> set[LinkRule]:
-    return {transition.linked_record for transition in workflow.transitions if transition.linked_record}
-
-
 def get_step(workflow: WorkflowGraph, step_id: str | None) -> Step:
     for step in workflow.steps:
         if step.id == step_id:
