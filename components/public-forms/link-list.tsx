@@ -14,7 +14,7 @@ import { formatFieldValue, isBlank } from '@/lib/fields/values';
 
 type LinkListProps = { access: PublicAccess; fields: FieldDef[]; onOpenLink: (link: PublicLink) => void };
 
-const joinLabels = (fields: FieldDef[]) => fields.map(({ label }) => label).join(', ');
+const joinLabels = (fields: FieldDef[]) => fields.map(({ label }) => label).join(' · ');
 
 /** The links of a process, and which of its fields they show. */
 export function LinkList({ access: { links, privateFieldKeys }, fields, onOpenLink }: LinkListProps) {
@@ -29,7 +29,7 @@ export function LinkList({ access: { links, privateFieldKeys }, fields, onOpenLi
   function describeLink({ presetValues, createdAt }: PublicLink): string {
     const presets = fields
       .filter(({ key }) => !isBlank(presetValues[key]))
-      .map((field) => t('links.preset', { value: formatFieldValue(field, presetValues[field.key], context) }));
+      .map((field) => `${field.label}: ${formatFieldValue(field, presetValues[field.key], context)}`);
     return [...presets, t('links.created', { date: context.formatter.formatDate(createdAt) })].join(' · ');
   }
 

@@ -9,7 +9,7 @@ export const RECORD_PAGE_STYLESHEET = `
   @page { margin: ${RECORD_PAGE_MARGIN}pt; }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { color: ${foreground}; font: 10.5pt/1.4 system-ui, sans-serif; overflow-wrap: anywhere; }
-  header { display: flex; gap: 10mm; padding-bottom: 6mm; border-bottom: 0.8mm solid ${brand}; }
+  header { display: flex; gap: 10mm; padding-bottom: 3mm; border-bottom: 0.8mm solid ${brand}; }
   .identity { flex: 1; }
   h1 { margin: 1mm 0 3mm; font-size: 22pt; line-height: 1.2; }
   h2 { margin: 8mm 0 1mm; color: ${muted}; font-size: 9pt; letter-spacing: 0.06em; text-transform: uppercase; break-after: avoid; }
@@ -27,5 +27,5 @@ export const RECORD_PAGE_STYLESHEET = `
   .rows th { width: auto; font-size: 9pt; }
   .rows td { padding-right: 6mm; }
   .rows img { max-height: 40mm; }
-  footer { margin-top: 6mm; font-size: 8.5pt; }
+  .origin { margin-top: 3mm; font-size: 8.5pt; }
 `;

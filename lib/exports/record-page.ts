@@ -116,7 +116,7 @@ export async function buildRecordPage(context: PageContext): Promise<string> {
   const qrSvg = await buildQrSvg(
     formatQrLink({ type: 'record', workspaceId: record.workspaceId, targetId: record.id }),
   );
-  const footer = i18n.t('exports:record.footer', {
+  const origin = i18n.t('exports:record.origin', {
     name: getMemberName(snapshot, snapshot.currentMember.userId),
     time: formatter.formatDateTime(Date.now()),
   });
@@ -126,6 +126,7 @@ export async function buildRecordPage(context: PageContext): Promise<string> {
         <p class="muted">${compact(overline).join(' · ')}</p>
         <h1 dir="auto">${title}</h1>
         <p class="status">${status.join(' · ')}</p>
+        <p class="muted origin">${origin}</p>
       </div>
       <div class="code">${new Markup(qrSvg)}</div>
     </header>
@@ -133,7 +134,6 @@ export async function buildRecordPage(context: PageContext): Promise<string> {
     <h2>${i18n.t('records:history.title')}</h2>
     <table>
       ${record.history.map((entry) => renderHistoryEntry(entry, context))}
-    </table>
-    <footer class="muted">${footer}</footer>`;
+    </table>`;
   return buildDocument(title, RECORD_PAGE_STYLESHEET, body);
 }

@@ -8,12 +8,12 @@ const { foreground, muted, brand, accent, primary, white, 'accent-tint': accentT
 const STEP_NAMES = ['scan', 'fill', 'send'] as const;
 const MAX_LARGE_TITLE_LENGTH = 36;
 
-// With names of 60 characters, the content still fits on one Letter page, which is shorter than A4.
+// Sized for Letter paper, which is shorter than A4.
 const STYLESHEET = `
   @page { margin: 0; }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-  body { display: flex; flex-direction: column; align-items: center; justify-content: center; gap: 8mm; height: 274mm;
-    padding: 10mm 18mm; color: ${foreground}; font: 14pt/1.3 system-ui, sans-serif; text-align: center; overflow-wrap: anywhere; }
+  body { display: flex; flex-direction: column; align-items: center; gap: 8mm;
+    padding: 20mm 18mm 0; color: ${foreground}; font: 14pt/1.3 system-ui, sans-serif; text-align: center; overflow-wrap: anywhere; }
   h1 { margin-top: 2mm; font-size: 40pt; line-height: 1.1; letter-spacing: -0.02em; }
   h1.long { font-size: 28pt; }
   .muted { color: ${muted}; }

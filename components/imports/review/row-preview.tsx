@@ -39,7 +39,7 @@ function SampleTable({ preview: { columns, sampleRows } }: { preview: ImportPrev
     <Card className="overflow-hidden p-0">
       <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
         <View role="table" aria-label={t('preview.title')} className="grow">
-          <View role="row" className="flex-row bg-fill/5">
+          <View role="row" className="flex-row">
             {tableColumns.map(({ field, style }) => (
               <Text
                 key={field.key}

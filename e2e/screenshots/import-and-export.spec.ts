@@ -1,0 +1,30 @@
+import { captureScreen } from '../support/capture-screen';
+import { enterWorkspace, test } from '../support/devices';
+import { chooseImportFile, EXTINGUISHER_FILE } from '../support/imports';
+import { getButton } from '../support/locators';
+import { createWorkspace } from '../support/workspaces';
+
+test('import and export', async ({ page }) => {
+  const workspace = await createWorkspace();
+  await enterWorkspace(page, workspace.owner, workspace);
+  await page.getByRole('tab', { name: 'Processes' }).click();
+  await getButton(page, 'Import a spreadsheet').click();
+  await captureScreen(page, 'import-start');
+
+  await chooseImportFile(page, EXTINGUISHER_FILE);
+  await page.getByRole('radio', { name: 'Day first' }).waitFor();
+  await captureScreen(page, 'import-review');
+
+  await page.getByRole('radio', { name: 'Day first' }).click();
+  await getButton(page, 'Import 5 rows').waitFor();
+  await page.getByText(/^After the import/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-preview');
+
+  await getButton(page, 'Import 5 rows').click();
+  await getButton(page, 'Download').waitFor();
+  await captureScreen(page, 'import-result');
+
+  await getButton(page, 'Show the records').click();
+  await getButton(page, 'Export').click();
+  await captureScreen(page, 'export-menu');
+});

@@ -1,0 +1,54 @@
+import { writeFile } from 'node:fs/promises';
+
+import { captureScreen } from '../support/capture-screen';
+import { enterWorkspace, test } from '../support/devices';
+import { createFaultProcess } from '../support/fault-reports';
+import { addPhoto, drawSignature } from '../support/field-inputs';
+import { getButton } from '../support/locators';
+import { capturePdf, readPdf } from '../support/pdf';
+import { chooseRecordMenuItem, takeAction } from '../support/record-screens';
+import { createWorkspace } from '../support/workspaces';
+
+test('public form, its poster and its printed record', async ({ page, openDevice }) => {
+  test.slow();
+  const workspace = await createWorkspace('Harbour Works');
+  const process = await createFaultProcess(workspace);
+  await enterWorkspace(page, workspace.owner, workspace);
+  await page.goto(`/public-links/${process.id}`);
+  await getButton(page, 'New link').waitFor();
+  await captureScreen(page, 'public-form-off');
+
+  await getButton(page, 'New link').click();
+  await page.getByLabel('Fill in a field for visitors').selectOption({ label: 'Room' });
+  await page.getByRole('textbox', { name: 'Room' }).fill('Kitchen 2.14');
+  await captureScreen(page, 'public-form-new-link');
+
+  await getButton(page, 'Create link').click();
+  const poster = await capturePdf(page, () => getButton(page, 'Print poster').click());
+  await captureScreen(page, 'public-form-link');
+  await writeFile('screenshots/public-form-poster.pdf', poster);
+  await page.keyboard.press('Escape');
+  await captureScreen(page, 'public-form-links');
+
+  const visitorPage = await openDevice();
+  await visitorPage.goto((await readPdf(poster)).codes[0]);
+  await visitorPage.getByLabel('What is wrong?').fill('Leaking tap');
+  await visitorPage.getByRole('radio', { name: 'Today' }).click();
+  await addPhoto(visitorPage, 'Photos');
+  await visitorPage.locator('img').waitFor();
+  await captureScreen(visitorPage, 'visitor-form');
+
+  await drawSignature(visitorPage, 'Signature');
+  await getButton(visitorPage, 'Done').click();
+  await getButton(visitorPage, 'Send').click();
+  await visitorPage.getByText('Thank you').waitFor();
+  await captureScreen(visitorPage, 'visitor-sent');
+
+  await page.goto('/records');
+  await page.getByRole('button', { name: 'Leaking tap' }).click();
+  await takeAction(page, 'Complete', 'Replaced the washer.');
+  await writeFile(
+    'screenshots/record.pdf',
+    await capturePdf(page, () => chooseRecordMenuItem(page, 'Print or save as PDF')),
+  );
+});
