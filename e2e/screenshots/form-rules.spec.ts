@@ -118,7 +118,7 @@ test('rules in the designer', async ({ page }) => {
 
   await getButton(page, 'Edit column Amount').click();
   await page.getByRole('dialog', { name: 'Number' }).getByRole('button', { name: 'Delete' }).click();
-  await expect(page.getByText('is still used by: Receipts')).toBeVisible();
+  await expect(page.getByText('is still used by: Number, Receipts')).toBeVisible();
   await captureScreen(page, 'rules-column');
 
   await page.setViewportSize({ width: 1280, height: 800 });
