@@ -1,6 +1,11 @@
+from dataclasses import replace
+
 import pytest
 
-from tests.support.claim_form import build_row, get_field_errors
+from formlane.forms.schemas import FieldDefSchema
+from formlane.workflows.definitions import StepField
+from tests.support.claim_form import CLAIM_FIELDS, build_row, get_field_errors
+from tests.support.factory import build_expense_steps
 from tests.support.records import (
     act_on_record,
     build_create_change,
@@ -33,6 +38,16 @@ def test_edit_that_activates_a_required_field_must_fill_it(team):
     result = send_change(team.submitter, build_update_change(record, by_car=True))
 
     assert get_field_errors(result) == {"mileage": ["required"]}
+
+
+def test_edit_may_activate_a_required_field_that_only_an_assignee_fills_in(factory, team):
+    first_step, *other_steps = build_expense_steps(team.manager.role, team.director.role)
+    steps = [replace(first_step, step_fields=[StepField("mileage", is_step_only=True)]), *other_steps]
+    process = factory.create_process(team.workspace, FieldDefSchema(many=True).load(CLAIM_FIELDS), steps)
+    factory.create_permission(team.submitter.role, process, create=True, read="own", edit="own")
+    record = submit_record(team.submitter, process)
+
+    assert update_record(team.submitter, record, by_car=True)["values"] == {"by_car": True}
 
 
 def test_calculated_field_is_recomputed_after_a_merge_without_conflicting(team):

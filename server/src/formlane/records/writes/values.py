@@ -83,7 +83,7 @@ def resolve_references(batch: RecordBatch, member: Member, record: RecordData, n
 
 
 def apply_form_rules(
-    batch: RecordBatch, member: Member, record: RecordData, changes: Sequence[ValueChange]
+    batch: RecordBatch, member: Member, record: RecordData, changes: Sequence[ValueChange], editable_keys: Set[str]
 ) -> list[ValueChange]:
     """Return the valid `changes` with their effects on other fields. Only what they affect is validated."""
     if not changes:
@@ -95,7 +95,9 @@ def apply_form_rules(
         for field in batch.get_fields(record)
         if old_state.values.get(field.key) != state.values.get(field.key)
     ]
-    affected_keys = {change.key for change in all_changes} | (old_state.inactive_keys - state.inactive_keys)
+    # A newly active field is required only of a member who may fill it in.
+    activated_keys = (old_state.inactive_keys - state.inactive_keys) & editable_keys
+    affected_keys = {change.key for change in all_changes} | activated_keys
     raise_for_issues(validate_state(get_visible_fields(batch, member, record), state, affected_keys))
     return [change for change in all_changes if change.old_value != change.new_value]
 
@@ -121,7 +123,8 @@ def edit_values(
     merge = merge_values(fields, base_values, values, record.values)
     written_keys = {change.key for change in merge.changes}.union(merge.conflicting_keys)
     step_only_keys = get_step_only_keys(batch.get_workflow(record))
-    editable_keys = get_editable_field_keys(member, record, written_keys, step_only_keys) | step_keys
+    form_keys = [field.key for field in batch.get_fields(record)]
+    editable_keys = get_editable_field_keys(member, record, form_keys, step_only_keys) | step_keys
     if locked_keys := sorted(written_keys - editable_keys):
         message = f"The fields {locked_keys} of record_id={record.id} were read by a condition or belong to a step"
         raise ForbiddenError(message, ErrorCode.FIELD_LOCKED, {"fieldKeys": locked_keys})
@@ -129,7 +132,7 @@ def edit_values(
         conflicting_fields = [field for field in fields if field.key in merge.conflicting_keys]
         raise ChangeConflictError(build_edit_conflict(record, conflicting_fields, values, base_values))
 
-    changes = apply_form_rules(batch, member, record, merge.changes)
+    changes = apply_form_rules(batch, member, record, merge.changes, editable_keys)
     record.values = apply_value_changes(record.values, changes)
     check_values_size(record.values)
     if record.has_approval:
