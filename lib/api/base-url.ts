@@ -31,6 +31,7 @@ export function getApiOrigin(): string {
     configuredUrl: process.env.EXPO_PUBLIC_API_URL,
     isDevelopment: __DEV__,
     pageOrigin: Platform.OS === 'web' ? window.location.origin : undefined,
-    hostUri: Constants.expoConfig?.hostUri,
+    // A build from `expo run` has no `hostUri`, but Expo points `location` at the bundler during development.
+    hostUri: Constants.expoConfig?.hostUri ?? globalThis.location?.host,
   });
 }
