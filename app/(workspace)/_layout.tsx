@@ -7,6 +7,8 @@ export default function WorkspaceLayout() {
     <WorkspaceGate>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        {/* From iOS 26, a swipe to the right anywhere goes back, which would take over a drag from the palette. */}
+        <Stack.Screen name="processes/[processId]" options={{ fullScreenGestureEnabled: false }} />
       </Stack>
     </WorkspaceGate>
   );

@@ -67,7 +67,7 @@ export function ReferenceSearch({ table, value, onSelect }: ReferenceSearchProps
       />
       {error && <Banner tone="danger" message={getErrorMessage(error)} onRetry={refetch} />}
       {/* A fixed height keeps the search field stationary while the results change. */}
-      <ScrollView keyboardShouldPersistTaps="handled" className="h-96 grow-0">
+      <ScrollView keyboardShouldPersistTaps="handled" className="h-96">
         {renderResults()}
       </ScrollView>
     </>

@@ -73,7 +73,7 @@ function OptionList<Value extends string>({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        className={isSearchable ? 'h-96 grow-0' : 'grow-0'}
+        className={isSearchable ? 'h-96' : 'grow-0'}
       >
         {matchingOptions.length === 0 ? (
           <Text variant="secondary" tone="muted" className="py-8 text-center">

@@ -29,8 +29,6 @@ export function TransitionOrderSheet({ step }: { step: Step }) {
       <SortableList
         items={uniqBy(listTransitions(definition, step.id), getTransitionKey)}
         getKey={getTransitionKey}
-        style={{ flexGrow: 0 }}
-        containerStyle={{ flexGrow: 0 }}
         onReorder={(transitions) => workflow.editDefinition(setStepTransitions(definition, step.id, transitions))}
         renderItem={({ item, index, moveUp }) => (
           <Card className="flex-row items-center gap-1 py-1.5 pl-1">
