@@ -30,6 +30,7 @@ const GALLERY: TemplateGallery = {
       fields: [{ key: 'first_day', label: 'First day', type: 'date' }],
       steps: [{ id: 'manager', name: 'Approval', roleKey: 'manager', dueHours: 72, terminal: false }],
       permissions: [],
+      widgets: [],
     },
   ],
 };
