@@ -28,7 +28,9 @@ const GALLERY: TemplateGallery = {
       icon: 'beach-access',
       color: 'blue',
       fields: [{ key: 'first_day', label: 'First day', type: 'date' }],
-      steps: [{ id: 'manager', name: 'Approval', roleKey: 'manager', dueHours: 72, terminal: false }],
+      steps: [
+        { id: 'manager', name: 'Approval', roleKey: 'manager', parallelRoleKeys: [], dueHours: 72, terminal: false },
+      ],
       permissions: [],
       widgets: [],
     },
