@@ -13,6 +13,7 @@ from tests.support.records import (
     send_change,
     update_record,
 )
+from tests.support.widgets import post_preview
 
 
 def create_returned_record(team):
@@ -102,6 +103,12 @@ def test_action_needs_its_workflow_option(team, action):
     assert (
         get_action_error(team.manager, team.submit_record(team.manager), action, comment="No") == "action_not_allowed"
     )
+
+
+def test_chart_by_step_omits_a_withdrawn_record(team):
+    act_on_record(team.submitter, submit_record(team.submitter, team.process), "withdraw")
+
+    assert post_preview(team.submitter, type="bar", groupBy="step").json["groups"] == []
 
 
 def test_withdrawal_closes_a_record_that_has_moved_on(team):

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, and_, false, or_, true
 
 from formlane.access.rules import ADMIN_ACCESS, Member, ProcessAccess, Scope
 from formlane.processes.models import Process
-from formlane.records.models import Record
+from formlane.records.models import Record, RecordCount
 from formlane.workflows.definitions import RecordStatus
 
 Predicate = ColumnElement[bool]
@@ -75,6 +75,15 @@ def build_temporary_access_predicate(member: Member) -> Predicate:
 def build_readable_predicate(member: Member) -> Predicate:
     """Select the records that `member` may read, without deleted ones."""
     return and_(Record.workspace_id == member.workspace_id, ~Record.deleted, build_read_scope_predicate(member))
+
+
+def build_readable_counts_predicate(member: Member) -> Predicate:
+    """Select the stored counts of the processes in which `member` reads every record."""
+    in_workspace = RecordCount.workspace_id == member.workspace_id
+    if member.is_admin:
+        return in_workspace
+    process_ids = [process_id for process_id, access in member.access_by_process_id.items() if access.read == Scope.ALL]
+    return and_(in_workspace, RecordCount.process_id.in_(process_ids))
 
 
 def build_deleted_predicate(member: Member) -> Predicate:

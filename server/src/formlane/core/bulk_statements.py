@@ -1,7 +1,7 @@
 """Statements that take any number of rows as one JSON parameter, so their SQL is compiled and prepared once."""
 
-from sqlalchemy import Insert, TableValuedAlias, Update, bindparam, column, func, insert, update
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import TableValuedAlias, Update, bindparam, column, func, update
+from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
 
 from formlane.core.models import Base, get_table
 

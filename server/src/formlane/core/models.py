@@ -6,8 +6,20 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 import msgspec
-from sqlalchemy import DateTime, Dialect, Enum, MetaData, Table, Text, TypeDecorator, Uuid
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Dialect,
+    Enum,
+    MetaData,
+    Table,
+    Text,
+    TypeDecorator,
+    Uuid,
+    cast,
+    type_coerce,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSON, JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from formlane.core.clock import get_current_time
@@ -46,12 +58,24 @@ def get_table(model: type[Base]) -> Table:
 class TypedJson(TypeDecorator[Any]):
     """A jsonb column that loads as `value_type`, such as a list of dataclasses. Assign a new value to change it."""
 
-    impl = JSONB
+    impl: Any = JSONB
     cache_ok = True
 
     def __init__(self, value_type: Any) -> None:
         super().__init__()
         self.value_type = value_type
+        self.decoder = msgspec.json.Decoder(value_type | None)
+
+    def column_expression(self, column: ColumnElement[Any]) -> ColumnElement[Any]:
+        """Fetch text, which msgspec decodes into `value_type` in one pass."""
+        return type_coerce(cast(column, Text), self)
 
     def process_result_value(self, value: Any, dialect: Dialect) -> Any:
-        return None if value is None else msgspec.convert(value, self.value_type)
+        return None if value is None else self.decoder.decode(value)
+
+
+class TypedJsonText(TypedJson):
+    """Stored as json, which PostgreSQL returns without the conversion that jsonb needs."""
+
+    impl = JSON
+    cache_ok = True

@@ -1,64 +1,104 @@
-"""Splits the records of a filter into bars, longest first. Each function runs one aggregate."""
+"""Splits the records of a filter into bars, longest first."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import Result, SQLColumnExpression, func, literal, select, text, union_all
+from sqlalchemy import (
+    DateTime,
+    Row,
+    SQLColumnExpression,
+    Text,
+    cast,
+    column,
+    func,
+    literal,
+    select,
+    text,
+    true,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.dashboard.definitions import RecordGroup
-from formlane.records.models import HistoryEntry, Record
+from formlane.records.models import TOTAL_KEY, Record, RecordCount
+from formlane.records.queries.counting import CountSource, build_count_source, build_stored_source, has_stored_counts
 from formlane.records.queries.definitions import FieldValueFilter, RecordFilter
 from formlane.records.queries.filters import build_filter_predicate
+from formlane.workflows.definitions import RecordStatus
 
 MAX_GROUP_COUNT = 8
 # One more row than is shown tells whether groups were left out.
 ROW_LIMIT = MAX_GROUP_COUNT + 1
 STEP_TIME_PERIOD = timedelta(days=30)
 
+COUNTED_VALUE = cast(RecordCount.value_json, JSONB).label("item")
+HISTORY_ENTRIES = (
+    func.json_to_recordset(Record.history)
+    .table_valued(
+        column("at", DateTime(timezone=True)),
+        column("from_step_id", Text),
+        column("from_step_entered_at", DateTime(timezone=True)),
+    )
+    .render_derived(with_types=True)
+)
 
-def count_groups(
-    member: Member, record_filter: RecordFilter, *columns: SQLColumnExpression[Any]
-) -> Result[*tuple[Any, ...]]:
+
+def count_groups(source: CountSource, *columns: SQLColumnExpression[Any]) -> Sequence[Row[*tuple[Any, ...]]]:
     """Each row has the values of `columns`, followed by their number of records."""
-    rows = select(*columns).where(build_filter_predicate(member, record_filter)).subquery()
-    statement = select(*rows.columns, func.count()).group_by(*rows.columns)
-    return db.session.execute(statement.order_by(func.count().desc(), *rows.columns).limit(ROW_LIMIT))
+    statement = select(*columns, source.aggregate).where(source.predicate).group_by(*columns)
+    statement = statement.having(source.aggregate > 0).order_by(source.aggregate.desc(), *columns)
+    return db.session.execute(statement.limit(ROW_LIMIT)).all()
 
 
 def group_by_status(member: Member, record_filter: RecordFilter) -> list[RecordGroup]:
+    source = build_count_source(member, record_filter)
     return [
         RecordGroup(status, count, replace(record_filter, statuses=[status]))
-        for status, count in count_groups(member, record_filter, Record.status)
+        for status, count in count_groups(source, source.model.status)
     ]
 
 
 def group_by_process(member: Member, record_filter: RecordFilter) -> list[RecordGroup]:
+    source = build_count_source(member, record_filter)
     return [
         RecordGroup(process_id, count, replace(record_filter, process_ids=[process_id]))
-        for process_id, count in count_groups(member, record_filter, Record.process_id)
+        for process_id, count in count_groups(source, source.model.process_id)
     ]
 
 
 def group_by_step(member: Member, record_filter: RecordFilter) -> list[RecordGroup]:
+    source = build_count_source(member, record_filter)
+    # A withdrawn record keeps its last step id, but a filter by step omits it.
+    source = replace(source, predicate=source.predicate & (source.model.status != RecordStatus.WITHDRAWN))
     return [
         RecordGroup(step_id, count, replace(record_filter, process_ids=[process_id], step_ids=[step_id]))
-        for process_id, step_id, count in count_groups(member, record_filter, Record.process_id, Record.current_step_id)
+        for process_id, step_id, count in count_groups(source, source.model.process_id, source.model.current_step_id)
     ]
 
 
-def group_by_field(member: Member, record_filter: RecordFilter, key: str) -> list[RecordGroup]:
-    """The caller has checked that `member` sees `key`. A record with several values counts once for each."""
+def count_field_values(member: Member, record_filter: RecordFilter, key: str) -> Sequence[Row[*tuple[Any, ...]]]:
+    if has_stored_counts(member, record_filter):
+        source = build_stored_source(member, record_filter, RecordCount.field_key.in_([TOTAL_KEY, key]))
+        rows = count_groups(source, COUNTED_VALUE)
+        # A field whose type is not counted appears blank in every record.
+        if any(value is not None for value, _ in rows):
+            return rows
     stored_value = func.coalesce(Record.values[key], text("'null'"))
     # The path yields each item of an array, and any other value as it is.
     item = func.jsonb_path_query(stored_value, text("'lax $[*]'"), type_=JSONB).label("item")
+    return count_groups(CountSource(Record, build_filter_predicate(member, record_filter), func.count()), item)
+
+
+def group_by_field(member: Member, record_filter: RecordFilter, key: str) -> list[RecordGroup]:
+    """`record_filter` names one process, in which `member` sees `key`. A record counts once for each of its values."""
     return [
         RecordGroup(value, count, replace(record_filter, field_value=FieldValueFilter(key, value)))
-        for value, count in count_groups(member, record_filter, item)
+        for value, count in count_field_values(member, record_filter, key)
     ]
 
 
@@ -75,21 +115,21 @@ def measure_step_times(member: Member, open_filter: RecordFilter) -> list[Record
     ended_entries = (
         select(
             Record.process_id,
-            HistoryEntry.from_step_id,
-            HistoryEntry.at - HistoryEntry.from_step_entered_at,
+            HISTORY_ENTRIES.c.from_step_id,
+            HISTORY_ENTRIES.c.at - HISTORY_ENTRIES.c.from_step_entered_at,
             literal(0),
         )
-        .join(HistoryEntry, HistoryEntry.record_id == Record.id)
+        .join_from(Record, HISTORY_ENTRIES, true())
         .where(
             build_filter_predicate(member, replace(open_filter, statuses=[], step_ids=[])),
             # Implied by the next condition, but indexed.
             Record.updated_at >= period_start,
-            HistoryEntry.at >= period_start,
-            HistoryEntry.from_step_entered_at.is_not(None),
+            HISTORY_ENTRIES.c.at >= period_start,
+            HISTORY_ENTRIES.c.from_step_entered_at.is_not(None),
         )
     )
     if open_filter.step_ids:
-        ended_entries = ended_entries.where(HistoryEntry.from_step_id.in_(open_filter.step_ids))
+        ended_entries = ended_entries.where(HISTORY_ENTRIES.c.from_step_id.in_(open_filter.step_ids))
     entries = union_all(open_entries, ended_entries).subquery().c
     average_duration = func.avg(entries.duration)
     statement = (

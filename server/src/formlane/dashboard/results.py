@@ -3,28 +3,16 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from sqlalchemy import func, select
-
 from formlane.access.rules import Member
-from formlane.core.database import db
 from formlane.dashboard import groups
 from formlane.dashboard.definitions import GroupBy, RecordGroup, WidgetDefinition, WidgetResult, WidgetType
 from formlane.dashboard.filters import build_widget_filter
-from formlane.records.models import Record
+from formlane.records.queries.counting import count_records
 from formlane.records.queries.definitions import RecordFilter, RecordSort, SortDirection, SortKey
-from formlane.records.queries.filters import build_filter_predicate
 from formlane.records.queries.paging import load_record_page
 
 LIST_ROW_COUNT = 4
 DUE_FIRST_SORT = RecordSort(SortKey.DUE_AT, SortDirection.ASCENDING)
-
-
-def count_records(member: Member, record_filters: Sequence[RecordFilter]) -> Sequence[int]:
-    subqueries = [
-        select(func.count()).select_from(Record).where(build_filter_predicate(member, record_filter)).scalar_subquery()
-        for record_filter in record_filters
-    ]
-    return tuple(db.session.execute(select(*subqueries)).one()) if subqueries else ()
 
 
 def group_records(member: Member, definition: WidgetDefinition, record_filter: RecordFilter) -> list[RecordGroup]:

@@ -9,8 +9,8 @@ from formlane.core.models import Base, TypedJson
 
 
 def render_item(kind: str, item: Any, _autogenerate_context: Any) -> str | Literal[False]:
-    """Write TypedJson columns as plain jsonb, so that a migration imports no application code."""
-    return "postgresql.JSONB()" if kind == "type" and isinstance(item, TypedJson) else False
+    """Write TypedJson columns as plain json or jsonb, so that a migration imports no application code."""
+    return f"postgresql.{type(item.impl).__name__}()" if kind == "type" and isinstance(item, TypedJson) else False
 
 
 with db.engine.connect() as connection:

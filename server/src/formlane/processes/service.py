@@ -1,10 +1,10 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from formlane.access.predicates import build_readable_predicate, build_visible_process_predicate
+from formlane.access.predicates import build_visible_process_predicate
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
@@ -15,7 +15,8 @@ from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.notifications.rules import copy_rules, create_initial_rules
 from formlane.processes.models import Process, ProcessColor, ProcessStatus
 from formlane.processes.prefixes import build_unique_prefix
-from formlane.records.models import Record
+from formlane.records.queries.counting import build_count_source
+from formlane.records.queries.definitions import RecordFilter
 from formlane.security.grants import copy_permissions
 from formlane.workflows.defaults import create_default_workflow
 from formlane.workflows.definitions import RecordStatus
@@ -30,11 +31,9 @@ def list_processes(member: Member) -> Sequence[Process]:
 
 def count_open_records(member: Member) -> dict[UUID, int]:
     """Count, by process id, the open records that `member` may read."""
-    statement = (
-        select(Record.process_id, func.count())
-        .where(build_readable_predicate(member), Record.status == RecordStatus.OPEN)
-        .group_by(Record.process_id)
-    )
+    source = build_count_source(member, RecordFilter(statuses=[RecordStatus.OPEN]))
+    process_id = source.model.process_id
+    statement = select(process_id, source.aggregate).where(source.predicate).group_by(process_id)
     return dict(db.session.execute(statement).all())
 
 

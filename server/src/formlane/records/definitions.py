@@ -6,6 +6,8 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
+import msgspec
+
 from formlane.forms.definitions import FieldValues
 from formlane.workflows.definitions import RecordStatus
 
@@ -38,15 +40,16 @@ class ValueChange:
     new_value: Any
 
 
-@dataclass(slots=True)
-class HistoryEntryData:
+class HistoryEntryData(msgspec.Struct, omit_defaults=True):
+    """Stored as JSON in its record, so a new attribute needs a default."""
+
     record_id: UUID
     # The revision of the record that this entry produced.
     revision: int
     user_id: UUID
     action: HistoryAction
     at: datetime
-    id: UUID = field(default_factory=uuid4)
+    id: UUID = msgspec.field(default_factory=uuid4)
     change_id: UUID | None = None
     from_step_id: str | None = None
     to_step_id: str | None = None
@@ -56,9 +59,9 @@ class HistoryEntryData:
     # The new assignee of a reassignment or an escalation. At a parallel step, the role for which the action counted.
     assignee_id: UUID | None = None
     # The steps between `from_step_id` and `to_step_id`.
-    automatic_step_ids: list[str] = field(default_factory=list)
+    automatic_step_ids: list[str] = msgspec.field(default_factory=list)
     comment: str | None = None
-    value_changes: list[ValueChange] = field(default_factory=list)
+    value_changes: list[ValueChange] = msgspec.field(default_factory=list)
 
 
 @dataclass(slots=True)

@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from formlane.core.models import Base, CreationTime, PrimaryKey, TypedJson
-from formlane.records.definitions import HistoryAction, ValueChange
+from formlane.core.models import Base, CreationTime, PrimaryKey, TypedJsonText
+from formlane.records.definitions import HistoryEntryData
 from formlane.workflows.definitions import RecordStatus
 
 
@@ -87,25 +87,30 @@ class Record(Base):
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime]
     deleted: Mapped[bool] = mapped_column(default=False)
+    # Every read and write of a record needs its whole history. As a table, it took half the time of a read.
+    history: Mapped[list[HistoryEntryData]] = mapped_column(TypedJsonText(list[HistoryEntryData]), deferred=True)
 
 
-class HistoryEntry(Base):
-    """One row for each revision of a record. HistoryEntryData describes the columns."""
+# No field key contains "#".
+TOTAL_KEY = "#total"
 
-    __tablename__ = "history_entries"
 
-    record_id: Mapped[UUID] = mapped_column(ForeignKey("records.id", ondelete="CASCADE"), primary_key=True)
-    revision: Mapped[int] = mapped_column(primary_key=True)
-    id: Mapped[UUID]
-    user_id: Mapped[UUID]
-    action: Mapped[HistoryAction]
-    at: Mapped[datetime]
-    change_id: Mapped[UUID | None]
-    from_step_id: Mapped[str | None]
-    to_step_id: Mapped[str | None]
-    from_step_entered_at: Mapped[datetime | None]
-    on_behalf_of_id: Mapped[UUID | None]
-    assignee_id: Mapped[UUID | None]
-    automatic_step_ids: Mapped[list[str]] = mapped_column(default=list)
-    comment: Mapped[str | None]
-    value_changes: Mapped[list[ValueChange]] = mapped_column(TypedJson(list[ValueChange]))
+class RecordCount(Base):
+    """The number of undeleted records in one state that have one value. A RecordBatch keeps it exact.
+
+    Each record counts as blank under TOTAL_KEY. If it has a value in a counted field, a blank row of that field
+    subtracts it again. The rows of TOTAL_KEY and of one field therefore add up to the field's groups.
+    """
+
+    __tablename__ = "record_counts"
+
+    workspace_id: Mapped[UUID] = mapped_column(primary_key=True)
+    field_key: Mapped[str] = mapped_column(primary_key=True)
+    process_id: Mapped[UUID] = mapped_column(
+        ForeignKey("processes.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    status: Mapped[RecordStatus] = mapped_column(primary_key=True)
+    current_step_id: Mapped[str] = mapped_column(primary_key=True)
+    # Blank is "null".
+    value_json: Mapped[str] = mapped_column(primary_key=True)
+    record_count: Mapped[int]

@@ -1,8 +1,11 @@
 """Every record leaves the server through ProcessRecordSchema, which strips the reader's hidden fields."""
 
+from collections.abc import Callable
 from functools import cached_property
+from operator import attrgetter
 from typing import Any
 
+import msgspec
 from marshmallow import fields
 
 from formlane.access.reader import get_hidden_field_keys
@@ -15,12 +18,17 @@ class AttributeSchema(ResponseSchema):
     """For objects that are dumped by the hundred, where a call to each field would take most of the request's time."""
 
     @cached_property
-    def attribute_names_by_key(self) -> dict[str, str]:
-        return {field.data_key or name: name for name, field in self.dump_fields.items()}
+    def output_type(self) -> type[Any]:
+        key_by_name = {name: field.data_key or name for name, field in self.dump_fields.items()}
+        return msgspec.defstruct(type(self).__name__, list(key_by_name), rename=key_by_name)
 
-    def copy_attributes(self, source: object) -> dict[str, Any]:
-        """Copy the declared attributes unconverted. The JSON encoder handles UUIDs, datetimes and enums."""
-        return {key: getattr(source, name) for key, name in self.attribute_names_by_key.items()}
+    @cached_property
+    def attribute_getter(self) -> Callable[[object], tuple[Any, ...]]:
+        return attrgetter(*self.dump_fields)
+
+    def copy_attributes(self, source: object) -> Any:
+        """Return a struct of the declared attributes, unconverted. The JSON encoder handles UUIDs and datetimes."""
+        return self.output_type(*self.attribute_getter(source))
 
 
 class ValueChangeSchema(AttributeSchema):
@@ -54,17 +62,23 @@ VALUE_CHANGE_SCHEMA = ValueChangeSchema()
 HISTORY_ENTRY_SCHEMA = HistoryEntrySchema()
 
 
-def dump_visible_history(history: list[HistoryEntryData], hidden_keys: frozenset[str]) -> list[dict[str, Any]]:
+def dump_visible_history(history: list[HistoryEntryData], hidden_keys: frozenset[str]) -> list[Any]:
     visible_entries = []
     for entry in history:
-        value_changes = [
-            VALUE_CHANGE_SCHEMA.copy_attributes(change)
-            for change in entry.value_changes
-            if change.key not in hidden_keys
-        ]
-        if value_changes or entry.action != HistoryAction.UPDATE:
-            visible_entries.append(HISTORY_ENTRY_SCHEMA.copy_attributes(entry) | {"valueChanges": value_changes})
+        output = HISTORY_ENTRY_SCHEMA.copy_attributes(entry)
+        if entry.value_changes:
+            output.value_changes = [
+                VALUE_CHANGE_SCHEMA.copy_attributes(change)
+                for change in entry.value_changes
+                if change.key not in hidden_keys
+            ]
+        if output.value_changes or entry.action != HistoryAction.UPDATE:
+            visible_entries.append(output)
     return visible_entries
+
+
+def omit_keys(keys: list[str], hidden_keys: frozenset[str]) -> list[str]:
+    return [key for key in keys if key not in hidden_keys] if keys else keys
 
 
 class ProcessRecordSchema(AttributeSchema):
@@ -102,11 +116,11 @@ class ProcessRecordSchema(AttributeSchema):
     def dump(self, obj: Any, *, many: bool | None = None) -> Any:
         return [self.dump_record(record) for record in obj] if many or self.many else self.dump_record(obj)
 
-    def dump_record(self, record: RecordData) -> dict[str, Any]:
+    def dump_record(self, record: RecordData) -> Any:
         hidden_keys = get_hidden_field_keys(record.process_id)
-        return self.copy_attributes(record) | {
-            "values": {key: value for key, value in record.values.items() if key not in hidden_keys},
-            "lockedFieldKeys": [key for key in record.locked_field_keys if key not in hidden_keys],
-            "changedAfterApprovalKeys": [key for key in record.changed_after_approval_keys if key not in hidden_keys],
-            "history": dump_visible_history(record.history, hidden_keys),
-        }
+        output = self.copy_attributes(record)
+        output.values = {key: value for key, value in record.values.items() if key not in hidden_keys}
+        output.locked_field_keys = omit_keys(record.locked_field_keys, hidden_keys)
+        output.changed_after_approval_keys = omit_keys(record.changed_after_approval_keys, hidden_keys)
+        output.history = dump_visible_history(record.history, hidden_keys)
+        return output

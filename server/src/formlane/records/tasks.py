@@ -1,5 +1,6 @@
 """Escalates overdue steps."""
 
+import copy
 from uuid import UUID
 
 from celery import shared_task
@@ -39,5 +40,5 @@ def escalate_overdue_records() -> None:
         record_ids = db.session.scalars(statement).all()
         with open_record_batch(counter, record_ids) as batch:
             for record_id in record_ids:
-                escalate_record(batch, batch.record_by_id[record_id])
+                escalate_record(batch, copy.copy(batch.record_by_id[record_id]))
         commit_transaction()

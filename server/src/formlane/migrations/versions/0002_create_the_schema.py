@@ -528,6 +528,35 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_public_links_process_id"), "public_links", ["process_id"], unique=False)
     op.create_table(
+        "record_counts",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("field_key", sa.Text(), nullable=False),
+        sa.Column("process_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "done", "rejected", "withdrawn", "listed", name="recordstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("current_step_id", sa.Text(), nullable=False),
+        sa.Column("value_json", sa.Text(), nullable=False),
+        sa.Column("record_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["process_id"], ["processes.id"], name=op.f("fk_record_counts_process_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id",
+            "field_key",
+            "process_id",
+            "status",
+            "current_step_id",
+            "value_json",
+            name=op.f("pk_record_counts"),
+        ),
+    )
+    op.create_index(op.f("ix_record_counts_process_id"), "record_counts", ["process_id"], unique=False)
+    op.create_table(
         "records",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -566,6 +595,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("history", postgresql.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["process_id"], ["processes.id"], name=op.f("fk_records_process_id"), ondelete="CASCADE"
         ),
@@ -719,51 +749,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_attachments_record_id"), "attachments", ["record_id"], unique=False)
     op.create_index(op.f("ix_attachments_workspace_id"), "attachments", ["workspace_id"], unique=False)
     op.create_table(
-        "history_entries",
-        sa.Column("record_id", sa.Uuid(), nullable=False),
-        sa.Column("revision", sa.Integer(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "action",
-            sa.Enum(
-                "create",
-                "update",
-                "approve",
-                "reject",
-                "complete",
-                "comment",
-                "delete",
-                "restore",
-                "move",
-                "returnToSubmitter",
-                "resubmit",
-                "withdraw",
-                "claimTask",
-                "reassignTask",
-                "escalate",
-                name="historyaction",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("change_id", sa.Uuid(), nullable=True),
-        sa.Column("from_step_id", sa.Text(), nullable=True),
-        sa.Column("to_step_id", sa.Text(), nullable=True),
-        sa.Column("from_step_entered_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("on_behalf_of_id", sa.Uuid(), nullable=True),
-        sa.Column("assignee_id", sa.Uuid(), nullable=True),
-        sa.Column("automatic_step_ids", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("comment", sa.Text(), nullable=True),
-        sa.Column("value_changes", postgresql.JSONB(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["record_id"], ["records.id"], name=op.f("fk_history_entries_record_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("record_id", "revision", name=op.f("pk_history_entries")),
-    )
-    op.create_table(
         "import_rows",
         sa.Column("import_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
@@ -827,7 +812,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outbox_events_created_at"), table_name="outbox_events")
     op.drop_table("outbox_events")
     op.drop_table("import_rows")
-    op.drop_table("history_entries")
     op.drop_index(op.f("ix_attachments_workspace_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_record_id"), table_name="attachments")
     op.drop_table("attachments")
@@ -879,6 +863,8 @@ def downgrade() -> None:
         postgresql_with={"gin_pending_list_limit": 512},
     )
     op.drop_table("records")
+    op.drop_index(op.f("ix_record_counts_process_id"), table_name="record_counts")
+    op.drop_table("record_counts")
     op.drop_index(op.f("ix_public_links_process_id"), table_name="public_links")
     op.drop_table("public_links")
     op.drop_index(op.f("ix_permissions_process_id"), table_name="permissions")

@@ -14,7 +14,7 @@ from formlane.access.predicates import (
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.forms.definitions import FieldType
-from formlane.records.models import Record
+from formlane.records.models import Record, RecordCount
 from formlane.records.queries.definitions import FieldValueFilter, RecordFilter
 from formlane.records.queries.relations import build_related_predicate, build_unreferenced_predicate
 from formlane.records.queries.unassigned_records import build_unassigned_predicate
@@ -28,22 +28,26 @@ def build_filter_predicate(member: Member, record_filter: RecordFilter) -> Predi
     """Select the records that match `record_filter` and that `member` may read."""
     return and_(
         build_deleted_predicate(member) if record_filter.deleted else build_readable_predicate(member),
+        *build_state_predicates(Record, record_filter),
         *build_column_predicates(record_filter),
         *build_work_predicates(member, record_filter),
         *build_value_predicates(member, record_filter),
     )
 
 
-def build_column_predicates(record_filter: RecordFilter) -> Iterator[Predicate]:
+def build_state_predicates(model: type[Record | RecordCount], record_filter: RecordFilter) -> Iterator[Predicate]:
     if record_filter.process_ids:
-        yield Record.process_id.in_(record_filter.process_ids)
+        yield model.process_id.in_(record_filter.process_ids)
     if not record_filter.includes_listed_records:
-        yield Record.status != RecordStatus.LISTED
+        yield model.status != RecordStatus.LISTED
     if record_filter.step_ids:
-        yield Record.current_step_id.in_(record_filter.step_ids)
-        yield Record.status != RecordStatus.WITHDRAWN
+        yield model.current_step_id.in_(record_filter.step_ids)
+        yield model.status != RecordStatus.WITHDRAWN
     if record_filter.statuses:
-        yield Record.status.in_(record_filter.statuses)
+        yield model.status.in_(record_filter.statuses)
+
+
+def build_column_predicates(record_filter: RecordFilter) -> Iterator[Predicate]:
     if record_filter.assignee_role_ids:
         yield Record.assignee_ids.overlap(record_filter.assignee_role_ids)
     if record_filter.submitter_ids:

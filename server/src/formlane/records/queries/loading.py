@@ -1,34 +1,30 @@
-"""Loads records with their history in one statement, so that the two always agree."""
+"""Loads records as plain data."""
 
 import dataclasses
 from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, any_, bindparam, func, select, text, type_coerce
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import ARRAY, ColumnElement, Executable, any_, bindparam, select, type_coerce
+from sqlalchemy.types import NullType
 
 from formlane.core.database import db
-from formlane.core.models import TypedJson, get_table
-from formlane.records.definitions import HistoryEntryData, RecordData
-from formlane.records.models import HistoryEntry, Record
+from formlane.core.models import get_table
+from formlane.records.definitions import RecordData
+from formlane.records.models import Record
 
 RECORD_TABLE = get_table(Record)
-HISTORY_TABLE = get_table(HistoryEntry)
-RECORD_COLUMN_NAMES = [field.name for field in dataclasses.fields(RecordData) if field.name != "history"]
+RECORD_COLUMN_NAMES = [field.name for field in dataclasses.fields(RecordData)]
 
-HISTORY_JSON = func.json_agg(aggregate_order_by(HISTORY_TABLE.table_valued(), HISTORY_TABLE.c.revision))
-HISTORY_SUBQUERY = (
-    select(func.coalesce(HISTORY_JSON, text("'[]'")))
-    .where(HISTORY_TABLE.c.record_id == RECORD_TABLE.c.id)
-    .scalar_subquery()
-)
+
+def get_result_column(name: str) -> ColumnElement[Any]:
+    """The driver returns an array as a finished list. Without its type, SQLAlchemy does not copy it in Python."""
+    column = RECORD_TABLE.c[name]
+    return type_coerce(column, NullType()) if isinstance(column.type, ARRAY) else column
+
 
 # The columns are in the order of RecordData's attributes.
-RECORDS_STATEMENT = select(
-    *(RECORD_TABLE.c[name] for name in RECORD_COLUMN_NAMES),
-    type_coerce(HISTORY_SUBQUERY, TypedJson(list[HistoryEntryData])).label("history"),
-)
+RECORDS_STATEMENT = select(*map(get_result_column, RECORD_COLUMN_NAMES))
 RECORDS_BY_ID_STATEMENT = RECORDS_STATEMENT.where(RECORD_TABLE.c.id == any_(bindparam("record_ids")))
 
 

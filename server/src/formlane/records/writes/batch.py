@@ -24,6 +24,7 @@ from formlane.records.definitions import HistoryAction, HistoryEntryData, Record
 from formlane.records.models import Record
 from formlane.records.queries.loading import load_records_by_id
 from formlane.records.writes import storage
+from formlane.records.writes.counts import CountChanges
 from formlane.workflows.models import WorkflowVersion
 from formlane.workspaces.models import ChangeCounter
 
@@ -55,8 +56,8 @@ class RecordBatch:
         # An import turns this off, so that it sends no notification for each row.
         self.emits_events = True
         self.record_by_id = {record.id: record for record in records}
-        self._stored_record_ids = set(self.record_by_id)
-        self._history_entries: list[HistoryEntryData] = []
+        self._stored_record_by_id = dict(self.record_by_id)
+        self._changed_record_by_id: dict[UUID, RecordData] = {}
         self._outbox_events: list[storage.TableRow] = []
         self._referenced_record_by_id: dict[UUID, Record | None] = {}
         self._uploads_by_user_id: dict[UUID, Collection[Attachment]] = {}
@@ -121,20 +122,28 @@ class RecordBatch:
         record.updated_at = entry.at
         record.history = [*record.history, entry]
         self.record_by_id[record.id] = record
-        self._history_entries.append(entry)
+        self._changed_record_by_id[record.id] = record
         if self.emits_events and entry.action in EVENT_TYPES_BY_HISTORY_ACTION:
             self._outbox_events.append(build_event_row(record, entry))
         return record
 
+    def build_count_changes(self) -> list[storage.TableRow]:
+        count_changes = CountChanges()
+        for record in self._changed_record_by_id.values():
+            count_changes.add_record(record, self.get_fields(record))
+            if stored_record := self._stored_record_by_id.get(record.id):
+                count_changes.remove_record(stored_record, self.get_fields(stored_record))
+        return count_changes.build_rows()
+
     def save_revisions(self) -> None:
-        if not self._history_entries:
+        records = self._changed_record_by_id.values()
+        if not records:
             return
-        records = [self.record_by_id[record_id] for record_id in {entry.record_id for entry in self._history_entries}]
         rows = [storage.build_record_row(record, self.get_fields(record)) for record in records]
         storage.save_rows(
-            new_records=[row for row in rows if row["id"] not in self._stored_record_ids],
-            changed_records=[row for row in rows if row["id"] in self._stored_record_ids],
-            history_entries=self._history_entries,
+            new_records=[row for row in rows if row["id"] not in self._stored_record_by_id],
+            changed_records=[row for row in rows if row["id"] in self._stored_record_by_id],
+            count_changes=self.build_count_changes(),
             outbox_events=self._outbox_events,
         )
         db.session.flush()

@@ -9,13 +9,14 @@ from sqlalchemy import any_, bindparam, or_, select
 
 from formlane.core.bulk_statements import build_bulk_insert, build_bulk_update
 from formlane.core.database import db
+from formlane.core.models import get_table
 from formlane.forms.definitions import FieldDef
 from formlane.forms.models import FormVersion
 from formlane.members.models import Membership, MembershipStatus
 from formlane.outbox.models import OutboxEvent
 from formlane.processes.models import Process
-from formlane.records.definitions import HistoryEntryData, RecordData
-from formlane.records.models import HistoryEntry, Record
+from formlane.records.definitions import RecordData
+from formlane.records.models import Record, RecordCount
 from formlane.records.queries.loading import RECORD_COLUMN_NAMES
 from formlane.search.documents import LINE_SEPARATOR, build_search_document
 from formlane.security.models import Permission
@@ -39,10 +40,16 @@ DEFINITIONS_STATEMENT = (
     .execution_options(populate_existing=True)
 )
 
+INSERT_COUNTS_STATEMENT = build_bulk_insert(RecordCount, "count_changes")
+ADD_COUNTS_STATEMENT = INSERT_COUNTS_STATEMENT.on_conflict_do_update(
+    constraint=get_table(RecordCount).primary_key,
+    set_={"record_count": RecordCount.record_count + INSERT_COUNTS_STATEMENT.excluded.record_count},
+)
+
 SAVE_STATEMENT = select(1).add_cte(
     build_bulk_insert(Record, "new_records").cte(),
     build_bulk_update(Record, "changed_records").cte(),
-    build_bulk_insert(HistoryEntry, "history_entries").cte(),
+    ADD_COUNTS_STATEMENT.cte(),
     build_bulk_insert(OutboxEvent, "outbox_events").cte(),
 )
 
@@ -100,13 +107,13 @@ def build_record_row(record: RecordData, fields: Sequence[FieldDef]) -> TableRow
 def save_rows(
     new_records: list[TableRow],
     changed_records: list[TableRow],
-    history_entries: list[HistoryEntryData],
+    count_changes: list[TableRow],
     outbox_events: list[TableRow],
 ) -> None:
     parameters = {
         "new_records": new_records,
         "changed_records": changed_records,
-        "history_entries": history_entries,
+        "count_changes": count_changes,
         "outbox_events": outbox_events,
     }
     db.session.execute(SAVE_STATEMENT, parameters)

@@ -1,0 +1,54 @@
+"""Counts the records of a filter: from RecordCount where it has the answer, and otherwise one by one."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import ColumnElement, and_, func, select
+
+from formlane.access.predicates import Predicate, build_readable_counts_predicate
+from formlane.access.rules import Member, Scope
+from formlane.core.database import db
+from formlane.records.models import TOTAL_KEY, Record, RecordCount
+from formlane.records.queries.definitions import RecordFilter
+from formlane.records.queries.filters import build_filter_predicate, build_state_predicates
+
+STORED_COUNT = func.coalesce(func.sum(RecordCount.record_count), 0)
+IS_TOTAL = RecordCount.field_key == TOTAL_KEY
+
+
+@dataclass(frozen=True)
+class CountSource:
+    """`aggregate` over the rows of `model` that match `predicate` is the number of records."""
+
+    model: type[Record | RecordCount]
+    predicate: Predicate
+    aggregate: ColumnElement[int]
+
+
+def has_stored_counts(member: Member, record_filter: RecordFilter) -> bool:
+    """Whether neither the filter nor the member's access depends on more than a record's process, step and status."""
+    state_filter = RecordFilter(record_filter.process_ids, record_filter.step_ids, record_filter.statuses)
+    accesses = map(member.get_access, record_filter.process_ids or member.access_by_process_id)
+    return record_filter == state_filter and all(access.read == Scope.ALL for access in accesses if access.is_granted)
+
+
+def build_stored_source(member: Member, record_filter: RecordFilter, key_predicate: Predicate) -> CountSource:
+    state_predicates = build_state_predicates(RecordCount, record_filter)
+    predicate = and_(build_readable_counts_predicate(member), key_predicate, *state_predicates)
+    return CountSource(RecordCount, predicate, STORED_COUNT)
+
+
+def build_count_source(member: Member, record_filter: RecordFilter) -> CountSource:
+    if has_stored_counts(member, record_filter):
+        return build_stored_source(member, record_filter, IS_TOTAL)
+    return CountSource(Record, build_filter_predicate(member, record_filter), func.count())
+
+
+def count_records(member: Member, record_filters: Sequence[RecordFilter]) -> Sequence[int]:
+    """Runs one statement for any number of filters."""
+    sources = [build_count_source(member, record_filter) for record_filter in record_filters]
+    subqueries = [
+        select(source.aggregate).select_from(source.model).where(source.predicate).scalar_subquery()
+        for source in sources
+    ]
+    return tuple(db.session.execute(select(*subqueries)).one()) if subqueries else ()
