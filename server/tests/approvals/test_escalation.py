@@ -57,3 +57,12 @@ def test_escalation_notifies_the_escalation_role(team):
     run_escalation(25)
 
     assert (list_inbox_texts(team.director), list_inbox_texts(team.manager)) == (["Flights"], [])
+
+
+@pytest.mark.usefixtures("record")
+def test_escalation_names_no_person(team):
+    save_rule(team.owner, team.process, template="[{event.person}]")
+
+    run_escalation(25)
+
+    assert list_inbox_texts(team.director) == ["[]"]

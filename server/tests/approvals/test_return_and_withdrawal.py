@@ -13,6 +13,7 @@ from tests.support.records import (
     send_change,
     update_record,
 )
+from tests.support.spreadsheets import export_csv_rows
 from tests.support.widgets import post_preview
 
 
@@ -141,3 +142,12 @@ def test_step_filter_omits_a_withdrawn_record(team):
     act_on_record(team.submitter, team.submit_record(), "withdraw")
 
     assert query_records(team.owner, stepIds=["manager"]) == []
+
+
+def test_export_omits_the_approvers_of_a_returned_record(team):
+    team.publish_process()
+    record = act_on_record(team.manager, team.submit_record())
+
+    act_on_record(team.director, record, "returnToSubmitter", comment="No receipt")
+
+    assert [row["Approved by"] for row in export_csv_rows(team.owner)] == [""]

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from datetime import date
 from functools import cache, partial
 from typing import Any
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import Executable, func, select
@@ -59,6 +60,17 @@ def load_user_names(member: Member, language: Language) -> dict[str, str]:
     return names_by_user_id | {str(VISITOR_USER_ID): VISITOR_NAME_BY_LANGUAGE[language]}
 
 
+def list_approver_ids(record: RecordData) -> list[UUID]:
+    """Returning a record to its submitter voids the approvals before it."""
+    user_ids: list[UUID] = []
+    for entry in record.history:
+        if entry.action == HistoryAction.RETURN_TO_SUBMITTER:
+            user_ids.clear()
+        elif entry.action == HistoryAction.APPROVE and entry.user_id not in user_ids:
+            user_ids.append(entry.user_id)
+    return user_ids
+
+
 class RecordTable:
     """Holds the definitions and names that rows need. Its memory does not depend on the number of records."""
 
@@ -107,12 +119,11 @@ class RecordTable:
         return format_value(field, value, self.language, names_by_id)
 
     def build_summary_cells(self, record: RecordData) -> list[ExportCell]:
-        approver_ids = dict.fromkeys(entry.user_id for entry in record.history if entry.action == HistoryAction.APPROVE)
         return [
             self.get_process(record.process_id).name,
             self.labels.text_by_status[record.status],
             get_step(self.get_workflow_version(record.workflow_version_id), record.current_step_id).name,
-            ", ".join(self.names_by_user_id.get(str(user_id), "") for user_id in approver_ids),
+            ", ".join(self.names_by_user_id.get(str(user_id), "") for user_id in list_approver_ids(record)),
             self.names_by_user_id.get(str(record.submitter_id)),
             record.created_at.astimezone(self.time_zone),
             record.updated_at.astimezone(self.time_zone),

@@ -34,7 +34,7 @@ def build_event_row(record: RecordData, entry: HistoryEntryData) -> dict[str, An
         "process_id": record.process_id,
         "record_id": record.id,
         "event_types": event_types,
-        "actor_id": entry.user_id,
+        "actor_id": None if entry.action == HistoryAction.ESCALATE else entry.user_id,
         "action": entry.action if EventType.ACTION_TAKEN in event_types else None,
         "from_step_id": entry.from_step_id,
         "step_id": record.current_step_id,
