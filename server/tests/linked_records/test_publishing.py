@@ -52,6 +52,27 @@ def test_second_copy_of_a_hidden_field_is_refused(factory, workspace, site):
     assert publish_workflow(site, site.repairs) == ["hiddenFieldCopy"]
 
 
+def test_role_granted_after_publish_starts_with_the_copy_of_a_hidden_field_hidden(factory, workspace, site):
+    orders = factory.create_process(workspace)
+    site.save_permission(factory.create_role(workspace), site.repairs, read="all", hiddenFieldKeys=["cost"])
+    put_link_rule(site.owner, site.repairs, orders, amount="cost")
+    publish_workflow(site, site.repairs)
+    body = {"roleId": site.inspector.role.id, "processId": orders.id, "read": "all"}
+
+    permission = site.owner.client.put("/api/permissions", json=body).json
+
+    assert permission["hiddenFieldKeys"] == ["amount"]
+
+
+def test_form_without_a_copied_field_is_refused(site):
+    path = f"/api/forms/{site.inspections.id}"
+    fields = [field for field in site.owner.client.get(path).json["fields"] if field["key"] != "notes"]
+
+    response = site.owner.client.put(path, json={"baseVersion": 1, "fields": fields})
+
+    assert response.json["details"]["dependencies"] == [{"stepName": "Work", "fieldKey": "notes", "option": None}]
+
+
 def test_copy_between_two_hidden_fields_is_published(site):
     site.save_permission(site.technician.role, site.inspections, read="all", hiddenFieldKeys=["notes"])
     site.save_permission(site.technician.role, site.repairs, read="all", hiddenFieldKeys=["fault"])

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 import pytest
@@ -8,7 +9,8 @@ from formlane.core.database import db
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.models import FormVersion
 from formlane.processes.models import ProcessStatus
-from tests.support.factory import EXPENSE_FIELDS
+from formlane.workflows.definitions import StepField
+from tests.support.factory import EXPENSE_FIELDS, build_expense_steps
 from tests.support.records import build_create_change, get_record, send_change, send_changes, submit_record
 
 
@@ -125,6 +127,21 @@ def test_hidden_field_is_not_required(factory, workspace):
     assert send_change(member, build_create_change(process))["status"] == "applied"
 
 
+@pytest.mark.parametrize(
+    ("field_type", "default_value", "expected_values"),
+    [(FieldType.TEXT, "Normal", {"priority": "Normal"}), (FieldType.DATE, "today", {})],
+)
+def test_hidden_field_gets_a_fixed_default(factory, workspace, owner, field_type, default_value, expected_values):
+    member = factory.create_member(workspace)
+    field = FieldDef("priority", "Priority", field_type, default_value=default_value)
+    process = factory.create_process(workspace, fields=[field])
+    factory.create_permission(member.role, process, create=True, read=Scope.OWN, hidden_field_keys=["priority"])
+
+    record = submit_record(member, process)
+
+    assert get_record(owner, record)["values"] == expected_values
+
+
 def test_replaced_form_version_is_accepted_for_thirty_days(factory, team):
     replace_form_version(factory, team.process, day_count=29)
 
@@ -139,6 +156,15 @@ def test_replaced_form_version_is_refused_after_thirty_days(factory, team):
 
 def test_replaced_form_version_without_a_field_of_the_workflow_is_refused(factory, workspace, owner):
     process = factory.create_process(workspace, fields=EXPENSE_FIELDS[:1])
+    replace_form_version(factory, process, day_count=1)
+
+    assert send_change(owner, build_create_change(process))["error"]["code"] == "form_version_outdated"
+
+
+def test_replaced_form_version_without_a_step_field_is_refused(factory, workspace, owner):
+    first_step, *other_steps = build_expense_steps(owner.role, owner.role)
+    steps = [replace(first_step, step_fields=[StepField("reference", required=True)]), *other_steps]
+    process = factory.create_process(workspace, steps=steps)
     replace_form_version(factory, process, day_count=1)
 
     assert send_change(owner, build_create_change(process))["error"]["code"] == "form_version_outdated"

@@ -10,6 +10,7 @@ from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process, ProcessStatus
 from formlane.workflows.condition_validation import validate_conditions
+from formlane.workflows.definitions import get_step
 from formlane.workflows.models import WorkflowVersion
 from formlane.workflows.step_validation import validate_field_references
 
@@ -46,7 +47,7 @@ def check_published_types(process: Process, fields: Sequence[FieldDef]) -> None:
 
 
 def check_workflow_dependencies(process: Process, fields: Sequence[FieldDef]) -> None:
-    """Refuse `fields` if a condition or a step of the published workflow would be invalid with them."""
+    """Refuse `fields` if a condition, a step or a link rule of the published workflow would be invalid with them."""
     if process.current_workflow_version_id is None:
         return
     workflow = db.session.get_one(WorkflowVersion, process.current_workflow_version_id)
@@ -65,6 +66,13 @@ def check_workflow_dependencies(process: Process, fields: Sequence[FieldDef]) ->
         {"stepName": step.name, "fieldKey": issue.parameters["field_key"], "option": None}
         for step in workflow.steps
         for issue in validate_field_references(step, fields)
+    ]
+    field_keys = {field.key for field in fields}
+    details += [
+        {"stepName": get_step(workflow, transition.from_step_id).name, "fieldKey": key, "option": None}
+        for transition in workflow.transitions
+        for key in transition.copied_keys
+        if key not in field_keys
     ]
     if details:
         raise ValidationError(

@@ -14,7 +14,8 @@ from formlane.imports.names import load_name_indexes
 from formlane.imports.rows import RowParser, build_row_issue
 from formlane.processes.publication import list_submission_fields
 from formlane.records.writes.batch import Author, RecordBatch, open_record_batch
-from formlane.records.writes.creation import Submission, create_record
+from formlane.records.writes.creation import create_record
+from formlane.records.writes.submission import Submission
 from formlane.workspaces.change_counter import lock_change_counter
 
 # The workspace's other writers wait while a chunk is written.

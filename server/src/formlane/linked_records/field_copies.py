@@ -10,8 +10,7 @@ from formlane.access.members import build_process_access
 from formlane.access.rules import NO_ACCESS, ProcessAccess, Scope
 from formlane.core.database import db
 from formlane.forms.definitions import FieldDef, FieldType
-from formlane.linked_records.rules import get_link_rules, load_published_rules
-from formlane.processes.models import Process
+from formlane.linked_records.rules import get_link_rules
 from formlane.security.models import Permission, Role
 from formlane.workflows.definitions import FieldCopy, LinkRule
 from formlane.workflows.issues import IssueCode
@@ -37,21 +36,10 @@ def load_access_by_role_id(process_id: UUID) -> dict[UUID, ProcessAccess]:
     return {permission.role_id: build_process_access(permission) for permission in db.session.scalars(statement)}
 
 
-def load_restricted_keys(process_id: UUID, published_rules: Sequence[tuple[UUID, LinkRule]]) -> set[str]:
-    """Return the keys that are hidden from any role, and those that receive a copy of such a key."""
-    keys = {key for access in load_access_by_role_id(process_id).values() for key in access.hidden_field_keys}
-    for source_id, rule in published_rules:
-        if rule.process_id == process_id:
-            source_keys = load_restricted_keys(source_id, published_rules)
-            keys |= {field_copy.target_key for field_copy in rule.field_copies if field_copy.source_key in source_keys}
-    return keys
-
-
 def find_revealing_copies(source_process_id: UUID, rule: LinkRule) -> Iterator[FieldCopy]:
     """Yield each copy whose target is visible to a role that its source is hidden from."""
     source_access_by_role_id = load_access_by_role_id(source_process_id)
-    workspace_id = db.session.get_one(Process, source_process_id).workspace_id
-    restricted_keys = load_restricted_keys(source_process_id, load_published_rules(workspace_id))
+    restricted_keys = {key for access in source_access_by_role_id.values() for key in access.hidden_field_keys}
     for role_id, target_access in load_access_by_role_id(rule.process_id).items():
         if target_access.read == Scope.NONE:
             continue

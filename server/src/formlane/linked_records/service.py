@@ -1,4 +1,4 @@
-"""Creates the linked record of a transition. The action has already been applied, so nothing here may refuse it."""
+"""Prepares the linked record of a transition. The transition has been taken, so nothing here may refuse it."""
 
 from collections.abc import Sequence
 from dataclasses import replace
@@ -20,8 +20,8 @@ from formlane.processes.models import Process, ProcessStatus
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record
 from formlane.records.writes.batch import Author, RecordBatch
-from formlane.records.writes.creation import Submission, create_record
 from formlane.records.writes.storage import Definitions
+from formlane.records.writes.submission import Submission
 from formlane.workflows.definitions import LinkRule
 from formlane.workflows.models import WorkflowVersion
 
@@ -78,10 +78,13 @@ def omit_invalid_values(batch: RecordBatch, actor: Member, form: FormVersion, va
     return values if valid_values == values else omit_invalid_values(batch, actor, form, valid_values)
 
 
-def create_linked_record(batch: RecordBatch, actor: Member, source: RecordData, rule: LinkRule) -> None:
+def build_linked_submission(
+    batch: RecordBatch, actor: Member, source: RecordData, rule: LinkRule
+) -> tuple[Author, Submission] | None:
+    """Return None if the target takes no new records, or already has one for `source`."""
     form = load_target_form(batch.definitions, rule.process_id)
     if form is None or has_linked_record(batch, source.id, rule.process_id):
-        return
+        return None
     # Forms and permissions can change after Publish.
     refused_copies = find_copy_issues(source.process_id, rule, batch.get_fields(source), form.fields)
     copied_values = {
@@ -91,4 +94,4 @@ def create_linked_record(batch: RecordBatch, actor: Member, source: RecordData, 
     }
     values = omit_invalid_values(batch, actor, form, copied_values)
     submission = Submission(uuid4(), form.process_id, form.id, values, source_record_id=source.id)
-    create_record(batch, Author(build_writer(actor, form, values)), submission)
+    return Author(build_writer(actor, form, values)), submission

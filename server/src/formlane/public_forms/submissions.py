@@ -20,7 +20,8 @@ from formlane.public_forms.presets import select_valid_presets
 from formlane.public_forms.service import load_private_keys
 from formlane.records.writes.batch import Author, open_record_batch
 from formlane.records.writes.conflicts import ChangeConflictError
-from formlane.records.writes.creation import Submission, create_record
+from formlane.records.writes.creation import create_record
+from formlane.records.writes.submission import Submission
 from formlane.workspaces.change_counter import lock_change_counter
 from formlane.workspaces.models import Workspace
 

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from formlane.access.members import build_process_access
 from formlane.access.rules import Member, Scope
 from formlane.core.database import db
 from formlane.processes.models import Process
@@ -15,6 +16,7 @@ from formlane.security.permissions import (
     build_base_grant,
     check_hidden_field_keys,
     convert_to_grant,
+    hide_copied_fields,
     list_process_permissions,
     save_permission,
 )
@@ -90,6 +92,12 @@ def apply_publish_permissions(
         check_hidden_field_keys(process, permissions)
     for grant in permissions:
         save_permission(member, process, grant)
+
+
+def hide_copies_of_hidden_fields(member: Member, process: Process) -> None:
+    """Also covers the roles without access to a link's target, so that a later grant or link reveals no copy."""
+    for permission in list_process_permissions(process.id):
+        hide_copied_fields(member, permission, build_process_access(permission).hidden_field_keys)
 
 
 def get_hidden_role_ids(process: Process) -> dict[str, list[UUID]]:

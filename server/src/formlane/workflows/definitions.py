@@ -110,6 +110,10 @@ class Transition:
     condition: str | None = None
     linked_record: LinkRule | None = None
 
+    @property
+    def copied_keys(self) -> list[str]:
+        return [field_copy.source_key for field_copy in self.linked_record.field_copies] if self.linked_record else []
+
 
 @dataclass(frozen=True)
 class WorkflowOptions:

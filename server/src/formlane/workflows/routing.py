@@ -7,7 +7,7 @@ from typing import Any
 from formlane.expressions.definitions import get_referenced_keys
 from formlane.expressions.evaluation import evaluate_expression
 from formlane.expressions.parser import parse_expression
-from formlane.workflows.definitions import Action, Step, Transition, WorkflowGraph, get_step
+from formlane.workflows.definitions import Action, AssigneeType, Step, Transition, WorkflowGraph, get_step
 
 
 @dataclass(frozen=True)
@@ -26,6 +26,16 @@ class TransitionSelection:
 def get_condition_keys(transitions: Iterable[Transition]) -> set[str]:
     conditions = [transition.condition for transition in transitions if transition.condition]
     return {key for condition in conditions for key in get_referenced_keys(parse_expression(condition))}
+
+
+def get_used_field_keys(workflow: WorkflowGraph) -> set[str]:
+    keys = get_condition_keys(workflow.transitions)
+    keys.update(key for transition in workflow.transitions for key in transition.copied_keys)
+    for step in workflow.steps:
+        keys.update(step_field.key for step_field in step.step_fields)
+        if step.assignee_type == AssigneeType.USER_FIELD and step.assignee_field_key:
+            keys.add(step.assignee_field_key)
+    return keys
 
 
 def select_transition(

@@ -21,7 +21,7 @@ from formlane.lookup_tables.advisories import find_reference_advisories
 from formlane.members.models import Membership, MembershipStatus
 from formlane.processes.models import Process, ProcessStatus
 from formlane.security.definitions import PermissionGrant
-from formlane.security.grants import apply_publish_permissions, get_hidden_role_ids
+from formlane.security.grants import apply_publish_permissions, get_hidden_role_ids, hide_copies_of_hidden_fields
 from formlane.security.models import Role
 from formlane.workflows.definitions import WorkflowDefinition, get_definition
 from formlane.workflows.issues import IssueCode, ValidationIssue, get_blocking_issues
@@ -162,6 +162,8 @@ def publish_draft(member: Member, process: Process, permissions: Sequence[Permis
     draft.published_at = process.edited_at = version.published_at
     process.current_workflow_version_id = version.id
     process.status = ProcessStatus.PUBLISHED
+    if any(transition.copied_keys for transition in version.transitions):
+        hide_copies_of_hidden_fields(member, process)
     db.session.flush()
     publish_workspace_event(process.workspace_id, LiveEvent.WORKSPACE_CHANGED)
     return version

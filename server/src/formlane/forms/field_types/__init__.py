@@ -72,3 +72,9 @@ def get_user_ids(field: FieldDef, value: Any) -> list[UUID]:
 
 def get_record_ids(field: FieldDef, value: Any) -> list[UUID]:
     return [] if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].get_record_ids(value)
+
+
+def get_fixed_default(field: FieldDef) -> Any:
+    """Return None for a default that only a device resolves, and for a user, who may have left the workspace."""
+    is_dynamic = field.default_value == HANDLERS_BY_TYPE[field.type].dynamic_default
+    return None if is_dynamic or get_user_ids(field, field.default_value) else field.default_value

@@ -8,11 +8,11 @@ from formlane.access.rules import Member, can_act_on_record, get_represented_ids
 from formlane.core.errors import ErrorCode, ForbiddenError, ValidationError
 from formlane.forms.definitions import FieldValues
 from formlane.forms.rules.dependencies import add_calculated_keys
-from formlane.linked_records.service import create_linked_record
 from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
 from formlane.records.writes.assignment import advance_record
 from formlane.records.writes.batch import Author, RecordBatch, open_record_batch
 from formlane.records.writes.conflicts import check_seen_values, check_step_entry
+from formlane.records.writes.creation import create_linked_records
 from formlane.records.writes.step_fields import check_required_step_fields, get_writable_step_keys
 from formlane.records.writes.steps import apply_decision
 from formlane.records.writes.values import edit_values, resolve_references
@@ -96,14 +96,6 @@ def follow_transition(batch: RecordBatch, record: RecordData, entry: HistoryEntr
     entry.from_step_entered_at = record.step_entered_at
     apply_decision(record, workflow, selection.transition, selection.read_field_keys)
     return [selection.transition, *advance_record(batch, record, workflow, selection.transition.to_step_id, entry)]
-
-
-def create_linked_records(
-    batch: RecordBatch, member: Member, record: RecordData, transitions: list[Transition]
-) -> None:
-    for transition in transitions:
-        if transition.linked_record:
-            create_linked_record(batch, member, record, transition.linked_record)
 
 
 def act_on_record(batch: RecordBatch, author: Author, record_id: UUID, request: ActionRequest) -> RecordData:

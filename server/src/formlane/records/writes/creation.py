@@ -1,21 +1,21 @@
 """Submits a new record."""
 
-from dataclasses import dataclass
 from datetime import datetime, timedelta
-from uuid import UUID
 
 from formlane.access.guards import build_unavailable_error
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.errors import ErrorCode, ValidationError
 from formlane.forms.definitions import FieldDef, FieldValues
-from formlane.forms.field_types import are_values_equal
+from formlane.forms.field_types import are_values_equal, get_fixed_default
 from formlane.forms.models import FormVersion
+from formlane.linked_records.service import build_linked_submission
 from formlane.processes.models import Process, ProcessStatus
 from formlane.records.definitions import HistoryAction, RecordData
 from formlane.records.writes.assignment import advance_record
 from formlane.records.writes.batch import Author, RecordBatch
 from formlane.records.writes.operations import update_record
+from formlane.records.writes.submission import Submission
 from formlane.records.writes.values import (
     check_values,
     check_values_size,
@@ -23,22 +23,11 @@ from formlane.records.writes.values import (
     get_visible_fields,
     resolve_references,
 )
-from formlane.workflows.definitions import RecordStatus, get_step_only_keys
+from formlane.workflows.definitions import RecordStatus, Transition, get_step_only_keys
 from formlane.workflows.models import WorkflowVersion
-from formlane.workflows.routing import get_condition_keys
+from formlane.workflows.routing import get_used_field_keys
 
 REPLACED_FORM_VERSION_LIFETIME = timedelta(days=30)
-
-
-@dataclass(frozen=True)
-class Submission:
-    record_id: UUID
-    process_id: UUID
-    form_version_id: UUID
-    values: FieldValues
-    # When a device queued the record. None means now.
-    queued_at: datetime | None = None
-    source_record_id: UUID | None = None
 
 
 def get_definitions(
@@ -66,11 +55,10 @@ def check_process_status(process: Process, queued_at: datetime | None) -> None:
 def check_form_version(form_version: FormVersion, workflow_version: WorkflowVersion) -> None:
     if form_version.replaced_at is None:
         return
-    condition_keys = get_condition_keys(workflow_version.transitions)
     is_expired = form_version.replaced_at + REPLACED_FORM_VERSION_LIFETIME < get_current_time()
-    if is_expired or not condition_keys <= {field.key for field in form_version.fields}:
+    if is_expired or not get_used_field_keys(workflow_version) <= {field.key for field in form_version.fields}:
         raise ValidationError(
-            f"form_version_id={form_version.id} has expired or lacks a field that the current workflow reads",
+            f"form_version_id={form_version.id} has expired or lacks a field that the current workflow uses",
             ErrorCode.FORM_VERSION_OUTDATED,
         )
 
@@ -79,6 +67,20 @@ def get_submission_fields(batch: RecordBatch, member: Member, record: RecordData
     """The rule of a linked record may also fill in the fields that the submission form omits."""
     step_only_keys = set() if record.source_record_id else get_step_only_keys(batch.get_workflow(record))
     return [field for field in get_visible_fields(batch, member, record) if field.key not in step_only_keys]
+
+
+def get_hidden_defaults(batch: RecordBatch, member: Member, record: RecordData) -> FieldValues:
+    """The app fills in the defaults of the fields that `member` sees, and a step those of its own fields."""
+    keys = member.get_access(record.process_id).hidden_field_keys - get_step_only_keys(batch.get_workflow(record))
+    return {field.key: get_fixed_default(field) for field in batch.get_fields(record) if field.key in keys}
+
+
+def create_linked_records(
+    batch: RecordBatch, member: Member, source: RecordData, transitions: list[Transition]
+) -> None:
+    for rule in filter(None, (transition.linked_record for transition in transitions)):
+        if linked_submission := build_linked_submission(batch, member, source, rule):
+            create_record(batch, *linked_submission)
 
 
 def repeat_submission(batch: RecordBatch, author: Author, record: RecordData, submission: Submission) -> RecordData:
@@ -124,8 +126,8 @@ def create_record(batch: RecordBatch, author: Author, submission: Submission) ->
         created_at=created_at,
         updated_at=created_at,
     )
-    fields, values = get_submission_fields(batch, author.member, record), submission.values
-    check_values(fields, values)
+    check_values(get_submission_fields(batch, author.member, record), submission.values)
+    values = submission.values | get_hidden_defaults(batch, author.member, record)
     record.values = evaluate_record_form(batch, author.member, record, values).values
     check_values_size(record.values)
     resolve_references(batch, author.member, record, record.values)
@@ -133,7 +135,9 @@ def create_record(batch: RecordBatch, author: Author, submission: Submission) ->
     process.record_counter += 1
     entry = author.build_entry(record, HistoryAction.CREATE)
     entry.at = created_at
-    advance_record(batch, record, workflow_version, workflow_version.start_step_id, entry)
+    transitions = advance_record(batch, record, workflow_version, workflow_version.start_step_id, entry)
     if process.is_lookup_table:
         record.status = RecordStatus.LISTED
-    return batch.add_revision(record, entry)
+    batch.add_revision(record, entry)
+    create_linked_records(batch, author.member, record, transitions)
+    return record

@@ -18,8 +18,9 @@ from formlane.records.writes.actions import (
 from formlane.records.writes.assignment import advance_record, can_assign_user
 from formlane.records.writes.batch import Author, RecordBatch
 from formlane.records.writes.conflicts import check_step_entry
+from formlane.records.writes.creation import create_linked_records
 from formlane.records.writes.steps import leave_step, reset_approvals
-from formlane.workflows.definitions import RecordStatus, TaskAction
+from formlane.workflows.definitions import RecordStatus, TaskAction, Transition
 
 
 def return_to_submitter(
@@ -43,13 +44,13 @@ def return_to_submitter(
 
 def resubmit_record(
     batch: RecordBatch, member: Member, record: RecordData, request: ActionRequest, entry: HistoryEntryData
-) -> None:
+) -> list[Transition]:
     check_step_entry(record, request.from_step_id, request.step_entry_number)
     if not can_resubmit_record(member, record):
         raise build_action_error(member, record, request)
     attribute_action(member, record, entry)
     workflow = batch.get_workflow(record)
-    advance_record(batch, record, workflow, workflow.start_step_id, entry)
+    return advance_record(batch, record, workflow, workflow.start_step_id, entry)
 
 
 def withdraw_record(
@@ -89,7 +90,8 @@ def reassign_task(
     record.assignee_ids = [assignee_id]
 
 
-HANDLER_BY_ACTION: dict[TaskAction, Callable[..., None]] = {
+# A handler returns the transitions of the automatic steps that the record has passed, if any.
+HANDLER_BY_ACTION: dict[TaskAction, Callable[..., list[Transition] | None]] = {
     TaskAction.RETURN_TO_SUBMITTER: return_to_submitter,
     TaskAction.RESUBMIT: resubmit_record,
     TaskAction.WITHDRAW: withdraw_record,
@@ -103,5 +105,7 @@ def take_task_action(batch: RecordBatch, author: Author, record_id: UUID, reques
     if request.values:
         raise build_field_error({"payload.values": [f"Must be empty for action={request.action}."]})
     entry = build_action_entry(author, record, request)
-    HANDLER_BY_ACTION[TaskAction(request.action)](batch, author.member, record, request, entry)
-    return batch.add_revision(record, entry)
+    transitions = HANDLER_BY_ACTION[TaskAction(request.action)](batch, author.member, record, request, entry)
+    batch.add_revision(record, entry)
+    create_linked_records(batch, author.member, record, transitions or [])
+    return record
