@@ -2,10 +2,12 @@
 
 from dataclasses import replace
 from functools import cached_property
+from uuid import uuid4
 
 from formlane.access.rules import Scope
-from formlane.forms.definitions import Calculation, CalculationOperator, FieldDef, FieldType
-from formlane.workflows.definitions import Action, StepField, Transition
+from formlane.expressions.definitions import Operator
+from formlane.forms.definitions import Calculation, CalculationOperator, FieldCheck, FieldDef, FieldType
+from formlane.workflows.definitions import Action, AssigneeType, FieldCopy, LinkRule, Step, StepField, Transition
 from tests.access.request_case import Level
 from tests.support.factory import EXPENSE_FIELDS, EXPENSE_TRANSITIONS, build_expense_steps
 from tests.support.images import upload_attachment
@@ -30,10 +32,11 @@ FIELDS = [
         visibility_condition=HIDDEN_CONDITION,
         calculation=Calculation(CalculationOperator.ADD, ["amount", 1]),
     ),
-]
-TRANSITIONS = [
-    Transition("manager", Action.APPROVE, "director", HIDDEN_CONDITION),
-    *EXPENSE_TRANSITIONS,
+    FieldDef(
+        "advance", "Advance", FieldType.NUMBER, order=6, checks=[FieldCheck(Operator.LESS, "zebra_total", SENTINEL)]
+    ),
+    FieldDef("zebra_user", f"{SENTINEL} user", FieldType.USER, order=7),
+    FieldDef("zebra_rows", f"{SENTINEL} rows", FieldType.TABLE, order=8, section=SENTINEL, columns=EXPENSE_FIELDS),
 ]
 
 
@@ -54,10 +57,24 @@ class Scenario:
         return self.factory.create_role(self.workspace)
 
     @cached_property
+    def lookup_table(self):
+        """Its title field is hidden from the participant."""
+        steps = [Step("listed", "In list", terminal=True)]
+        return self.factory.create_process(self.workspace, FIELDS[:1], steps, [], name="Sites", is_lookup_table=True)
+
+    @cached_property
+    def site_id(self):
+        return submit_record(self.owner, self.lookup_table, **{HIDDEN_KEY: f"{SENTINEL} site"})["id"]
+
+    @cached_property
     def process(self):
         steps = build_expense_steps(self.role, self.role)
         steps[0] = replace(steps[0], step_fields=[StepField(HIDDEN_KEY, required=True)])
-        return self.factory.create_process(self.workspace, FIELDS, steps, TRANSITIONS)
+        steps[1] = replace(steps[1], assignee_type=AssigneeType.USER_FIELD, assignee_field_key="zebra_user")
+        site_field = FieldDef("site", "Site", FieldType.REFERENCE, order=9, lookup_table_id=self.lookup_table.id)
+        rule = LinkRule(self.lookup_table.id, (FieldCopy(HIDDEN_KEY, HIDDEN_KEY),))
+        transitions = [Transition("manager", Action.APPROVE, "director", HIDDEN_CONDITION, rule), *EXPENSE_TRANSITIONS]
+        return self.factory.create_process(self.workspace, [*FIELDS, site_field], steps, transitions)
 
     @cached_property
     def owner(self):
@@ -76,8 +93,10 @@ class Scenario:
     @cached_property
     def participant(self):
         rights = {"create": True, "read": Scope.ALL, "edit": Scope.ALL, "act": True}
+        self.factory.create_permission(self.role, self.lookup_table, read=Scope.ALL, hidden_field_keys=[HIDDEN_KEY])
+        hidden_keys = [HIDDEN_KEY, "zebra_user", "zebra_rows"]
         self.factory.create_permission(
-            self.role, self.process, hidden_field_keys=[HIDDEN_KEY], derived_hidden_keys=["zebra_total"], **rights
+            self.role, self.process, hidden_field_keys=hidden_keys, derived_hidden_keys=["zebra_total"], **rights
         )
         return self.factory.create_member(self.workspace, self.role)
 
@@ -93,6 +112,7 @@ class Scenario:
     def record(self):
         """A record that waits for the participant. Revision 2 changed its hidden field."""
         values = {"title": "Flights", "amount": 800, "receipt": [self.attachment_id], HIDDEN_KEY: f"{SENTINEL} 1"}
+        values |= {"site": self.site_id, "zebra_rows": [{"id": str(uuid4()), "values": {"title": SENTINEL}}]}
         record = submit_record(self.owner, self.process, traveller=str(self.participant.user.id), **values)
         return update_record(self.owner, record, amount=900, **{HIDDEN_KEY: f"{SENTINEL} 2"})
 

@@ -1,10 +1,33 @@
 """A hidden field holds a sentinel, which no response to the participant may contain."""
 
+from io import BytesIO
+from zipfile import ZipFile, is_zipfile
+
 import pytest
 
 from tests.access.request_case import load_cases
 from tests.access.scenario import HIDDEN_KEY, SENTINEL
-from tests.support.records import build_update_change, get_record, post_query, search_workspace, send_change
+from tests.support.records import (
+    act_on_record,
+    build_update_change,
+    get_record,
+    post_query,
+    search_workspace,
+    send_change,
+)
+
+# The operations whose response has the hidden field for a caller who may see it.
+REVEALING_OPERATION_IDS = {
+    "exportRecords",
+    "getDashboard",
+    "getForm",
+    "getRecord",
+    "getRecordFeed",
+    "getWorkspaceSnapshot",
+    "previewWidget",
+    "queryRecords",
+    "searchWorkspace",
+}
 
 
 @pytest.fixture(autouse=True)
@@ -12,8 +35,16 @@ def record(scenario):
     return scenario.record
 
 
+def read_content(response):
+    """A workbook is compressed."""
+    if not is_zipfile(BytesIO(response.data)):
+        return response.data
+    with ZipFile(BytesIO(response.data)) as archive:
+        return b"".join(map(archive.read, archive.namelist()))
+
+
 def contains_sentinel(response):
-    return SENTINEL.encode() in (response.data + str(response.headers).encode()).upper()
+    return SENTINEL.encode() in (read_content(response) + str(response.headers).encode()).upper()
 
 
 @pytest.mark.parametrize("case", load_cases(), ids=str)
@@ -23,12 +54,29 @@ def test_response_does_not_contain_the_sentinel(scenario, case):
     assert not contains_sentinel(response), response.text
 
 
-def test_admin_receives_the_sentinel(scenario, record):
-    assert contains_sentinel(scenario.process_admin.client.get(f"/api/records/{record['id']}"))
+@pytest.mark.parametrize(
+    "case", [case for case in load_cases() if case.operation_id in REVEALING_OPERATION_IDS], ids=str
+)
+def test_same_request_gives_the_owner_the_sentinel(scenario, case):
+    assert contains_sentinel(scenario.owner.client.open(**case.build_request(scenario)))
+
+
+def test_linked_record_has_its_copy_of_the_sentinel_only_for_the_owner(scenario, record):
+    act_on_record(scenario.participant, record)
+
+    responses = [
+        post_query(caller, filter={"relatedRecordId": record["id"]})
+        for caller in (scenario.owner, scenario.participant)
+    ]
+
+    assert [(len(response.json["records"]), contains_sentinel(response)) for response in responses] == [
+        (1, True),
+        (1, False),
+    ]
 
 
 def test_search_does_not_match_a_hidden_value(scenario):
-    assert len(search_workspace(scenario.owner, "zebr")["records"]) == 1
+    assert len(search_workspace(scenario.owner, "zebr")["records"]) == 2
     assert search_workspace(scenario.participant, "zebr")["records"] == []
 
 

@@ -7,6 +7,7 @@ def build_body(scenario):
 
 CASES = [
     RequestCase("exportRecords", Level.MEMBER, body=build_body),
+    RequestCase("exportRecords", Level.MEMBER, body=lambda scenario: build_body(scenario) | {"format": "xlsx"}),
     RequestCase(
         "exportRecords",
         Level.PARTICIPANT,

@@ -7,10 +7,10 @@ from tests.support.records import submit_record
 
 
 def notify_participant(scenario):
-    """Return a notification whose template reads the hidden field, directly and as the title."""
+    """Return a notification whose template reads the hidden field, directly, as the title and through a reference."""
     participant = scenario.participant
-    save_rule(scenario.owner, scenario.process, template=f"{{{HIDDEN_KEY}}} {{record.title}}")
-    submit_record(scenario.owner, scenario.process, **{HIDDEN_KEY: SENTINEL})
+    save_rule(scenario.owner, scenario.process, template=f"{{{HIDDEN_KEY}}} {{record.title}} {{site}}")
+    submit_record(scenario.owner, scenario.process, site=scenario.site_id, **{HIDDEN_KEY: SENTINEL})
     (notification,) = get_inbox(participant)["notifications"]
     return notification
 
