@@ -24,7 +24,12 @@ function createServer(snapshot = factories.buildSnapshot()) {
   server.addRoute<SavePermission>('PUT', '/api/permissions', ({ body }) => (permission = { ...permission, ...body }));
   server.addRoute('GET', '/api/invites', () => []);
   server.addRoute('GET', '/api/members', () =>
-    snapshot.members.map((member) => ({ ...member, id: member.userId, email: 'member@example.com' })),
+    snapshot.members.map((member) => ({
+      ...member,
+      id: member.userId,
+      workspaceId: snapshot.workspace.id,
+      email: 'member@example.com',
+    })),
   );
   return server;
 }

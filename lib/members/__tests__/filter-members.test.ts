@@ -1,9 +1,14 @@
 import { filterMembers } from '@/lib/members/filter-members';
-import { BUILDER_ROLE_ID, buildId, buildMember, buildSnapshot } from '@/tests/factories';
+import { BUILDER_ROLE_ID, buildId, buildMember, buildSnapshot, WORKSPACE_ID } from '@/tests/factories';
 
 const MEMBERS = [
-  { ...buildMember({ displayName: 'José Álvarez' }), id: buildId(20), email: 'ja@example.com' },
-  { ...buildMember({ roleId: BUILDER_ROLE_ID }), id: buildId(21), email: 'tom@example.com' },
+  {
+    ...buildMember({ displayName: 'José Álvarez' }),
+    id: buildId(20),
+    workspaceId: WORKSPACE_ID,
+    email: 'ja@example.com',
+  },
+  { ...buildMember({ roleId: BUILDER_ROLE_ID }), id: buildId(21), workspaceId: WORKSPACE_ID, email: 'tom@example.com' },
 ];
 
 it.each([

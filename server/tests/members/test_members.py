@@ -35,6 +35,12 @@ def test_admin_lists_active_members_with_their_addresses(workspace, owner, admin
     assert {row["email"] for row in members} == {owner.user.email, admin.user.email}
 
 
+def test_membership_has_its_workspace_and_status(workspace, owner):
+    (membership,) = owner.client.get(f"/api/members?workspaceId={workspace.id}").json
+
+    assert (membership["workspaceId"], membership["status"]) == (str(workspace.id), "active")
+
+
 def test_admin_changes_the_role_of_a_member(factory, workspace, admin, member):
     role = factory.create_role(workspace)
 

@@ -34,8 +34,10 @@ class MembershipSchema(ResponseSchema):
     """An active member as workspace admins see them, with the email address."""
 
     id = fields.UUID()
+    workspace_id = fields.UUID()
     user_id = fields.UUID()
     role_id = fields.UUID()
+    status = fields.Enum(MembershipStatus, by_value=fields.String)
     display_name = fields.String()
     avatar_url = fields.String(allow_none=True)
     email = fields.String()

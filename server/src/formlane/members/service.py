@@ -23,7 +23,7 @@ MembershipRow = Row[*tuple[Any, ...]]
 
 def list_memberships(workspace_id: UUID) -> Sequence[MembershipRow]:
     statement = (
-        select(Membership.id, Membership.user_id, Membership.role_id, User.display_name, User.avatar_url, User.email)
+        select(*Membership.__table__.columns, User.display_name, User.avatar_url, User.email)
         .join(User, User.id == Membership.user_id)
         .where(Membership.workspace_id == workspace_id, Membership.status == MembershipStatus.ACTIVE)
         .order_by(User.display_name, User.id)
