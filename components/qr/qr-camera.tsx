@@ -73,7 +73,7 @@ export function QrCamera({
 
   return (
     <View className={hasFallback ? 'flex-1 bg-background' : 'flex-1 bg-black'}>
-      {isActive && !hasFallback && <StatusBar style="light" />}
+      {isActive && <StatusBar style={hasFallback ? 'auto' : 'light'} />}
       {isCameraReady && isActive && (
         <>
           <CameraView
