@@ -5,10 +5,11 @@ import { z } from 'zod';
 import { localImages } from '@/lib/attachments/device-images';
 import { convertPhoto, takePendingPhoto } from '@/lib/platform/photos';
 import { storage } from '@/lib/platform/storage';
-import { draftSchema } from '@/lib/sync/drafts';
+import { draftSchema, type Draft } from '@/lib/sync/drafts';
 import { defineStorageFormat } from '@/lib/sync/storage-format';
 import { getCameraRequestKey } from '@/lib/sync/storage-keys';
-import { saveDraft } from '@/stores/draft-store';
+import { loadDraft, saveDraft } from '@/stores/draft-store';
+import { showErrorToast } from '@/stores/toast-store';
 import { useWorkspaceStore } from '@/stores/workspace-store';
 
 const requestSchema = z.object({
@@ -50,4 +51,10 @@ export async function recoverCameraPhoto(): Promise<string | undefined> {
   await localImages.writeBase64(request.attachmentId, await convertPhoto(photo));
   await saveDraft(request.draftId, request.draft);
   return request.href;
+}
+
+/** Android restarts an app that a link had opened at that link, so a form can be the first screen. */
+export async function loadRecoveredDraft(draftId: string): Promise<Draft | null> {
+  await recoverCameraPhoto().catch(showErrorToast);
+  return loadDraft(draftId);
 }

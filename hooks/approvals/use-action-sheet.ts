@@ -10,7 +10,7 @@ import { describeActionOutcome } from '@/lib/records/presentation/action-outcome
 import { startEdit } from '@/lib/records/start-edit';
 import type { ValueEdit } from '@/lib/sync/queue/entry-content';
 import type { RecordAction } from '@/lib/workflows/actions';
-import { loadDraft } from '@/stores/draft-store';
+import { loadRecoveredDraft } from '@/stores/camera-request-store';
 import { showToast } from '@/stores/toast-store';
 
 export type ActionRequest = {
@@ -39,7 +39,7 @@ export function useActionSheet(record: LocalRecord) {
       return showToast({ tone: 'danger', message: getErrorCodeMessage('no_matching_transition') });
     }
     const draftId = `${record.id}:${record.stepEntryNumber}`;
-    const draft = fieldKeys.length > 0 ? await loadDraft(draftId).catch(() => null) : null;
+    const draft = fieldKeys.length > 0 ? await loadRecoveredDraft(draftId).catch(() => null) : null;
     setRequest({
       id: createId(),
       action,

@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/feedback/banner';
 import { SelectField } from '@/components/ui/inputs/select-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import type { ActionRequest, ActionSheetState } from '@/hooks/approvals/use-action-sheet';
+import { CameraRecoveryContext, useCameraRecovery } from '@/hooks/attachments/use-camera-recovery';
 import { useFieldForm } from '@/hooks/fields/use-field-form';
 import { useRecordCommand } from '@/hooks/records/use-record-command';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
@@ -38,15 +39,18 @@ export function ActionSheet({ request, state }: { request: ActionRequest; state:
   const [values, setValues] = useState(() => pick(edit.values, fieldKeys));
   const [isSubmitted, setIsSubmitted] = useState(false);
 
+  const draftBase = { recordId: record.id, formVersionId: record.formVersionId, baseValues };
   const form = useFieldForm({
     fields,
     initialValues: edit.values,
     onValuesChange(newValues) {
       setValues(newValues);
-      const draft = { recordId: record.id, formVersionId: record.formVersionId, values: newValues, baseValues };
-      saveDraft(draftId, draft).catch(() => showToast({ tone: 'danger', message: t('notStored') }));
+      saveDraft(draftId, { ...draftBase, values: newValues }).catch(() =>
+        showToast({ tone: 'danger', message: t('notStored') }),
+      );
     },
   });
+  const prepareRecovery = useCameraRecovery(draftId, () => ({ ...draftBase, values: form.getValues() }));
   const command = useRecordCommand(async () => {
     const stepEdit = fields.length > 0 ? { values: form.getValues(), baseValues } : undefined;
     await actOnRecord(record, action, state.comment, { assigneeId, edit: stepEdit });
@@ -93,7 +97,11 @@ export function ActionSheet({ request, state }: { request: ActionRequest; state:
           onChange={setAssigneeId}
         />
       )}
-      {fields.length > 0 && <FieldForm form={form} fields={fields} />}
+      {fields.length > 0 && (
+        <CameraRecoveryContext value={prepareRecovery}>
+          <FieldForm form={form} fields={fields} />
+        </CameraRecoveryContext>
+      )}
       <CommentField
         label={t(isCommentRequired ? 'comments.label' : 'comments.optionalLabel')}
         isRequired={isCommentRequired}
