@@ -1,9 +1,10 @@
-import { chunk, delay, escape } from 'es-toolkit';
+import { chunk, delay } from 'es-toolkit';
 
 import type { ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 import { countLabelsPerPage, LABEL_LAYOUTS } from '@/lib/labels/label-layouts';
 import { listSummaryTexts } from '@/lib/lookup-tables/entries';
 import type { PaperSize } from '@/lib/platform/files/paper-size';
+import { buildDocument, html, Markup } from '@/lib/printing/html';
 import { formatQrLink } from '@/lib/qr/links';
 import { buildQrSvg } from '@/lib/qr/qr-svg';
 import { getRecordTitle } from '@/lib/records/record-title';
@@ -46,37 +47,32 @@ function buildStylesheet(paperSize: PaperSize): string {
   `;
 }
 
-async function renderLabel({ link, title, summary, recordNumber }: Label): Promise<string> {
-  return `<article>${await buildQrSvg(link)}<div>
-    <p class="title" dir="auto">${escape(title)}</p>
-    <p dir="auto">${escape(summary)}</p>
-    <p class="number">${escape(recordNumber)}</p>
-  </div></article>`;
+async function renderLabel({ link, title, summary, recordNumber }: Label): Promise<Markup> {
+  return html`<article>
+    ${new Markup(await buildQrSvg(link))}
+    <div>
+      <p class="title" dir="auto">${title}</p>
+      <p dir="auto">${summary}</p>
+      <p class="number">${recordNumber}</p>
+    </div>
+  </article>`;
 }
 
 type LabelDocumentOptions = { title: string; paperSize: PaperSize; onProgress: (fraction: number) => void };
 
-/** Returns an HTML document with one section for each page. Every text is escaped, because users write them. */
+/** Returns an HTML document with one section for each page. */
 export async function buildLabelDocument(
   labels: Label[],
   { title, paperSize, onProgress }: LabelDocumentOptions,
 ): Promise<string> {
   const pages = chunk(labels, countLabelsPerPage(LABEL_LAYOUTS[paperSize]));
-  const sections = [];
+  const sections: Markup[] = [];
   for (const pageLabels of pages) {
     const articles = await Promise.all(pageLabels.map(renderLabel));
-    sections.push(`<section><div class="grid">${articles.join('')}</div></section>`);
+    sections.push(html`<section><div class="grid">${articles}</div></section>`);
     onProgress(sections.length / pages.length);
     // Encoding blocks the JavaScript thread, so it yields after each page.
     await delay(0);
   }
-  return `<!doctype html>
-<html>
-  <head>
-    <meta charset="utf-8">
-    <title>${escape(title)}</title>
-    <style>${buildStylesheet(paperSize)}</style>
-  </head>
-  <body>${sections.join('')}</body>
-</html>`;
+  return buildDocument(title, buildStylesheet(paperSize), html`${sections}`);
 }

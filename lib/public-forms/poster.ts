@@ -1,7 +1,7 @@
 import { COLORS } from '@/constants/theme';
 import type { PublicLink } from '@/lib/api/generated';
-import { buildDocument, html, Markup } from '@/lib/exports/html';
 import { i18n } from '@/lib/i18n/i18n';
+import { buildDocument, html, Markup } from '@/lib/printing/html';
 import { buildQrSvg } from '@/lib/qr/qr-svg';
 
 const { foreground, muted, brand, accent, primary, white, 'accent-tint': accentTint } = COLORS.light;

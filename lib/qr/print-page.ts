@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit';
+import { buildDocument, html } from '@/lib/printing/html';
 
 type PrintPage = { overline: string; title: string; instruction: string; imageBase64: string };
 
@@ -11,20 +11,11 @@ const STYLESHEET = `
   img { width: 105mm; margin-bottom: 8mm; border: 0.4mm solid; border-radius: 6mm; }
 `;
 
-/** Returns a one-page HTML document. Every text is escaped, because users write them. */
+/** Returns a one-page HTML document. */
 export function buildPrintPage({ overline, title, instruction, imageBase64 }: PrintPage): string {
-  return `<!doctype html>
-<html>
-  <head>
-    <meta charset="utf-8">
-    <title>${escape(title)}</title>
-    <style>${STYLESHEET}</style>
-  </head>
-  <body>
-    <p dir="auto">${escape(overline)}</p>
-    <h1 dir="auto">${escape(title)}</h1>
-    <img alt="" src="data:image/png;base64,${imageBase64}">
-    <p>${escape(instruction)}</p>
-  </body>
-</html>`;
+  const body = html`<p dir="auto">${overline}</p>
+    <h1 dir="auto">${title}</h1>
+    <img alt="" src="data:image/png;base64,${imageBase64}" />
+    <p>${instruction}</p>`;
+  return buildDocument(title, STYLESHEET, body);
 }
