@@ -16,7 +16,7 @@ import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorMessage } from '@/lib/api/errors';
 import { deleteDelegationPeriod, saveDelegationPeriod } from '@/lib/api/generated';
 import { delegationFormSchema, getDelegationFormValues, listUncoveredProcesses } from '@/lib/approvals/delegation-form';
-import { parseCalendarDate, serializeCalendarDate } from '@/lib/formatting/calendar-dates';
+import { getCurrentCalendarDate, parseCalendarDate } from '@/lib/formatting/calendar-dates';
 import { findMember } from '@/lib/snapshots/lookups';
 import { getMemberName } from '@/lib/snapshots/names';
 import { showToast } from '@/stores/toast-store';
@@ -59,7 +59,7 @@ function DelegationForm({ userId, onClose }: DelegationFormProps) {
           <DateRow
             label={t('delegation.lastDay')}
             value={lastDay.field.value}
-            minimumDate={serializeCalendarDate(new Date())}
+            minimumDate={getCurrentCalendarDate()}
             onChange={lastDay.field.onChange}
           />
         </ListGroup>

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -6,6 +5,7 @@ import { FormSubmit } from '@/components/ui/inputs/form-submit';
 import { FormTextField } from '@/components/ui/inputs/form-text-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useRequestForm } from '@/hooks/ui/use-request-form';
+import { refreshWorkspaceList } from '@/hooks/workspaces/use-workspace-list';
 import { acceptInvite } from '@/lib/api/generated';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { showToast } from '@/stores/toast-store';
@@ -16,14 +16,13 @@ type AcceptInviteSheetProps = { isOpen: boolean; onClose: () => void; onAccepted
 
 function AcceptInviteForm({ onClose, onAccepted }: Omit<AcceptInviteSheetProps, 'isOpen'>) {
   const { t } = useTranslation('security');
-  const queryClient = useQueryClient();
   const form = useRequestForm({
     schema: acceptInviteSchema,
     defaultValues: { inviteCode: '' },
     fieldNameByErrorCode: { already_member: 'inviteCode', invite_expired: 'inviteCode', invite_invalid: 'inviteCode' },
     sendRequest: async (body) => {
       const { data: workspace } = await acceptInvite({ body });
-      await queryClient.invalidateQueries({ queryKey: ['workspaces'] });
+      await refreshWorkspaceList();
       triggerHaptic('success');
       showToast({ message: t('invites.accepted', { workspace: workspace.name }) });
       onClose();

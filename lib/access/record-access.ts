@@ -2,7 +2,7 @@
 import { getProcessAccess } from '@/lib/access/process-access';
 import type { ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 import { addInputKeys } from '@/lib/fields/rules/dependencies';
-import { getStepOnlyKeys } from '@/lib/snapshots/lookups';
+import { findFormVersion, getStepOnlyKeys } from '@/lib/snapshots/lookups';
 
 /** The properties of a record that access depends on. */
 type RecordState = Pick<
@@ -105,7 +105,7 @@ export function canEditRecord(snapshot: WorkspaceSnapshot, record: RecordState):
 
 /** Hidden fields need no check, because the snapshot's forms do not have them. */
 export function getEditableFieldKeys(snapshot: WorkspaceSnapshot, record: RecordState): string[] {
-  const formVersion = snapshot.formVersions.find(({ id }) => id === record.formVersionId);
+  const formVersion = findFormVersion(snapshot, record.formVersionId);
   if (!formVersion || !canEditRecord(snapshot, record)) return [];
   const fieldKeys = formVersion.fields.map((field) => field.key);
   if (getProcessAccess(snapshot, record.processId).admin) return fieldKeys;

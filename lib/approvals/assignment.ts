@@ -4,12 +4,12 @@ import { uniq } from 'es-toolkit';
 import { getProcessAccess } from '@/lib/access/process-access';
 import { isExcludedSubmitter, listMatchingAssignees } from '@/lib/access/record-access';
 import type { MemberProfile, ProcessRecord, Step, WorkspaceSnapshot } from '@/lib/api/generated';
-import { serializeCalendarDate } from '@/lib/formatting/calendar-dates';
+import { getCurrentCalendarDate } from '@/lib/formatting/calendar-dates';
 import { findMember } from '@/lib/snapshots/lookups';
 
 export function findCurrentDelegateId(member: MemberProfile | undefined): string | undefined {
   const period = member?.delegationPeriod;
-  const today = serializeCalendarDate(new Date());
+  const today = getCurrentCalendarDate();
   return period && period.firstDay <= today && today <= period.lastDay ? period.delegateId : undefined;
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { MemberProfile, Process, WorkspaceSnapshot } from '@/lib/api/generated';
 import { canActInProcess } from '@/lib/approvals/assignment';
-import { serializeCalendarDate } from '@/lib/formatting/calendar-dates';
+import { getCurrentCalendarDate } from '@/lib/formatting/calendar-dates';
 import { i18n } from '@/lib/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'approvals', 'delegation.errors');
@@ -13,13 +13,13 @@ export const delegationFormSchema = z
     firstDay: z.string(),
     lastDay: z.string().min(1, { error: () => t('lastDay') }),
   })
-  .refine(({ firstDay, lastDay }) => firstDay <= lastDay && serializeCalendarDate(new Date()) <= lastDay, {
+  .refine(({ firstDay, lastDay }) => firstDay <= lastDay && getCurrentCalendarDate() <= lastDay, {
     path: ['lastDay'],
     error: () => t('order'),
   });
 
 export function getDelegationFormValues(period: MemberProfile['delegationPeriod'] | undefined) {
-  return period ?? { delegateId: '', firstDay: serializeCalendarDate(new Date()), lastDay: '' };
+  return period ?? { delegateId: '', firstDay: getCurrentCalendarDate(), lastDay: '' };
 }
 
 /** Lists the processes in which `userId` may act and `delegateId` may not. */

@@ -5,9 +5,7 @@ import { findFilterPreset, type WidgetDraft } from '@/lib/dashboard/widget-draft
 import { formatFieldValue } from '@/lib/fields/values';
 import type { Formatter } from '@/lib/formatting/formatter';
 import { i18n } from '@/lib/i18n/i18n';
-import { findProcess } from '@/lib/snapshots/lookups';
-
-type OptionalId = string | null | undefined;
+import { findProcess, type OptionalId } from '@/lib/snapshots/lookups';
 
 /** Returns the name in the latest workflow version that has the step. */
 function findStepName(snapshot: WorkspaceSnapshot, processId: OptionalId, stepId: unknown): string | undefined {

@@ -17,6 +17,10 @@ export function serializeCalendarDate(date: Date): string {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
+export function getCurrentCalendarDate(): string {
+  return serializeCalendarDate(new Date());
+}
+
 /** Limits `calendarDate` to the optional bounds. `YYYY-MM-DD` strings sort chronologically. */
 export function clampCalendarDate(calendarDate: string, minimumDate?: string, maximumDate?: string): string {
   if (minimumDate && calendarDate < minimumDate) return minimumDate;

@@ -1,7 +1,6 @@
-import { format } from 'date-fns/format';
-
 import type { FieldDef, NotificationRule, ProcessRecord, Step, WorkspaceSnapshot } from '@/lib/api/generated';
 import { formatFieldValue } from '@/lib/fields/values';
+import { getCurrentCalendarDate } from '@/lib/formatting/calendar-dates';
 import type { Formatter } from '@/lib/formatting/formatter';
 import { i18n } from '@/lib/i18n/i18n';
 import { getRecordTitle } from '@/lib/records/record-title';
@@ -23,7 +22,7 @@ function getExampleValue(field: FieldDef, userId: string): unknown {
     text: field.label,
     qrValue: 'B-14',
     number: 120,
-    date: format(new Date(), 'yyyy-MM-dd'),
+    date: getCurrentCalendarDate(),
     choice: field.multiple ? field.options?.slice(0, 1) : field.options?.[0],
     checkbox: true,
     user: userId,

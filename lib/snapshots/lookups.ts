@@ -9,7 +9,7 @@ import type {
   WorkspaceSnapshot,
 } from '@/lib/api/generated';
 
-type OptionalId = string | null | undefined;
+export type OptionalId = string | null | undefined;
 
 export function findProcess(snapshot: WorkspaceSnapshot, processId: OptionalId): Process | undefined {
   return snapshot.processes.find((process) => process.id === processId);

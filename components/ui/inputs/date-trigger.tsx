@@ -9,7 +9,12 @@ import { Pressable } from '@/components/ui/pressable';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useResolvedTheme, useThemeColors } from '@/hooks/ui/use-theme-colors';
-import { clampCalendarDate, parseCalendarDate, serializeCalendarDate } from '@/lib/formatting/calendar-dates';
+import {
+  clampCalendarDate,
+  getCurrentCalendarDate,
+  parseCalendarDate,
+  serializeCalendarDate,
+} from '@/lib/formatting/calendar-dates';
 
 /** Opens the platform's calendar when `children` is pressed: a dialog on Android, and a sheet on iOS. */
 export function DateTrigger({
@@ -39,7 +44,7 @@ export function DateTrigger({
 
   function openCalendar() {
     const initialDate = parseCalendarDate(
-      clampCalendarDate(value || serializeCalendarDate(new Date()), minimumDate, maximumDate),
+      clampCalendarDate(value || getCurrentCalendarDate(), minimumDate, maximumDate),
     );
     if (Platform.OS === 'android') {
       Keyboard.dismiss();

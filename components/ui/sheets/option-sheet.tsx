@@ -1,4 +1,4 @@
-import { deburr, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/lists/list-row';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { Text } from '@/components/ui/text';
 import { triggerHaptic } from '@/lib/platform/haptics';
+import { normalizeText } from '@/lib/search/normalize-text';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 8;
 const MAX_RENDERED_OPTION_COUNT = 60;
@@ -30,10 +31,6 @@ type OptionListProps<Value extends string> = {
   isMultiple: boolean;
   isSearchable: boolean;
 };
-
-function normalizeText(text: string): string {
-  return deburr(text).toLowerCase().trim();
-}
 
 function OptionList<Value extends string>({
   options,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { FieldHandler } from '@/lib/fields/field-handler';
 import { reportIssue } from '@/lib/fields/value-issues';
-import { isCalendarDate, serializeCalendarDate } from '@/lib/formatting/calendar-dates';
+import { getCurrentCalendarDate, isCalendarDate } from '@/lib/formatting/calendar-dates';
 import { i18n } from '@/lib/i18n/i18n';
 
 export const TODAY_DEFAULT = 'today';
@@ -10,7 +10,6 @@ export const TODAY_DEFAULT = 'today';
 export const dateHandler: FieldHandler<string> = {
   createSchema: () => z.string(reportIssue('invalidDate')).refine(isCalendarDate, reportIssue('invalidDate')),
   formatValue: (_field, value, { formatter }) => formatter.formatCalendarDate(value),
-  resolveDefault: ({ defaultValue }) =>
-    defaultValue === TODAY_DEFAULT ? serializeCalendarDate(new Date()) : defaultValue,
+  resolveDefault: ({ defaultValue }) => (defaultValue === TODAY_DEFAULT ? getCurrentCalendarDate() : defaultValue),
   summarizeProperties: ({ defaultValue }) => (defaultValue === TODAY_DEFAULT ? [i18n.t('fields:summary.today')] : []),
 };
