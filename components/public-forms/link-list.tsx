@@ -6,9 +6,7 @@ import { EmptyState } from '@/components/ui/feedback/empty-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
-import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
-import { useFormatter } from '@/hooks/ui/use-formatter';
-import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { useFormatContext } from '@/hooks/fields/use-format-context';
 import type { FieldDef, PublicAccess, PublicLink } from '@/lib/api/generated';
 import { formatFieldValue, isBlank } from '@/lib/fields/values';
 
@@ -19,11 +17,10 @@ const joinLabels = (fields: FieldDef[]) => fields.map(({ label }) => label).join
 /** The links of a process, and which of its fields they show. */
 export function LinkList({ access: { links, privateFieldKeys }, fields, onOpenLink }: LinkListProps) {
   const { t } = useTranslation('publicForms');
-  const titlesByRecordId = useReferenceTitles(
+  const context = useFormatContext(
     fields,
     links.map(({ presetValues }) => presetValues),
   );
-  const context = { snapshot: useSnapshot(), formatter: useFormatter(), titlesByRecordId };
   const [privateFields, publicFields] = partition(fields, ({ key }) => privateFieldKeys.includes(key));
 
   function describeLink({ presetValues, createdAt }: PublicLink): string {

@@ -7,10 +7,8 @@ import { SelectField } from '@/components/ui/inputs/select-field';
 import { TextField } from '@/components/ui/inputs/text-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useFieldForm } from '@/hooks/fields/use-field-form';
-import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
+import { useFormatContext } from '@/hooks/fields/use-format-context';
 import { useLinkCreation } from '@/hooks/public-forms/use-public-links';
-import { useFormatter } from '@/hooks/ui/use-formatter';
-import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { FieldDef, PublicLink } from '@/lib/api/generated';
 import { formatFieldValue, type FieldValues } from '@/lib/fields/values';
@@ -31,8 +29,7 @@ function LinkInputs({ processId, fields, onCreated }: NewLinkFormProps) {
   const form = useFieldForm({ fields, initialValues: {}, onValuesChange: setValues });
   const { mutate, isPending, error } = useLinkCreation(processId, linkId);
 
-  const titlesByRecordId = useReferenceTitles(fields, [values]);
-  const context = { snapshot: useSnapshot(), formatter: useFormatter(), titlesByRecordId };
+  const context = useFormatContext(fields, [values]);
   const valueText = fields.map((field) => formatFieldValue(field, values[field.key], context)).join('');
   const label = typedLabel ?? [...valueText].slice(0, MAX_LABEL_LENGTH).join('');
 

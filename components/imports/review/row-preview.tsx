@@ -6,10 +6,8 @@ import { RejectedRowCard } from '@/components/imports/rejected-row-card';
 import { Card } from '@/components/ui/card';
 import { SectionCaption } from '@/components/ui/section-caption';
 import { Text } from '@/components/ui/text';
+import { useFormatContext } from '@/hooks/fields/use-format-context';
 import { useCountOptions } from '@/hooks/imports/use-count-options';
-import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
-import { useFormatter } from '@/hooks/ui/use-formatter';
-import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { ImportPreview } from '@/lib/api/generated';
 import { formatFieldValue } from '@/lib/fields/values';
 
@@ -21,11 +19,10 @@ function SampleTable({ preview: { columns, sampleRows } }: { preview: ImportPrev
   const { t } = useTranslation('imports');
   const { fontScale } = useWindowDimensions();
   const fields = compact(columns.map(({ field }) => field));
-  const titlesByRecordId = useReferenceTitles(
+  const context = useFormatContext(
     fields,
     sampleRows.map(({ values }) => values),
   );
-  const context = { snapshot: useSnapshot(), formatter: useFormatter(), titlesByRecordId };
 
   const tableColumns = fields.map((field) => {
     const texts = sampleRows.map(({ values }) => formatFieldValue(field, values[field.key], context) || '–');

@@ -1,9 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
-import { useFormatter } from '@/hooks/ui/use-formatter';
-import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { useFormatContext } from '@/hooks/fields/use-format-context';
 import type { FieldDef, ValueChange } from '@/lib/api/generated';
 import { omitEqualRows } from '@/lib/fields/table-rows';
 import { formatFieldValue } from '@/lib/fields/values';
@@ -11,8 +9,7 @@ import { formatFieldValue } from '@/lib/fields/values';
 /** The old and the new value of each field that an edit changed, in the order of the form. */
 export function ValueChanges({ fields, changes }: { fields: FieldDef[]; changes: ValueChange[] }) {
   const valueSets = changes.flatMap(({ key, oldValue, newValue }) => [{ [key]: oldValue }, { [key]: newValue }]);
-  const titlesByRecordId = useReferenceTitles(fields, valueSets);
-  const context = { snapshot: useSnapshot(), formatter: useFormatter(), titlesByRecordId };
+  const context = useFormatContext(fields, valueSets);
 
   return fields.map((field) => {
     const change = changes.find(({ key }) => key === field.key);
