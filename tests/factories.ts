@@ -28,7 +28,7 @@ export const PARTICIPANT_ROLE_ID = buildId(5);
 export const VIEWER_ROLE_ID = buildId(6);
 export const PROCESS_ID = buildId(7);
 export const FORM_VERSION_ID = buildId(8);
-export const WORKFLOW_VERSION_ID = buildId(9);
+const WORKFLOW_VERSION_ID = buildId(9);
 export const TIMESTAMP = '2027-01-06T09:12:00Z';
 
 const ADMIN_ACCESS: ProcessAccess = { create: true, read: 'all', edit: 'all', act: true, admin: true };

@@ -19,7 +19,7 @@ const SYNC_STATUS_STYLES = {
   failed: { tone: 'danger', icon: 'error' },
 } as const;
 
-export function StepBadge({ record, label }: { record: LocalRecord; label?: string }) {
+function StepBadge({ record, label }: { record: LocalRecord; label?: string }) {
   const { t } = useTranslation('records');
   const step = findStep(useSnapshot(), record.workflowVersionId, record.currentStepId);
 

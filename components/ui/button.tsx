@@ -20,7 +20,7 @@ const SIZE_CLASS_NAMES = {
   pill: 'min-h-10 rounded-full',
 };
 
-export type ButtonVariant = keyof typeof VARIANTS;
+type ButtonVariant = keyof typeof VARIANTS;
 
 export type ButtonProps = Omit<PressableProps, 'children' | 'disabled' | 'onPress'> & {
   label: string;

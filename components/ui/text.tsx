@@ -29,7 +29,7 @@ const TONE_CLASS_NAMES = {
 };
 
 export type TextVariant = keyof typeof VARIANT_CLASS_NAMES;
-export type TextTone = keyof typeof TONE_CLASS_NAMES;
+type TextTone = keyof typeof TONE_CLASS_NAMES;
 export type TextProps = NativeTextProps & { variant?: TextVariant; tone?: TextTone };
 
 /** These scale less with the system text size, so that a long word still fits on one line. */

@@ -7,7 +7,7 @@ import type { MemberProfile, ProcessRecord, Step, WorkspaceSnapshot } from '@/li
 import { getCurrentCalendarDate } from '@/lib/formatting/calendar-dates';
 import { findMember } from '@/lib/snapshots/lookups';
 
-export function findCurrentDelegateId(member: MemberProfile | undefined): string | undefined {
+function findCurrentDelegateId(member: MemberProfile | undefined): string | undefined {
   const period = member?.delegationPeriod;
   const today = getCurrentCalendarDate();
   return period && period.firstDay <= today && today <= period.lastDay ? period.delegateId : undefined;

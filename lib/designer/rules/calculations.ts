@@ -23,12 +23,12 @@ export function listSummableColumns(fields: readonly FieldDef[]) {
   return fields.flatMap((table) => listOperandFields('sum', table.columns ?? []).map((column) => ({ table, column })));
 }
 
-export function findSummedColumn(fields: readonly FieldDef[], { operands, columnKey }: Calculation) {
+function findSummedColumn(fields: readonly FieldDef[], { operands, columnKey }: Calculation) {
   return listSummableColumns(fields).find(({ table, column }) => table.key === operands[0] && column.key === columnKey);
 }
 
 /** Uses the first of `fields` that suit `operator`. The result is invalid if a table or a date is missing. */
-export function buildCalculation(operator: CalculationOperator, fields: readonly FieldDef[]): Calculation {
+function buildCalculation(operator: CalculationOperator, fields: readonly FieldDef[]): Calculation {
   if (operator === 'sum') {
     const [first] = listSummableColumns(fields);
     return { operator, operands: first ? [first.table.key] : [], columnKey: first?.column.key ?? null };

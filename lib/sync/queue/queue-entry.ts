@@ -6,7 +6,7 @@ import { zChangeConflict, zErrorBody, zFieldDef, zMemberProfile, zPendingChange 
 import type { FieldValues } from '@/lib/fields/values';
 import { defineStorageFormat } from '@/lib/sync/storage-format';
 
-export type ChangeError = { code: ErrorBody['code'] | null; details: ErrorBody['details'] };
+type ChangeError = { code: ErrorBody['code'] | null; details: ErrorBody['details'] };
 
 /** A position in the queue, which holds one change. */
 export type QueueEntry = {
