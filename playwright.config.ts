@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { BASE_URL, CHROMIUM_ARGUMENTS, findChromium, SERVER_PORT } from './e2e/support/environment';
+import { BASE_URL, CHROMIUM_ARGUMENTS, EXTERNAL_URL, findChromium, SERVER_PORT } from './e2e/support/environment';
 
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
@@ -31,10 +31,12 @@ export default defineConfig({
       use: { serviceWorkers: 'allow', actionTimeout: 120_000 },
     },
   ],
-  webServer: {
-    command: `poetry -P server run python -m dev.server.suite_server e2e ${SERVER_PORT}`,
-    url: `${BASE_URL}/api/health`,
-    env: { PUBLIC_URL: BASE_URL },
-    timeout: 120_000,
-  },
+  webServer: EXTERNAL_URL
+    ? undefined
+    : {
+        command: `poetry -P server run python -m dev.server.suite_server e2e ${SERVER_PORT}`,
+        url: `${BASE_URL}/api/health`,
+        env: { PUBLIC_URL: BASE_URL },
+        timeout: 120_000,
+      },
 });

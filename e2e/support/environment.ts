@@ -4,7 +4,9 @@ import path from 'node:path';
 if (existsSync('.env')) process.loadEnvFile('.env');
 
 export const SERVER_PORT = Number(process.env.E2E_PORT ?? 8100);
-export const BASE_URL = `http://127.0.0.1:${SERVER_PORT}`;
+/** The address of a running installation. If it is set, Playwright starts no server. */
+export const EXTERNAL_URL = process.env.E2E_BASE_URL;
+export const BASE_URL = EXTERNAL_URL ?? `http://127.0.0.1:${SERVER_PORT}`;
 export const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic'];
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];

@@ -96,9 +96,9 @@ describe('keeping a conflicting action', () => {
     expect(historyEntry).toMatchObject({ action: 'comment', comment: 'My decision' });
   });
 
-  it('accepts only the edits that the conflict showed', async () => {
+  it.each(['valuesChanged', 'revisionLost'])('accepts only the revision of a %s conflict', async (reason) => {
     const device = await startOfflineDevice();
-    const conflict = { reason: 'valuesChanged', fields: [], changedBy: OTHER_USER_ID, changedAt: TIMESTAMP };
+    const conflict = { reason, fields: [], changedBy: OTHER_USER_ID, changedAt: TIMESTAMP };
     device.server.overrideResult = () => ({ status: 'conflict', conflict, record: { ...record, revision: 2 } });
     await device.actOnRecord(record, 'approve');
     await device.goOnline();
