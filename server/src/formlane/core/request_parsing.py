@@ -15,6 +15,8 @@ from formlane.core.schemas import OptionalBodySchema
 
 MAX_JSON_BYTE_COUNT = 5 * 1024 * 1024
 MAX_JSON_DEPTH = 32
+# Marshmallow loads every item of a list before it checks the length, which takes minutes for 5 MB of `{}`.
+MAX_JSON_VALUE_COUNT = 50_000
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
 
@@ -41,8 +43,9 @@ def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> dict[str, lis
     return messages_by_path
 
 
-def check_storable_value(value: Any, path: tuple[str | int, ...] = ()) -> None:
-    """Raise ValidationError if jsonb cannot hold `value` or if it is nested deeper than MAX_JSON_DEPTH."""
+def check_storable_value(value: Any, path: tuple[str | int, ...] = ()) -> int:
+    """Return the number of values in `value`. Raise ValidationError if jsonb cannot hold it or it exceeds a limit."""
+    value_count = 1
     if isinstance(value, str):
         if UNSTORABLE_CHARACTER_PATTERN.search(value):
             raise build_field_error({".".join(map(str, path)): ["Must not contain NUL or a lone surrogate."]})
@@ -54,7 +57,10 @@ def check_storable_value(value: Any, path: tuple[str | int, ...] = ()) -> None:
             raise build_field_error({".".join(map(str, path)): [f"Exceeds the nesting depth of {MAX_JSON_DEPTH}."]})
         for key, item in value.items() if isinstance(value, dict) else enumerate(value):
             check_storable_value(key, path)
-            check_storable_value(item, (*path, key))
+            value_count += check_storable_value(item, (*path, key))
+            if value_count > MAX_JSON_VALUE_COUNT:
+                raise build_field_error({".".join(map(str, path)): [f"Exceeds {MAX_JSON_VALUE_COUNT} values."]})
+    return value_count
 
 
 def decode_json_body(request: Request) -> Any:
