@@ -19,7 +19,7 @@ from tests.faults.processes import TIMEOUT_SECONDS, ManagedProcess, find_free_po
 
 API_MEMORY_LIMIT_MEGABYTES = 512
 MEMORY_LIMIT_PREFIX = ["sh", "-c", f'ulimit -d {API_MEMORY_LIMIT_MEGABYTES * 1024} && exec "$@"', "sh"]
-CELERY_COMMAND = [sys.executable, "-m", "celery", "--app=formlane.production.worker"]
+CELERY_COMMAND = [sys.executable, "-m", "celery", "--quiet", "--app=formlane.production.worker"]
 # PostgreSQL refuses to run as root.
 POSTGRES_USER = "postgres" if os.geteuid() == 0 else None
 

@@ -31,14 +31,15 @@ def init_task_queue(app: Flask, settings: Settings, interval_seconds_by_task_nam
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "max_retries": 0,
+            # Periodic tasks make up for a lost message, so none is redelivered. With redelivery, a worker
+            # that holds unacknowledged messages exits when it loses Redis (kombu 5.7).
+            "ack_emulation": False,
             **REDIS_TIMEOUT_OPTIONS,
         },
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
         task_publish_retry=False,
         task_ignore_result=True,
-        task_acks_late=True,
-        task_reject_on_worker_lost=True,
         beat_schedule={
             name: {"task": name, "schedule": interval, "options": {"expires": interval}}
             for name, interval in interval_seconds_by_task_name.items()
