@@ -7,8 +7,7 @@ import { DesignerContext, type DesignerTabName } from '@/components/designer/des
 import type { FormDesignerHandle } from '@/components/designer/form-designer';
 import { FormTab } from '@/components/designer/form-tab';
 import { NotificationsTab } from '@/components/notifications/rules/notifications-tab';
-import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
-import { Screen } from '@/components/ui/layout/screen';
+import { ForbiddenScreen } from '@/components/ui/feedback/forbidden-screen';
 import { WorkflowTab } from '@/components/workflows/workflow-tab';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getProcessAccess } from '@/lib/access/process-access';
@@ -39,11 +38,7 @@ export function ProcessDesigner({ processId, tab }: { processId: string; tab: st
   if (!visitedTabNames.includes(activeTabName)) setVisitedTabNames([...visitedTabNames, activeTabName]);
 
   if (!process || !getProcessAccess(snapshot, processId).admin) {
-    return (
-      <Screen back={{ label: t('tabs.processes'), fallbackHref: '/processes' }}>
-        <ForbiddenState />
-      </Screen>
-    );
+    return <ForbiddenScreen back={{ label: t('tabs.processes'), fallbackHref: '/processes' }} />;
   }
 
   function selectTab(tabName: DesignerTabName) {

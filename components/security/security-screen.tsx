@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberList } from '@/components/members/member-list';
 import { NewInviteSheet } from '@/components/members/new-invite-sheet';
-import { ForbiddenScreen } from '@/components/security/forbidden-screen';
 import { SecurityLog } from '@/components/security/log/security-log';
 import { RoleList } from '@/components/security/roles/role-list';
 import { RoleNameSheet } from '@/components/security/roles/role-name-sheet';
 import { Button } from '@/components/ui/button';
+import { ForbiddenScreen } from '@/components/ui/feedback/forbidden-screen';
 import { SegmentedControl } from '@/components/ui/inputs/segmented-control';
 import { Screen } from '@/components/ui/layout/screen';
 import { refreshSecurityData } from '@/hooks/security/use-security-mutation';

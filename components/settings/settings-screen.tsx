@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NameSheet } from '@/components/accounts/name-sheet';
 import { AvatarEditor } from '@/components/settings/avatar-editor';
 import { ChangePasswordSheet } from '@/components/settings/change-password-sheet';
 import { PreferenceList } from '@/components/settings/preference-list';
@@ -11,6 +10,7 @@ import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/layout/screen';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
+import { NameSheet } from '@/components/ui/sheets/name-sheet';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/accounts/use-account';
 import { updateAccount } from '@/lib/api/generated';

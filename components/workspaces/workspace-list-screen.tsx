@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountButton } from '@/components/accounts/account-button';
-import { NameSheet } from '@/components/accounts/name-sheet';
 import { AcceptInviteSheet } from '@/components/members/accept-invite-sheet';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/layout/screen';
+import { NameSheet } from '@/components/ui/sheets/name-sheet';
 import { WorkspaceList } from '@/components/workspaces/workspace-list';
 import { refreshWorkspaceList, useWorkspaceList } from '@/hooks/workspaces/use-workspace-list';
 import { isAppPath } from '@/lib/accounts/link-paths';

@@ -2,13 +2,13 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NameSheet } from '@/components/accounts/name-sheet';
 import { UserAvatar } from '@/components/accounts/user-avatar';
 import { Avatar } from '@/components/ui/avatar';
 import { Spinner } from '@/components/ui/feedback/spinner';
 import { Screen } from '@/components/ui/layout/screen';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
+import { NameSheet } from '@/components/ui/sheets/name-sheet';
 import { OptionSheet } from '@/components/ui/sheets/option-sheet';
 import { DeleteWorkspaceSheet } from '@/components/workspaces/delete-workspace-sheet';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LoadedDraft } from '@/components/records/form/draft-loader';
 import { RecordForm } from '@/components/records/form/record-form';
-import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
-import { Screen } from '@/components/ui/layout/screen';
+import { ForbiddenScreen } from '@/components/ui/feedback/forbidden-screen';
 import { useRecordTitle } from '@/hooks/records/use-record-title';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
@@ -40,11 +39,7 @@ export function EditRecordForm({ record, failedEntry, storedDraft, ...formProps 
   const [edit] = useState(() => startEdit(record.values, editableKeys, storedDraft ?? failedEdit));
 
   if (editableKeys.length === 0) {
-    return (
-      <Screen back={{ onPress: goBack }}>
-        <ForbiddenState message={getErrorCodeMessage('record_not_editable')} />
-      </Screen>
-    );
+    return <ForbiddenScreen back={{ onPress: goBack }} message={getErrorCodeMessage('record_not_editable')} />;
   }
 
   // A field that becomes hidden leaves the form, which must not count as clearing it.

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LoadedDraft } from '@/components/records/form/draft-loader';
 import { RecordForm } from '@/components/records/form/record-form';
-import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
-import { Screen } from '@/components/ui/layout/screen';
+import { ForbiddenScreen } from '@/components/ui/feedback/forbidden-screen';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { canStartProcess, getProcessAccess } from '@/lib/access/process-access';
@@ -36,11 +35,10 @@ export function NewRecordForm({ processId, failedEntry, presetValues, storedDraf
 
   if (!process?.currentFormVersionId || !canStartProcess(snapshot, process)) {
     return (
-      <Screen back={{ fallbackHref: '/records' }}>
-        <ForbiddenState
-          message={process?.status === 'archived' ? getErrorCodeMessage('process_archived') : undefined}
-        />
-      </Screen>
+      <ForbiddenScreen
+        back={{ fallbackHref: '/records' }}
+        message={process?.status === 'archived' ? getErrorCodeMessage('process_archived') : undefined}
+      />
     );
   }
 

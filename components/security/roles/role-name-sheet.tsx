@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { NameSheet } from '@/components/accounts/name-sheet';
+import { NameSheet } from '@/components/ui/sheets/name-sheet';
 import { refreshSecurityData } from '@/hooks/security/use-security-mutation';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { saveRole, type Role } from '@/lib/api/generated';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MemberAvatars } from '@/components/members/member-avatars';
-import { ForbiddenScreen } from '@/components/security/forbidden-screen';
 import { RolePermissions } from '@/components/security/permissions/role-permissions';
 import { RoleSettings } from '@/components/security/roles/role-settings';
 import { Button } from '@/components/ui/button';
+import { ForbiddenScreen } from '@/components/ui/feedback/forbidden-screen';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Screen, type ScreenScrollRef } from '@/components/ui/layout/screen';
 import { ListGroup } from '@/components/ui/lists/list-group';

@@ -39,7 +39,7 @@ function NameForm({ label, submitLabel, initialName = '', placeholder, saveName,
 
 type NameSheetProps = NameFormProps & Pick<SheetProps, 'isOpen' | 'title' | 'subtitle'>;
 
-/** Asks for the name of a user or a workspace, and closes once `saveName` resolves. */
+/** Asks for a name, and closes once `saveName` resolves. */
 export function NameSheet({ isOpen, title, subtitle, ...formProps }: NameSheetProps) {
   return (
     <Sheet isOpen={isOpen} onClose={formProps.onClose} title={title} subtitle={subtitle}>
