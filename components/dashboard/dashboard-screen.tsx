@@ -16,7 +16,7 @@ import { HomeHeader } from '@/components/workspaces/home-header';
 import { useDashboard } from '@/hooks/dashboard/use-dashboard';
 import { useWidgetCommands } from '@/hooks/dashboard/use-widget-commands';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
-import { useTimeLabel } from '@/hooks/sync/use-time-label';
+import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSheetDraft } from '@/hooks/ui/use-sheet-draft';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 
@@ -26,7 +26,7 @@ function OverviewScreen({ query, onEdit, onAddWidget }: OverviewScreenProps) {
   const { t } = useTranslation(['dashboard', 'common']);
   const { isAdmin } = useSnapshot().currentMember;
   const isOnline = useIsOnline();
-  const getTimeLabel = useTimeLabel();
+  const { formatShortDateTime } = useFormatter();
   const hasWidgets = Boolean(query.data?.length);
   const isOutdated = hasWidgets && (!isOnline || query.isError);
 
@@ -34,9 +34,7 @@ function OverviewScreen({ query, onEdit, onAddWidget }: OverviewScreenProps) {
     <Screen
       headerLeading={<HomeHeader />}
       title={t('title')}
-      subtitle={
-        isOutdated ? t('lastUpdated', { time: getTimeLabel(new Date(query.dataUpdatedAt).toISOString()) }) : undefined
-      }
+      subtitle={isOutdated ? t('lastUpdated', { time: formatShortDateTime(query.dataUpdatedAt) }) : undefined}
       titleAccessory={
         isAdmin &&
         hasWidgets && (

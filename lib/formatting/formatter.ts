@@ -7,7 +7,7 @@ import {
   type Timestamp,
 } from '@/lib/formatting/dates';
 import { formatCurrency, formatNumber, formatPercent } from '@/lib/formatting/numbers';
-import { formatDayHeading, formatRelativeTime } from '@/lib/formatting/relative-times';
+import { formatDayHeading, formatRelativeTime, formatShortDateTime } from '@/lib/formatting/relative-times';
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
@@ -23,6 +23,7 @@ export function createFormatter(locale: string) {
     formatDate: (timestamp: Timestamp) => formatDate(timestamp, locale),
     formatTime: (timestamp: Timestamp) => formatTime(timestamp, locale),
     formatDateTime: (timestamp: Timestamp) => formatDateTime(timestamp, locale),
+    formatShortDateTime: (timestamp: Timestamp) => formatShortDateTime(timestamp, locale),
     formatWeekday: (timestamp: Timestamp) => formatWeekday(timestamp, locale),
     formatRelativeTime: (timestamp: Timestamp, now: Timestamp = Date.now()) =>
       formatRelativeTime(timestamp, locale, now),

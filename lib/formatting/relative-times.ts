@@ -1,8 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isToday } from 'date-fns/isToday';
 
-import { formatDate, type Timestamp } from '@/lib/formatting/dates';
+import { formatDate, formatDateTime, formatTime, type Timestamp } from '@/lib/formatting/dates';
 import { i18n } from '@/lib/i18n/i18n';
 
 const MAX_RELATIVE_DAY_COUNT = 30;
@@ -39,4 +40,9 @@ export function formatDayHeading(timestamp: Timestamp, locale: string, now: Time
     default:
       return formatDate(timestamp, locale);
   }
+}
+
+/** Formats `timestamp` as a time, with the date unless it is today's. */
+export function formatShortDateTime(timestamp: Timestamp, locale: string): string {
+  return isToday(timestamp) ? formatTime(timestamp, locale) : formatDateTime(timestamp, locale);
 }

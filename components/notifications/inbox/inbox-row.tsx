@@ -5,11 +5,14 @@ import { Divider } from '@/components/ui/divider';
 import { Pressable } from '@/components/ui/pressable';
 import { SectionCaption } from '@/components/ui/section-caption';
 import { useFormatter } from '@/hooks/ui/use-formatter';
-import type { InboxItem } from '@/lib/notifications/inbox-pages';
+import type { Notification } from '@/lib/api/generated';
 import { mergeClassNames } from '@/lib/ui/class-names';
+import type { DayEntry } from '@/lib/ui/day-boundaries';
+
+type InboxRowProps = DayEntry<Notification> & { onPress: () => void };
 
 /** The rows of one day form one card, under the day's heading. */
-export function InboxRow({ notification, isFirstOfDay, isLastOfDay, onPress }: InboxItem & { onPress: () => void }) {
+export function InboxRow({ item: notification, isFirstOfDay, isLastOfDay, onPress }: InboxRowProps) {
   const { formatDayHeading } = useFormatter();
 
   return (

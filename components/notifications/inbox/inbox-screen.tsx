@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/layout/screen';
 import { VirtualList } from '@/components/ui/lists/virtual-list';
 import { useInbox } from '@/hooks/notifications/use-inbox';
 import { useInboxCommands } from '@/hooks/notifications/use-inbox-commands';
-import { buildInboxItems } from '@/lib/notifications/inbox-pages';
+import { markDayBoundaries } from '@/lib/ui/day-boundaries';
 
 export function InboxScreen() {
   const { t } = useTranslation(['notifications', 'common']);
@@ -66,9 +66,9 @@ export function InboxScreen() {
             <VirtualList
               // The other filter starts at the top of the list.
               key={String(isUnreadOnly)}
-              data={buildInboxItems(notifications)}
-              keyExtractor={({ notification }) => notification.id}
-              renderItem={({ item }) => <InboxRow {...item} onPress={() => openNotification(item.notification)} />}
+              data={markDayBoundaries(notifications, ({ createdAt }) => createdAt)}
+              keyExtractor={(entry) => entry.item.id}
+              renderItem={({ item: entry }) => <InboxRow {...entry} onPress={() => openNotification(entry.item)} />}
               ItemSeparatorComponent={null}
               ListFooterComponent={query.isFetchingNextPage ? <Spinner tone="muted" /> : null}
               onRefresh={refetch}

@@ -1,4 +1,3 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { SectionCaption } from '@/components/ui/section-caption';
 import { refreshSecurityData } from '@/hooks/security/use-security-mutation';
 import { useSecurityEvents } from '@/hooks/security/use-security-queries';
 import { useFormatter } from '@/hooks/ui/use-formatter';
+import { markDayBoundaries } from '@/lib/ui/day-boundaries';
 
 export function SecurityLog() {
   const { t } = useTranslation('security');
@@ -28,21 +28,17 @@ export function SecurityLog() {
           <EmptyState icon="history" title={t('log.emptyTitle')} message={t('log.emptyMessage')} />
         ) : (
           <VirtualList
-            data={events}
-            keyExtractor={(event) => event.id}
+            data={markDayBoundaries(events, ({ createdAt }) => createdAt)}
+            keyExtractor={(entry) => entry.item.id}
             onRefresh={refreshSecurityData}
             onEndReached={loadNextPage}
             ListFooterComponent={<View className="pt-4">{eventsQuery.isFetchingNextPage && <Spinner />}</View>}
-            renderItem={({ item: event, index }) => {
-              const newerEvent = events[index - 1];
-              const isFirstOfDay = !newerEvent || !isSameDay(newerEvent.createdAt, event.createdAt);
-              return (
-                <View className="gap-2">
-                  {isFirstOfDay && <SectionCaption>{formatDayHeading(event.createdAt)}</SectionCaption>}
-                  <SecurityEventCard event={event} />
-                </View>
-              );
-            }}
+            renderItem={({ item: { item: event, isFirstOfDay } }) => (
+              <View className="gap-2">
+                {isFirstOfDay && <SectionCaption>{formatDayHeading(event.createdAt)}</SectionCaption>}
+                <SecurityEventCard event={event} />
+              </View>
+            )}
           />
         )
       }

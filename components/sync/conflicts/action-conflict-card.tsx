@@ -7,7 +7,7 @@ import { ComparisonTile, ValueComparison } from '@/components/sync/conflicts/val
 import { EntryCard } from '@/components/sync/entry-card';
 import { EntryInput } from '@/components/sync/entry-input';
 import { Text } from '@/components/ui/text';
-import { useTimeLabel } from '@/hooks/sync/use-time-label';
+import { useFormatter } from '@/hooks/ui/use-formatter';
 import type { ActionPayload, ChangeConflict, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 import { findStep } from '@/lib/snapshots/lookups';
 import { getMemberName } from '@/lib/snapshots/names';
@@ -26,7 +26,7 @@ type ActionConflictCardProps = {
 
 export function ActionConflictCard({ snapshot, entry, title, record, payload, conflict }: ActionConflictCardProps) {
   const { t } = useTranslation('sync');
-  const getTimeLabel = useTimeLabel();
+  const { formatShortDateTime } = useFormatter();
   const getStepName = (stepId: string) => findStep(snapshot, record.workflowVersionId, stepId)?.name ?? '–';
   const changedFields = listConflictingFields(snapshot, entry);
   const name = getMemberName(snapshot, conflict.changedBy);
@@ -52,12 +52,12 @@ export function ActionConflictCard({ snapshot, entry, title, record, payload, co
       ))}
       {changedFields.length === 0 && (
         <View className="flex-row gap-2">
-          <ComparisonTile caption={`${t('conflict.local')} · ${getTimeLabel(entry.createdAt)}`}>
+          <ComparisonTile caption={`${t('conflict.local')} · ${formatShortDateTime(entry.createdAt)}`}>
             <Text variant="bodyStrong">
               {t('conflict.decisionAtStep', { decision, step: getStepName(payload.fromStepId) })}
             </Text>
           </ComparisonTile>
-          <ComparisonTile caption={`${name} · ${getTimeLabel(conflict.changedAt)}`}>
+          <ComparisonTile caption={`${name} · ${formatShortDateTime(conflict.changedAt)}`}>
             <Text variant="bodyStrong">{t('conflict.currentStep', { step: getStepName(record.currentStepId) })}</Text>
           </ComparisonTile>
         </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ResolutionButtons } from '@/components/sync/conflicts/resolution-buttons';
 import { ValueComparison } from '@/components/sync/conflicts/value-comparison';
 import { EntryCard } from '@/components/sync/entry-card';
-import { useTimeLabel } from '@/hooks/sync/use-time-label';
+import { useFormatter } from '@/hooks/ui/use-formatter';
 import type { WorkspaceSnapshot } from '@/lib/api/generated';
 import { getMemberName } from '@/lib/snapshots/names';
 import { listConflictingFields } from '@/lib/sync/queue/conflict-resolution';
@@ -15,7 +15,7 @@ type FieldConflictCardProps = { snapshot: WorkspaceSnapshot; entry: QueueEntry; 
 
 export function FieldConflictCard({ snapshot, entry, title }: FieldConflictCardProps) {
   const { t } = useTranslation('sync');
-  const getTimeLabel = useTimeLabel();
+  const { formatShortDateTime } = useFormatter();
   const conflictingFields = listConflictingFields(snapshot, entry);
   const subtitle = t('conflict.sameField', {
     name: getMemberName(snapshot, entry.conflict?.changedBy),
@@ -30,7 +30,7 @@ export function FieldConflictCard({ snapshot, entry, title }: FieldConflictCardP
             snapshot={snapshot}
             field={field}
             conflict={conflict}
-            localCaption={`${t('conflict.local')} · ${getTimeLabel(entry.createdAt)}`}
+            localCaption={`${t('conflict.local')} · ${formatShortDateTime(entry.createdAt)}`}
             hasLabel={conflictingFields.length > 1}
           />
           <ResolutionButtons onResolve={(resolution) => resolveField(entry, field.key, resolution)} />

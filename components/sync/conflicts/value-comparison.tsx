@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { EntryValue } from '@/components/sync/entry-value';
 import { Text } from '@/components/ui/text';
-import { useTimeLabel } from '@/hooks/sync/use-time-label';
+import { useFormatter } from '@/hooks/ui/use-formatter';
 import type { FieldConflict, FieldDef, WorkspaceSnapshot } from '@/lib/api/generated';
 import { omitEqualRows } from '@/lib/fields/table-rows';
 import { getMemberName } from '@/lib/snapshots/names';
@@ -29,7 +29,7 @@ type ValueComparisonProps = {
 
 /** The member's value beside the server's, with who changed it and when. */
 export function ValueComparison({ snapshot, field, conflict, localCaption, hasLabel }: ValueComparisonProps) {
-  const getTimeLabel = useTimeLabel();
+  const { formatShortDateTime } = useFormatter();
   const { local, remote } = conflict.mergedValues ?? { local: conflict.localValue, remote: conflict.remoteValue };
   const [localValue, remoteValue] = omitEqualRows(field, local, remote);
 
@@ -41,7 +41,7 @@ export function ValueComparison({ snapshot, field, conflict, localCaption, hasLa
           <EntryValue isEmphasized field={field} value={localValue} members={snapshot.members} />
         </ComparisonTile>
         <ComparisonTile
-          caption={`${getMemberName(snapshot, conflict.changedBy)} · ${getTimeLabel(conflict.changedAt)}`}
+          caption={`${getMemberName(snapshot, conflict.changedBy)} · ${formatShortDateTime(conflict.changedAt)}`}
         >
           <EntryValue isEmphasized field={field} value={remoteValue} members={snapshot.members} />
         </ComparisonTile>

@@ -9,7 +9,7 @@ import { EditCommentSheet } from '@/components/sync/failures/edit-comment-sheet'
 import { Text } from '@/components/ui/text';
 import { useDiscardEntry } from '@/hooks/sync/use-discard-entry';
 import { useEntryContext } from '@/hooks/sync/use-entry-context';
-import { useTimeLabel } from '@/hooks/sync/use-time-label';
+import { useFormatter } from '@/hooks/ui/use-formatter';
 import { getChangeName, getFailureReason } from '@/lib/sync/queue/entry-texts';
 import { getChangeComment, getChangeValues, type QueueEntry } from '@/lib/sync/queue/queue-entry';
 import { retryChange } from '@/stores/pending-change-store';
@@ -24,7 +24,7 @@ async function openEntryForm({ id: changeId, workspaceId, processId, change }: Q
 
 export function FailedChangeCard({ entry }: { entry: QueueEntry }) {
   const { t } = useTranslation(['common', 'sync']);
-  const getTimeLabel = useTimeLabel();
+  const { formatShortDateTime } = useFormatter();
   const discardEntry = useDiscardEntry();
   const { title } = useEntryContext(entry);
   const isRemoved = useWorkspaceStore((state) => state.workspaceId === entry.workspaceId && state.isForbidden);
@@ -33,7 +33,7 @@ export function FailedChangeCard({ entry }: { entry: QueueEntry }) {
   const { change, labels, createdAt } = entry;
   const hasForm = (change.op === 'create' || Object.keys(getChangeValues(change)).length > 0) && !isRemoved;
   const hasComment = getChangeComment(change) !== null;
-  const subtitle = compact([getChangeName(change), labels.processName, getTimeLabel(createdAt)]).join(' · ');
+  const subtitle = compact([getChangeName(change), labels.processName, formatShortDateTime(createdAt)]).join(' · ');
 
   return (
     <EntryCard status="failed" title={title} subtitle={subtitle}>

@@ -1,7 +1,6 @@
-import { isSameDay } from 'date-fns/isSameDay';
-
 import type { RecordSort } from '@/lib/api/generated';
 import type { LocalRecord } from '@/lib/records/local-record';
+import { markDayBoundaries } from '@/lib/ui/day-boundaries';
 
 export type RecordListItem =
   | { type: 'heading'; key: string; timestamp: string }
@@ -14,11 +13,10 @@ export function buildListItems(records: readonly LocalRecord[], sort: RecordSort
     return records.map((record) => ({ type: 'record', key: record.id, record }));
   }
 
-  return records.flatMap((record, index): RecordListItem[] => {
+  const entries = markDayBoundaries(records, (record) => record[by]);
+  return entries.flatMap(({ item: record, isFirstOfDay }): RecordListItem[] => {
     const timestamp = record[by];
     const item = { type: 'record', key: record.id, record, timestamp } as const;
-    const previousRecord = records[index - 1];
-    if (previousRecord && isSameDay(previousRecord[by], timestamp)) return [item];
-    return [{ type: 'heading', key: `heading-${record.id}`, timestamp }, item];
+    return isFirstOfDay ? [{ type: 'heading', key: `heading-${record.id}`, timestamp }, item] : [item];
   });
 }
