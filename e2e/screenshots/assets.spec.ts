@@ -5,6 +5,7 @@ import { buildAssetValues, createAssetTable, createInspectionProcesses, TABLE_NA
 import { captureScreen } from '../support/capture-screen';
 import { enterWorkspace, test } from '../support/devices';
 import { getButton } from '../support/locators';
+import { createDraftProcess } from '../support/processes';
 import { actOnRecord, submitRecord } from '../support/records';
 import { addWidgets } from '../support/widgets';
 import { createWorkspace } from '../support/workspaces';
@@ -112,4 +113,19 @@ test('a new list', async ({ page }) => {
   await captureScreen(page, 'list-access');
   await getButton(page, 'Confirm and publish').click();
   await expect(getButton(page, 'Open list')).toBeVisible();
+});
+
+test('a reference field in the designer', async ({ page }) => {
+  const workspace = await createWorkspace();
+  await createAssetTable(workspace);
+  const process = await createDraftProcess(workspace);
+  await enterWorkspace(page, workspace.owner, workspace);
+  await page.goto(`/processes/${process.id}`);
+  await getButton(page, 'More options').click();
+  await page.getByRole('button', { name: /Reference/ }).click();
+  await page.getByLabel('List', { exact: true }).selectOption({ label: TABLE_NAME });
+  await captureScreen(page, 'reference-properties');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText(/version 2/i)).toBeVisible();
 });

@@ -42,11 +42,12 @@ function ReferenceDisplay({ field, value }: FieldDisplayProps<string>) {
 
 function ReferenceProperties({ field, errors, onChange }: FieldPropertiesProps) {
   const { t } = useTranslation('lists');
+  const tables = listLookupTables(useSnapshot());
   return (
     <SelectField
       label={t('reference.list')}
-      help={t('reference.listHelp')}
-      options={listLookupTables(useSnapshot()).map(({ id, name }) => ({ value: id, label: name }))}
+      help={t(tables.length > 0 ? 'reference.listHelp' : 'reference.noListsHelp')}
+      options={tables.map(({ id, name }) => ({ value: id, label: name }))}
       value={field.lookupTableId}
       error={errors.lookupTableId}
       onChange={(lookupTableId) => onChange({ lookupTableId })}
