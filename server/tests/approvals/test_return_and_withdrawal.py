@@ -107,7 +107,7 @@ def test_action_needs_its_workflow_option(team, action):
 
 
 def test_chart_by_step_omits_a_withdrawn_record(team):
-    act_on_record(team.submitter, submit_record(team.submitter, team.process), "withdraw")
+    act_on_record(team.submitter, team.submit_record(), "withdraw")
 
     assert post_preview(team.submitter, type="bar", groupBy="step").json["groups"] == []
 

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from formlane.core.database import db
 from formlane.notifications.models import Notification
 from formlane.outbox.models import OutboxEvent
-from formlane.records.models import HistoryEntry, Record
+from formlane.records.models import Record
 from tests.faults.load import FeedReader, Load, Writer
 from tests.faults.processes import TIMEOUT_SECONDS, wait_until
 from tests.support.notifications import save_rule
@@ -59,8 +59,10 @@ def select_strings(app, statement):
 def test_each_acknowledged_change_is_applied_once(app, installation, workspace, load, process_name):
     restart_under_load(getattr(installation, process_name), load)
 
-    statement = select(HistoryEntry.change_id).join(Record).where(Record.workspace_id == workspace.id)
-    assert select_strings(app, statement) == list_acknowledged_change_ids(load)
+    with app.app_context():
+        histories = db.session.scalars(select(Record.history).where(Record.workspace_id == workspace.id)).all()
+    change_ids = [str(entry.change_id) for history in histories for entry in history]
+    assert sorted(change_ids) == list_acknowledged_change_ids(load)
 
 
 @pytest.mark.parametrize("process_name", PROCESS_NAMES)
