@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorCodeMessage } from '@/lib/api/errors';
 import { listSelectableRoleIds } from '@/lib/approvals/assignment';
-import { getActionFields } from '@/lib/approvals/available-actions';
+import { getActionDefaults, getActionFields } from '@/lib/approvals/available-actions';
 import { createId } from '@/lib/platform/ids';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { describeActionOutcome } from '@/lib/records/presentation/action-outcome';
@@ -40,12 +40,14 @@ export function useActionSheet(record: LocalRecord) {
     }
     const draftId = `${record.id}:${record.stepEntryNumber}`;
     const draft = fieldKeys.length > 0 ? await loadRecoveredDraft(draftId).catch(() => null) : null;
+    const edit = startEdit(record.values, fieldKeys, draft ?? undefined);
+    const values = { ...getActionDefaults(snapshot, record, action), ...edit.values };
     setRequest({
       id: createId(),
       action,
       record,
       draftId,
-      edit: startEdit(record.values, fieldKeys, draft ?? undefined),
+      edit: { ...edit, values },
     });
     setIsOpen(true);
   }

@@ -1,4 +1,4 @@
-import { difference, mapKeys } from 'es-toolkit';
+import { difference, mapKeys, omit } from 'es-toolkit';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type Control, type FieldErrors, useForm } from 'react-hook-form';
 import { createStore, type StoreApi } from 'zustand';
@@ -14,6 +14,13 @@ const INPUT_NAME_PREFIX = 'field_';
 
 export function getInputName(fieldKey: string): string {
   return INPUT_NAME_PREFIX + fieldKey;
+}
+
+/** The state also has the values outside of `fields`, because a check can read them. */
+function buildFormState(fields: readonly FieldDef[], inputValues: FieldValues): FormState {
+  const state = evaluateForm(fields, inputValues);
+  const fieldKeys = fields.map(({ key }) => key);
+  return { ...state, values: { ...omit(inputValues, fieldKeys), ...state.values } };
 }
 
 type FieldFormOptions = {
@@ -51,7 +58,7 @@ export function useFieldForm({
     // It would focus the field that was mounted first, and a conditional field can be mounted at any time.
     shouldFocusError: false,
   });
-  const [stateStore] = useState(() => createStore(() => evaluateForm(fields, firstValues)));
+  const [stateStore] = useState(() => createStore(() => buildFormState(fields, firstValues)));
   const tasksRef = useRef<Promise<void>[]>([]);
   const isSubmittingRef = useRef(false);
 
@@ -86,14 +93,17 @@ export function useFieldForm({
     }
   }
 
-  const updateState = useEffectEvent(() => stateStore.setState(evaluateForm(fields, getInputValues())));
+  const updateState = useEffectEvent(() => stateStore.setState(buildFormState(fields, getInputValues())));
   useEffect(() => updateState(), [fields]);
 
   // The values of inactive fields are reported too, so that a draft restores them if their field is shown again.
   const reportValues = useEffectEvent(() => {
     updateState();
     const enteredFields = fields.filter((field) => !field.calculation);
-    onValuesChange?.({ ...pickFilledValues(enteredFields, getInputValues()), ...stateStore.getState().values });
+    onValuesChange?.({
+      ...pickFilledValues(enteredFields, getInputValues()),
+      ...pickFilledValues(fields, stateStore.getState().values),
+    });
   });
   useEffect(
     () =>

@@ -3,6 +3,8 @@ import { compact } from 'es-toolkit';
 import { getProcessAccess } from '@/lib/access/process-access';
 import { canActOnRecord, canReassignTask, canResubmitRecord, canWithdrawRecord } from '@/lib/access/record-access';
 import type { FieldDef, ProcessRecord, Step, WorkspaceSnapshot } from '@/lib/api/generated';
+import { validateValues } from '@/lib/fields/validation';
+import { getDefaultValues, isBlank, type FieldValues } from '@/lib/fields/values';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { findStep, findWorkflowVersion, getFormFields, getStepOnlyKeys } from '@/lib/snapshots/lookups';
 import { findActionOptions, isTransitionAction, type RecordAction } from '@/lib/workflows/actions';
@@ -37,9 +39,21 @@ export function getActionFields(snapshot: WorkspaceSnapshot, record: ProcessReco
   return getEditFields(snapshot, record).flatMap((field) => {
     const stepField = stepFields.find(({ key }) => key === field.key);
     if (!stepField || lockedKeys.includes(field.key)) return [];
-    const mustStayFilled = field.required && field.key in record.values;
+    const mustStayFilled = field.required && !isBlank(record.values[field.key]);
     return { ...field, required: mustStayFilled || (action !== 'reject' && stepField.required) };
   });
+}
+
+/** A field that the submission form omits gets its default at its step, unless the record is rejected there. */
+export function getActionDefaults(
+  snapshot: WorkspaceSnapshot,
+  record: ProcessRecord,
+  action: RecordAction,
+): FieldValues {
+  if (action === 'reject') return {};
+  const stepOnlyKeys = getStepOnlyKeys(snapshot, record.workflowVersionId);
+  const fields = getActionFields(snapshot, record, action).filter(({ key }) => stepOnlyKeys.includes(key));
+  return getDefaultValues(fields, snapshot.currentMember.userId);
 }
 
 /** A field that the submission form omits can be required only by its step. */
@@ -57,7 +71,7 @@ export function canApproveInBatch(snapshot: WorkspaceSnapshot, record: LocalReco
     version !== undefined &&
     listAvailableActions(snapshot, record).includes('approve') &&
     !requiresComment(findStep(snapshot, version.id, record.currentStepId), 'approve') &&
-    getActionFields(snapshot, record, 'approve').every(({ key, required }) => !required || key in record.values) &&
+    validateValues(getActionFields(snapshot, record, 'approve'), record.values).length === 0 &&
     selectTransition(version, record.currentStepId, 'approve', record.values).status !== 'none'
   );
 }

@@ -107,6 +107,15 @@ describe('form', () => {
     expect(await submitValues()).toEqual({ [key]: 'a' });
   });
 
+  it('applies a check that reads a field outside of the form', async () => {
+    const checks = [{ operator: 'lessOrEqual', fieldKey: 'claimed', message: 'More than was claimed' } as const];
+    await renderField({ type: 'number', checks }, { initialValues: { answer: 900, claimed: 800 } });
+
+    await pressControl('Submit');
+
+    expect(await screen.findByText('More than was claimed')).toBeOnTheScreen();
+  });
+
   it('shows a read-only value without an input', async () => {
     await renderField({ type: 'number' }, { initialValues: { answer: 400 }, readOnlyKeys: ['answer'] });
 
