@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import Select, delete, func, select
 
 from formlane.core.bulk_statements import build_bulk_insert
 from formlane.core.database import db
@@ -27,11 +27,17 @@ def reject_rows(job: ImportJob, rejections: Sequence[tuple[SheetRow, list[RowIss
 
 
 def load_pending_rows(job: ImportJob, limit: int) -> list[SheetRow]:
+    """Selects a range of numbers. With LIMIT, PostgreSQL sorts all rows until it has statistics for them."""
+    is_in_job = ImportRow.import_id == job.id
+    first_number = db.session.scalar(
+        select(func.min(ImportRow.number)).where(is_in_job, ImportRow.number > job.last_row_number)
+    )
+    if first_number is None:
+        return []
     statement = (
         select(ImportRow.number, ImportRow.cells)
-        .where(ImportRow.import_id == job.id, ImportRow.number > job.last_row_number, ImportRow.issues.is_(None))
+        .where(is_in_job, ImportRow.number.between(first_number, first_number + limit - 1), ImportRow.issues.is_(None))
         .order_by(ImportRow.number)
-        .limit(limit)
     )
     return [SheetRow(number, cells) for number, cells in db.session.execute(statement)]
 
