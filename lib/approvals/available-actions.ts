@@ -7,6 +7,7 @@ import { validateValues } from '@/lib/fields/validation';
 import { getDefaultValues, isBlank, type FieldValues } from '@/lib/fields/values';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { findStep, findWorkflowVersion, getFormFields, getStepOnlyKeys } from '@/lib/snapshots/lookups';
+import { VISITOR_USER_ID } from '@/lib/snapshots/names';
 import { findActionOptions, isTransitionAction, type RecordAction } from '@/lib/workflows/actions';
 import { selectTransition } from '@/lib/workflows/select-transition';
 
@@ -19,7 +20,7 @@ export function listAvailableActions(snapshot: WorkspaceSnapshot, record: LocalR
   const isClaimed = record.assigneeIds.includes(snapshot.currentMember.userId);
   return compact<RecordAction | false | undefined>([
     ...stepActions,
-    canAct && version.options.allowsReturn && 'returnToSubmitter',
+    canAct && version.options.allowsReturn && record.submitterId !== VISITOR_USER_ID && 'returnToSubmitter',
     canAct && !isParallel && !isClaimed && 'claimTask',
     canReassignTask(snapshot, record) && !isParallel && 'reassignTask',
     canResubmitRecord(snapshot, record) && 'resubmit',
