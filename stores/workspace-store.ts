@@ -11,7 +11,7 @@ export function closeWorkspace(): Promise<void> {
   return syncClient.selectWorkspace(null);
 }
 
-export const { evictWorkspace, evictClosedWorkspace } = syncClient;
+export const { evictWorkspace } = syncClient;
 
 /** Fetches the open workspace's snapshot. It never rejects: after a failure the cached snapshot stays in use. */
 export const refreshSnapshot = syncClient.refreshSnapshot;

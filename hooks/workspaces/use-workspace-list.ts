@@ -1,24 +1,12 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { differenceBy } from 'es-toolkit';
 
-import { listWorkspaces, type WorkspaceSummary } from '@/lib/api/generated';
+import { listWorkspaces } from '@/lib/api/generated';
 import { queryClient } from '@/lib/api/query-client';
-import { evictClosedWorkspace, evictWorkspace } from '@/stores/workspace-store';
-
-const WORKSPACE_LIST_KEY = ['workspaces'];
-
-/** Only the open workspace syncs, so this list is how the device learns of a removal from another one. */
-async function fetchWorkspaces(signal: AbortSignal): Promise<WorkspaceSummary[]> {
-  const { data: workspaces } = await listWorkspaces({ signal });
-  const previousWorkspaces = queryClient.getQueryData<WorkspaceSummary[]>(WORKSPACE_LIST_KEY) ?? [];
-  const removedWorkspaces = differenceBy(previousWorkspaces, workspaces, ({ id }) => id);
-  await Promise.all(removedWorkspaces.map(({ id }) => evictClosedWorkspace(id)));
-  return workspaces;
-}
+import { evictWorkspace } from '@/stores/workspace-store';
 
 const workspaceListQuery = queryOptions({
-  queryKey: WORKSPACE_LIST_KEY,
-  queryFn: ({ signal }) => fetchWorkspaces(signal),
+  queryKey: ['workspaces'],
+  queryFn: async ({ signal }) => (await listWorkspaces({ signal })).data,
   gcTime: Infinity,
   meta: { persist: true },
 });

@@ -91,19 +91,12 @@ export function createSyncClient(dependencies: SyncDependencies) {
     void refreshSnapshot();
   }
 
-  /** Removes the cache of `workspaceId`, unless it is open: there, the server's refusal has the same effect. */
-  async function evictClosedWorkspace(workspaceId: string): Promise<void> {
-    if (!account || workspaceId === workspaces.store.getState().workspaceId) return;
-    const prefix = getWorkspacePrefix({ userId: account.userId, workspaceId });
-    await Promise.all([storage.removeByPrefix(prefix), onCacheReset?.()]).catch(logCacheError);
-  }
-
   /** Closes the open workspace and removes its cache, for a member who has left or deleted it. */
   async function evictWorkspace(): Promise<void> {
     const { scope } = workspaces.store.getState();
     if (!scope) return;
     await selectWorkspace(null);
-    await evictClosedWorkspace(scope.workspaceId);
+    await Promise.all([storage.removeByPrefix(getWorkspacePrefix(scope)), onCacheReset?.()]).catch(logCacheError);
   }
 
   /** Aborts the account's requests and empties the stores, without touching storage. */
@@ -154,7 +147,6 @@ export function createSyncClient(dependencies: SyncDependencies) {
     releaseAccount,
     selectWorkspace,
     evictWorkspace,
-    evictClosedWorkspace,
     refreshSnapshot,
     reloadQueue,
     setConnected,
