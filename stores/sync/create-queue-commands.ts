@@ -1,7 +1,10 @@
+import { difference } from 'es-toolkit';
+
 import type { ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 import type { FieldValues } from '@/lib/fields/values';
 import { getFormFields } from '@/lib/snapshots/lookups';
 import type { SyncDependencies } from '@/lib/sync/dependencies';
+import { selectUnblockedEntries } from '@/lib/sync/queue/batches';
 import { keepLocalAction, resolveFieldConflict, type Resolution } from '@/lib/sync/queue/conflict-resolution';
 import { pickChangedValues, setEntryChange } from '@/lib/sync/queue/entry-content';
 import { markPending, type QueueEntry } from '@/lib/sync/queue/queue-entry';
@@ -52,12 +55,16 @@ export function createQueueCommands(
   async function redactHiddenValues(workspaceId: string, snapshot: WorkspaceSnapshot | null): Promise<void> {
     const getVisibleKeys = (entry: QueueEntry) =>
       snapshot ? getFormFields(snapshot, entry.formVersionId).map((field) => field.key) : [];
-    const entries = queue.store
-      .getState()
-      .entries.filter((entry) => entry.workspaceId === workspaceId && entry.status !== 'pending')
+    const queuedEntries = queue.store.getState().entries;
+    // An unblocked entry may be in flight. It is either applied, or redacted once it has been refused.
+    const entries = difference(queuedEntries, selectUnblockedEntries(queuedEntries))
+      .filter((entry) => entry.workspaceId === workspaceId)
       .filter((entry) => hasHiddenServerValues(entry, getVisibleKeys(entry)) || (!snapshot && entry.conflict));
-    if (entries.length > 0)
-      await updateEntries(entries, (entry) => redactEntry(entry, getVisibleKeys(entry), createId()));
+    if (entries.length === 0) return;
+    await queue.updateEntries(requireAccount(), entries, (entry) =>
+      redactEntry(entry, getVisibleKeys(entry), createId()),
+    );
+    onQueueChanged();
   }
 
   return {

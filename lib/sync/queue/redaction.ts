@@ -9,8 +9,8 @@ export function hasHiddenServerValues(entry: QueueEntry, visibleKeys: string[]):
 }
 
 /**
- * Removes the server's values outside of `visibleKeys` from a conflicting or failed `entry`. A conflict becomes
- * pending, so that the server reports it again under the current permissions.
+ * Removes the server's values outside of `visibleKeys` from a conflicting, failed or blocked `entry`. A conflict
+ * becomes pending, so that the server reports it again under the current permissions.
  */
 export function redactEntry(entry: QueueEntry, visibleKeys: string[], newChangeId: string): QueueEntry {
   const change = { ...entry.change, id: newChangeId };

@@ -171,6 +171,21 @@ describe('the cache', () => {
     expect(device.getDiskText()).not.toContain('ZEBRA');
   });
 
+  it('loses the base value of a newly hidden field in an edit that waits behind a failed change', async () => {
+    const device = await startDeviceWithRecord();
+    device.server.forcedError = new FakeApiError(422, 'validation_failed');
+    await device.commentOnRecord(record, 'Refused');
+    await device.syncNow();
+    device.server.forcedError = null;
+    await device.updateRecord(record, { values: { title: 'Mine' }, baseValues: { title: 'ZEBRA' } });
+    hideTitle(device.server);
+
+    await device.syncNow();
+
+    expect(device.getEntries().map(({ status }) => status)).toEqual(['failed', 'pending']);
+    expect(device.getDiskText()).not.toContain('ZEBRA');
+  });
+
   it('is dropped when the member leaves the workspace', async () => {
     const device = await startDeviceWithRecord();
 
