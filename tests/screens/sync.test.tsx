@@ -129,6 +129,25 @@ describe('sync status', () => {
     );
   });
 
+  it('says that the step fields of an overtaken decision are not saved', async () => {
+    const server = await signInAndGoOffline();
+    await actOnRecord(record, 'approve', undefined, { edit: { values: { amount: 700 }, baseValues: { amount: 800 } } });
+    server.records.saveRecord({
+      ...record,
+      revision: 2,
+      stepEntryNumber: 2,
+      currentStepId: 'approved',
+      status: 'done',
+    });
+    await goOnline(server);
+
+    renderWithProviders(<SyncStatusScreen />);
+
+    expect(
+      await screen.findByText('The fields that you filled in are not saved with either choice.'),
+    ).toBeOnTheScreen();
+  });
+
   it('shows the reason and the input after removal from the workspace', async () => {
     const server = await signInAndGoOffline();
     await submitTitle('Taxi');

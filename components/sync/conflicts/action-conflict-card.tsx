@@ -6,6 +6,7 @@ import { ResolutionButtons } from '@/components/sync/conflicts/resolution-button
 import { ComparisonTile, ValueComparison } from '@/components/sync/conflicts/value-comparison';
 import { EntryCard } from '@/components/sync/entry-card';
 import { EntryInput } from '@/components/sync/entry-input';
+import { Banner } from '@/components/ui/feedback/banner';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import type { ActionPayload, ChangeConflict, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
@@ -29,6 +30,7 @@ export function ActionConflictCard({ snapshot, entry, title, record, payload, co
   const { formatShortDateTime } = useFormatter();
   const getStepName = (stepId: string) => findStep(snapshot, record.workflowVersionId, stepId)?.name ?? '–';
   const changedFields = listConflictingFields(snapshot, entry);
+  const isRepeatable = canRepeatAction(entry.change, record);
   const name = getMemberName(snapshot, conflict.changedBy);
   const decision = t(`decisions.${payload.action}`);
   const fields = changedFields.map(({ field }) => field.label).join(', ');
@@ -64,8 +66,11 @@ export function ActionConflictCard({ snapshot, entry, title, record, payload, co
       )}
       <EntryInput entry={entry} />
       <Text variant="meta" tone="muted">
-        {t(canRepeatAction(entry.change, record) ? 'conflict.repeatHint' : 'conflict.commentHint', { decision })}
+        {t(isRepeatable ? 'conflict.repeatHint' : 'conflict.commentHint', { decision })}
       </Text>
+      {!isRepeatable && entry.labels.fields.length > 0 && (
+        <Banner tone="warning" message={t('conflict.unsavedFields')} />
+      )}
       <ResolutionButtons onResolve={resolveConflict} />
     </EntryCard>
   );
