@@ -1,3 +1,4 @@
+from dataclasses import replace
 from types import SimpleNamespace
 from uuid import UUID, uuid4
 
@@ -237,6 +238,16 @@ def test_preset_reference_is_written_without_revealing_its_record(app, owner, as
 
     assert not any(text in visitor.get_form().text for text in ["ZEBRA", asset["id"], asset["processId"]])
     assert list_values(owner) == [{"fault": "Leak", "asset": asset["id"]}]
+
+
+def test_private_preset_does_not_discard_an_answer_that_the_form_asked_for(app, factory, workspace, owner):
+    fields = [replace(FIELDS[0], visibility_condition="technician IS EMPTY"), FIELDS[3]]
+    process = factory.create_process(workspace, fields)
+    link = create_link(owner, process, presetValues={"technician": str(owner.user.id)})
+
+    Visitor(app, process, link).submit_form()
+
+    assert list_values(owner) == [{"fault": "Leak", "technician": str(owner.user.id)}]
 
 
 def test_visitor_cannot_choose_a_referenced_record(app, owner, asset, asset_process):

@@ -77,10 +77,17 @@ def store_visitor_attachment(form: PublicForm, attachment_id: UUID, content: byt
 def submit_visitor_record(form: PublicForm, submission_id: UUID, values: FieldValues) -> None:
     # All visitors share one user id. Deriving the record id keeps each from addressing any record but their own.
     record_id = uuid5(form.link.token, str(submission_id))
-    visitor = build_visitor(form.workspace.id, form.process.id, form.private_keys.difference(form.preset_values))
-    # A reference field is either private or overwritten by its preset, so the visitor never chooses a record.
+    visitor = build_visitor(form.workspace.id, form.process.id, form.private_keys)
+    # A reference field is private, so only its preset can use this access.
     writer = add_lookup_access(visitor, form.form_version.fields)
-    submission = Submission(record_id, form.process.id, form.form_version.id, values | form.preset_values)
+    private_values = {key: value for key, value in form.preset_values.items() if key in form.private_keys}
+    submission = Submission(
+        record_id,
+        form.process.id,
+        form.form_version.id,
+        values | form.visible_preset_values,
+        hidden_values=private_values,
+    )
     with open_record_batch(lock_change_counter(form.workspace.id), [record_id], [form.form_version.id]) as batch:
         try:
             create_record(batch, Author(writer), submission)

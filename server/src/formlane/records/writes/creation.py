@@ -127,7 +127,7 @@ def create_record(batch: RecordBatch, author: Author, submission: Submission) ->
         updated_at=created_at,
     )
     check_values(get_submission_fields(batch, author.member, record), submission.values)
-    values = submission.values | get_hidden_defaults(batch, author.member, record)
+    values = submission.values | get_hidden_defaults(batch, author.member, record) | submission.hidden_values
     record.values = evaluate_record_form(batch, author.member, record, values).values
     check_values_size(record.values)
     resolve_references(batch, author.member, record, record.values)

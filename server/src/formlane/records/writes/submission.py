@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
@@ -14,3 +14,5 @@ class Submission:
     # When a device queued the record. None means now.
     queued_at: datetime | None = None
     source_record_id: UUID | None = None
+    # Valid values that the server supplies for fields that are hidden from the author.
+    hidden_values: FieldValues = field(default_factory=dict)
