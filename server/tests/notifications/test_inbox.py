@@ -35,6 +35,16 @@ def test_template_is_rendered(owner, team, template, expected_text):
     assert list_inbox_texts(team.manager) == [expected_text]
 
 
+def test_deleted_account_is_named_in_the_language_of_the_reader(owner, team):
+    save_rule(owner, team.process, template="{record.submitter}")
+    submit_record(team.submitter, team.process)
+    team.submitter.client.delete("/api/account")
+
+    inbox = team.manager.client.get("/api/notifications", headers={"Accept-Language": "de"}).json
+
+    assert [notification["text"] for notification in inbox["notifications"]] == ["Gelöschtes Konto"]
+
+
 def test_text_names_the_actor_and_the_action(owner, team):
     template = "{event.person} {event.action} {record.title}"
     save_rule(owner, team.process, trigger="actionTaken", recipients=["submitter"], template=template)

@@ -12,7 +12,6 @@ class ExportLabels:
     # In the order of `RecordTable.build_summary_cells`.
     summary_headers: list[str]
     text_by_status: dict[RecordStatus, str]
-    deleted_user: str
 
 
 LABELS_BY_LANGUAGE = {
@@ -26,7 +25,6 @@ LABELS_BY_LANGUAGE = {
             RecordStatus.WITHDRAWN: "Withdrawn",
             RecordStatus.LISTED: "In list",
         },
-        deleted_user="Deleted user",
     ),
     Language.GERMAN: ExportLabels(
         record_number="Eintrag",
@@ -38,7 +36,6 @@ LABELS_BY_LANGUAGE = {
             RecordStatus.WITHDRAWN: "Zurückgezogen",
             RecordStatus.LISTED: "In Liste",
         },
-        deleted_user="Gelöschtes Konto",
     ),
     Language.SPANISH: ExportLabels(
         record_number="Registro",
@@ -50,6 +47,5 @@ LABELS_BY_LANGUAGE = {
             RecordStatus.WITHDRAWN: "Retirado",
             RecordStatus.LISTED: "En lista",
         },
-        deleted_user="Usuario eliminado",
     ),
 }

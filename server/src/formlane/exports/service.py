@@ -10,7 +10,6 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import Executable, func, select
 
 from formlane.access.rules import Member
-from formlane.access.visitors import VISITOR_NAME_BY_LANGUAGE, VISITOR_USER_ID
 from formlane.core.database import db
 from formlane.core.errors import ErrorCode, ValidationError
 from formlane.core.languages import Language
@@ -21,6 +20,7 @@ from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.field_types import format_value
 from formlane.forms.models import FormVersion
 from formlane.lookup_tables.titles import load_reference_titles
+from formlane.members.names import load_user_names
 from formlane.processes.models import Process
 from formlane.records.definitions import HistoryAction, RecordData
 from formlane.records.models import Record
@@ -28,7 +28,6 @@ from formlane.records.queries.definitions import RecordFilter, RecordSort
 from formlane.records.queries.filters import build_filter_predicate
 from formlane.records.queries.loading import RECORDS_STATEMENT
 from formlane.records.queries.paging import build_order, build_sort_value
-from formlane.snapshots.service import list_member_profiles
 from formlane.workflows.definitions import get_step
 from formlane.workflows.models import WorkflowVersion
 
@@ -49,15 +48,6 @@ def load_columns(member: Member, record_filter: RecordFilter) -> list[FieldColum
         raise ValidationError(message, ErrorCode.EXPORT_TOO_LARGE, {"maxRecordCount": MAX_RECORD_COUNT})
     process_ids = {group.process_id for group in groups}.union(record_filter.process_ids)
     return list_field_columns(member, process_ids, [group.form_version_id for group in groups])
-
-
-def load_user_names(member: Member, language: Language) -> dict[str, str]:
-    labels = LABELS_BY_LANGUAGE[language]
-    names_by_user_id = {
-        str(profile.user_id): labels.deleted_user if profile.is_deleted else profile.display_name
-        for profile in list_member_profiles(member.workspace_id)
-    }
-    return names_by_user_id | {str(VISITOR_USER_ID): VISITOR_NAME_BY_LANGUAGE[language]}
 
 
 def list_approver_ids(record: RecordData) -> list[UUID]:
@@ -81,7 +71,7 @@ class RecordTable:
         self.time_zone = time_zone
         self.labels = LABELS_BY_LANGUAGE[language]
         self.columns = load_columns(member, record_filter)
-        self.names_by_user_id = load_user_names(member, language)
+        self.names_by_user_id = load_user_names([member.workspace_id], language)
         self.get_process = cache(partial(db.session.get_one, Process))
         self.get_form_version = cache(partial(db.session.get_one, FormVersion))
         self.get_workflow_version = cache(partial(db.session.get_one, WorkflowVersion))

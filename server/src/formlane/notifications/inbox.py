@@ -10,15 +10,13 @@ from sqlalchemy import Row, and_, false, func, literal, or_, select, tuple_, upd
 
 from formlane.access.predicates import Predicate, build_readable_predicate
 from formlane.access.rules import Member
-from formlane.access.visitors import VISITOR_NAME_BY_LANGUAGE, VISITOR_USER_ID
-from formlane.accounts.models import User
 from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import db
 from formlane.core.languages import Language
 from formlane.forms.models import FormVersion
 from formlane.live.events import LiveEvent, publish_user_event
 from formlane.lookup_tables.titles import load_reference_titles
-from formlane.members.models import Membership
+from formlane.members.names import load_user_names
 from formlane.notifications.models import Notification
 from formlane.notifications.rendering import TemplateContext, render_template
 from formlane.processes.models import Process
@@ -56,15 +54,6 @@ class InboxPage:
 
 def build_recipient_predicate(member: Member) -> Predicate:
     return and_(Notification.user_id == member.user_id, Notification.workspace_id == member.workspace_id)
-
-
-def load_names_by_user_id(members: Sequence[Member]) -> dict[str, str]:
-    statement = (
-        select(User.id, User.display_name)
-        .join(Membership, Membership.user_id == User.id)
-        .where(Membership.workspace_id.in_([member.workspace_id for member in members]))
-    )
-    return {str(user_id): name for user_id, name in db.session.execute(statement)}
 
 
 def render_item(
@@ -105,8 +94,7 @@ def load_inbox_page(
     rows = db.session.execute(statement).all()
 
     member_by_workspace_id = {member.workspace_id: member for member in members}
-    names_by_id = load_names_by_user_id(members) if rows else {}
-    names_by_id[str(VISITOR_USER_ID)] = VISITOR_NAME_BY_LANGUAGE[language]
+    names_by_id = load_user_names(list(member_by_workspace_id), language) if rows else {}
     for member in members:
         member_rows = [row for row in rows if row.Notification.workspace_id == member.workspace_id]
         forms = [(row.FormVersion.fields, row.Notification.values) for row in member_rows]
