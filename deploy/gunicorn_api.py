@@ -1,5 +1,7 @@
 """gunicorn settings of an API process. Command-line options override them."""
 
+import gc
+
 wsgi_app = "formlane.production.api:app"
 bind = "127.0.0.1:8001"
 # About one worker per core. Threads cover the time that a request waits for PostgreSQL.
@@ -10,3 +12,9 @@ preload_app = True
 # Longer than the proxy's 60 seconds, so that the proxy is the one to close an idle connection.
 keepalive = 75
 control_socket_disable = True
+
+
+def when_ready(_server: object) -> None:
+    """Runs before the workers fork. With Python's defaults, garbage collection takes a third of a feed page."""
+    gc.freeze()
+    gc.set_threshold(50_000)

@@ -67,6 +67,15 @@ def test_sign_out_revokes_only_its_own_session(factory, user):
     assert (phone.get("/api/account").status_code, tablet.get("/api/account").status_code) == (401, 200)
 
 
+def test_token_that_was_verified_before_sign_out_is_refused_after_it(factory, user):
+    client = factory.create_client(user)
+    client.get("/api/account")
+
+    client.post("/api/auth/signout")
+
+    assert client.get("/api/account").status_code == 401
+
+
 def test_session_expires_after_90_idle_days(factory, user, time_machine):
     phone = factory.create_client(user)
 

@@ -107,6 +107,8 @@ def test_action_needs_its_workflow_option(team, action):
 
 
 def test_chart_by_step_omits_a_withdrawn_record(team):
+    team.publish_process()
+
     act_on_record(team.submitter, team.submit_record(), "withdraw")
 
     assert post_preview(team.submitter, type="bar", groupBy="step").json["groups"] == []

@@ -23,6 +23,7 @@ from tests.support.records import (
     build_comment_change,
     delete_record,
     get_record,
+    query_records,
     send_change,
     submit_record,
 )
@@ -83,6 +84,20 @@ def test_missing_and_unreadable_records_give_the_same_response(team):
 
     assert unreadable_response.status_code == missing_response.status_code == 403
     assert unreadable_response.text.replace(record["id"], missing_id) == missing_response.text
+
+
+@pytest.mark.parametrize("restriction", [{"read": Scope.OWN}, {"hidden_field_keys": ["title"]}])
+def test_repeated_search_follows_a_restricted_permission(factory, workspace, team, restriction):
+    reader = factory.create_member(workspace)
+    permission = factory.create_permission(reader.role, team.process, read=Scope.ALL)
+    submit_record(team.submitter, team.process, title="Taxi")
+    assert len(query_records(reader, searchText="taxi")) == 1
+
+    for name, value in restriction.items():
+        setattr(permission, name, value)
+    factory.save_rows(permission)
+
+    assert query_records(reader, searchText="taxi") == []
 
 
 def test_former_assignee_still_reads_the_record(team):

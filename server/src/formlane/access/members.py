@@ -12,7 +12,7 @@ from sqlalchemy.orm import aliased
 
 from formlane.access.rules import ADMIN_ACCESS, Delegator, Member, ProcessAccess
 from formlane.core.clock import get_current_time
-from formlane.core.database import db
+from formlane.core.database import db, fetch_rows
 from formlane.core.models import TypedJson
 from formlane.members.models import DelegationPeriod, Membership, MembershipStatus
 from formlane.security.models import Permission, Role
@@ -101,7 +101,7 @@ def build_member(rows: Sequence[Row[*tuple[Any, ...]]]) -> Member:
 
 def find_member(workspace_id: UUID, user_id: UUID) -> Member | None:
     parameters = {"workspace_id": workspace_id, "user_id": user_id, "current_time": get_current_time()}
-    rows = db.session.execute(MEMBER_STATEMENT, parameters).all()
+    rows = fetch_rows(MEMBER_STATEMENT, parameters)
     return build_member(rows) if rows else None
 
 

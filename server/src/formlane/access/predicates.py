@@ -1,6 +1,7 @@
 """The access rules as SQL predicates, for queries over many rows."""
 
 from collections.abc import Callable
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, false, or_, true
@@ -11,6 +12,10 @@ from formlane.records.models import Record, RecordCount
 from formlane.workflows.definitions import RecordStatus
 
 Predicate = ColumnElement[bool]
+
+# For a function that builds SQL from its arguments alone, which takes longer than running that SQL. Each request
+# loads its Member anew, and members are equal only if all of their permissions are, so no entry outlives a permission.
+cache_member_sql = lru_cache(maxsize=256)
 
 
 def build_process_predicate(member: Member, is_included: Callable[[ProcessAccess], bool]) -> Predicate:
@@ -72,11 +77,13 @@ def build_temporary_access_predicate(member: Member) -> Predicate:
     )
 
 
+@cache_member_sql
 def build_readable_predicate(member: Member) -> Predicate:
     """Select the records that `member` may read, without deleted ones."""
     return and_(Record.workspace_id == member.workspace_id, ~Record.deleted, build_read_scope_predicate(member))
 
 
+@cache_member_sql
 def build_readable_counts_predicate(member: Member) -> Predicate:
     """Select the stored counts of the processes in which `member` reads every record."""
     in_workspace = RecordCount.workspace_id == member.workspace_id
@@ -95,6 +102,7 @@ def build_deleted_predicate(member: Member) -> Predicate:
     )
 
 
+@cache_member_sql
 def build_task_predicate(member: Member) -> Predicate:
     """Select, among readable records, those that wait for an action by `member`."""
     is_assigned = and_(Record.assignee_ids.overlap(member.assignee_ids), ~build_exclusion_predicate(member.user_id))
@@ -105,6 +113,7 @@ def build_task_predicate(member: Member) -> Predicate:
     )
 
 
+@cache_member_sql
 def build_visible_process_predicate(member: Member) -> Predicate:
     """Select the processes that `member` administers, and the granted ones that have been published."""
     in_workspace = Process.workspace_id == member.workspace_id

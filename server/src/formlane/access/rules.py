@@ -1,7 +1,7 @@
 """Access rules as pure functions. lib/access/ repeats them for offline use, checked by the same test vectors."""
 
 from collections.abc import Iterable, Mapping, Sequence, Set
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
@@ -52,11 +52,11 @@ class Member:
     role_id: UUID
     is_owner: bool
     is_admin: bool
-    access_by_process_id: Mapping[UUID, ProcessAccess]
+    access_by_process_id: Mapping[UUID, ProcessAccess] = field(hash=False)
     # Changes whenever the records or fields that the member may read can have changed.
     access_version: str = ""
     # The members whose delegate this member is now. Delegation is not transitive.
-    delegators: Sequence[Delegator] = ()
+    delegators: Sequence[Delegator] = field(default=(), hash=False)
 
     @property
     def assignee_ids(self) -> list[UUID]:

@@ -18,8 +18,8 @@ def build_bulk_insert(model: type[Base], parameter_name: str) -> Insert:
     return insert(get_table(model)).from_select(rows.columns.keys(), rows.select())
 
 
-def build_bulk_update(model: type[Base], parameter_name: str) -> Update:
-    """Replace every column of the rows that have the given ids."""
+def build_bulk_update(model: type[Base], parameter_name: str, *column_names: str) -> Update:
+    """Replace `column_names`, by default every column, of the rows that have the given ids."""
     table, rows = get_table(model), build_row_source(model, parameter_name)
-    new_values = {name: value for name, value in rows.columns.items() if name != "id"}
+    new_values = {name: rows.columns[name] for name in column_names or rows.columns.keys() if name != "id"}
     return update(table).where(table.c.id == rows.c.id).values(new_values)

@@ -6,7 +6,7 @@ from typing import Any, NoReturn
 
 import marshmallow
 import msgspec
-from flask import Request
+from flask import Request, Response
 from flask.json.provider import JSONProvider
 from webargs.flaskparser import FlaskParser
 
@@ -26,6 +26,10 @@ class MsgspecJsonProvider(JSONProvider):
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
         return msgspec.json.decode(s)
+
+    def response(self, *args: Any, **kwargs: Any) -> Response:
+        """Unlike the default, sends the encoder's bytes without two conversions."""
+        return Response(msgspec.json.encode(self._prepare_response_obj(args, kwargs)), mimetype="application/json")
 
 
 def build_field_error(messages_by_path: dict[str, list[str]]) -> ValidationError:

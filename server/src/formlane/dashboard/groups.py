@@ -23,7 +23,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
-from formlane.core.database import db
+from formlane.core.database import fetch_rows
 from formlane.dashboard.definitions import RecordGroup
 from formlane.records.models import TOTAL_KEY, Record, RecordCount
 from formlane.records.queries.counting import CountSource, build_count_source, build_stored_source, has_stored_counts
@@ -52,7 +52,7 @@ def count_groups(source: CountSource, *columns: SQLColumnExpression[Any]) -> Seq
     """Each row has the values of `columns`, followed by their number of records."""
     statement = select(*columns, source.aggregate).where(source.predicate).group_by(*columns)
     statement = statement.having(source.aggregate > 0).order_by(source.aggregate.desc(), *columns)
-    return db.session.execute(statement.limit(ROW_LIMIT)).all()
+    return fetch_rows(statement.limit(ROW_LIMIT))
 
 
 def group_by_status(member: Member, record_filter: RecordFilter) -> list[RecordGroup]:
@@ -145,5 +145,5 @@ def measure_step_times(member: Member, open_filter: RecordFilter) -> list[Record
             replace(open_filter, process_ids=[process_id], step_ids=[step_id]),
             round(duration.total_seconds()),
         )
-        for process_id, step_id, open_count, duration in db.session.execute(statement)
+        for process_id, step_id, open_count, duration in fetch_rows(statement)
     ]

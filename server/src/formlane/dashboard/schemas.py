@@ -94,7 +94,7 @@ class RecordGroupSchema(RecordCountSchema):
 
 
 class WidgetResultSchema(RecordCountSchema):
-    records = fields.List(fields.Nested(ProcessRecordSchema))
+    records = fields.Nested(ProcessRecordSchema, many=True)
     groups = fields.List(fields.Nested(RecordGroupSchema))
     has_more_groups = fields.Boolean()
     total_count = fields.Integer(allow_none=True, metadata={"description": "For coverage: `count` plus those covered."})

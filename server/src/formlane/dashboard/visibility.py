@@ -3,12 +3,12 @@
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Executable, select
 
 from formlane.access.guards import build_unavailable_error
-from formlane.access.predicates import build_visible_process_predicate
+from formlane.access.predicates import build_visible_process_predicate, cache_member_sql
 from formlane.access.rules import Member, ProcessAccess, Scope
-from formlane.core.database import db
+from formlane.core.database import fetch_rows
 from formlane.core.request_parsing import build_field_error
 from formlane.dashboard.definitions import WidgetDefinition
 from formlane.dashboard.filters import build_widget_filter
@@ -28,8 +28,13 @@ def get_field_keys_by_parameter(definition: WidgetDefinition) -> dict[str, str]:
     return {parameter_name: key for parameter_name, key in keys.items() if key}
 
 
+@cache_member_sql
+def build_process_ids_statement(member: Member) -> Executable:
+    return select(Process.id).where(build_visible_process_predicate(member))
+
+
 def load_visible_process_ids(member: Member) -> set[UUID]:
-    return set(db.session.scalars(select(Process.id).where(build_visible_process_predicate(member))))
+    return {row.id for row in fetch_rows(build_process_ids_statement(member))}
 
 
 def check_references(member: Member, definition: WidgetDefinition) -> None:

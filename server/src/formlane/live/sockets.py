@@ -1,18 +1,14 @@
 """Accepts Socket.IO connections from signed-in members."""
 
 from typing import Any, Literal
-from uuid import UUID
 
 import marshmallow
 from flask import Flask
-from flask_jwt_extended import decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import SocketIO, join_room
-from jwt import PyJWTError
 from socketio import RedisManager
 
 from formlane.access.members import find_member
-from formlane.accounts.authentication import is_session_revoked
+from formlane.accounts.authentication import authenticate_token
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.core.settings import Settings
 from formlane.core.task_queue import REDIS_TIMEOUT_OPTIONS
@@ -29,11 +25,11 @@ def accept_connection(auth: Any = None) -> bool:
     """Join the rooms of the user and the workspace in `auth`. Returning False refuses the connection."""
     try:
         credentials = SocketCredentialsSchema().load(auth)
-        claims = decode_token(credentials["token"])
-    except (marshmallow.ValidationError, PyJWTError, JWTExtendedException):
+    except marshmallow.ValidationError:
         return False
-    member = find_member(credentials["workspace_id"], UUID(claims["sub"]))
-    if member is None or is_session_revoked(claims):
+    claims = authenticate_token(credentials["token"])
+    member = find_member(credentials["workspace_id"], claims.user_id) if claims else None
+    if member is None:
         return False
     join_room(get_workspace_room(member.workspace_id))
     join_room(get_user_room(member.user_id))

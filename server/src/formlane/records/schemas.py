@@ -8,7 +8,8 @@ from typing import Any
 import msgspec
 from marshmallow import fields
 
-from formlane.access.reader import get_hidden_field_keys
+from formlane.access.reader import get_reader
+from formlane.access.rules import Member
 from formlane.core.schemas import ResponseSchema
 from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
 from formlane.workflows.definitions import RecordStatus
@@ -114,10 +115,13 @@ class ProcessRecordSchema(AttributeSchema):
     history = fields.List(fields.Nested(HistoryEntrySchema), metadata={"description": "Oldest first."})
 
     def dump(self, obj: Any, *, many: bool | None = None) -> Any:
-        return [self.dump_record(record) for record in obj] if many or self.many else self.dump_record(obj)
+        reader = get_reader()
+        if many or self.many:
+            return [self.dump_record(reader, record) for record in obj]
+        return self.dump_record(reader, obj)
 
-    def dump_record(self, record: RecordData) -> Any:
-        hidden_keys = get_hidden_field_keys(record.process_id)
+    def dump_record(self, reader: Member, record: RecordData) -> Any:
+        hidden_keys = reader.get_access(record.process_id).hidden_field_keys
         output = self.copy_attributes(record)
         output.values = {key: value for key, value in record.values.items() if key not in hidden_keys}
         output.locked_field_keys = omit_keys(record.locked_field_keys, hidden_keys)

@@ -2,48 +2,50 @@
 
 from collections.abc import Set
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, exists, func, literal, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, all_, and_, case, func, literal, select
 
-from formlane.access.predicates import Predicate
+from formlane.access.predicates import Predicate, cache_member_sql
 from formlane.access.rules import Member
 from formlane.records.models import Record
 from formlane.search.documents import LINE_SEPARATOR
 
 LIKE_ESCAPES = str.maketrans({"\\": r"\\", "%": r"\%", "_": r"\_"})
+LINES = (
+    func.unnest(Record.search_keys, func.string_to_array(Record.search_text, LINE_SEPARATOR))
+    .table_valued("search_key", "line")
+    .render_derived()
+)
 
 
-def build_substring_predicate(column: SQLColumnExpression[str], search_text: str) -> Predicate:
-    # A rare term needs the trigram index and a common one the sort index. The pattern is sent as an escaped literal,
-    # because PostgreSQL would reuse one plan for every value of a prepared statement's parameter.
-    return column.like(literal(f"%{search_text.translate(LIKE_ESCAPES)}%", literal_execute=True))
-
-
-def build_line_predicate(search_text: str, excluded_keys: Set[str]) -> Predicate:
-    """Select, among records that contain `search_text`, those that contain it outside of `excluded_keys`."""
+def build_remaining_text(excluded_keys: frozenset[str]) -> SQLColumnExpression[str]:
+    """The search text without the lines of `excluded_keys`."""
     if not excluded_keys:
-        return true()
-    lines = (
-        func.unnest(Record.search_keys, func.string_to_array(Record.search_text, LINE_SEPARATOR))
-        .table_valued("search_key", "line")
-        .render_derived()
-    )
-    return exists().where(
-        lines.c.search_key.not_in(sorted(excluded_keys)), build_substring_predicate(lines.c.line, search_text)
-    )
+        return Record.search_text
+    keys = literal(sorted(excluded_keys), Record.search_keys.type)
+    other_lines = select(func.string_agg(LINES.c.line, LINE_SEPARATOR)).where(LINES.c.search_key != all_(keys))
+    return case((Record.search_keys.overlap(keys), other_lines.scalar_subquery()), else_=Record.search_text)
+
+
+@cache_member_sql
+def build_visible_text(member: Member, excluded_keys: frozenset[str]) -> SQLColumnExpression[str]:
+    restricted_texts = [
+        (Record.process_id == process_id, build_remaining_text(hidden_keys | excluded_keys))
+        for process_id in member.access_by_process_id
+        if (hidden_keys := member.get_access(process_id).hidden_field_keys)
+    ]
+    default_text = build_remaining_text(excluded_keys)
+    return case(*restricted_texts, else_=default_text) if restricted_texts else default_text
 
 
 def build_search_predicate(member: Member, search_text: str, excluded_keys: Set[str] = frozenset()) -> Predicate:
     """Select the records that hold the normalized `search_text` under a key that `member` can see."""
-    restricted_matches = [
-        (Record.process_id == process_id, build_line_predicate(search_text, hidden_keys | excluded_keys))
-        for process_id in member.access_by_process_id
-        if (hidden_keys := member.get_access(process_id).hidden_field_keys)
-    ]
-    default_match = build_line_predicate(search_text, excluded_keys)
-    return and_(
-        build_substring_predicate(Record.search_text, search_text),
-        case(*restricted_matches, else_=default_match) if restricted_matches else default_match,
-    )
+    # A rare term needs the trigram index and a common one the sort index. The pattern is sent as an escaped literal,
+    # because PostgreSQL would reuse one plan for every value of a prepared statement's parameter.
+    has_text = Record.search_text.like(literal(f"%{search_text.translate(LIKE_ESCAPES)}%", literal_execute=True))
+    visible_text = build_visible_text(member, frozenset(excluded_keys))
+    if visible_text is Record.search_text:
+        return has_text
+    return and_(has_text, func.strpos(visible_text, search_text) > 0)
 
 
 def build_normalized_value(field_key: str) -> ColumnElement[str]:

@@ -21,7 +21,7 @@ class SearchMatchSchema(ResponseSchema):
 
 
 class SearchResultsSchema(ResponseSchema):
-    records = fields.List(fields.Nested(ProcessRecordSchema))
+    records = fields.Nested(ProcessRecordSchema, many=True)
     match_by_record_id = fields.Dict(keys=fields.String(), values=fields.Nested(SearchMatchSchema))
     has_more_records = fields.Boolean()
     processes = fields.List(fields.Nested(ProcessSchema))

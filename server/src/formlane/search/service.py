@@ -8,7 +8,7 @@ from sqlalchemy import Row, select
 
 from formlane.access.predicates import Predicate, build_readable_predicate, build_visible_process_predicate
 from formlane.access.rules import Member
-from formlane.core.database import db
+from formlane.core.database import db, fetch_rows
 from formlane.members.models import MembershipStatus
 from formlane.processes.models import Process
 from formlane.records.definitions import RecordData
@@ -68,7 +68,7 @@ def find_record_rows(member: Member, query: str, limit: int) -> Sequence[Row[*tu
     )
     row_by_id = {}
     for predicate in build_ranked_predicates(member, query):
-        row_by_id.update({row.id: row for row in db.session.execute(statement.where(predicate))})
+        row_by_id.update({row.id: row for row in fetch_rows(statement.where(predicate))})
         if len(row_by_id) >= limit:
             break
     return list(row_by_id.values())[:limit]

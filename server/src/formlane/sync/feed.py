@@ -6,9 +6,14 @@ from typing import Annotated, NamedTuple
 from uuid import UUID
 
 import msgspec
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import Executable, and_, bindparam, or_, select
 
-from formlane.access.predicates import Predicate, build_read_scope_predicate, build_temporary_access_predicate
+from formlane.access.predicates import (
+    Predicate,
+    build_read_scope_predicate,
+    build_temporary_access_predicate,
+    cache_member_sql,
+)
 from formlane.access.rules import Member, can_read_record
 from formlane.core.clock import get_current_time
 from formlane.core.cursors import decode_cursor, encode_cursor
@@ -55,12 +60,12 @@ def build_offline_predicate(member: Member) -> Predicate:
     return Record.process_id.in_(process_ids)
 
 
-def build_feed_predicate(member: Member, cursor: FeedCursor) -> Predicate:
-    is_after_first_sync = Record.sequence_number > cursor.first_sync_number
+def build_feed_predicate(member: Member) -> Predicate:
+    is_after_first_sync = Record.sequence_number > bindparam("first_sync_number")
     is_current = or_(
         is_after_first_sync,
         Record.status == RecordStatus.OPEN,
-        Record.updated_at > get_current_time() - FIRST_SYNC_PERIOD,
+        Record.updated_at > bindparam("first_sync_period_start"),
     )
     # The page lists those of these records that are no longer readable as removed.
     is_temporary = build_temporary_access_predicate(member)
@@ -76,6 +81,24 @@ def build_feed_predicate(member: Member, cursor: FeedCursor) -> Predicate:
     )
 
 
+@cache_member_sql
+def build_feed_statement(member: Member) -> Executable:
+    is_unseen = Record.sequence_number.between(bindparam("first_number"), bindparam("last_number"))
+    statement = RECORDS_STATEMENT.where(is_unseen, build_feed_predicate(member))
+    return statement.order_by(Record.sequence_number).limit(bindparam("limit"))
+
+
+def load_unseen_records(member: Member, cursor: FeedCursor, last_number: int, limit: int) -> list[RecordData]:
+    parameters = {
+        "first_number": cursor.sequence_number + 1,
+        "last_number": last_number,
+        "first_sync_number": cursor.first_sync_number,
+        "first_sync_period_start": get_current_time() - FIRST_SYNC_PERIOD,
+        "limit": limit,
+    }
+    return load_records(build_feed_statement(member), parameters)
+
+
 def load_feed_page(member: Member, since: str | None, limit: int) -> FeedPage:
     # The counter commits together with the records, so every change up to this number is visible from here on.
     parameters = {"workspace_id": member.workspace_id}
@@ -87,14 +110,13 @@ def load_feed_page(member: Member, since: str | None, limit: int) -> FeedPage:
     if cursor.sequence_number == latest_number:
         return FeedPage([], [], encode_cursor(cursor), has_more=False)
 
-    is_unseen = Record.sequence_number.between(cursor.sequence_number + 1, latest_number)
-    statement = RECORDS_STATEMENT.where(is_unseen, build_feed_predicate(member, cursor))
-    records = load_records(statement.order_by(Record.sequence_number).limit(limit + 1))
+    records = load_unseen_records(member, cursor, latest_number, limit + 1)
     has_more, records = len(records) > limit, records[:limit]
     next_number = records[-1].sequence_number if has_more else latest_number
-    return FeedPage(
-        records=[record for record in records if can_read_record(member, record)],
-        removed_record_ids=[record.id for record in records if not can_read_record(member, record)],
-        cursor=encode_cursor(cursor._replace(sequence_number=next_number)),
-        has_more=has_more,
-    )
+    page = FeedPage([], [], encode_cursor(cursor._replace(sequence_number=next_number)), has_more)
+    for record in records:
+        if can_read_record(member, record):
+            page.records.append(record)
+        else:
+            page.removed_record_ids.append(record.id)
+    return page

@@ -143,7 +143,7 @@ class FeedQuerySchema(WorkspaceQuerySchema):
 
 
 class FeedPageSchema(ResponseSchema):
-    records = fields.List(fields.Nested(ProcessRecordSchema))
+    records = fields.Nested(ProcessRecordSchema, many=True)
     removed_record_ids = fields.List(fields.UUID())
     cursor = fields.String()
     has_more = fields.Boolean()

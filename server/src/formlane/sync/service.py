@@ -9,7 +9,7 @@ from sqlalchemy import any_, bindparam, select
 from formlane.access.rules import Member
 from formlane.core.bulk_statements import build_bulk_insert
 from formlane.core.clock import get_current_time
-from formlane.core.database import db
+from formlane.core.database import db, fetch_rows
 from formlane.core.errors import ApiError
 from formlane.records.definitions import RecordData
 from formlane.records.writes.actions import ActionRequest, act_on_record
@@ -43,7 +43,7 @@ class ChangeResult(TypedDict):
 
 def load_applied_statuses(member: Member, change_ids: list[UUID]) -> dict[UUID, ChangeStatus]:
     parameters = {"workspace_id": member.workspace_id, "user_id": member.user_id, "change_ids": change_ids}
-    return {row.change_id: row.status for row in db.session.execute(APPLIED_STATUSES_STATEMENT, parameters)}
+    return {row.change_id: row.status for row in fetch_rows(APPLIED_STATUSES_STATEMENT, parameters)}
 
 
 def save_applied_statuses(member: Member, status_by_change_id: dict[UUID, ChangeStatus]) -> None:

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, and_, func, select
 
 from formlane.access.predicates import Predicate, build_readable_counts_predicate
 from formlane.access.rules import Member, Scope
-from formlane.core.database import db
+from formlane.core.database import fetch_rows
 from formlane.records.models import TOTAL_KEY, Record, RecordCount
 from formlane.records.queries.definitions import RecordFilter
 from formlane.records.queries.filters import build_filter_predicate, build_state_predicates
@@ -51,4 +51,4 @@ def count_records(member: Member, record_filters: Sequence[RecordFilter]) -> Seq
         select(source.aggregate).select_from(source.model).where(source.predicate).scalar_subquery()
         for source in sources
     ]
-    return tuple(db.session.execute(select(*subqueries)).one()) if subqueries else ()
+    return tuple(fetch_rows(select(*subqueries))[0]) if subqueries else ()

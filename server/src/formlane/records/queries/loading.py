@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, ColumnElement, Executable, any_, bindparam, select, type_coerce
 from sqlalchemy.types import NullType
 
-from formlane.core.database import db
+from formlane.core.database import fetch_rows
 from formlane.core.models import get_table
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record
@@ -30,7 +30,7 @@ RECORDS_BY_ID_STATEMENT = RECORDS_STATEMENT.where(RECORD_TABLE.c.id == any_(bind
 
 def load_records(statement: Executable, parameters: dict[str, Any] | None = None) -> list[RecordData]:
     """`statement` is RECORDS_STATEMENT with a predicate, an order and a limit."""
-    return [RecordData(*row) for row in db.session.execute(statement, parameters).all()]
+    return [RecordData(*row) for row in fetch_rows(statement, parameters)]
 
 
 def load_records_by_id(record_ids: Collection[UUID]) -> list[RecordData]:

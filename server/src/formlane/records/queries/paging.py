@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from formlane.access.predicates import Predicate
 from formlane.access.rules import Member
 from formlane.core.cursors import decode_cursor, encode_cursor
-from formlane.core.database import db
+from formlane.core.database import fetch_rows
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record
 from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort, SortDirection, SortKey
@@ -70,7 +70,7 @@ def load_record_page(
     )
     if cursor:
         statement = statement.where(build_cursor_predicate(sort_value, sort, cursor))
-    rows = db.session.execute(statement).all()
+    rows = fetch_rows(statement)
     records = [RecordData(*row[:-1]) for row in rows[:limit]]
     if len(rows) <= limit:
         return RecordPage(records, next_cursor=None)

@@ -99,5 +99,5 @@ class RecordQuerySchema(BaseSchema):
 
 
 class RecordPageSchema(ResponseSchema):
-    records = fields.List(fields.Nested(ProcessRecordSchema))
+    records = fields.Nested(ProcessRecordSchema, many=True)
     next_cursor = fields.String(allow_none=True)

@@ -3,29 +3,32 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Executable, select
 
-from formlane.access.predicates import build_visible_process_predicate
+from formlane.access.predicates import build_visible_process_predicate, cache_member_sql
 from formlane.access.rules import Member
-from formlane.core.database import db
+from formlane.core.database import fetch_rows
 from formlane.core.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process
 
 
-def list_visible_fields(member: Member, process_ids: Collection[UUID]) -> list[tuple[UUID, FieldDef]]:
-    """Return `(process_id, field)` over every form version. An empty `process_ids` means every process."""
+@cache_member_sql
+def build_fields_statement(member: Member, process_ids: frozenset[UUID]) -> Executable:
     statement = (
         select(FormVersion.process_id, FormVersion.fields)
         .join(Process, Process.id == FormVersion.process_id)
         .where(build_visible_process_predicate(member))
     )
-    if process_ids:
-        statement = statement.where(Process.id.in_(process_ids))
+    return statement.where(Process.id.in_(process_ids)) if process_ids else statement
+
+
+def list_visible_fields(member: Member, process_ids: Collection[UUID]) -> list[tuple[UUID, FieldDef]]:
+    """Return `(process_id, field)` over every form version. An empty `process_ids` means every process."""
     return [
         (process_id, field)
-        for process_id, fields in db.session.execute(statement)
+        for process_id, fields in fetch_rows(build_fields_statement(member, frozenset(process_ids)))
         for field in fields
         if field.key not in member.get_access(process_id).hidden_field_keys
     ]

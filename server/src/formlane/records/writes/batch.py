@@ -116,7 +116,7 @@ class RecordBatch:
         # An edit of a locked field's inputs would change its value, so they are locked with it.
         record.locked_field_keys = sorted(add_input_keys(self.get_fields(record), record.locked_field_keys))
         record.all_assignee_ids = list(dict.fromkeys(record.all_assignee_ids + record.assignee_ids))
-        self.counter.sequence_number += 1
+        storage.increment_counter(self.counter, "sequence_number")
         record.sequence_number = self.counter.sequence_number
         record.revision = entry.revision
         record.updated_at = entry.at
@@ -140,8 +140,11 @@ class RecordBatch:
         if not records:
             return
         rows = [storage.build_record_row(record, self.get_fields(record)) for record in records]
+        new_rows = [row for row in rows if row["id"] not in self._stored_record_by_id]
         storage.save_rows(
-            new_records=[row for row in rows if row["id"] not in self._stored_record_by_id],
+            self.counter,
+            processes={self.definitions.process_by_id[row["process_id"]] for row in new_rows},
+            new_records=new_rows,
             changed_records=[row for row in rows if row["id"] in self._stored_record_by_id],
             count_changes=self.build_count_changes(),
             outbox_events=self._outbox_events,
@@ -168,7 +171,7 @@ def open_record_batch(
         workflow_version_ids={record.workflow_version_id for record in records},
     )
     batch = RecordBatch(counter, records, definitions)
-    # A query inside the block would otherwise write the counters before they have their final values.
+    # A query inside the block would otherwise write the attachment links of each record separately.
     with db.session.no_autoflush:
         yield batch
     batch.save_revisions()

@@ -15,6 +15,7 @@ from formlane.records.definitions import HistoryAction, RecordData
 from formlane.records.writes.assignment import advance_record
 from formlane.records.writes.batch import Author, RecordBatch
 from formlane.records.writes.operations import update_record
+from formlane.records.writes.storage import increment_counter
 from formlane.records.writes.submission import Submission
 from formlane.records.writes.values import (
     check_values,
@@ -132,7 +133,7 @@ def create_record(batch: RecordBatch, author: Author, submission: Submission) ->
     check_values_size(record.values)
     resolve_references(batch, author.member, record, record.values)
 
-    process.record_counter += 1
+    increment_counter(process, "record_counter")
     entry = author.build_entry(record, HistoryAction.CREATE)
     entry.at = created_at
     transitions = advance_record(batch, record, workflow_version, workflow_version.start_step_id, entry)

@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, or_, select
+from sqlalchemy import any_, bindparam, or_, select, update
+from sqlalchemy.orm.attributes import set_committed_value
 
 from formlane.core.bulk_statements import build_bulk_insert, build_bulk_update
 from formlane.core.database import db
@@ -21,6 +22,7 @@ from formlane.records.queries.loading import RECORD_COLUMN_NAMES
 from formlane.search.documents import LINE_SEPARATOR, build_search_document
 from formlane.security.models import Permission
 from formlane.workflows.models import WorkflowVersion
+from formlane.workspaces.models import ChangeCounter
 
 TableRow = dict[str, Any]
 
@@ -45,12 +47,19 @@ ADD_COUNTS_STATEMENT = INSERT_COUNTS_STATEMENT.on_conflict_do_update(
     constraint=get_table(RecordCount).primary_key,
     set_={"record_count": RecordCount.record_count + INSERT_COUNTS_STATEMENT.excluded.record_count},
 )
+UPDATE_CHANGE_COUNTER_STATEMENT = (
+    update(get_table(ChangeCounter))
+    .where(ChangeCounter.workspace_id == bindparam("counter_workspace_id"))
+    .values(sequence_number=bindparam("last_sequence_number"))
+)
 
 SAVE_STATEMENT = select(1).add_cte(
     build_bulk_insert(Record, "new_records").cte(),
     build_bulk_update(Record, "changed_records").cte(),
     ADD_COUNTS_STATEMENT.cte(),
     build_bulk_insert(OutboxEvent, "outbox_events").cte(),
+    build_bulk_update(Process, "record_counters", "record_counter").cte(),
+    UPDATE_CHANGE_COUNTER_STATEMENT.cte(),
 )
 
 
@@ -104,16 +113,27 @@ def build_record_row(record: RecordData, fields: Sequence[FieldDef]) -> TableRow
     return row | {"search_keys": list(document), "search_text": LINE_SEPARATOR.join(document.values())}
 
 
+def increment_counter(entity: ChangeCounter | Process, column_name: str) -> None:
+    """Leaves the write to `save_rows`, where a flush would need a statement for each entity."""
+    set_committed_value(entity, column_name, getattr(entity, column_name) + 1)
+
+
 def save_rows(
+    counter: ChangeCounter,
+    processes: Collection[Process],
     new_records: list[TableRow],
     changed_records: list[TableRow],
     count_changes: list[TableRow],
     outbox_events: list[TableRow],
 ) -> None:
+    """`processes` are those of `new_records`."""
     parameters = {
         "new_records": new_records,
         "changed_records": changed_records,
         "count_changes": count_changes,
         "outbox_events": outbox_events,
+        "record_counters": [{"id": process.id, "record_counter": process.record_counter} for process in processes],
+        "counter_workspace_id": counter.workspace_id,
+        "last_sequence_number": counter.sequence_number,
     }
     db.session.execute(SAVE_STATEMENT, parameters)
