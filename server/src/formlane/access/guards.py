@@ -114,6 +114,12 @@ def require_entity(model: type[Entity], entity_id: UUID) -> tuple[Member, Entity
     return member, entity
 
 
+def require_locked_entity_member(model: type[Entity], entity_id: UUID) -> Member:
+    """Like `require_locked_member`, for the workspace that a row of `model` belongs to."""
+    _, entity = require_entity(model, entity_id)
+    return require_locked_member(entity.workspace_id)
+
+
 def require_process(process_id: UUID) -> tuple[Member, Process]:
     member, process = require_entity(Process, process_id)
     access = member.get_access(process_id)

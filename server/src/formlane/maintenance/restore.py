@@ -24,7 +24,7 @@ def skip_lost_revisions() -> None:
     db.session.execute(statement.values(revision=next_block_start, updated_at=Record.updated_at))
 
 
-def revoke_credentials() -> None:
+def revoke_all_credentials() -> None:
     """The backup holds sessions that were revoked, and reset codes that were used, after it was taken."""
     db.session.execute(delete(AuthSession))
     db.session.execute(delete(PasswordResetCode))
@@ -36,6 +36,6 @@ def finish_restore() -> None:
     """Prepare a restored database for devices. Run it once, before the API starts."""
     replace_feed_epochs()
     skip_lost_revisions()
-    revoke_credentials()
+    revoke_all_credentials()
     commit_transaction()
     click.echo("Feed epochs replaced and sessions revoked. Devices keep their queues and resync after sign-in.")

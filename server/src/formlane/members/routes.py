@@ -5,13 +5,14 @@ from uuid import UUID
 from formlane.access.guards import (
     check_workspace_admin,
     check_workspace_owner,
-    require_entity,
+    require_locked_entity_member,
     require_locked_member,
     require_self_or_admin,
     require_workspace_admin,
     require_workspace_owner,
 )
 from formlane.accounts.authentication import get_current_user_id
+from formlane.accounts.rate_limits import get_user_key
 from formlane.core.api import Blueprint
 from formlane.core.languages import get_request_language
 from formlane.core.rate_limits import is_failed_attempt, limiter
@@ -22,10 +23,6 @@ from formlane.workspaces.models import Workspace
 from formlane.workspaces.schemas import WorkspaceSchema
 
 blueprint = Blueprint("members")
-
-
-def get_user_limit_key() -> str:
-    return str(get_current_user_id())
 
 
 @blueprint.get("/members")
@@ -42,8 +39,7 @@ def list_members(workspace_id: UUID) -> Sequence[service.MembershipRow]:
 @blueprint.response(204)
 def change_member_role(membership_id: UUID, role_id: UUID) -> None:
     """Give a member another role."""
-    _, membership = require_entity(Membership, membership_id)
-    member = require_locked_member(membership.workspace_id)
+    member = require_locked_entity_member(Membership, membership_id)
     check_workspace_admin(member)
     service.change_member_role(member, membership_id, role_id)
 
@@ -53,8 +49,7 @@ def change_member_role(membership_id: UUID, role_id: UUID) -> None:
 @blueprint.response(204)
 def change_member_manager(membership_id: UUID, manager_id: UUID | None) -> None:
     """Set or clear a member's manager. Tasks that are already assigned keep their assignee."""
-    _, membership = require_entity(Membership, membership_id)
-    member = require_locked_member(membership.workspace_id)
+    member = require_locked_entity_member(Membership, membership_id)
     check_workspace_admin(member)
     service.change_member_manager(member, membership_id, manager_id)
 
@@ -79,8 +74,7 @@ def delete_delegation_period(workspace_id: UUID, user_id: UUID) -> None:
 @blueprint.response(204)
 def remove_member(membership_id: UUID) -> None:
     """Remove a member other than the owner. Their records stay."""
-    _, membership = require_entity(Membership, membership_id)
-    member = require_locked_member(membership.workspace_id)
+    member = require_locked_entity_member(Membership, membership_id)
     check_workspace_admin(member)
     service.remove_member(member, membership_id)
 
@@ -102,7 +96,7 @@ def list_invites(workspace_id: UUID) -> Sequence[Membership]:
 
 
 @blueprint.post("/invites")
-@limiter.limit("500 per hour", key_func=get_user_limit_key)
+@limiter.limit("500 per hour", key_func=get_user_key)
 @blueprint.arguments(schemas.CreateInviteSchema, as_kwargs=True)
 @blueprint.response(201, schemas.InviteSchema)
 def create_invite(workspace_id: UUID, role_id: UUID, email: str | None = None) -> Membership:
@@ -116,14 +110,13 @@ def create_invite(workspace_id: UUID, role_id: UUID, email: str | None = None) -
 @blueprint.response(204)
 def revoke_invite(invite_id: UUID) -> None:
     """Make an invite code unusable."""
-    _, invite = require_entity(Membership, invite_id)
-    member = require_locked_member(invite.workspace_id)
+    member = require_locked_entity_member(Membership, invite_id)
     check_workspace_owner(member)
     invites.revoke_invite(member, invite_id)
 
 
 @blueprint.post("/invites/accept")
-@limiter.limit("10 per 15 minutes", key_func=get_user_limit_key, deduct_when=is_failed_attempt)
+@limiter.limit("10 per 15 minutes", key_func=get_user_key, deduct_when=is_failed_attempt)
 @limiter.limit("300 per 15 minutes", deduct_when=is_failed_attempt)
 @blueprint.arguments(schemas.AcceptInviteSchema, as_kwargs=True)
 @blueprint.response(200, WorkspaceSchema)

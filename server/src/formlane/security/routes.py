@@ -4,7 +4,7 @@ from uuid import UUID
 
 from formlane.access.guards import (
     check_workspace_admin,
-    require_entity,
+    require_locked_entity_member,
     require_locked_member,
     require_member,
     require_process_admin,
@@ -46,8 +46,7 @@ def save_role(body: dict[str, Any], role_id: UUID) -> Role:
 @blueprint.response(204)
 def delete_role(role_id: UUID, replacement_role_id: UUID) -> None:
     """Delete a role. Its members, invites, workflow steps and open records move to the replacement role."""
-    _, role = require_entity(Role, role_id)
-    member = require_locked_member(role.workspace_id)
+    member = require_locked_entity_member(Role, role_id)
     check_workspace_admin(member)
     role_deletion.delete_role(member, role_id, replacement_role_id)
 
