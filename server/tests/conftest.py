@@ -71,6 +71,11 @@ def owner(factory, workspace):
 
 
 @pytest.fixture
+def process(factory, workspace):
+    return factory.create_process(workspace)
+
+
+@pytest.fixture
 def team(factory, workspace):
     return create_expense_team(factory, workspace, record_number_prefix="EXP")
 

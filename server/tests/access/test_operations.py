@@ -20,7 +20,7 @@ def remove_caller(scenario, level):
     return caller
 
 
-def get_error(response):
+def get_outcome(response):
     return response.status_code, response.json["code"] if response.status_code >= 400 else None
 
 
@@ -69,14 +69,14 @@ def test_caller_with_the_required_level_succeeds(scenario, case):
 def test_request_without_a_token_is_unauthorized(app, scenario, case):
     response = app.test_client().open(**case.build_request(scenario))
 
-    assert get_error(response) == (401, "unauthorized")
+    assert get_outcome(response) == (401, "unauthorized")
 
 
 @parametrize_cases(lambda case: case.required_level >= Level.MEMBER)
 def test_owner_of_another_workspace_is_forbidden(scenario, case):
     response = scenario.other.owner.client.open(**case.build_request(scenario))
 
-    assert get_error(response) == (403, "forbidden")
+    assert get_outcome(response) == (403, "forbidden")
 
 
 @parametrize_cases(lambda case: case.required_level >= Level.MEMBER)
@@ -85,7 +85,7 @@ def test_removed_member_is_forbidden(scenario, case):
 
     response = remove_caller(scenario, case.required_level).client.open(**request)
 
-    assert get_error(response) == (403, "forbidden")
+    assert get_outcome(response) == (403, "forbidden")
 
 
 @parametrize_cases(lambda case: case.required_level > Level.MEMBER)

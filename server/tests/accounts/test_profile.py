@@ -7,8 +7,9 @@ from sqlalchemy import select
 from formlane.access.rules import Scope
 from formlane.core.database import db
 from formlane.core.models import Base
-from tests.support.credentials import EMAIL, PASSWORD, get_error, sign_in
+from tests.support.credentials import EMAIL, PASSWORD, sign_in
 from tests.support.records import submit_record
+from tests.support.responses import get_error
 
 
 @pytest.fixture

@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 
 from formlane.core.clock import get_current_time
-from tests.support.credentials import EMAIL, PASSWORD, get_error, sign_in
+from tests.support.credentials import EMAIL, PASSWORD, sign_in
+from tests.support.responses import get_error
 
 
 def create_account(client, **overrides):

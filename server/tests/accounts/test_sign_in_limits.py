@@ -1,4 +1,5 @@
-from tests.support.credentials import EMAIL, get_error, sign_in
+from tests.support.credentials import EMAIL, sign_in
+from tests.support.responses import get_error
 
 
 def fail_sign_in(client, attempt_count, email=EMAIL):

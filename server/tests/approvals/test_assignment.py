@@ -1,7 +1,8 @@
 from formlane.workflows.definitions import AssigneeType
-from tests.support.approvals import get_action_error, get_task_ids, request_snapshot
+from tests.support.approvals import get_action_error, get_task_ids
 from tests.support.notifications import list_inbox_texts, save_rule
 from tests.support.records import act_on_record, query_records
+from tests.support.responses import request_snapshot
 from tests.support.workflow_requests import build_workflow_body, publish_workflow
 
 

@@ -8,6 +8,7 @@ from formlane.workflows.definitions import (
     AssigneeType,
 )
 from tests.support.approvals import get_delegation_path, get_task_ids, save_delegation
+from tests.support.clock import advance_clock
 from tests.support.notifications import list_inbox_texts, save_rule
 from tests.support.records import act_on_record, get_feed, get_ids, get_record, query_records
 
@@ -101,7 +102,7 @@ def test_end_of_the_period_resets_the_delegates_cache(team):
     save_delegation(team.manager, team.colleague)
     cursor = get_feed(team.colleague)["cursor"]
 
-    with time_machine.travel(get_current_time() + timedelta(days=3)):
+    with advance_clock(timedelta(days=3)):
         assert get_feed(team.colleague, cursor)["requiresCacheReset"]
 
 

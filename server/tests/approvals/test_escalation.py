@@ -1,13 +1,12 @@
 from datetime import timedelta
 
 import pytest
-import time_machine
 
-from formlane.core.clock import get_current_time
 from formlane.records.tasks import escalate_overdue_records
 from tests.support.approvals import (
     get_task_ids,
 )
+from tests.support.clock import advance_clock
 from tests.support.notifications import list_inbox_texts, save_rule
 from tests.support.records import act_on_record, get_record, query_records
 
@@ -19,7 +18,7 @@ def record(team):
 
 
 def run_escalation(hour_count):
-    with time_machine.travel(get_current_time() + timedelta(hours=hour_count)):
+    with advance_clock(timedelta(hours=hour_count)):
         escalate_overdue_records.delay()
 
 

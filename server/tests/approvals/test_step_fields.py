@@ -7,11 +7,7 @@ from formlane.workflows.definitions import (
     StepField,
     Transition,
 )
-from tests.support.approvals import (
-    FIELDS,
-    get_action_error,
-    request_snapshot,
-)
+from tests.support.approvals import FIELDS, get_action_error
 from tests.support.public_forms import create_link, get_token
 from tests.support.records import (
     act_on_record,
@@ -20,6 +16,7 @@ from tests.support.records import (
     build_update_change,
     send_change,
 )
+from tests.support.responses import request_snapshot
 from tests.support.spreadsheets import preview_file
 
 STEP_FIELDS = [StepField("reference", required=True, is_step_only=True)]

@@ -1,12 +1,11 @@
 from datetime import timedelta
 
 import pytest
-import time_machine
 from PIL import ExifTags, Image
 
-from formlane.core.clock import get_current_time
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.maintenance.tasks import delete_unused_files
+from tests.support.clock import advance_clock
 from tests.support.images import (
     build_photo,
     encode_test_image,
@@ -16,6 +15,7 @@ from tests.support.images import (
     upload_attachment,
 )
 from tests.support.records import submit_record
+from tests.support.responses import get_error
 
 ROTATE_CLOCKWISE_ORIENTATION = 6
 
@@ -25,7 +25,7 @@ def upload_and_download(actor, content, suffix=""):
 
 
 def run_cleanup_after(day_count):
-    with time_machine.travel(get_current_time() + timedelta(days=day_count)):
+    with advance_clock(timedelta(days=day_count)):
         delete_unused_files.delay()
 
 
@@ -80,7 +80,7 @@ def test_repeated_upload_retains_the_first_content(owner):
 def test_content_that_is_not_an_accepted_image_is_refused(owner, content):
     response = put_attachment(owner, content)
 
-    assert (response.status_code, response.json["code"]) == (422, "image_invalid")
+    assert get_error(response) == (422, "image_invalid")
 
 
 def test_photo_with_damaged_metadata_is_refused(owner):
@@ -90,7 +90,7 @@ def test_photo_with_damaged_metadata_is_refused(owner):
 
     response = put_attachment(owner, build_photo(exif=exif.tobytes().replace(text_tag, numeric_tag)))
 
-    assert (response.status_code, response.json["code"]) == (422, "image_invalid")
+    assert get_error(response) == (422, "image_invalid")
 
 
 def test_image_may_exceed_the_limit_for_json_bodies(owner):

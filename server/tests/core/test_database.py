@@ -1,5 +1,6 @@
 from dev.server.storage import connect_to_postgres, get_database_name
 from formlane.core import database
+from tests.support.responses import get_error
 
 
 def terminate_connections(settings):
@@ -24,4 +25,4 @@ def test_connection_loss_during_the_commit_is_a_503(app, owner, settings, monkey
 
     response = owner.client.patch("/api/account", json={"displayName": "Maya"})
 
-    assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")

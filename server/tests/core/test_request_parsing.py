@@ -5,6 +5,7 @@ from marshmallow import fields
 from formlane.core.api import Blueprint, init_api
 from formlane.core.request_parsing import MAX_JSON_BYTE_COUNT
 from formlane.core.schemas import BaseSchema, NameField
+from tests.support.responses import get_error
 
 
 class EchoSchema(BaseSchema):
@@ -36,7 +37,7 @@ def client():
 def test_malformed_json_is_a_bad_request(client, body):
     response = client.post("/api/echo", data=body, content_type="application/json")
 
-    assert (response.status_code, response.json["code"]) == (400, "invalid_request")
+    assert get_error(response) == (400, "invalid_request")
 
 
 def test_nul_character_in_the_body_is_refused_with_its_path(client):

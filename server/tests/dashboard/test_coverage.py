@@ -2,11 +2,10 @@ from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
-import time_machine
 
-from formlane.core.clock import get_current_time
 from formlane.dashboard.definitions import Coverage, CoveragePeriod
 from formlane.dashboard.periods import get_period_start
+from tests.support.clock import advance_clock
 from tests.support.records import delete_record, get_ids, post_query, query_records
 from tests.support.widgets import get_dashboard, put_widget, save_widget
 
@@ -43,7 +42,7 @@ def test_filter_selects_the_missing_assets(site):
 def test_inspection_of_an_earlier_period_covers_nothing(site):
     site.submit_inspection(site.add_asset())
 
-    with time_machine.travel(get_current_time() + timedelta(days=2)):
+    with advance_clock(timedelta(days=2)):
         assert compute_coverage(site, period="day")["count"] == 1
 
 

@@ -20,11 +20,6 @@ def draft_id(workspace, owner):
 
 
 @pytest.fixture
-def process(factory, workspace):
-    return factory.create_process(workspace)
-
-
-@pytest.fixture
 def viewer(factory, workspace, process):
     member = factory.create_member(workspace)
     factory.create_permission(member.role, process, read=Scope.ALL, hidden_field_keys=["amount"])

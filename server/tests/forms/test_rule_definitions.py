@@ -3,11 +3,6 @@ import pytest
 from tests.support.claim_form import CLAIM_FIELDS, COLUMNS, build_calculated_field, build_check, build_field, put_form
 
 
-@pytest.fixture
-def process(factory, workspace):
-    return factory.create_process(workspace)
-
-
 def test_saved_form_has_the_syntax_tree_of_a_condition(owner, process):
     fields = put_form(owner, process, CLAIM_FIELDS).json["fields"]
 

@@ -2,15 +2,14 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
-import time_machine
 
-from formlane.core.clock import get_current_time
 from formlane.forms.definitions import Calculation, CalculationOperator, FieldDef, FieldType
 from formlane.imports import chunks, tasks
 from formlane.maintenance.tasks import IMPORT_UPLOAD_RETENTION, delete_expired_rows
 from formlane.members.models import MembershipStatus
 from formlane.outbox.service import claim_events
 from formlane.security.models import Role
+from tests.support.clock import advance_clock
 from tests.support.lookup_tables import create_lookup_table
 from tests.support.records import query_records, submit_record
 from tests.support.spreadsheets import (
@@ -56,10 +55,6 @@ def import_cell(factory, workspace, owner):
 def list_values(actor):
     records = sorted(query_records(actor), key=lambda record: record["recordNumber"])
     return [record["values"] for record in records]
-
-
-def travel_ahead(duration):
-    return time_machine.travel(get_current_time() + duration)
 
 
 def test_rows_become_records_at_the_start_step(owner, team):
@@ -225,7 +220,7 @@ def test_job_whose_task_was_lost_is_resumed(app, owner, started_import_id, monke
     tasks.run_import(started_import_id)
     monkeypatch.setitem(app.extensions["celery"].conf, "task_always_eager", True)
 
-    with travel_ahead(tasks.STALL_TIMEOUT * 2):
+    with advance_clock(tasks.STALL_TIMEOUT * 2):
         tasks.resume_stalled_imports()
 
     assert len(query_records(owner)) == 5
@@ -233,7 +228,7 @@ def test_job_whose_task_was_lost_is_resumed(app, owner, started_import_id, monke
 
 def test_job_that_never_advances_fails(owner, started_import_id):
     for attempt_number in range(1, tasks.MAX_RETRY_COUNT + 2):
-        with travel_ahead(tasks.STALL_TIMEOUT * 2 * attempt_number):
+        with advance_clock(tasks.STALL_TIMEOUT * 2 * attempt_number):
             tasks.resume_stalled_imports()
 
     assert get_import(owner, started_import_id)["status"] == "failed"
@@ -276,7 +271,7 @@ def test_abandoned_upload_expires_before_a_result(owner, team):
     abandoned_id = upload_file(owner, FIVE_EXPENSES)
     finished_id = import_file(owner, FIVE_EXPENSES, team.process)["id"]
 
-    with travel_ahead(IMPORT_UPLOAD_RETENTION + timedelta(hours=1)):
+    with advance_clock(IMPORT_UPLOAD_RETENTION + timedelta(hours=1)):
         delete_expired_rows()
 
     assert get_import(owner, abandoned_id)["code"] == "forbidden"

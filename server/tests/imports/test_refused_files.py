@@ -5,11 +5,8 @@ import pytest
 
 from formlane.imports.reading.limits import MAX_COLUMN_COUNT, MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT
 from tests.support.images import build_photo
+from tests.support.responses import get_error
 from tests.support.spreadsheets import build_csv, build_workbook, encode_workbook, put_import
-
-
-def get_error(response):
-    return response.status_code, response.json["code"]
 
 
 def build_archive(name, content):

@@ -2,11 +2,10 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-import time_machine
 
 from formlane.access.rules import Scope
-from formlane.core.clock import get_current_time
 from formlane.security.models import Role
+from tests.support.clock import advance_clock
 from tests.support.lookup_tables import create_lookup_table, save_process
 from tests.support.records import get_feed, get_ids, query_records, submit_record, update_record
 
@@ -93,7 +92,7 @@ def test_duplicate_is_a_lookup_table(owner, table):
 def test_first_sync_includes_old_records_of_an_offline_table(owner, table, reader):
     record = submit_record(owner, table, tag="FE-001")
 
-    with time_machine.travel(get_current_time() + timedelta(days=31)):
+    with advance_clock(timedelta(days=31)):
         assert get_ids(get_feed(reader)["records"]) == [record["id"]]
 
 

@@ -2,20 +2,19 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-import time_machine
 from sqlalchemy import func, select
 
 from formlane.accounts.models import AuthSession, PasswordResetCode
 from formlane.attachments.models import Attachment
 from formlane.attachments.storage import ImageVariant, get_file_path, write_file
-from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.maintenance.tasks import delete_expired_rows, delete_unused_files
+from tests.support.clock import advance_clock
 from tests.support.records import apply_change, build_comment_change, submit_record
 
 
 def run_cleanup_after(day_count):
-    with time_machine.travel(get_current_time() + timedelta(days=day_count)):
+    with advance_clock(timedelta(days=day_count)):
         delete_expired_rows.delay()
         delete_unused_files.delay()
 

@@ -3,9 +3,9 @@ from datetime import timedelta
 from threading import Barrier
 
 import pytest
-import time_machine
 
-from formlane.core.clock import get_current_time
+from tests.support.clock import advance_clock
+from tests.support.responses import get_error
 
 
 @pytest.fixture
@@ -51,7 +51,7 @@ def test_code_is_single_use(factory, invite, invitee):
 
     response = accept_invite(invitee, invite["inviteCode"])
 
-    assert (response.status_code, response.json["code"]) == (422, "invite_invalid")
+    assert get_error(response) == (422, "invite_invalid")
 
 
 def test_one_of_several_concurrent_requests_gets_the_invite(factory, invite):
@@ -69,15 +69,15 @@ def test_one_of_several_concurrent_requests_gets_the_invite(factory, invite):
 
 
 def test_code_is_valid_on_day_14(invite, invitee):
-    with time_machine.travel(get_current_time() + timedelta(days=13, hours=23)):
+    with advance_clock(timedelta(days=13, hours=23)):
         assert accept_invite(invitee, invite["inviteCode"]).status_code == 200
 
 
 def test_code_expires_after_14_days(invite, invitee):
-    with time_machine.travel(get_current_time() + timedelta(days=14)):
+    with advance_clock(timedelta(days=14)):
         response = accept_invite(invitee, invite["inviteCode"])
 
-    assert (response.status_code, response.json["code"]) == (422, "invite_expired")
+    assert get_error(response) == (422, "invite_expired")
 
 
 def test_revoked_code_is_refused(owner, invite, invitee):
@@ -98,7 +98,7 @@ def test_active_member_cannot_change_their_role_with_a_code(factory, workspace, 
 
     response = accept_invite(member.client, invite["inviteCode"])
 
-    assert (response.status_code, response.json["code"]) == (409, "already_member")
+    assert get_error(response) == (409, "already_member")
     assert get_role_id(member.client, workspace) == str(member.role.id)
 
 
@@ -165,7 +165,7 @@ def test_repeated_wrong_codes_are_rate_limited(invite, invitee):
 
     response = accept_invite(invitee, invite["inviteCode"])
 
-    assert (response.status_code, response.json["code"]) == (429, "rate_limited")
+    assert get_error(response) == (429, "rate_limited")
 
 
 def test_rate_limit_of_one_user_does_not_block_another_at_the_same_address(factory, invite, invitee):

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.responses import get_error, get_snapshot, request_snapshot
+
 
 @pytest.fixture
 def admin(factory, workspace, owner):
@@ -9,10 +11,6 @@ def admin(factory, workspace, owner):
 @pytest.fixture
 def member(factory, workspace):
     return factory.create_member(workspace)
-
-
-def get_snapshot(actor):
-    return actor.client.get(f"/api/workspaces/{actor.membership.workspace_id}/snapshot")
 
 
 def change_role(actor, subject, role):
@@ -46,27 +44,27 @@ def test_admin_changes_the_role_of_a_member(factory, workspace, admin, member):
 
     change_role(admin, member, role)
 
-    assert get_snapshot(member).json["currentMember"]["roleId"] == str(role.id)
+    assert get_snapshot(member)["currentMember"]["roleId"] == str(role.id)
 
 
 def test_role_change_replaces_the_access_version(factory, workspace, admin, member):
-    previous_version = get_snapshot(member).json["currentMember"]["accessVersion"]
+    previous_version = get_snapshot(member)["currentMember"]["accessVersion"]
 
     change_role(admin, member, factory.create_role(workspace))
 
-    assert get_snapshot(member).json["currentMember"]["accessVersion"] != previous_version
+    assert get_snapshot(member)["currentMember"]["accessVersion"] != previous_version
 
 
 def test_removed_member_loses_access_with_the_next_request(admin, member):
     remove_member(admin, member)
 
-    assert get_snapshot(member).status_code == 403
+    assert request_snapshot(member).status_code == 403
 
 
 def test_removed_member_stays_in_the_snapshot_for_history(admin, member):
     remove_member(admin, member)
 
-    status_by_name = {row["displayName"]: row["status"] for row in get_snapshot(admin).json["members"]}
+    status_by_name = {row["displayName"]: row["status"] for row in get_snapshot(admin)["members"]}
 
     assert status_by_name[member.user.display_name] == "removed"
 
@@ -80,30 +78,30 @@ def test_role_of_a_removed_member_cannot_be_changed(admin, member):
 def test_member_leaves(member):
     leave_workspace(member)
 
-    assert get_snapshot(member).status_code == 403
+    assert request_snapshot(member).status_code == 403
 
 
 def test_owner_cannot_be_removed(owner, admin):
     response = remove_member(admin, owner)
 
-    assert (response.status_code, response.json["code"]) == (409, "owner_protected")
+    assert get_error(response) == (409, "owner_protected")
 
 
 def test_owner_cannot_leave(owner):
     response = leave_workspace(owner)
 
-    assert (response.status_code, response.json["code"]) == (409, "owner_protected")
+    assert get_error(response) == (409, "owner_protected")
 
 
 def test_admin_cannot_change_the_role_of_the_owner(owner, admin, member):
     response = change_role(admin, owner, member.role)
 
-    assert (response.status_code, response.json["code"]) == (409, "owner_protected")
+    assert get_error(response) == (409, "owner_protected")
 
 
 def test_owner_keeps_admin_rights_in_an_ordinary_role(owner, member):
     change_role(owner, owner, member.role)
 
-    current_member = get_snapshot(owner).json["currentMember"]
+    current_member = get_snapshot(owner)["currentMember"]
 
     assert (current_member["roleId"], current_member["isAdmin"]) == (str(member.role.id), True)

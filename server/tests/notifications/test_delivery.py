@@ -2,11 +2,10 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
-import time_machine
 
-from formlane.core.clock import get_current_time
 from formlane.notifications.tasks import drain_outbox, notify_overdue_records
 from formlane.workflows.definitions import Action, Step, Transition
+from tests.support.clock import advance_clock
 from tests.support.notifications import list_inbox_texts, save_rule
 from tests.support.records import act_on_record, submit_record, update_record
 
@@ -19,7 +18,7 @@ def run_workers(app, task, worker_count=1):
 
 
 def check_overdue_after(app, hours, worker_count=1):
-    with time_machine.travel(get_current_time() + timedelta(hours=hours)):
+    with advance_clock(timedelta(hours=hours)):
         run_workers(app, notify_overdue_records, worker_count)
 
 

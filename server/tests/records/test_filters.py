@@ -1,12 +1,11 @@
 from datetime import timedelta
 
 import pytest
-import time_machine
 
 from formlane.access.rules import Scope
-from formlane.core.clock import get_current_time
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.members.models import MembershipStatus
+from tests.support.clock import advance_clock
 from tests.support.factory import EXPENSE_FIELDS, build_expense_steps
 from tests.support.records import act_on_record, query_records, submit_record
 
@@ -62,7 +61,7 @@ def test_date_range_includes_its_start_and_excludes_its_end(team, record_by_step
 
 @pytest.mark.parametrize(("hour_count", "expected_step_ids"), [(23, []), (25, ["manager"])])
 def test_record_is_overdue_after_its_due_date(team, record_by_step, hour_count, expected_step_ids):
-    with time_machine.travel(get_current_time() + timedelta(hours=hour_count)):
+    with advance_clock(timedelta(hours=hour_count)):
         records = query_records(team.manager, overdue=True)
 
     assert records == [record_by_step[step_id] for step_id in expected_step_ids]

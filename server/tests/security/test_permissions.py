@@ -8,11 +8,6 @@ from tests.support.factory import EXPENSE_FIELDS
 
 
 @pytest.fixture
-def process(factory, workspace):
-    return factory.create_process(workspace)
-
-
-@pytest.fixture
 def role(factory, workspace):
     return factory.create_role(workspace)
 

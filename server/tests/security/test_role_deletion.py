@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.records import act_on_record, get_feed, get_ids, query_records, submit_record
+from tests.support.responses import get_snapshot
 from tests.support.workflow_requests import build_workflow_body, get_workflow, save_workflow
 
 
@@ -12,10 +13,6 @@ def successor(factory, workspace):
 
 def delete_role(actor, role, replacement_role):
     return actor.client.delete(f"/api/roles/{role.id}?replacementRoleId={replacement_role.id}")
-
-
-def get_snapshot(actor):
-    return actor.client.get(f"/api/workspaces/{actor.membership.workspace_id}/snapshot").json
 
 
 def test_members_move_to_the_replacement(owner, team, successor):

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from formlane.access import guards
 from formlane.access.guards import require_locked_counter
+from tests.support.responses import get_error
 
 
 def save_role(actor, role_id, **body):
@@ -37,7 +38,7 @@ def test_rename_keeps_admin_rights(owner):
 def test_name_is_unique_in_any_letter_case(owner):
     response = save_role(owner, uuid4(), name=" BUILDER ")
 
-    assert (response.status_code, response.json["code"]) == (409, "role_name_taken")
+    assert get_error(response) == (409, "role_name_taken")
 
 
 def test_blank_name_is_refused(owner):

@@ -1,8 +1,5 @@
 from formlane.access.rules import Scope
-
-
-def get_snapshot(actor):
-    return actor.client.get(f"/api/workspaces/{actor.membership.workspace_id}/snapshot").json
+from tests.support.responses import get_snapshot
 
 
 def test_snapshot_omits_a_process_that_is_not_granted(factory, workspace):

@@ -72,7 +72,3 @@ def get_task_ids(member):
 
 def get_action_error(member, record, action="approve", **payload):
     return send_change(member, build_action_change(record, action, **payload))["error"]["code"]
-
-
-def request_snapshot(member):
-    return member.client.get(f"/api/workspaces/{member.membership.workspace_id}/snapshot")

@@ -7,7 +7,3 @@ NEW_PASSWORD = secrets.token_urlsafe()
 
 def sign_in(client, email=EMAIL, password=PASSWORD, **options):
     return client.post("/api/auth/session", json={"email": email, "password": password}, **options)
-
-
-def get_error(response):
-    return response.status_code, response.json["code"]

@@ -2,14 +2,13 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-import time_machine
 from sqlalchemy import update
 
 from formlane.access.rules import Scope
-from formlane.core.clock import get_current_time
 from formlane.core.cursors import encode_cursor
 from formlane.core.database import db
 from formlane.workspaces.models import ChangeCounter
+from tests.support.clock import advance_clock
 from tests.support.records import act_on_record, delete_record, get_feed, get_ids, submit_record, update_record
 
 
@@ -54,7 +53,7 @@ def test_first_sync_omits_records_closed_more_than_thirty_days_ago_on_every_page
     open_records = [submit_record(team.submitter, team.process) for _ in range(2)]
     act_on_record(team.manager, submit_record(team.submitter, team.process))
 
-    with time_machine.travel(get_current_time() + timedelta(days=31)):
+    with advance_clock(timedelta(days=31)):
         first_page = get_feed(team.submitter, limit=1)
         second_page = get_feed(team.submitter, first_page["cursor"])
 
@@ -66,7 +65,7 @@ def test_device_that_was_offline_for_a_month_learns_that_a_record_closed(team):
     cursor = get_feed(team.submitter)["cursor"]
     closed_record = act_on_record(team.manager, record)
 
-    with time_machine.travel(get_current_time() + timedelta(days=31)):
+    with advance_clock(timedelta(days=31)):
         assert get_feed(team.submitter, cursor)["records"] == [closed_record]
 
 

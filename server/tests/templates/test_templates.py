@@ -8,6 +8,7 @@ from formlane.processes.schemas import PROCESS_ICONS
 from formlane.templates.catalog import TEMPLATE_PATHS_BY_ID, load_template
 from tests.support.images import upload_attachment
 from tests.support.records import act_on_record, submit_record
+from tests.support.responses import get_snapshot
 
 # The steps that a record with the largest numbers and the last option of every choice passes.
 EXPECTED_STEP_IDS = {
@@ -31,10 +32,6 @@ def publish_template(actor, template_id="expense_claim", language="en"):
     response = actor.client.post(f"/api/workflows/{process['id']}/publish", json={})
     assert response.status_code < 300, response.json
     return SimpleNamespace(id=process["id"], current_form_version_id=process["currentFormVersionId"])
-
-
-def get_snapshot(actor):
-    return actor.client.get(f"/api/workspaces/{actor.membership.workspace_id}/snapshot").json
 
 
 def get_role_names(actor):

@@ -1,6 +1,7 @@
 import pytest
 
 from formlane.access.rules import Scope
+from tests.support.responses import get_error
 from tests.support.workflow_requests import build_workflow_body, get_workflow, save_condition, save_workflow
 
 
@@ -26,7 +27,7 @@ def test_save_over_a_newer_revision_is_a_conflict(owner, process):
 
     response = save_workflow(owner, process, stale_body)
 
-    assert (response.status_code, response.json["code"]) == (409, "version_conflict")
+    assert get_error(response) == (409, "version_conflict")
     assert get_workflow(owner, process)["transitions"][0]["condition"] == "amount > 900"
 
 

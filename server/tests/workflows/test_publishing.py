@@ -3,11 +3,8 @@ from uuid import uuid4
 
 from formlane.access.rules import Scope
 from formlane.processes.models import ProcessStatus
+from tests.support.responses import get_error, get_snapshot
 from tests.support.workflow_requests import build_workflow_body, publish_workflow, save_condition, save_workflow
-
-
-def get_snapshot(actor):
-    return actor.client.get(f"/api/workspaces/{actor.membership.workspace_id}/snapshot").json
 
 
 def list_published_conditions(actor):
@@ -41,7 +38,7 @@ def test_publish_names_an_unreachable_step(owner, process):
     response = publish_workflow(owner, process)
 
     (issue,) = response.json["details"]["issues"]
-    assert (response.status_code, response.json["code"]) == (422, "workflow_invalid")
+    assert get_error(response) == (422, "workflow_invalid")
     assert (issue["code"], issue["stepId"]) == ("unreachableStep", "director")
 
 

@@ -1,6 +1,0 @@
-import pytest
-
-
-@pytest.fixture
-def process(factory, workspace):
-    return factory.create_process(workspace)
