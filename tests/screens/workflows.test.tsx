@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { WorkflowTab } from '@/components/workflows/workflow-tab';
 import { FakeApiError, FakeApiServer } from '@/dev/fake-api/fake-api-server';
-import type { SaveWorkflow, WorkflowDraft } from '@/lib/api/generated';
+import type { SaveWorkflow, SimulateWorkflow, Simulation, WorkflowDraft } from '@/lib/api/generated';
 import { buildProcess, buildSnapshot, buildWorkflowDraft } from '@/tests/factories';
 import { selectOption } from '@/tests/pickers';
 import { renderInWorkspace } from '@/tests/render-in-workspace';
@@ -111,4 +111,35 @@ it('keeps an edit on screen when its save conflicts', async () => {
 
   expect(await screen.findByText('Not saved. Someone else changed this workflow.')).toBeOnTheScreen();
   expect(screen.getByText('Reviewer')).toBeOnTheScreen();
+});
+
+it('sends no action for an automatic step in the test run', async () => {
+  const automaticStep = { id: 'triage', name: 'Triage', automatic: true };
+  const { server } = await renderEditor({ steps: [automaticStep, ...buildWorkflowDraft().steps] });
+  const sentActions: SimulateWorkflow['actions'][] = [];
+  server.addRoute<SimulateWorkflow>('POST', `${WORKFLOW_PATH}/simulate`, ({ body }): Simulation => {
+    sentActions.push(body.actions);
+    return {
+      actions: [
+        {
+          stepId: 'triage',
+          action: 'complete',
+          roleId: null,
+          isRefused: false,
+          transition: null,
+          skippedTransitions: [],
+        },
+      ],
+      availableActions: ['returnToSubmitter'],
+      currentStepId: 'review',
+      status: 'open',
+      pendingRoleIds: [],
+      isReturned: false,
+    };
+  });
+
+  await pressButton('Test run');
+  await pressButton('Send back');
+
+  await waitFor(() => expect(sentActions.at(-1)).toEqual(['returnToSubmitter']));
 });

@@ -55,8 +55,10 @@ export function SimulationSheet() {
   });
   const currentStep = draft.steps.find(({ id }) => id === query.data?.currentStepId);
   const availableActions = query.data?.availableActions ?? [];
-  // Changed values can end the path before the last of `actions`.
-  const takenActions = query.data?.actions.filter(({ isRefused }) => !isRefused).map(({ action }) => action) ?? [];
+  const automaticStepIds = draft.steps.filter(({ automatic }) => automatic).map(({ id }) => id);
+  // Changed values can end the path before the last of `actions`. The server adds those of automatic steps.
+  const chosenActions = query.data?.actions.filter(({ stepId }) => !automaticStepIds.includes(stepId)) ?? [];
+  const takenActions = chosenActions.filter(({ isRefused }) => !isRefused).map(({ action }) => action);
 
   const footer =
     query.data && query.data.status !== 'open' ? (
@@ -67,7 +69,7 @@ export function SimulationSheet() {
           icon="undo"
           label={t('simulation.undo')}
           isDisabled={actions.length === 0}
-          onPress={() => setActions(actions.slice(0, Math.max((query.data?.actions.length ?? 0) - 1, 0)))}
+          onPress={() => setActions(actions.slice(0, Math.max(chosenActions.length - 1, 0)))}
         />
         <View className="flex-1">
           <ActionButtons
