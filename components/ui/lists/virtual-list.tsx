@@ -17,7 +17,7 @@ function RowSeparator() {
 }
 
 /** A FlashList with the standard gutter and row gap, for the body of a Screen with `isScrollable={false}`. */
-export function VirtualList<Item>({ onRefresh, ...listProps }: VirtualListProps<Item>) {
+export function VirtualList<Item>({ onRefresh, renderItem, ...listProps }: VirtualListProps<Item>) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
 
@@ -31,6 +31,8 @@ export function VirtualList<Item>({ onRefresh, ...listProps }: VirtualListProps<
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: FLOATING_BUTTON_CLEARANCE + insets.bottom }}
+        // FlashList keeps the indexes of an interrupted deferred render, which can lie beyond the committed `data`.
+        renderItem={(info) => (info.item === undefined || !renderItem ? null : renderItem(info))}
         {...listProps}
       />
     </View>
