@@ -4,9 +4,9 @@ import { z } from 'zod';
 
 import { localImages } from '@/lib/attachments/device-images';
 import { convertPhoto, takePendingPhoto } from '@/lib/platform/photos';
-import { storage } from '@/lib/platform/storage';
+import { storage } from '@/lib/platform/storage/device-storage';
+import { defineStorageFormat } from '@/lib/platform/storage/storage-format';
 import { draftSchema, type Draft } from '@/lib/sync/drafts';
-import { defineStorageFormat } from '@/lib/sync/storage-format';
 import { getCameraRequestKey } from '@/lib/sync/storage-keys';
 import { loadDraft, saveDraft } from '@/stores/draft-store';
 import { showErrorToast } from '@/stores/toast-store';

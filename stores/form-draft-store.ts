@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { FieldDef } from '@/lib/api/generated';
 import { zFieldDef, zFormVersion } from '@/lib/api/generated/zod.gen';
 import type { FormDraft } from '@/lib/designer/form-draft';
-import { storage } from '@/lib/platform/storage';
-import { defineStorageFormat } from '@/lib/sync/storage-format';
+import { storage } from '@/lib/platform/storage/device-storage';
+import { defineStorageFormat } from '@/lib/platform/storage/storage-format';
 import { getFormDraftPrefix } from '@/lib/sync/storage-keys';
 import { useWorkspaceStore } from '@/stores/workspace-store';
 

@@ -16,8 +16,8 @@ import { HomeHeader } from '@/components/workspaces/home-header';
 import { useDashboard } from '@/hooks/dashboard/use-dashboard';
 import { useWidgetCommands } from '@/hooks/dashboard/use-widget-commands';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
+import { useSheetDraft } from '@/hooks/ui/sheets/use-sheet-draft';
 import { useFormatter } from '@/hooks/ui/use-formatter';
-import { useSheetDraft } from '@/hooks/ui/use-sheet-draft';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 
 type OverviewScreenProps = { query: ReturnType<typeof useDashboard>; onEdit: () => void; onAddWidget: () => void };

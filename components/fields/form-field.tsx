@@ -7,8 +7,8 @@ import { CalculatedOutput, LockedOutput } from '@/components/fields/field-output
 import type { SubformProps } from '@/components/fields/field-view';
 import { FIELD_VIEWS } from '@/components/fields/field-views';
 import { type FieldFormController, getInputName } from '@/hooks/fields/use-field-form';
+import { ScrollToViewContext } from '@/hooks/ui/scrolling/use-scroll-container';
 import { useFormatter } from '@/hooks/ui/use-formatter';
-import { ScrollToViewContext } from '@/hooks/ui/use-scroll-container';
 import type { FieldDef } from '@/lib/api/generated';
 import { findFailedCheck } from '@/lib/fields/rules/evaluation';
 import { validateValue } from '@/lib/fields/validation';

@@ -8,7 +8,7 @@ import { LanguageProvider } from '@/components/providers/language-provider';
 import { ThemeProvider } from '@/components/providers/theme-provider';
 import { ToastHost } from '@/components/ui/feedback/toast-host';
 import { ConfirmationHost } from '@/components/ui/sheets/confirmation-host';
-import { ModalStackContext } from '@/hooks/ui/use-modal-stack';
+import { ModalStackContext } from '@/hooks/ui/sheets/use-modal-stack';
 import { queryClient } from '@/lib/api/query-client';
 import { createModalStackStore } from '@/stores/modal-stack-store';
 

@@ -7,7 +7,7 @@ import { TextField } from '@/components/ui/inputs/text-field';
 import { SheetHeader } from '@/components/ui/sheets/sheet-header';
 import { SheetModal } from '@/components/ui/sheets/sheet-modal';
 import { SheetScrollView } from '@/components/ui/sheets/sheet-scroll-view';
-import { useModalStack } from '@/hooks/ui/use-modal-stack';
+import { useModalStack } from '@/hooks/ui/sheets/use-modal-stack';
 
 type CodeEntryProps = { help?: string; onSubmit: (code: string) => void };
 

@@ -1,5 +1,5 @@
 import { Badge } from '@/components/ui/badge';
-import { useCurrentTime } from '@/hooks/ui/use-current-time';
+import { useCurrentTime } from '@/hooks/ui/time/use-current-time';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { getDueLabel } from '@/lib/records/presentation/due-labels';
 

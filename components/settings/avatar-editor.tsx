@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { MenuSheet } from '@/components/ui/sheets/menu-sheet';
 import { deleteAvatar, replaceAvatar, type User } from '@/lib/api/generated';
-import { decodeBase64 } from '@/lib/attachments/base64';
+import { decodeBase64 } from '@/lib/platform/files/base64';
 import { convertPhoto, pickPhotos, type PickedPhoto } from '@/lib/platform/photos';
 import { setCurrentUser } from '@/stores/auth-store';
 import { showErrorToast } from '@/stores/toast-store';

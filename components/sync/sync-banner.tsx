@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/feedback/banner';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
-import { useDelayedFlag } from '@/hooks/ui/use-delayed-flag';
+import { useDelayedFlag } from '@/hooks/ui/time/use-delayed-flag';
 import { reloadPage } from '@/lib/platform/service-worker';
 import { usePendingChangeStore } from '@/stores/pending-change-store';
 import { useSyncStatusStore } from '@/stores/sync/sync-client';

@@ -14,7 +14,7 @@ import { ScreenBannerContext } from '@/components/ui/layout/screen-banner-contex
 import { VirtualList } from '@/components/ui/lists/virtual-list';
 import { SectionCaption } from '@/components/ui/section-caption';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
-import { useCurrentTime } from '@/hooks/ui/use-current-time';
+import { useCurrentTime } from '@/hooks/ui/time/use-current-time';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { getErrorMessage } from '@/lib/api/errors';
 import { usePendingChangeStore } from '@/stores/pending-change-store';

@@ -1,7 +1,7 @@
 import { keepPreviousData, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useDebouncedValue } from '@/hooks/ui/use-debounced-value';
+import { useDebouncedValue } from '@/hooks/ui/time/use-debounced-value';
 import { checkCondition, type Expression, type FieldDef } from '@/lib/api/generated';
 import {
   convertToExpression,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import { decodeBase64 } from '@/lib/attachments/base64';
+import { decodeBase64 } from '@/lib/platform/files/base64';
 import { buildFileName } from '@/lib/platform/files/export-file';
 import { printHtml } from '@/lib/platform/files/printing';
 import { saveImage, shareFile } from '@/lib/platform/files/sharing';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useIsOnline } from '@/hooks/sync/use-is-online';
-import { useDebouncedValue } from '@/hooks/ui/use-debounced-value';
+import { useDebouncedValue } from '@/hooks/ui/time/use-debounced-value';
 
 export const MAX_SEARCH_TEXT_LENGTH = 500;
 const REQUEST_DELAY_MS = 200;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentTime } from '@/hooks/ui/use-current-time';
+import { useCurrentTime } from '@/hooks/ui/time/use-current-time';
 import { useSyncStatusStore } from '@/stores/sync/sync-client';
 
 /** Returns what happens next to the pending changes, such as "next try in 28 s". It updates every second. */

@@ -1,7 +1,7 @@
 import { useContext, useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Platform, type TextInput } from 'react-native';
 
-import { ParentModalIdContext } from '@/hooks/ui/use-modal-stack';
+import { ParentModalIdContext } from '@/hooks/ui/sheets/use-modal-stack';
 
 /** Android shows no keyboard for an input that is focused before the window of its modal is. */
 const MODAL_FOCUS_DELAY_MS = 300;

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import { ParentModalIdContext } from '@/hooks/ui/use-modal-stack';
+import { ParentModalIdContext } from '@/hooks/ui/sheets/use-modal-stack';
 
 /** True inside a panel that has the card colour, as a sheet does. */
 export const IsOnCardContext = createContext(false);

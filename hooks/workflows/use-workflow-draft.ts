@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useIsOnline } from '@/hooks/sync/use-is-online';
-import { useDebouncedValue } from '@/hooks/ui/use-debounced-value';
+import { useDebouncedValue } from '@/hooks/ui/time/use-debounced-value';
 import { getWorkflow, saveWorkflow, type Process, type WorkflowDraft } from '@/lib/api/generated';
 import { getDefinition, type WorkflowDefinition } from '@/lib/workflows/definition';
 import { dismissToast, showToast } from '@/stores/toast-store';

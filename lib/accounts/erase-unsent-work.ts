@@ -1,5 +1,5 @@
 import { deleteOrphanedImages } from '@/lib/attachments/orphaned-images';
-import { storage } from '@/lib/platform/storage';
+import { storage } from '@/lib/platform/storage/device-storage';
 import { logCacheError } from '@/lib/sync/cache-scope';
 import { getAccountDraftPrefix, getQueuePrefix } from '@/lib/sync/storage-keys';
 

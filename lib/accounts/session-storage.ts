@@ -1,6 +1,6 @@
 import type { Session } from '@/lib/api/generated';
 import { zSession } from '@/lib/api/generated/zod.gen';
-import { deleteSecret, readSecret, writeSecret } from '@/lib/platform/secure-storage';
+import { deleteSecret, readSecret, writeSecret } from '@/lib/platform/storage/secure-storage';
 
 // The token and its user share one entry, so an interrupted write cannot pair a token with another account.
 const SESSION_KEY = 'formlane.session.v1';

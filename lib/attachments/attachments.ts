@@ -1,6 +1,6 @@
 import { getAttachment, getAttachmentThumbnail, putAttachment } from '@/lib/api/generated';
-import { encodeBase64 } from '@/lib/attachments/base64';
 import { downloadedImages, localImages } from '@/lib/attachments/device-images';
+import { encodeBase64 } from '@/lib/platform/files/base64';
 import { createId } from '@/lib/platform/ids';
 
 /** On a weak connection an image takes longer than the client's default timeout. */

@@ -1,7 +1,7 @@
 import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 
-import { decodeBase64 } from '@/lib/attachments/base64';
 import type { ImageStore } from '@/lib/attachments/image-store';
+import { decodeBase64 } from '@/lib/platform/files/base64';
 
 function createImageStore(databaseName: string): ImageStore {
   const store = createStore(databaseName, 'images');

@@ -2,8 +2,8 @@ import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
 import { localImages } from '@/lib/attachments/device-images';
-import { storage } from '@/lib/platform/storage';
-import { defineStorageFormat } from '@/lib/sync/storage-format';
+import { storage } from '@/lib/platform/storage/device-storage';
+import { defineStorageFormat } from '@/lib/platform/storage/storage-format';
 import { DRAFT_PREFIX, QUEUE_PREFIX, VISITOR_DRAFT_PREFIX } from '@/lib/sync/storage-keys';
 
 /** A form without a draft, in this or another browser tab, may still be about to queue the image. */

@@ -4,7 +4,7 @@ import { deleteLocalAttachment, TRANSFER_TIMEOUT_MS } from '@/lib/attachments/at
 import { localImages } from '@/lib/attachments/device-images';
 import { getAttachmentIds, type FieldValues } from '@/lib/fields/values';
 import { i18n } from '@/lib/i18n/i18n';
-import { storage } from '@/lib/platform/storage';
+import { storage } from '@/lib/platform/storage/device-storage';
 import { draftFormat, type Draft } from '@/lib/sync/drafts';
 import { VISITOR_DRAFT_PREFIX } from '@/lib/sync/storage-keys';
 

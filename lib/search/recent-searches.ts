@@ -1,9 +1,9 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { storage } from '@/lib/platform/storage';
+import { storage } from '@/lib/platform/storage/device-storage';
+import { defineStorageFormat } from '@/lib/platform/storage/storage-format';
 import { normalizeText } from '@/lib/search/normalize-text';
-import { defineStorageFormat } from '@/lib/sync/storage-format';
 import { getRecentSearchesKey } from '@/lib/sync/storage-keys';
 
 const MAX_RECENT_SEARCH_COUNT = 8;

@@ -1,5 +1,5 @@
 import type { Client } from '@/lib/api/generated/client';
-import type { KeyValueStorage } from '@/lib/platform/key-value-storage';
+import type { KeyValueStorage } from '@/lib/platform/storage/key-value-storage';
 import type { Clock } from '@/lib/sync/clock';
 
 /** Everything outside of the sync code that it uses. Tests and the simulation supply their own. */

@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { getProcessAccess } from '@/lib/access/process-access';
 import type { WorkspaceSnapshot } from '@/lib/api/generated';
-import type { KeyValueStorage, StorageEntry } from '@/lib/platform/key-value-storage';
+import type { KeyValueStorage, StorageEntry } from '@/lib/platform/storage/key-value-storage';
+import { defineStorageFormat } from '@/lib/platform/storage/storage-format';
 import { getFormFields } from '@/lib/snapshots/lookups';
-import { defineStorageFormat } from '@/lib/sync/storage-format';
 import { getDraftPrefix, getFormDraftPrefix, type WorkspaceOwner } from '@/lib/sync/storage-keys';
 
 const valuesSchema = z.record(z.string(), z.unknown());

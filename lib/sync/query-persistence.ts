@@ -2,7 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { queryClient } from '@/lib/api/query-client';
-import { storage } from '@/lib/platform/storage';
+import { storage } from '@/lib/platform/storage/device-storage';
 import { logCacheError } from '@/lib/sync/cache-scope';
 import { getQueriesKey } from '@/lib/sync/storage-keys';
 

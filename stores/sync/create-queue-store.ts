@@ -1,7 +1,7 @@
 import { difference, sortBy } from 'es-toolkit';
 import { create } from 'zustand';
 
-import type { StorageEntry } from '@/lib/platform/key-value-storage';
+import type { StorageEntry } from '@/lib/platform/storage/key-value-storage';
 import type { SyncDependencies } from '@/lib/sync/dependencies';
 import { isRepetition, queueEntryFormat, type QueueEntry } from '@/lib/sync/queue/queue-entry';
 import { getQueuePrefix } from '@/lib/sync/storage-keys';

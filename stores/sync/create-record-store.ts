@@ -4,10 +4,10 @@ import { create } from 'zustand';
 
 import type { ProcessRecord } from '@/lib/api/generated';
 import { zProcessRecord } from '@/lib/api/generated/zod.gen';
-import type { KeyValueStorage, StorageEntry } from '@/lib/platform/key-value-storage';
+import type { KeyValueStorage, StorageEntry } from '@/lib/platform/storage/key-value-storage';
+import { defineStorageFormat } from '@/lib/platform/storage/storage-format';
 import { logCacheError, type CacheScope } from '@/lib/sync/cache-scope';
 import type { Clock } from '@/lib/sync/clock';
-import { defineStorageFormat } from '@/lib/sync/storage-format';
 import { getFeedPositionKey, getRecordPrefix } from '@/lib/sync/storage-keys';
 
 /** The number of records that are parsed before the thread is yielded to rendering and input. */

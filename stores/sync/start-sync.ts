@@ -5,7 +5,7 @@ import { clearDownloadedImages } from '@/lib/attachments/attachments';
 import { deleteOrphanedImages } from '@/lib/attachments/orphaned-images';
 import { subscribeToConnectivity } from '@/lib/platform/connectivity';
 import { deleteTemporaryFiles } from '@/lib/platform/files/temporary-files';
-import { storage } from '@/lib/platform/storage';
+import { storage } from '@/lib/platform/storage/device-storage';
 import { logCacheError } from '@/lib/sync/cache-scope';
 import { persistQueries } from '@/lib/sync/query-persistence';
 import { useAuthStore } from '@/stores/auth-store';

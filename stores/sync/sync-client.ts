@@ -2,7 +2,7 @@ import { client } from '@/lib/api/generated/client.gen';
 import { clearDownloadedImages, deleteLocalAttachment, uploadAttachment } from '@/lib/attachments/attachments';
 import { deleteTemporaryFiles } from '@/lib/platform/files/temporary-files';
 import { createId } from '@/lib/platform/ids';
-import { storage } from '@/lib/platform/storage';
+import { storage } from '@/lib/platform/storage/device-storage';
 import { systemClock } from '@/lib/sync/clock';
 import { redactDrafts } from '@/lib/sync/drafts';
 import { invalidateLiveQueries, resetWorkspaceQueries } from '@/lib/sync/query-invalidation';

@@ -6,7 +6,7 @@ import EditRecordRoute from '@/app/(workspace)/records/[recordId]/edit';
 import FilteredRecordsRoute from '@/app/(workspace)/records/list';
 import NewRecordRoute from '@/app/(workspace)/records/new';
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
-import { storage } from '@/lib/platform/storage';
+import { storage } from '@/lib/platform/storage/device-storage';
 import { loadDraft } from '@/stores/draft-store';
 import {
   buildId,

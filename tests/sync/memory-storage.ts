@@ -1,5 +1,5 @@
-import { createExclusiveRunner } from '@/lib/platform/exclusive-runner';
-import type { KeyValueStorage } from '@/lib/platform/key-value-storage';
+import { createExclusiveRunner } from '@/lib/platform/storage/exclusive-runner';
+import type { KeyValueStorage } from '@/lib/platform/storage/key-value-storage';
 
 /** `disk` outlives a restart. `beforeOperation` can delay an operation, fail it or suspend it forever. */
 export function createMemoryStorage(disk: Map<string, string>, beforeOperation = async () => {}): KeyValueStorage {

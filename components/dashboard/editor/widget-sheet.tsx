@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/inputs/text-field';
 import { SectionCaption } from '@/components/ui/section-caption';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useWidgetPreview } from '@/hooks/dashboard/use-dashboard';
-import type { SheetDraft } from '@/hooks/ui/use-sheet-draft';
+import type { SheetDraft } from '@/hooks/ui/sheets/use-sheet-draft';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { WidgetDraft } from '@/lib/dashboard/widget-drafts';

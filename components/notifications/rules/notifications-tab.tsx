@@ -10,7 +10,7 @@ import { FormSubmit } from '@/components/ui/inputs/form-submit';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { Text } from '@/components/ui/text';
 import { useNotificationRules } from '@/hooks/notifications/use-notification-rules';
-import { useSheetDraft } from '@/hooks/ui/use-sheet-draft';
+import { useSheetDraft } from '@/hooks/ui/sheets/use-sheet-draft';
 import type { NotificationRule, Process } from '@/lib/api/generated';
 import { createRuleDraft, validateRule } from '@/lib/notifications/rules';
 import { createId } from '@/lib/platform/ids';

@@ -10,7 +10,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { ROW_GAP } from '@/constants/layout';
 import { SHADOWS } from '@/constants/theme';
-import { ParentModalIdContext, useModalStack } from '@/hooks/ui/use-modal-stack';
+import { ParentModalIdContext, useModalStack } from '@/hooks/ui/sheets/use-modal-stack';
 import { getVisibleModalIds } from '@/stores/modal-stack-store';
 import { dismissToast, useToastStore, type Toast } from '@/stores/toast-store';
 

@@ -12,9 +12,9 @@ import { BackLink, type BackLinkProps } from '@/components/ui/layout/back-link';
 import { ScreenBannerContext } from '@/components/ui/layout/screen-banner-context';
 import { ScreenTitle, type ScreenTitleProps } from '@/components/ui/layout/screen-title';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, TAB_BAR_OVERLAP } from '@/constants/layout';
+import { useRefreshControl } from '@/hooks/ui/scrolling/use-refresh-control';
+import { ScrollToViewContext, useScrollContainer } from '@/hooks/ui/scrolling/use-scroll-container';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
-import { useRefreshControl } from '@/hooks/ui/use-refresh-control';
-import { ScrollToViewContext, useScrollContainer } from '@/hooks/ui/use-scroll-container';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
 const MAX_WIDTH_CLASS_NAMES = { narrow: 'max-w-[480px]', regular: 'max-w-[760px]', wide: 'max-w-[1240px]' };

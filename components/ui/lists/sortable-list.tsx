@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
 import { GUTTER, ROW_GAP } from '@/constants/layout';
-import { useListDrag } from '@/hooks/ui/use-list-drag';
+import { useListDrag } from '@/hooks/ui/scrolling/use-list-drag';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { moveItem } from '@/lib/ui/move-item';
 

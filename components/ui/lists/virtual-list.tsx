@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_BUTTON_CLEARANCE, GUTTER } from '@/constants/layout';
-import { useRefreshControl } from '@/hooks/ui/use-refresh-control';
+import { useRefreshControl } from '@/hooks/ui/scrolling/use-refresh-control';
 
 type VirtualListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> & {
   ref?: Ref<FlashListRef<Item>>;

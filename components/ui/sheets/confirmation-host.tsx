@@ -7,7 +7,7 @@ import { SheetHeader } from '@/components/ui/sheets/sheet-header';
 import { SheetModal } from '@/components/ui/sheets/sheet-modal';
 import { SheetScrollView } from '@/components/ui/sheets/sheet-scroll-view';
 import { Text } from '@/components/ui/text';
-import { ParentModalIdContext, useModalStack } from '@/hooks/ui/use-modal-stack';
+import { ParentModalIdContext, useModalStack } from '@/hooks/ui/sheets/use-modal-stack';
 import { clearConfirmation, useConfirmationStore } from '@/stores/confirmation-store';
 import { getVisibleModalIds } from '@/stores/modal-stack-store';
 

@@ -4,8 +4,8 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { useModalPresence } from '@/hooks/ui/use-modal-presence';
-import { ParentModalIdContext } from '@/hooks/ui/use-modal-stack';
+import { useModalPresence } from '@/hooks/ui/sheets/use-modal-presence';
+import { ParentModalIdContext } from '@/hooks/ui/sheets/use-modal-stack';
 import { MODAL_EXIT_DURATION_MS } from '@/stores/modal-stack-store';
 
 function FadingSurface({ isVisible, children }: { isVisible: boolean; children: ReactNode }) {

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/lists/list-row';
 import { SheetHeader } from '@/components/ui/sheets/sheet-header';
 import { SheetModal } from '@/components/ui/sheets/sheet-modal';
 import { SheetScrollView } from '@/components/ui/sheets/sheet-scroll-view';
-import { useModalStack } from '@/hooks/ui/use-modal-stack';
+import { useModalStack } from '@/hooks/ui/sheets/use-modal-stack';
 
 export type MenuAction = {
   label: string;

@@ -4,8 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/ui/feedback/toast-host';
 import { SheetPanel } from '@/components/ui/sheets/sheet-panel';
-import { useModalPresence } from '@/hooks/ui/use-modal-presence';
-import { ParentModalIdContext } from '@/hooks/ui/use-modal-stack';
+import { useModalPresence } from '@/hooks/ui/sheets/use-modal-presence';
+import { ParentModalIdContext } from '@/hooks/ui/sheets/use-modal-stack';
 
 /** Retains its last `children` while `isFrozen`, so that a closing sheet does not collapse when its data is cleared. */
 const FreezableContent = memo(

@@ -2,7 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
 
 import { GUTTER } from '@/constants/layout';
-import { ScrollToViewContext, useScrollContainer } from '@/hooks/ui/use-scroll-container';
+import { ScrollToViewContext, useScrollContainer } from '@/hooks/ui/scrolling/use-scroll-container';
 
 /** The scrolling body of a sheet. It keeps the focused input visible when the keyboard reduces its height. */
 export function SheetScrollView({ children }: { children: ReactNode }) {

@@ -13,7 +13,7 @@ import { Sheet } from '@/components/ui/sheets/sheet';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import { SimulationTimeline } from '@/components/workflows/simulation/simulation-timeline';
 import { useFieldForm } from '@/hooks/fields/use-field-form';
-import { useDebouncedValue } from '@/hooks/ui/use-debounced-value';
+import { useDebouncedValue } from '@/hooks/ui/time/use-debounced-value';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { simulateWorkflow } from '@/lib/api/generated';
 import { getReferencedKeys } from '@/lib/expressions/referenced-keys';

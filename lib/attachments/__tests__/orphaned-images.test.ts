@@ -4,7 +4,7 @@ import { eraseUnsentWork } from '@/lib/accounts/erase-unsent-work';
 import { saveLocalAttachment } from '@/lib/attachments/attachments';
 import { localImages } from '@/lib/attachments/device-images';
 import { deleteOrphanedImages } from '@/lib/attachments/orphaned-images';
-import { storage } from '@/lib/platform/storage';
+import { storage } from '@/lib/platform/storage/device-storage';
 import { getAccountDraftPrefix, getQueuePrefix, VISITOR_DRAFT_PREFIX } from '@/lib/sync/storage-keys';
 import { OTHER_USER_ID, USER_ID } from '@/tests/factories';
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { ChangeConflict, ErrorBody, FieldDef, MemberProfile, PendingChange } from '@/lib/api/generated';
 import { zChangeConflict, zErrorBody, zFieldDef, zMemberProfile, zPendingChange } from '@/lib/api/generated/zod.gen';
 import type { FieldValues } from '@/lib/fields/values';
-import { defineStorageFormat } from '@/lib/sync/storage-format';
+import { defineStorageFormat } from '@/lib/platform/storage/storage-format';
 
 type ChangeError = { code: ErrorBody['code'] | null; details: ErrorBody['details'] };
 

@@ -2,8 +2,8 @@
 import { once, zip } from 'es-toolkit';
 import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
 
-import { createExclusiveRunner } from '@/lib/platform/exclusive-runner';
-import type { KeyValueStorage } from '@/lib/platform/key-value-storage';
+import { createExclusiveRunner } from '@/lib/platform/storage/exclusive-runner';
+import type { KeyValueStorage } from '@/lib/platform/storage/key-value-storage';
 
 const DATABASE_NAME = 'formlane';
 

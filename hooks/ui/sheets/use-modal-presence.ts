@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useContext, useLayoutEffect } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
-import { ParentModalIdContext, useModalStack } from '@/hooks/ui/use-modal-stack';
+import { ParentModalIdContext, useModalStack } from '@/hooks/ui/sheets/use-modal-stack';
 import { getVisibleModalIds } from '@/stores/modal-stack-store';
 
 type ModalPresence = {

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { range } from 'es-toolkit';
 
-import { createExclusiveRunner } from '@/lib/platform/exclusive-runner';
-import type { KeyValueStorage, StorageEntry } from '@/lib/platform/key-value-storage';
+import { createExclusiveRunner } from '@/lib/platform/storage/exclusive-runner';
+import type { KeyValueStorage, StorageEntry } from '@/lib/platform/storage/key-value-storage';
 
 const CHUNK_KEY_PATTERN = /^chunks\/(\d+)\/(.+)$/;
 const HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]/;

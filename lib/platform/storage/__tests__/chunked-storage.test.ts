@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createChunkedStorage } from '@/lib/platform/chunked-storage';
+import { createChunkedStorage } from '@/lib/platform/storage/chunked-storage';
 
 const MAX_ROW_LENGTH = 4;
 const KEY = 'queue/1';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { readSecret, writeSecret } from '@/lib/platform/secure-storage';
+import { readSecret, writeSecret } from '@/lib/platform/storage/secure-storage';
 
 it('ignores a secret that an earlier installation left in the keychain', async () => {
   await writeSecret('session', 'token');
