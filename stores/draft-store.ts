@@ -1,5 +1,6 @@
 // A draft's id is the process id for a new record, and the record id for an edit. A form that is started from a
 // record of a lookup table appends that record's id, so that each asset has its own draft.
+// The draft of a step's fields has the record id and the step entry number.
 import { extractIds } from '@/lib/attachments/orphaned-images';
 import { storage } from '@/lib/platform/storage/device-storage';
 import { draftFormat, type Draft } from '@/lib/sync/drafts';

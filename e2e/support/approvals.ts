@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+
+import * as api from '@/lib/api/generated';
+
+import type { TestAccount } from './accounts';
+import type { TestProcess } from './processes';
+import type { TestWorkspace } from './workspaces';
+
+export async function publishTemplate(workspace: TestWorkspace, templateId: string): Promise<TestProcess> {
+  const { client } = workspace.owner;
+  const { data } = await api.createProcessFromTemplate({ client, body: { workspaceId: workspace.id, templateId } });
+  await api.publishWorkflow({ client, path: { processId: data.id }, body: {} });
+  return { id: data.id, name: data.name, formVersionId: data.currentFormVersionId ?? '', workspace };
+}
+
+export async function setManager(
+  { id: workspaceId, owner: { client } }: TestWorkspace,
+  member: TestAccount,
+  manager: TestAccount,
+) {
+  const { data: memberships } = await api.listMembers({ client, query: { workspaceId } });
+  const membershipId = memberships.find(({ userId }) => userId === member.user.id)?.id ?? '';
+  await api.changeMemberManager({ client, path: { membershipId }, body: { managerId: manager.user.id } });
+}
+
+export async function selectMember(page: Page, label: string, name: string) {
+  await page.getByRole('button', { name: `${label}: ` }).click();
+  await page.getByRole('radio', { name }).click();
+}
+
+export async function openDelegationSheet(page: Page) {
+  await page.getByRole('button', { name: 'Account menu' }).click();
+  await page.getByRole('button', { name: 'Away dates' }).click();
+}
