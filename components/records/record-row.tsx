@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProcessIcon } from '@/components/processes/process-icon';
@@ -13,11 +14,13 @@ import { findProcess, findStep } from '@/lib/snapshots/lookups';
 
 /** A record in two lines, for a ListGroup. */
 export function RecordRow({ record }: { record: LocalRecord }) {
+  const { t } = useTranslation('records');
   const snapshot = useSnapshot();
   const title = useRecordTitle(record);
   const { openRecord } = useRecordNavigation();
   const process = findProcess(snapshot, record.processId);
   const step = findStep(snapshot, record.workflowVersionId, record.currentStepId);
+  const statusLabel = record.status === 'withdrawn' ? t('statuses.withdrawn') : step?.name;
 
   return (
     <Pressable onPress={() => openRecord(record.id)} className="min-h-14 flex-row items-center gap-3 px-3.5 py-2">
@@ -27,7 +30,7 @@ export function RecordRow({ record }: { record: LocalRecord }) {
           {title}
         </Text>
         <Text variant="meta" tone="muted" numberOfLines={1}>
-          {compact([record.recordNumber || process?.name, step?.name]).join(' · ')}
+          {compact([record.recordNumber || process?.name, record.isReturned ? t('returned') : statusLabel]).join(' · ')}
         </Text>
       </View>
       {record.dueAt && <DueBadge dueAt={record.dueAt} isShort />}

@@ -6,8 +6,7 @@ import type { FieldDef, ProcessRecord, Step, WorkspaceSnapshot } from '@/lib/api
 import { validateValues } from '@/lib/fields/validation';
 import { getDefaultValues, isBlank, type FieldValues } from '@/lib/fields/values';
 import type { LocalRecord } from '@/lib/records/local-record';
-import { findStep, findWorkflowVersion, getFormFields, getStepOnlyKeys } from '@/lib/snapshots/lookups';
-import { VISITOR_USER_ID } from '@/lib/snapshots/names';
+import { findMember, findStep, findWorkflowVersion, getFormFields, getStepOnlyKeys } from '@/lib/snapshots/lookups';
 import { findActionOptions, isTransitionAction, type RecordAction } from '@/lib/workflows/actions';
 import { selectTransition } from '@/lib/workflows/select-transition';
 
@@ -18,9 +17,10 @@ export function listAvailableActions(snapshot: WorkspaceSnapshot, record: LocalR
   const stepActions = canAct ? (findStep(snapshot, version.id, record.currentStepId)?.actions ?? []) : [];
   const isParallel = record.pendingRoleIds.length > 0;
   const isClaimed = record.assigneeIds.includes(snapshot.currentMember.userId);
+  const hasActiveSubmitter = findMember(snapshot, record.submitterId)?.status === 'active';
   return compact<RecordAction | false | undefined>([
     ...stepActions,
-    canAct && version.options.allowsReturn && record.submitterId !== VISITOR_USER_ID && 'returnToSubmitter',
+    canAct && hasActiveSubmitter && version.options.allowsReturn && 'returnToSubmitter',
     canAct && !isParallel && !isClaimed && 'claimTask',
     canReassignTask(snapshot, record) && !isParallel && 'reassignTask',
     canResubmitRecord(snapshot, record) && 'resubmit',

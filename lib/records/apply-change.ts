@@ -1,5 +1,5 @@
 // Predicts what the server does with a change. The server's result replaces the prediction.
-import { omitBy, union } from 'es-toolkit';
+import { difference, omitBy, union } from 'es-toolkit';
 
 import type { ActionChange, CreateChange, HistoryEntry, PendingChange, WorkspaceSnapshot } from '@/lib/api/generated';
 import { getOnBehalfOfId } from '@/lib/approvals/assignment';
@@ -7,7 +7,7 @@ import { advanceRecord, predictAction, UNAPPROVED_STATE, UNASSIGNED_STATE } from
 import { recalculateValues } from '@/lib/fields/rules/evaluation';
 import { isBlank, type FieldValues } from '@/lib/fields/values';
 import type { LocalRecord } from '@/lib/records/local-record';
-import { findProcess, findWorkflowVersion, getFormFields } from '@/lib/snapshots/lookups';
+import { findProcess, findWorkflowVersion, getFormFields, getStepOnlyKeys } from '@/lib/snapshots/lookups';
 
 type ChangeContext = { snapshot: WorkspaceSnapshot; changeId: string; at: string };
 type HistoryDetails = Partial<HistoryEntry> & Pick<HistoryEntry, 'action'>;
@@ -93,7 +93,9 @@ function applyAction(record: LocalRecord, { payload }: ActionChange, context: Ch
   if (!version || !(action === 'withdraw' ? record.status === 'open' : isAtStepEntry)) return record;
 
   const { updatedRecord, valueChanges } = editValues(record, values, context);
-  const prediction = predictAction(updatedRecord, payload, { snapshot, version, at });
+  const newKeys = difference(updatedRecord.changedAfterApprovalKeys, getStepOnlyKeys(snapshot, version.id));
+  const changedAfterApprovalKeys = union(record.changedAfterApprovalKeys, newKeys);
+  const prediction = predictAction({ ...updatedRecord, changedAfterApprovalKeys }, payload, { snapshot, version, at });
   if (!prediction) return record;
   const parallelRoleId = record.pendingRoleIds.length > 0 ? assigneeId : null;
   const onBehalfOfId = action === 'withdraw' ? null : getOnBehalfOfId(snapshot, record, parallelRoleId);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import RecordRoute from '@/app/(workspace)/records/[recordId]';
 import FilteredRecordsRoute from '@/app/(workspace)/records/list';
@@ -45,18 +45,16 @@ async function openUrl(initialUrl: string, { snapshot = buildApprovalSnapshot(),
   return { savedWorkflows, listRecords: () => server.records.listRecords() };
 }
 
-/** Presses the last button with `name`, which is the one in the open sheet. */
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await userEvent.press(buttons[buttons.length - 1]);
+async function pressButton(name: string | RegExp, sheetTitle?: string) {
+  const scope = sheetTitle ? within(await screen.findByLabelText(sheetTitle)) : screen;
+  await userEvent.press(await scope.findByRole('button', { name }));
 }
 
 it('asks for a comment before it returns a record', async () => {
   await openUrl(RECORD_URL);
 
   await pressButton('Send back');
-  await screen.findByText('Send this record back?');
-  await pressButton('Send back');
+  await pressButton('Send back', 'Send this record back?');
 
   expect(await screen.findByText('Add a comment that says why.')).toBeOnTheScreen();
 });
@@ -73,7 +71,7 @@ it('saves a step field together with the action', async () => {
 
   await pressButton('Approve');
   fireEvent.changeText(await screen.findByLabelText('Reference'), 'A-1');
-  await pressButton('Approve');
+  await pressButton('Approve', 'Approve this record?');
 
   await waitFor(() => expect(listRecords()).toMatchObject([{ status: 'done', values: { reference: 'A-1' } }]));
 });
@@ -101,8 +99,7 @@ it('withdraws an own record from the menu', async () => {
 
   await pressButton('More options');
   await pressButton(/Withdraw/);
-  await screen.findByText('Withdraw this record?');
-  await pressButton('Withdraw');
+  await pressButton('Withdraw', 'Withdraw this record?');
 
   expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
 });
@@ -128,8 +125,7 @@ it('requires a delegate for a delegation period', async () => {
 describe('workflow editor', () => {
   async function saveStepOption(role: 'switch' | 'checkbox', name: string) {
     await pressButton(/^Edit Review/);
-    await screen.findByText('Edit step');
-    await pressButton('More options');
+    await pressButton('More options', 'Edit step');
     await userEvent.press(screen.getByRole(role, { name }));
     await pressButton('Save step');
   }

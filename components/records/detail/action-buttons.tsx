@@ -16,12 +16,24 @@ const BUTTON_STYLES: Partial<Record<RecordAction, Pick<ButtonProps, 'variant' | 
   approve: { variant: 'approve', icon: 'check' },
 };
 
-type ActionButtonProps = Omit<ButtonProps, 'label'> & { step: Step | undefined; action: RecordAction };
+type ActionButtonProps = Omit<ButtonProps, 'label'> & {
+  step: Step | undefined;
+  action: RecordAction;
+  isOnlyAction?: boolean;
+};
 
-export function ActionButton({ step, action, ...buttonProps }: ActionButtonProps) {
+export function ActionButton({ step, action, isOnlyAction, ...buttonProps }: ActionButtonProps) {
   const { t } = useTranslation('records');
   const label = findActionOptions(step, action)?.label ?? t(`actions.${action}`);
-  return <Button label={label} {...BUTTON_STYLES[action]} {...buttonProps} />;
+  const { variant, icon } = BUTTON_STYLES[action] ?? {};
+  return (
+    <Button
+      label={label}
+      icon={icon}
+      variant={isOnlyAction && variant === 'neutral' ? 'primary' : variant}
+      {...buttonProps}
+    />
+  );
 }
 
 type ActionButtonsProps = {

@@ -82,6 +82,7 @@ export function ActionSheet({ request, state }: { request: ActionRequest; state:
           <ActionButton
             step={step}
             action={action}
+            isOnlyAction
             isLoading={command.isPending}
             isDisabled={!state.isOpen}
             onPress={submitAction}

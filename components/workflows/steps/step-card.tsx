@@ -1,7 +1,8 @@
-import { compact, sortBy, uniqBy } from 'es-toolkit';
+import { compact, sortBy, uniqBy, upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -45,8 +46,8 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
     step.terminal && t('steps.terminal'),
     describeAssignee(snapshot, step, fields),
     step.dueHours && t('steps.dueIn', { hours: step.dueHours }),
-    ...describeStepRules(snapshot, step, fields),
   ]).join(' · ');
+  const rules = describeStepRules(snapshot, step, fields);
 
   return (
     <Card
@@ -71,6 +72,13 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
         </Pressable>
         <DragHandle label={step.name} />
       </View>
+      {rules.length > 0 && (
+        <View className="flex-row flex-wrap gap-1 pb-2">
+          {rules.map((rule) => (
+            <Badge key={rule} label={upperFirst(rule)} />
+          ))}
+        </View>
+      )}
       {sortBy(issues, [(issue) => Number(!isBlocking(issue))]).map((issue, index) => (
         <IssueMessage key={index} issue={issue} />
       ))}
