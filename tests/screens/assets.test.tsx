@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
@@ -16,6 +16,7 @@ import { loadDraft, saveDraft } from '@/stores/draft-store';
 import { createRecord } from '@/stores/pending-change-store';
 import { syncClient } from '@/stores/sync/sync-client';
 import { buildAsset, buildAssetSnapshot, TABLE_ID } from '@/tests/asset-factories';
+import { pressButton, pressControl } from '@/tests/controls';
 import { buildId, buildRecord, FORM_VERSION_ID, PROCESS_ID, TIMESTAMP, WORKSPACE_ID } from '@/tests/factories';
 import { renderRoutesInWorkspace } from '@/tests/render-in-workspace';
 
@@ -48,12 +49,8 @@ function getListUrl(filter: RecordFilter): string {
   return `/records/list?filter=${encodeURIComponent(JSON.stringify(filter))}`;
 }
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function scanCode(data: string) {
-  await pressControl('Scan');
+  await pressButton('Scan');
   const camera = await waitFor(() => screen.UNSAFE_getByType(CameraView));
   await act(async () => camera.props.onBarcodeScanned({ data }));
 }
@@ -68,7 +65,7 @@ describe('asset detail', () => {
   it('starts a process with the asset filled in', async () => {
     await openUrl(`/records/${asset.id}`);
 
-    await pressControl('Start Inspection');
+    await pressButton('Start Inspection');
 
     expect(await screen.findByRole('button', { name: 'Asset: FE-001' })).toBeOnTheScreen();
   });
@@ -78,7 +75,7 @@ describe('asset detail', () => {
     const draft = { recordId: buildId(50), formVersionId: FORM_VERSION_ID, values: { notes: 'Earlier' } };
     await saveDraft(PROCESS_ID, draft);
 
-    await pressControl('Start Inspection');
+    await pressButton('Start Inspection');
     fireEvent.changeText(await screen.findByLabelText('Notes'), 'Later');
 
     await screen.findByText('Draft saved');
@@ -90,7 +87,7 @@ describe('reference field', () => {
   it('picks a record from the search sheet', async () => {
     await openUrl(NEW_RECORD_URL);
 
-    await pressControl('Asset: Choose');
+    await pressButton('Asset: Choose');
     await pressControl(/FE-002/, 'radio');
 
     expect(await screen.findByRole('button', { name: 'Asset: FE-002' })).toBeOnTheScreen();
@@ -138,7 +135,7 @@ describe('coverage', () => {
   it('opens the missing records', async () => {
     await openUrl('/');
 
-    await pressControl('Inspected this month: 388 of 400, 12 missing');
+    await pressButton('Inspected this month: 388 of 400, 12 missing');
 
     expect(screen).toHaveSearchParams({ title: 'Still missing', filter: JSON.stringify(MISSING_FILTER) });
   });
@@ -168,10 +165,10 @@ it('shares the labels of a list as a PDF on the chosen paper', async () => {
   jest.mocked(printToFileAsync).mockResolvedValueOnce({ uri: renderedFile.uri, numberOfPages: 1 });
   await openUrl(getListUrl({ processIds: [TABLE_ID] }));
 
-  await pressControl('Export');
-  await pressControl(/Print labels/);
+  await pressButton('Export');
+  await pressButton(/Print labels/);
   await pressControl('Letter', 'radio');
-  await pressControl('Print 2 labels');
+  await pressButton('Print 2 labels');
 
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   expect(jest.mocked(printToFileAsync).mock.lastCall?.[0]).toMatchObject({

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import HomeRoute from '@/app/(workspace)/(tabs)';
 import FilteredRecordsRoute from '@/app/(workspace)/records/list';
@@ -6,6 +6,7 @@ import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import type { DashboardItem, Widget, WidgetResult } from '@/lib/api/generated';
 import { actOnRecord } from '@/stores/pending-change-store';
 import { syncClient } from '@/stores/sync/sync-client';
+import { pressButton } from '@/tests/controls';
 import {
   buildId,
   buildParticipantSnapshot,
@@ -40,10 +41,6 @@ async function openDashboard(initialItems: DashboardItem[], snapshot = buildSnap
   });
   await renderRoutesInWorkspace({ index: HomeRoute, 'records/list': FilteredRecordsRoute }, { server });
   return { server, getSavedWidget: () => items[0]?.widget };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function disconnectServer(server: FakeApiServer) {

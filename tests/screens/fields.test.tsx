@@ -7,36 +7,19 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 import SignatureCanvas from 'react-native-signature-canvas';
 
-import { FieldForm } from '@/components/fields/field-form';
 import { FieldTypeProperties } from '@/components/fields/field-type-properties';
 import { FieldValueList } from '@/components/fields/field-value-list';
 import { FIELD_TYPES, FIELD_VIEWS } from '@/components/fields/field-views';
-import { Button } from '@/components/ui/button';
-import { useFieldForm } from '@/hooks/fields/use-field-form';
 import type { FieldDef } from '@/lib/api/generated';
 import { localImages } from '@/lib/attachments/device-images';
-import type { FieldValues } from '@/lib/fields/values';
+import { pressButton, pressControl } from '@/tests/controls';
 import { buildField, OTHER_USER_ID } from '@/tests/factories';
+import { onChange, onSubmit, renderField, submitValues, TestForm, typeText } from '@/tests/field-form';
 import { selectDate, selectOption } from '@/tests/pickers';
 import { renderInWorkspace } from '@/tests/render-in-workspace';
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 const DENIED_PERMISSION = { granted: false, status: 'denied', canAskAgain: false } as ImagePicker.PermissionResponse;
-
-const onSubmit = jest.fn();
-const onChange = jest.fn();
-
-type TestFormProps = { fields: FieldDef[]; initialValues?: FieldValues; readOnlyKeys?: string[] };
-
-function TestForm({ fields, initialValues = {}, readOnlyKeys }: TestFormProps) {
-  const form = useFieldForm({ fields, initialValues, onValuesChange: onChange });
-  return (
-    <>
-      <FieldForm form={form} fields={fields} readOnlyKeys={readOnlyKeys} />
-      <Button label="Submit" onPress={() => form.submit(onSubmit)} />
-    </>
-  );
-}
 
 function TestProperties({ initialField }: { initialField: FieldDef }) {
   const [field, setField] = useState(initialField);
@@ -47,30 +30,19 @@ function TestProperties({ initialField }: { initialField: FieldDef }) {
   return <FieldTypeProperties field={field} onChange={handleChange} />;
 }
 
-const renderField = (attributes: Partial<FieldDef>, props?: Partial<TestFormProps>) =>
-  renderInWorkspace(<TestForm fields={[buildField(attributes)]} {...props} />);
 const renderProperties = (attributes: Partial<FieldDef>) =>
   renderInWorkspace(<TestProperties initialField={buildField(attributes)} />);
-const pressControl = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
-const typeText = (label: string, text: string) => userEvent.type(screen.getByLabelText(label), text);
-
-async function submitValues(): Promise<FieldValues> {
-  await pressControl('Submit');
-  await waitFor(() => expect(onSubmit).toHaveBeenCalled());
-  return onSubmit.mock.lastCall[0];
-}
 
 async function addLibraryPhotos(...sizes: { width: number; height: number }[]) {
   const assets = sizes.map((size, index) => ({ uri: `file:///picked/${index}.heic`, ...size }));
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValueOnce({ canceled: false, assets });
-  await pressControl('Add a photo to Answer');
-  await pressControl('Choose from library');
+  await pressButton('Add a photo to Answer');
+  await pressButton('Choose from library');
   await waitFor(() => expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalled());
 }
 
 async function drawSignature(label: string, imageContent: string) {
-  await pressControl(`${label}: Tap to sign`);
+  await pressButton(`${label}: Tap to sign`);
   const canvas = await waitFor(() => screen.UNSAFE_getByType(SignatureCanvas));
   await act(async () => canvas.props.onOK(`data:image/png;base64,${btoa(imageContent)}`));
 }
@@ -80,7 +52,7 @@ describe('form', () => {
     const fields = FIELD_TYPES.map((type, index) => buildField({ key: `${index}`, type, required: true }));
     await renderInWorkspace(<TestForm fields={fields} />);
 
-    await pressControl('Submit');
+    await pressButton('Submit');
 
     expect(await screen.findAllByText('Required')).toHaveLength(9);
     expect(onSubmit).not.toHaveBeenCalled();
@@ -111,7 +83,7 @@ describe('form', () => {
     const checks = [{ operator: 'lessOrEqual', fieldKey: 'claimed', message: 'More than was claimed' } as const];
     await renderField({ type: 'number', checks }, { initialValues: { answer: 900, claimed: 800 } });
 
-    await pressControl('Submit');
+    await pressButton('Submit');
 
     expect(await screen.findByText('More than was claimed')).toBeOnTheScreen();
   });
@@ -125,17 +97,12 @@ describe('form', () => {
 
   it.each<[string, Partial<FieldDef>, () => Promise<unknown>, unknown]>([
     ['a decimal comma', { type: 'number' }, () => typeText('Answer', '12,50'), 12.5],
-    ['a negative number', { type: 'number' }, () => typeText('Answer', '18').then(() => pressControl(/minus/)), -18],
+    ['a negative number', { type: 'number' }, () => typeText('Answer', '18').then(() => pressButton(/minus/)), -18],
     ['a date', { type: 'date' }, () => selectDate('Answer', '2022-06-07'), '2022-06-07'],
     ['a chip', { type: 'choice', options: ['Good', 'Worn'] }, () => pressControl('Worn', 'radio'), 'Worn'],
     ['a picker option', { type: 'choice', options: WEEKDAYS }, () => selectOption('Answer', 'Friday'), 'Friday'],
     ['a checkbox', { type: 'checkbox' }, () => pressControl('Answer', 'switch'), true],
-    [
-      'a member',
-      { type: 'user' },
-      () => pressControl(/Answer/).then(() => pressControl(/Tom/, 'radio')),
-      OTHER_USER_ID,
-    ],
+    ['a member', { type: 'user' }, () => pressButton(/Answer/).then(() => pressControl(/Tom/, 'radio')), OTHER_USER_ID],
   ])('submits %s', async (_name, attributes, fillInput, expected) => {
     await renderField(attributes);
     await fillInput();
@@ -145,10 +112,10 @@ describe('form', () => {
 
   it("submits several options in the field's order", async () => {
     await renderField({ type: 'choice', options: WEEKDAYS, multiple: true });
-    await pressControl('Answer');
+    await pressButton('Answer');
     await pressControl('Friday', 'checkbox');
     await pressControl('Monday', 'checkbox');
-    await pressControl('Done');
+    await pressButton('Done');
 
     expect(await submitValues()).toEqual({ answer: ['Monday', 'Friday'] });
   });
@@ -199,8 +166,8 @@ describe('photo', () => {
   it('is removed after a confirmation', async () => {
     await renderField({ type: 'photo' });
     await addLibraryPhotos({ width: 30, height: 40 });
-    await pressControl('Remove photo 1');
-    await pressControl('Remove');
+    await pressButton('Remove photo 1');
+    await pressButton('Remove');
 
     await waitFor(() => expect(onChange).toHaveBeenLastCalledWith({}));
   });
@@ -208,9 +175,9 @@ describe('photo', () => {
   it('offers the settings when the camera is denied', async () => {
     jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValueOnce(DENIED_PERMISSION);
     await renderField({ type: 'photo' });
-    await pressControl('Add a photo to Answer');
-    await pressControl('Take a photo');
-    await pressControl('Open settings');
+    await pressButton('Add a photo to Answer');
+    await pressButton('Take a photo');
+    await pressButton('Open settings');
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });
@@ -242,7 +209,7 @@ describe('signature', () => {
 describe('QR value', () => {
   it('is filled once by a scan and retains leading zeros', async () => {
     await renderField({ type: 'qrValue' });
-    await pressControl('Scan');
+    await pressButton('Scan');
     const { onBarcodeScanned } = screen.UNSAFE_getByType(CameraView).props;
 
     await act(async () => range(30).forEach(() => onBarcodeScanned({ data: '012345' })));
@@ -256,9 +223,9 @@ describe('QR value', () => {
     await jest.mocked(useCameraPermissions).withImplementation(
       () => [DENIED_PERMISSION, jest.fn(), jest.fn()],
       async () => {
-        await pressControl('Scan');
+        await pressButton('Scan');
         await typeText('Code', '00B-14');
-        await pressControl('Continue');
+        await pressButton('Continue');
       },
     );
 
@@ -296,115 +263,4 @@ it('marks a displayed value that changed after an approval', async () => {
   await renderInWorkspace(<FieldValueList fields={[buildField()]} values={{ answer: 'a' }} changedKeys={['answer']} />);
 
   expect(screen.getByText('Changed after approval')).toBeVisible();
-});
-
-describe('a form with rules', () => {
-  const fields = [
-    buildField({ key: 'price', label: 'Price', type: 'number' }),
-    buildField({
-      key: 'tip',
-      label: 'Tip',
-      type: 'number',
-      checks: [{ operator: 'less', fieldKey: 'price', message: 'Too generous' }],
-    }),
-    buildField({
-      key: 'total',
-      label: 'Total',
-      type: 'number',
-      calculation: { operator: 'add', operands: ['price', 'tip'] },
-    }),
-    buildField({
-      key: 'reason',
-      label: 'Reason',
-      section: 'Large claims',
-      visibilityExpression: { fieldKey: 'total', operator: 'greater', value: 100 },
-    }),
-  ];
-
-  it('calculates as the member types, without rendering the other inputs', async () => {
-    const renderInput = jest.spyOn(FIELD_VIEWS.number, 'Input');
-    await renderInWorkspace(<TestForm fields={fields} initialValues={{ tip: 0.1 }} />);
-    await typeText('Price', '1');
-    renderInput.mockClear();
-
-    await typeText('Price', '.2');
-
-    const renderedKeys = new Set(renderInput.mock.calls.map(([props]) => props.field.key));
-    renderInput.mockRestore();
-    expect(screen.getByText('1.3')).toBeOnTheScreen();
-    expect(renderedKeys).toEqual(new Set(['price']));
-  });
-
-  it('shows a section once the condition of its field is true', async () => {
-    await renderInWorkspace(<TestForm fields={fields} />);
-    expect(screen.queryByText('Large claims')).toBeNull();
-
-    await typeText('Price', '101');
-
-    expect(screen.getByText('Large claims')).toBeOnTheScreen();
-  });
-
-  it('keeps the value of an inactive field in the draft but does not submit it', async () => {
-    await renderInWorkspace(<TestForm fields={fields} initialValues={{ reason: 'Banquet' }} />);
-
-    await typeText('Price', '5');
-
-    expect(onChange).toHaveBeenLastCalledWith({ price: 5, total: 5, reason: 'Banquet' });
-    expect(await submitValues()).toEqual({ price: 5, total: 5 });
-  });
-
-  it("refuses to submit with the Builder's message while a check fails", async () => {
-    await renderInWorkspace(<TestForm fields={fields} initialValues={{ tip: 9 }} />);
-    await typeText('Price', '5');
-
-    await pressControl('Submit');
-
-    expect(await screen.findByText('Too generous')).toBeOnTheScreen();
-    expect(onSubmit).not.toHaveBeenCalled();
-  });
-
-  it('submits once the other field of a failed check is corrected', async () => {
-    await renderInWorkspace(<TestForm fields={fields} initialValues={{ price: 5, tip: 9 }} />);
-    await pressControl('Submit');
-
-    await typeText('Price', '0');
-
-    expect(await submitValues()).toMatchObject({ total: 59 });
-  });
-});
-
-describe('a table field', () => {
-  const table: Partial<FieldDef> = {
-    type: 'table',
-    columns: [buildField({ key: 'item', label: 'Item', required: true })],
-  };
-  const row = { id: '00000000-0000-4000-8000-000000000001', values: { item: 'Taxi' } };
-
-  it('reports a new row to the draft while its sheet is open', async () => {
-    await renderField(table);
-    await pressControl('Add a row to Answer');
-
-    await typeText('Item', 'Bus');
-
-    expect(onChange).toHaveBeenLastCalledWith({ answer: [{ id: expect.any(String), values: { item: 'Bus' } }] });
-  });
-
-  it('keeps the id of an edited row', async () => {
-    await renderField(table, { initialValues: { answer: [row] } });
-    await userEvent.press(screen.getByText('Taxi'));
-
-    await typeText('Item', 's');
-
-    expect(onChange).toHaveBeenLastCalledWith({ answer: [{ id: row.id, values: { item: 'Taxis' } }] });
-  });
-
-  it('removes a row after a confirmation', async () => {
-    await renderField(table, { initialValues: { answer: [row] } });
-    await userEvent.press(screen.getByText('Taxi'));
-
-    await pressControl('Remove this row');
-    await pressControl('Remove');
-
-    await waitFor(() => expect(onChange).toHaveBeenLastCalledWith({}));
-  });
 });

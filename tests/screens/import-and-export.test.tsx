@@ -12,6 +12,7 @@ import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { FakeApiError } from '@/dev/fake-api/fake-http-server';
 import type { ImportJob, ImportOptions, ImportPreview } from '@/lib/api/generated';
 import { DEFAULT_RECORD_SORT } from '@/lib/records/sort-records';
+import { pressButton } from '@/tests/controls';
 import {
   buildField,
   buildId,
@@ -71,10 +72,6 @@ function createServer(job = JOB, snapshot = buildSnapshot()) {
   server.addRoute('POST', '/api/imports/{importId}/start', () => JOB);
   server.addRoute('GET', '/api/imports/{importId}', () => job);
   return server;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function chooseFile(server: FakeApiServer, size = 20) {

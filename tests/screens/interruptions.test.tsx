@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
@@ -12,6 +12,7 @@ import { localImages } from '@/lib/attachments/device-images';
 import { loadDraft } from '@/stores/draft-store';
 import { loadFormDraft } from '@/stores/form-draft-store';
 import { syncNow } from '@/stores/sync/sync-client';
+import { pressButton } from '@/tests/controls';
 import {
   buildFormDesign,
   buildFormVersion,
@@ -37,10 +38,6 @@ function launchApp(server: FakeApiServer, initialUrl: string) {
   cleanup();
   const routes = { index: HomeRoute, 'records/new': NewRecordRoute, 'processes/[processId]': ProcessDesignerRoute };
   return renderRoutesInWorkspace(routes, { server, initialUrl });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe("the form designer's unsaved changes", () => {

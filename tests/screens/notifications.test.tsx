@@ -9,6 +9,7 @@ import type { Notification, NotificationRule } from '@/lib/api/generated';
 import { createRuleDraft } from '@/lib/notifications/rules';
 import { usePreferencesStore } from '@/stores/preferences-store';
 import { syncNow } from '@/stores/sync/sync-client';
+import { pressButton } from '@/tests/controls';
 import {
   buildId,
   buildProcess,
@@ -85,10 +86,6 @@ async function openRules(overrides: Partial<NotificationRule> = {}) {
   await renderInWorkspace(<NotificationsTab process={buildProcess()} />, { server });
   await screen.findByText('To: Assignee');
   return server;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('inbox', () => {

@@ -5,6 +5,7 @@ import ProcessesRoute from '@/app/(workspace)/(tabs)/processes';
 import ProcessDesignerRoute from '@/app/(workspace)/processes/[processId]';
 import { FakeApiError, FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import type { FormInput, ProcessInput, TemplateGallery } from '@/lib/api/generated';
+import { pressButton } from '@/tests/controls';
 import {
   buildFormDesign,
   buildFormVersion,
@@ -36,10 +37,6 @@ const GALLERY: TemplateGallery = {
     },
   ],
 };
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('process list', () => {
   function renderList(snapshot = buildSnapshot()) {

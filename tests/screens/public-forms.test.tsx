@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import PublicLinksRoute from '@/app/(workspace)/public-links/[processId]';
 import PublicFormRoute from '@/app/f/[token]';
@@ -8,6 +8,7 @@ import type { FieldDef, PublicForm, PublicLink, PublicLinkInput } from '@/lib/ap
 import { createId } from '@/lib/platform/ids';
 import { loadVisitorDraft } from '@/lib/public-forms/visitor-submission';
 import { connectApiClient } from '@/stores/auth-store';
+import { pressButton } from '@/tests/controls';
 import { buildField, buildFormVersion, buildId, buildSnapshot, PROCESS_ID } from '@/tests/factories';
 import { selectOption } from '@/tests/pickers';
 import { renderRoutes } from '@/tests/render';
@@ -25,10 +26,6 @@ const LINK: PublicLink = {
   presetValues: {},
   createdAt: '2027-01-06T09:00:00Z',
 };
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 describe("a visitor's form", () => {
   function openForm({ token = createId(), fields = FIELDS }: { token?: string; fields?: FieldDef[] } = {}) {

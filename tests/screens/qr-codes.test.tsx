@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { CameraView } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
@@ -17,6 +17,7 @@ import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import { syncClient } from '@/stores/sync/sync-client';
 import { useWorkspaceStore } from '@/stores/workspace-store';
+import { pressButton } from '@/tests/controls';
 import {
   buildField,
   buildFormVersion,
@@ -68,10 +69,6 @@ async function openUrl(initialUrl: string) {
 async function scanCode(data: string, reportCount = 1) {
   const { onBarcodeScanned } = screen.UNSAFE_getByType(CameraView).props;
   await act(async () => range(reportCount).forEach(() => onBarcodeScanned({ data })));
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function typeCode(code: string) {

@@ -8,6 +8,7 @@ import NewRecordRoute from '@/app/(workspace)/records/new';
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { storage } from '@/lib/platform/storage/device-storage';
 import { loadDraft } from '@/stores/draft-store';
+import { pressButton } from '@/tests/controls';
 import {
   buildId,
   buildParticipantSnapshot,
@@ -33,10 +34,6 @@ async function openUrl(initialUrl: string, { snapshot = buildSnapshot(), records
   const server = new FakeApiServer({ snapshot, records });
   await renderRoutesInWorkspace(ROUTES, { server, initialUrl });
   return server;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -9,6 +9,7 @@ import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { FakeApiError } from '@/dev/fake-api/fake-http-server';
 import { NO_ACCESS } from '@/lib/access/process-access';
 import type { SavePermission } from '@/lib/api/generated';
+import { pressButton, pressControl } from '@/tests/controls';
 import * as factories from '@/tests/factories';
 import { selectOption } from '@/tests/pickers';
 import { renderInWorkspace, renderRoutesInWorkspace } from '@/tests/render-in-workspace';
@@ -44,10 +45,6 @@ async function renderSecurity(initialUrl: string, server = createServer()) {
   return server;
 }
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
 describe('roles', () => {
   it('are not available to a member without admin rights', async () => {
     await renderSecurity('/security', createServer(factories.buildParticipantSnapshot({ read: 'all' })));
@@ -66,9 +63,9 @@ describe('roles', () => {
     const server = await renderSecurity(VIEWER_URL);
     server.addRoute('DELETE', '/api/roles/{roleId}', () => undefined);
 
-    await pressControl('Delete role');
+    await pressButton('Delete role');
     await selectOption('Move everything to', 'Participant');
-    await pressControl('Move and delete');
+    await pressButton('Move and delete');
 
     expect(await screen.findByText('Viewer was deleted')).toBeOnTheScreen();
     expect(server.findRequests('DELETE', `/api/roles/${VIEWER_ROLE_ID}`)).toMatchObject([
@@ -81,9 +78,9 @@ describe('permissions', () => {
   it('names a newly hidden field in the sentence', async () => {
     await renderSecurity(VIEWER_URL);
 
-    await pressControl(/Hidden fields/);
+    await pressButton(/Hidden fields/);
     await pressControl('Amount', 'switch');
-    await pressControl('Done');
+    await pressButton('Done');
 
     expect(await screen.findByText(/They never see Amount\./)).toBeOnTheScreen();
   });
@@ -103,7 +100,7 @@ describe('permissions', () => {
     await renderSecurity(VIEWER_URL);
 
     await pressControl('Manage this process', 'switch');
-    await pressControl('Allow');
+    await pressButton('Allow');
 
     expect(await screen.findByText('Admins see every field')).toBeOnTheScreen();
     expect(screen.queryByText('Hidden fields')).toBeNull();
@@ -115,7 +112,7 @@ describe('permissions', () => {
     const preview = { access: { ...NO_ACCESS, create: true }, formVersion, recordPreview: null };
     server.addRoute('GET', '/api/processes/{processId}/role-preview', () => preview);
 
-    await pressControl('View as this role');
+    await pressButton('View as this role');
 
     expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Amount')).toBeNull();
@@ -137,10 +134,10 @@ describe('permissions', () => {
       { server },
     );
 
-    await pressControl(/Viewer/);
+    await pressButton(/Viewer/);
     await pressControl('Create records', 'switch');
-    await pressControl('Done');
-    await pressControl('Confirm and publish');
+    await pressButton('Done');
+    await pressButton('Confirm and publish');
 
     expect(onConfirm).toHaveBeenCalledWith([{ ...VIEWER_PERMISSION, create: true }]);
   });
@@ -152,9 +149,9 @@ describe('members', () => {
     const invite = { id: buildId(21), inviteCode: 'ABCDE23456', expiresAt: '2099-01-01T00:00:00Z' };
     server.addRoute<object>('POST', '/api/invites', ({ body }) => ({ ...invite, ...body }));
 
-    await pressControl('Invite someone');
+    await pressButton('Invite someone');
     await selectOption('Role', 'Viewer');
-    await pressControl('Create invite');
+    await pressButton('Create invite');
 
     expect(await screen.findByText('ABCDE 23456')).toBeOnTheScreen();
   });
@@ -163,9 +160,9 @@ describe('members', () => {
     const server = await renderSecurity('/security?tab=members');
     server.addRoute('DELETE', `/api/members/${factories.OTHER_USER_ID}`, () => undefined);
 
-    await pressControl(/Tom Weber/);
-    await pressControl('Remove from workspace');
-    await pressControl('Remove');
+    await pressButton(/Tom Weber/);
+    await pressButton('Remove from workspace');
+    await pressButton('Remove');
 
     expect(await screen.findByText('Tom Weber was removed')).toBeOnTheScreen();
   });
@@ -175,7 +172,7 @@ describe('members', () => {
     snapshot.currentMember.isAdmin = true;
     await renderSecurity('/security?tab=members', createServer(snapshot));
 
-    await pressControl(/Tom Weber/);
+    await pressButton(/Tom Weber/);
 
     expect(await screen.findByText(/The owner always has admin rights/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Remove from workspace' })).toBeNull();
@@ -186,7 +183,7 @@ describe('members', () => {
     server.forcedError = new FakeApiError(422, 'invite_expired');
 
     await userEvent.type(await screen.findByLabelText('Invite code'), 'abcde');
-    await pressControl('Join workspace');
+    await pressButton('Join workspace');
 
     expect(await screen.findByText(/This invite has expired/)).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { WorkflowTab } from '@/components/workflows/workflow-tab';
 import { FakeApiError, FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import type { SaveWorkflow, SimulateWorkflow, Simulation, WorkflowDraft } from '@/lib/api/generated';
+import { pressButton } from '@/tests/controls';
 import { buildProcess, buildSnapshot, buildWorkflowDraft } from '@/tests/factories';
 import { selectOption } from '@/tests/pickers';
 import { renderInWorkspace } from '@/tests/render-in-workspace';
@@ -22,10 +23,6 @@ async function renderEditor(overrides: Partial<WorkflowDraft> = {}) {
   await renderInWorkspace(<WorkflowTab process={process} />, { server });
   await screen.findByText('Review');
   return { server, saveDraft, getDraft: () => draft };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('saves a conditional second approval from the step sheet', async () => {

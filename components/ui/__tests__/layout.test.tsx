@@ -10,15 +10,12 @@ import { ScreenBannerContext } from '@/components/ui/layout/screen-banner-contex
 import { Text } from '@/components/ui/text';
 import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import { usePreferencesStore } from '@/stores/preferences-store';
+import { pressButton } from '@/tests/controls';
 import { renderRoutes, renderWithProviders } from '@/tests/render';
 
 function renderWithHistory(element: ReactElement) {
   renderRoutes({ index: () => null, editor: () => element });
   act(() => router.push('/editor'));
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Screen', () => {

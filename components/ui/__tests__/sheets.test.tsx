@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/sheets/sheet';
 import { Text } from '@/components/ui/text';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showToast } from '@/stores/toast-store';
+import { pressButton } from '@/tests/controls';
 import { renderWithProviders } from '@/tests/render';
 
 const MEMBERS = [
@@ -51,10 +52,6 @@ function DeleteButton({ onResult = jest.fn() }) {
       onPress={() => void confirmAction({ title: 'Delete the step?', confirmLabel: 'Delete' }).then(onResult)}
     />
   );
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Sheet', () => {

@@ -18,9 +18,9 @@ describe('validateValue', () => {
 
 describe('validateDefinition', () => {
   // A reference field is incomplete until the Builder chooses its lookup table.
-  const types = (Object.keys(FIELD_HANDLERS) as FieldType[]).filter((type) => type !== 'reference');
+  const fieldTypes = (Object.keys(FIELD_HANDLERS) as FieldType[]).filter((type) => type !== 'reference');
 
-  it.each(types)('accepts a new required %s field', (type) => {
+  it.each(fieldTypes)('accepts a new required %s field', (type) => {
     expect(validateDefinition(buildField({ type, required: true, ...getInitialProperties(type) }))).toEqual({});
   });
 
