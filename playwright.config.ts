@@ -1,6 +1,13 @@
 import { defineConfig } from '@playwright/test';
 
-import { BASE_URL, CHROMIUM_ARGUMENTS, EXTERNAL_URL, findChromium, SERVER_PORT } from './e2e/support/environment';
+import {
+  BASE_URL,
+  CHROMIUM_ARGUMENTS,
+  EXTERNAL_URL,
+  findChromium,
+  IS_SCREENSHOT_AUDIT,
+  SERVER_PORT,
+} from './e2e/support/environment';
 
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
@@ -23,7 +30,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: IS_SCREENSHOT_AUDIT ? 600_000 : undefined,
+      use: { deviceScaleFactor: IS_SCREENSHOT_AUDIT ? 1 : 2 },
+    },
     {
       name: 'benchmarks',
       testDir: 'benchmarks/app',

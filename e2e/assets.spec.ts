@@ -1,10 +1,10 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { range } from 'es-toolkit';
 
 import * as api from '@/lib/api/generated';
 
 import { buildAssetValues, createAssetTable, TABLE_NAME } from './support/assets';
-import { enterWorkspace } from './support/devices';
+import { enterWorkspace, test } from './support/devices';
 import { printLabels } from './support/labels';
 import { getButton } from './support/locators';
 import { createDraftProcess, createProcess } from './support/processes';

@@ -20,6 +20,10 @@ def load_demo_if_empty(app: Flask) -> None:
     with app.app_context():
         if db.session.scalar(select(User.id).limit(1)):
             return
+    load_demo(app)
+
+
+def load_demo(app: Flask) -> None:
     now = get_current_time()
     with time_machine.travel(now - WORKSPACE_AGE):
         workspace = create_workspace(app)

@@ -1,8 +1,8 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
-import { signIn } from '../support/devices';
+import { signIn, test } from '../support/devices';
 import { addMember, createWorkspace } from '../support/workspaces';
 
 async function captureAfterPress(page: Page, buttonName: string | RegExp, screenName: string) {

@@ -1,9 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import type { FieldDef } from '@/lib/api/generated';
 
 import { captureScreen } from '../support/capture-screen';
-import { enterWorkspace } from '../support/devices';
+import { enterWorkspace, test } from '../support/devices';
 import { addPhoto, drawSignature } from '../support/field-inputs';
 import { buildReviewWorkflow, createProcess } from '../support/processes';
 import { addMember, createWorkspace } from '../support/workspaces';

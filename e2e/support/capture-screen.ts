@@ -1,12 +1,57 @@
-import type { Page } from '@playwright/test';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
 
-const ANIMATION_DURATION_MS = 400;
+import { IS_SCREENSHOT_AUDIT } from './environment';
+import { enlargeText, setColorScheme, setLanguage, waitForStableDom } from './page-appearance';
+
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+const WIDE_VIEWPORT = { width: 1280, height: 800 };
 
 /** Writes screenshots/<name>-light.png and screenshots/<name>-dark.png. */
-export async function captureScreen(page: Page, name: string) {
+export async function captureThemes(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await setColorScheme(page, colorScheme);
     await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
   }
+}
+
+async function captureLayout(page: Page, name: string) {
+  await waitForStableDom(page);
+  await page.screenshot({ path: `screenshots/${name}.png` });
+}
+
+async function captureLayouts(page: Page, name: string) {
+  const viewport = page.viewportSize()!;
+  const languageTag = await page.evaluate(() => navigator.language);
+
+  const restoreText = await enlargeText(page);
+  await captureLayout(page, `${name}-large-text`);
+  await restoreText();
+
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await setLanguage(page, 'de-DE');
+  await captureLayout(page, `${name}-narrow`);
+  await setLanguage(page, languageTag);
+
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await captureLayout(page, `${name}-wide`);
+  await page.setViewportSize(viewport);
+  await waitForStableDom(page);
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  // Legacy mode analyses in place. The default opens a second page, which only cross-origin frames require.
+  const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await builder.analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}
+
+/** Captures both themes. With SCREENSHOT_AUDIT, also runs axe and captures large text, 320 in German, and 1280. */
+export async function captureScreen(page: Page, name: string) {
+  await captureThemes(page, name);
+  if (!IS_SCREENSHOT_AUDIT) return;
+  expect.soft(await findSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
+  await captureLayouts(page, name);
 }

@@ -1,10 +1,13 @@
 import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
 
 import type { TestAccount } from './accounts';
+import { collectPageErrors } from './page-errors';
 import type { TestWorkspace } from './workspaces';
 
+type TestSession = Pick<TestAccount, 'token' | 'user'>;
+
 /** Stores the account's session as the sign-in screen does, and opens the workspace list. */
-export async function signIn(page: Page, { token, user }: TestAccount) {
+export async function signIn(page: Page, { token, user }: TestSession) {
   await page.goto('/favicon.ico');
   await page.evaluate(
     (session) => localStorage.setItem('formlane.session.v1', session),
@@ -14,22 +17,36 @@ export async function signIn(page: Page, { token, user }: TestAccount) {
 }
 
 /** Signs in and opens the workspace's Home tab. */
-export async function enterWorkspace(page: Page, account: TestAccount, workspace: TestWorkspace) {
+export async function enterWorkspace(page: Page, account: TestSession, workspace: Pick<TestWorkspace, 'name'>) {
   await signIn(page, account);
   await page.getByText(workspace.name, { exact: true }).click();
   await expect(page.getByRole('tablist')).toBeVisible();
 }
 
 type Fixtures = {
+  /** The output of `collectPageErrors` for every device. The test fails unless it ends empty. */
+  pageErrors: string[];
   /** Opens a page in a new browser context, which is another device. It is closed after the test. */
   openDevice: (options?: BrowserContextOptions) => Promise<Page>;
 };
 
 export const test = baseTest.extend<Fixtures>({
-  openDevice: async ({ browser }, provideFixture) => {
+  // Playwright reads a fixture's dependencies from the destructuring pattern, which is therefore required.
+  pageErrors: async ({}, provideFixture) => {
+    const errors: string[] = [];
+    await provideFixture(errors);
+    expect(errors, 'page errors').toEqual([]);
+  },
+  context: async ({ context, pageErrors }, provideFixture) => {
+    collectPageErrors(context, pageErrors);
+    await provideFixture(context);
+  },
+  openDevice: async ({ browser, pageErrors }, provideFixture) => {
     const pages: Page[] = [];
     await provideFixture(async (options) => {
-      const page = await (await browser.newContext(options)).newPage();
+      const context = await browser.newContext(options);
+      collectPageErrors(context, pageErrors);
+      const page = await context.newPage();
       pages.push(page);
       return page;
     });

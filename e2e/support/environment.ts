@@ -7,6 +7,8 @@ export const SERVER_PORT = Number(process.env.E2E_PORT ?? 8100);
 /** The address of a running installation. If it is set, Playwright starts no server. */
 export const EXTERNAL_URL = process.env.E2E_BASE_URL;
 export const BASE_URL = EXTERNAL_URL ?? `http://127.0.0.1:${SERVER_PORT}`;
+/** Makes `captureScreen` also run axe and capture each screen with large text, at 320 in German and at 1280. */
+export const IS_SCREENSHOT_AUDIT = Boolean(process.env.SCREENSHOT_AUDIT);
 export const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic'];
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];

@@ -4,6 +4,7 @@ import type { Browser, Page } from '@playwright/test';
 
 import { test as baseTest } from './devices';
 import { CHROMIUM_ARGUMENTS } from './environment';
+import { collectPageErrors } from './page-errors';
 
 const FRAME = { width: 720, height: 1280, imageWidth: 360 };
 
@@ -40,7 +41,7 @@ type Fixtures = {
 };
 
 export const test = baseTest.extend<Fixtures>({
-  openCameraDevice: async ({ page, playwright }, provideFixture, testInfo) => {
+  openCameraDevice: async ({ page, pageErrors, playwright }, provideFixture, testInfo) => {
     const browsers: Browser[] = [];
     await provideFixture(async (png) => {
       const videoPath = testInfo.outputPath(`camera-${browsers.length}.y4m`);
@@ -48,7 +49,9 @@ export const test = baseTest.extend<Fixtures>({
       const cameraArguments = ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`];
       const browser = await playwright.chromium.launch({ args: [...CHROMIUM_ARGUMENTS, ...cameraArguments] });
       browsers.push(browser);
-      return (await browser.newContext({ permissions: ['camera'] })).newPage();
+      const context = await browser.newContext({ permissions: ['camera'] });
+      collectPageErrors(context, pageErrors);
+      return context.newPage();
     });
     await Promise.all(browsers.map((browser) => browser.close()));
   },

@@ -1,0 +1,56 @@
+import { expect, type Page } from '@playwright/test';
+
+import { captureScreen, captureThemes } from '../support/capture-screen';
+import { enterDemo, loadDemo } from '../support/demo';
+import { test } from '../support/devices';
+import { getButton } from '../support/locators';
+import { setColorScheme } from '../support/page-appearance';
+import { openRecordFromList } from '../support/record-screens';
+
+// One worker runs these tests in order, so that the demo is not loaded twice at the same time.
+test.describe.configure({ mode: 'default' });
+test.use({ deviceScaleFactor: 1.5 });
+test.beforeAll(loadDemo);
+
+async function captureReadmeImage(page: Page, name: string, colorScheme: 'light' | 'dark' = 'light') {
+  await setColorScheme(page, colorScheme);
+  await page.screenshot({ path: `docs/images/${name}.png` });
+}
+
+for (const username of ['maya', 'priya', 'tom']) {
+  test(`tabs of ${username}`, async ({ page }) => {
+    await enterDemo(page, username);
+    for (const tabName of ['Records', 'Processes', 'Inbox', 'Home']) {
+      await page.getByRole('tab', { name: tabName }).click();
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+      await captureThemes(page, `demo-${username}-${tabName.toLowerCase()}`);
+    }
+    await page.getByText('Average of the last 30 days').scrollIntoViewIfNeeded();
+    await captureScreen(page, `demo-${username}-widgets`);
+  });
+}
+
+test('README images of daily work', async ({ page }) => {
+  await enterDemo(page, 'tom');
+  await expect(page.getByText('Taxi from the airport')).toBeVisible();
+  await captureReadmeImage(page, 'dashboard');
+
+  await openRecordFromList(page, 'Taxi from the airport');
+  await captureReadmeImage(page, 'record');
+});
+
+test('README images of the designer', async ({ page }) => {
+  await enterDemo(page, 'maya');
+  await page.getByRole('tab', { name: 'Records' }).click();
+  await expect(page.getByRole('button', { name: 'Flights to Lisbon' })).toBeVisible();
+  await captureReadmeImage(page, 'records-dark', 'dark');
+
+  await page.getByRole('tab', { name: 'Processes' }).click();
+  await getButton(page, 'Expense claim').click();
+  await expect(getButton(page, 'Add Date field')).toBeVisible();
+  await captureReadmeImage(page, 'form-designer');
+
+  await page.getByText('Workflow', { exact: true }).click();
+  await expect(getButton(page, 'Test run')).toBeVisible();
+  await captureReadmeImage(page, 'workflow-editor');
+});
