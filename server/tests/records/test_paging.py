@@ -72,3 +72,13 @@ def test_writes_between_pages_do_not_shift_the_next_page(team):
 )
 def test_invalid_query_is_refused_with_its_path(team, body, expected_path):
     assert list(post_query(team.manager, **body).json["details"]["fields"]) == [expected_path]
+
+
+@pytest.mark.parametrize("limit", [2, 3], ids=["more tasks than a page", "one page of tasks"])
+def test_task_page_holds_the_newest_tasks(team, limit):
+    tasks = [submit_record(team.submitter, team.process) for _ in range(3)]
+    act_on_record(team.manager, submit_record(team.submitter, team.process, amount=800))
+
+    page = post_query(team.manager, filter={"myTasks": True}, limit=limit).json
+
+    assert get_ids(page["records"]) == get_ids(reversed(tasks))[:limit]

@@ -48,6 +48,10 @@ def test_list_statement_count(team, records):
     assert count_statements(query_records, team.manager) == 3
 
 
+def test_task_list_statement_count(team, records):
+    assert count_statements(lambda: query_records(team.manager, myTasks=True)) == 4
+
+
 def test_detail_statement_count(team, records):
     assert count_statements(get_record, team.manager, records[0]) == 4
 

@@ -10,14 +10,14 @@ from formlane.records.definitions import HistoryEntryData
 from formlane.workflows.definitions import RecordStatus
 
 
-def build_gin_index(column_name: str, operator_class: str = "array_ops") -> Index:
+def build_gin_index(column_name: str, operator_class: str = "array_ops", pending_list_kb: int = 512) -> Index:
     # Each lookup scans the whole pending list, which by default grows to 4,096 kB.
     return Index(
         None,
         column_name,
         postgresql_using="gin",
         postgresql_ops={column_name: operator_class},
-        postgresql_with={"gin_pending_list_limit": 512},
+        postgresql_with={"gin_pending_list_limit": pending_list_kb},
     )
 
 
@@ -42,7 +42,8 @@ class Record(Base):
         build_gin_index("assignee_ids"),
         build_gin_index("all_assignee_ids"),
         build_gin_index("values", "jsonb_path_ops"),
-        build_gin_index("search_text", "gin_trgm_ops"),
+        # A record has hundreds of trigrams. Merging a short pending list took most of the time of a bulk write.
+        build_gin_index("search_text", "gin_trgm_ops", pending_list_kb=2048),
     )
 
     id: Mapped[PrimaryKey]
@@ -87,7 +88,7 @@ class Record(Base):
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime]
     deleted: Mapped[bool] = mapped_column(default=False)
-    # Every read and write of a record needs its whole history. As a table, it took half the time of a read.
+    # Every read and write of a record needs its whole history. As a table, it was most of a read's SQL time.
     history: Mapped[list[HistoryEntryData]] = mapped_column(TypedJsonText(list[HistoryEntryData]), deferred=True)
 
 

@@ -646,7 +646,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
-        postgresql_with={"gin_pending_list_limit": 512},
+        postgresql_with={"gin_pending_list_limit": 2048},
     )
     op.create_index(
         op.f("ix_records_source_record_id_process_id"),
@@ -842,7 +842,7 @@ def downgrade() -> None:
         table_name="records",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
-        postgresql_with={"gin_pending_list_limit": 512},
+        postgresql_with={"gin_pending_list_limit": 2048},
     )
     op.drop_index(op.f("ix_records_process_id_updated_at_id"), table_name="records")
     op.drop_index("ix_records_escalation", table_name="records", postgresql_where=sa.text("escalates_at IS NOT NULL"))

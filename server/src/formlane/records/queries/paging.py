@@ -17,6 +17,7 @@ from formlane.records.models import Record
 from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort, SortDirection, SortKey
 from formlane.records.queries.filters import build_filter_predicate
 from formlane.records.queries.loading import RECORD_TABLE, RECORDS_STATEMENT
+from formlane.records.queries.task_plans import build_task_lookup
 from formlane.records.queries.visible_fields import require_visible_field
 from formlane.search.predicates import build_normalized_value
 
@@ -68,6 +69,8 @@ def load_record_page(
         .order_by(*build_order(sort_value, sort))
         .limit(limit + 1)
     )
+    if record_filter.my_tasks:
+        statement = statement.where(build_task_lookup(member, limit))
     if cursor:
         statement = statement.where(build_cursor_predicate(sort_value, sort, cursor))
     rows = fetch_rows(statement)

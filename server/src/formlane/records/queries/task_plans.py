@@ -1,0 +1,36 @@
+"""Chooses how a page of tasks is found.
+
+PostgreSQL assumes that every member has some share of the open records, and reads them in sort order until the page
+is full. For a member with less than a page of tasks, it would read all of them.
+"""
+
+from sqlalchemy import Executable, any_, func, select, true
+
+from formlane.access.predicates import Predicate, build_task_predicate, cache_member_sql
+from formlane.access.rules import Member
+from formlane.core.database import fetch_rows
+from formlane.records.models import Record
+from formlane.workflows.definitions import RecordStatus
+
+SAMPLE_SIZE = 500
+
+
+@cache_member_sql
+def build_sample_statement(member: Member) -> Executable:
+    """Count the tasks of `member` among the workspace's newest SAMPLE_SIZE open records."""
+    sample = (
+        select(build_task_predicate(member).label("is_task"))
+        .where(Record.workspace_id == member.workspace_id, Record.status == RecordStatus.OPEN)
+        .order_by(Record.updated_at.desc())
+        .limit(SAMPLE_SIZE)
+        .subquery()
+    )
+    return select(func.count().label("task_count")).where(sample.c.is_task)
+
+
+def build_task_lookup(member: Member, page_size: int) -> Predicate:
+    """Return a predicate that every task meets. If tasks are few, it makes the query start from the assignee index."""
+    if fetch_rows(build_sample_statement(member))[0].task_count > page_size:
+        return true()
+    task_ids = select(Record.id).where(build_task_predicate(member)).correlate(None)
+    return Record.id == any_(func.array(task_ids.scalar_subquery()))
