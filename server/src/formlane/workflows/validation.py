@@ -1,17 +1,15 @@
-from collections import Counter, defaultdict
-from collections.abc import Iterable, Iterator, Mapping, Sequence
-from typing import TypeVar
+from collections import Counter
+from collections.abc import Iterator, Mapping, Sequence
 from uuid import UUID
 
 from formlane.forms.definitions import FieldDef
 from formlane.workflows.condition_validation import find_condition_advisories, validate_conditions
 from formlane.workflows.definitions import Step, WorkflowGraph
 from formlane.workflows.issues import IssueCode, ValidationIssue
+from formlane.workflows.reachability import find_reachable_ids
 from formlane.workflows.step_validation import validate_field_references, validate_step_options
 
 MAX_STEP_COUNT = 50
-
-NodeId = TypeVar("NodeId")
 
 
 def validate_workflow(
@@ -108,16 +106,3 @@ def validate_reachability(workflow: WorkflowGraph) -> Iterator[ValidationIssue]:
             yield ValidationIssue(IssueCode.UNREACHABLE_STEP, step.id)
         if step.id in source_ids and step.id not in terminating_ids:
             yield ValidationIssue(IssueCode.NO_PATH_TO_TERMINAL_STEP, step.id)
-
-
-def find_reachable_ids(initial_ids: set[NodeId], edges: Iterable[tuple[NodeId, NodeId]]) -> set[NodeId]:
-    successor_ids_by_id = defaultdict(set)
-    for from_id, to_id in edges:
-        successor_ids_by_id[from_id].add(to_id)
-    reachable_ids = set(initial_ids)
-    stack = list(initial_ids)
-    while stack:
-        new_ids = successor_ids_by_id[stack.pop()] - reachable_ids
-        reachable_ids |= new_ids
-        stack += new_ids
-    return reachable_ids

@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 
 from formlane.records.definitions import RecordData
 from formlane.workflows.definitions import Action, Step, Transition, WorkflowGraph, get_record_status, get_step
+from formlane.workflows.reachability import find_reachable_ids
 from formlane.workflows.routing import get_condition_keys, resolve_automatic_steps
 
 
@@ -61,20 +62,14 @@ def restarts_approvals(workflow: WorkflowGraph, transition: Transition) -> bool:
     """
     if transition.action != Action.REJECT or get_step(workflow, transition.to_step_id).terminal:
         return False
-    visited_step_ids = {workflow.start_step_id}
-    pending_step_ids = [transition.to_step_id]
-    while pending_step_ids:
-        step_id = pending_step_ids.pop()
-        if step_id in visited_step_ids:
-            continue
-        visited_step_ids.add(step_id)
-        for candidate in workflow.transitions:
-            if candidate.from_step_id != step_id:
-                continue
-            if candidate.action != Action.REJECT and get_step(workflow, candidate.to_step_id).terminal:
-                return False
-            pending_step_ids.append(candidate.to_step_id)
-    return True
+    later_transitions = [other for other in workflow.transitions if other.from_step_id != workflow.start_step_id]
+    edges = [(other.from_step_id, other.to_step_id) for other in later_transitions]
+    reachable_ids = find_reachable_ids({transition.to_step_id}, edges)
+    return not any(
+        other.action != Action.REJECT and get_step(workflow, other.to_step_id).terminal
+        for other in later_transitions
+        if other.from_step_id in reachable_ids
+    )
 
 
 def apply_decision(record: RecordData, workflow: WorkflowGraph, transition: Transition, read_keys: set[str]) -> None:
