@@ -29,7 +29,7 @@ test('a Letter sheet holds 30 readable labels', async ({ page }) => {
   });
 });
 
-test('the route sheet saves a linked record with the suggested copies', async ({ page }) => {
+test('the transition sheet saves a linked record with the suggested copies', async ({ page }) => {
   const workspace = await createWorkspace();
   const target = await createProcess(workspace, { name: 'Audit' });
   const source = await createDraftProcess(workspace);

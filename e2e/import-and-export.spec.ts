@@ -10,7 +10,7 @@ import { chooseRecordMenuItem, openRecordFromList } from './support/record-scree
 import { submitRecord, updateRecord } from './support/records';
 import { addMember, createWorkspace } from './support/workspaces';
 
-test('a spreadsheet becomes a list, which exports with clean values', async ({ page }) => {
+test('a spreadsheet becomes a lookup table, which exports with clean values', async ({ page }) => {
   const workspace = await createWorkspace();
   await enterWorkspace(page, workspace.owner, workspace);
   await page.getByRole('tab', { name: 'Processes' }).click();

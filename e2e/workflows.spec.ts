@@ -66,7 +66,7 @@ test('a two-level approval is published from an unsaved form without typing an e
   expect(draft.steps.find(({ id }) => id === currentStepId)?.name).toBe('Director');
 });
 
-test('a typed condition shows its syntax error, and once corrected decides the test run', async ({ page }) => {
+test('a typed condition shows its syntax error, and once corrected decides the simulation', async ({ page }) => {
   await openWorkflowEditor(page, await createDraftProcess(await createWorkspace()));
   await page.getByRole('button', { name: 'Amount is over 500' }).click();
   await page.getByRole('button', { name: 'Edit as text' }).click();

@@ -69,7 +69,7 @@ test('assets, labels and references', async ({ page }) => {
   await captureScreen(page, 'reference-search');
 });
 
-test('coverage and the linked record of a route', async ({ page }) => {
+test('coverage and the linked record of a transition', async ({ page }) => {
   const { workspace, inspections } = await createInspectedAssets();
   await enterWorkspace(page, workspace.owner, workspace);
   await expect(page.getByText('7 of 9')).toBeVisible();
@@ -92,7 +92,7 @@ test('coverage and the linked record of a route', async ({ page }) => {
   await captureScreen(page, 'linked-record-route');
 });
 
-test('a new list', async ({ page }) => {
+test('a new lookup table', async ({ page }) => {
   const workspace = await createWorkspace();
   await enterWorkspace(page, workspace.owner, workspace);
   await page.getByRole('tab', { name: 'Processes' }).click();

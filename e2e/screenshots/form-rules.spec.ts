@@ -123,7 +123,7 @@ test('rules in the designer', async ({ page }) => {
   await captureScreen(page, 'rules-column');
 });
 
-test('a calculated total in the test run', async ({ page }) => {
+test('a calculated total in a simulation', async ({ page }) => {
   await page.goto(`${(await createClaim(page)).designerPath}?tab=workflow`);
   await getButton(page, 'Test run').click();
   await getButton(page, 'Add a row to Line items').click();

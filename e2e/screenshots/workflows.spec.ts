@@ -51,7 +51,7 @@ test('workflow editor', async ({ page }) => {
   await captureScreen(page, 'workflow-publish-blocked');
 });
 
-test('workflow test run and republishing', async ({ page }) => {
+test('workflow simulation and republishing', async ({ page }) => {
   const workspace = await createStaffedWorkspace();
   const process = await createProcess(workspace);
   const amountsByTitle = { 'Taxi to the airport': 42, 'Flights to Lisbon': 800, 'Team dinner': 615, Laptop: 1400 };

@@ -11,7 +11,7 @@ type RequestFormOptions<Values extends FieldValues> = {
   schema: z.ZodType<Values, Values>;
   defaultValues: DefaultValues<Values>;
   sendRequest: (values: Values) => Promise<unknown>;
-  /** A refusal with one of these codes is shown at its field. Any other failure is returned as `errorMessage`. */
+  /** An error with one of these codes is shown at its field. Any other failure is returned as `errorMessage`. */
   fieldNameByErrorCode?: Partial<Record<ErrorCode, FieldPath<Values>>>;
 };
 
@@ -27,7 +27,7 @@ export function useRequestForm<Values extends FieldValues>({
     defaultValues,
   });
 
-  function findRefusedFieldName(error: unknown) {
+  function findInvalidFieldName(error: unknown) {
     const { code } = parseApiError(error);
     return code ? fieldNameByErrorCode?.[code] : undefined;
   }
@@ -38,7 +38,7 @@ export function useRequestForm<Values extends FieldValues>({
     gcTime: 0,
     onError(requestError) {
       triggerHaptic('error');
-      const fieldName = findRefusedFieldName(requestError);
+      const fieldName = findInvalidFieldName(requestError);
       if (fieldName) setError(fieldName, { message: getErrorMessage(requestError) }, { shouldFocus: true });
     },
   });
@@ -47,6 +47,6 @@ export function useRequestForm<Values extends FieldValues>({
     if (!isPending) void handleSubmit((values) => mutate(values))();
   }
 
-  const errorMessage = error && !findRefusedFieldName(error) ? getErrorMessage(error) : null;
+  const errorMessage = error && !findInvalidFieldName(error) ? getErrorMessage(error) : null;
   return { control, setFocus, submitForm, isPending, errorMessage };
 }

@@ -21,7 +21,7 @@ export function suggestProcessName(fileName: string): string {
 }
 
 /** Returns what the user must settle before the import can start. */
-export function findBlocker({ columns, missingFieldKeys }: Pick<ImportPreview, 'columns' | 'missingFieldKeys'>) {
+export function findBlockingIssue({ columns, missingFieldKeys }: Pick<ImportPreview, 'columns' | 'missingFieldKeys'>) {
   if (!columns.some(({ field }) => field)) return 'noColumns';
   if (missingFieldKeys.length > 0) return 'missingFields';
   if (columns.some(({ ambiguity, notation }) => ambiguity && !notation)) return 'ambiguity';

@@ -20,13 +20,13 @@ async function restartApp() {
 
 beforeEach(() => startSession(session));
 
-test('a session survives a restart', async () => {
+it('a session survives a restart', async () => {
   await restartApp();
 
   expect(useAuthStore.getState()).toMatchObject({ status: 'signedIn', ...session });
 });
 
-test('the app starts signed out if the stored session cannot be read', async () => {
+it('the app starts signed out if the stored session cannot be read', async () => {
   jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('Could not decrypt the value'));
 
   await restartApp();
@@ -34,7 +34,7 @@ test('the app starts signed out if the stored session cannot be read', async () 
   expect(useAuthStore.getState().status).toBe('signedOut');
 });
 
-test('sign-out sends the erased token for revocation', async () => {
+it('sign-out sends the erased token for revocation', async () => {
   const request = new Promise((resolve) =>
     connectApiClient((config) => {
       resolve(config);
@@ -50,7 +50,7 @@ test('sign-out sends the erased token for revocation', async () => {
   });
 });
 
-test('sign-out erases the session while offline', async () => {
+it('sign-out erases the session while offline', async () => {
   const server = new FakeHttpServer();
   server.isOffline = true;
   connectApiClient(server.adapter);
@@ -61,7 +61,7 @@ test('sign-out erases the session while offline', async () => {
   expect(useAuthStore.getState()).toMatchObject({ status: 'signedOut', token: null });
 });
 
-test('a late profile response of another account is ignored', async () => {
+it('a late profile response of another account is ignored', async () => {
   await setCurrentUser({ ...session.user, id: OTHER_USER_ID });
 
   expect(useAuthStore.getState().user).toEqual(session.user);

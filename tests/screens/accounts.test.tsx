@@ -63,7 +63,7 @@ function fillFields(textByLabel: Record<string, string>) {
 const waitUntilSignedIn = () => waitFor(() => expect(useAuthStore.getState().status).toBe('signedIn'));
 
 describe('sign-in', () => {
-  test('its only button opens the account flow', () => {
+  it('its only button opens the account flow', () => {
     renderSignedOut(<WelcomeScreen />);
 
     fireEvent.press(screen.getByRole('button'));
@@ -71,7 +71,7 @@ describe('sign-in', () => {
     expect(screen).toHavePathname('/sign-in/email');
   });
 
-  test('the button shows a spinner while the server is slow', async () => {
+  it('the button shows a spinner while the server is slow', async () => {
     renderSignedOut(<CredentialsScreen />).delayMs = 10_000;
     fillFields({ Email: 'maya@example.com', Password: PASSWORD });
 
@@ -81,7 +81,7 @@ describe('sign-in', () => {
     expect(within(button).getByLabelText('Loading')).toBeOnTheScreen();
   });
 
-  test('Retry signs in with the same input after a network error', async () => {
+  it('Retry signs in with the same input after a network error', async () => {
     const server = renderSignedOut(<CredentialsScreen />);
     server.isOffline = true;
     fillFields({ Email: 'maya@example.com ', Password: PASSWORD });
@@ -95,7 +95,7 @@ describe('sign-in', () => {
     expect(server.requests[0]?.body).toEqual({ email: 'maya@example.com', password: PASSWORD });
   });
 
-  test('account creation shows a message at each invalid field', async () => {
+  it('account creation shows a message at each invalid field', async () => {
     renderSignedOut(<CreateAccountScreen />);
     fillFields({ 'Your name': ' ', Email: 'maya', Password: 'short' });
 
@@ -106,7 +106,7 @@ describe('sign-in', () => {
     }
   });
 
-  test('an incorrect reset code is shown at its field, without Retry', async () => {
+  it('an incorrect reset code is shown at its field, without Retry', async () => {
     const server = renderSignedOut(<ResetPasswordRoute />);
     server.addRoute('POST', '/api/auth/password-reset', () => undefined);
     fillFields({ Email: 'maya@example.com' });
@@ -123,7 +123,7 @@ describe('sign-in', () => {
 });
 
 describe('workspaces', () => {
-  test('the list stays visible under an error banner', async () => {
+  it('the list stays visible under an error banner', async () => {
     const { server } = await renderInWorkspace(<WorkspaceListScreen />, { server: createServer() });
     await screen.findByText('Facilities');
     server.forcedError = new FakeApiError(500, 'internal_error');
@@ -134,7 +134,7 @@ describe('workspaces', () => {
     expect(screen.getByRole('button', { name: 'Facilities' })).toBeOnTheScreen();
   });
 
-  test("a Participant's account menu omits Security", async () => {
+  it("a Participant's account menu omits Security", async () => {
     await renderInWorkspace(<HomeHeader />, { server: createServer(buildParticipantSnapshot({ create: true })) });
 
     await pressButton('Account menu');
@@ -143,14 +143,14 @@ describe('workspaces', () => {
     expect(screen.queryByText('Security')).toBeNull();
   });
 
-  test('a Participant can only leave the workspace', async () => {
+  it('a Participant can only leave the workspace', async () => {
     await renderInWorkspace(<WorkspaceSettingsScreen />, { server: createServer(buildParticipantSnapshot({})) });
 
     expect(screen.getByText('Leave workspace')).toBeOnTheScreen();
     expect(screen.queryByText(/Rename|Transfer|Delete/)).toBeNull();
   });
 
-  test('deletion is disabled until the name is typed', async () => {
+  it('deletion is disabled until the name is typed', async () => {
     await renderInWorkspace(<WorkspaceSettingsScreen />, { server: createServer() });
     await pressButton('Delete workspace');
     expect(await screen.findByRole('button', { name: 'Delete forever' })).toBeDisabled();
@@ -162,7 +162,7 @@ describe('workspaces', () => {
 });
 
 describe('settings', () => {
-  test('choosing a language translates the screen', async () => {
+  it('choosing a language translates the screen', async () => {
     await renderInWorkspace(<SettingsScreen />);
     await pressButton(/Language/);
 
@@ -171,7 +171,7 @@ describe('settings', () => {
     expect(await screen.findByText('Einstellungen')).toBeOnTheScreen();
   });
 
-  test('notifications can be switched off', async () => {
+  it('notifications can be switched off', async () => {
     await renderInWorkspace(<SettingsScreen />);
 
     fireEvent.press(await screen.findByRole('switch', { name: 'Notification permission' }));
@@ -179,7 +179,7 @@ describe('settings', () => {
     expect(usePreferencesStore.getState().areAlertsEnabled).toBe(false);
   });
 
-  test('sign-out mentions unsent changes', async () => {
+  it('sign-out mentions unsent changes', async () => {
     const { server } = await renderInWorkspace(<SettingsScreen />);
     server.isOffline = true;
     await act(() => createRecord(UNSENT_RECORD));
@@ -189,7 +189,7 @@ describe('settings', () => {
     expect(await screen.findByText(/^1 change has not been sent/)).toBeOnTheScreen();
   });
 
-  test('the owner of a workspace cannot delete the account', async () => {
+  it('the owner of a workspace cannot delete the account', async () => {
     await renderInWorkspace(<DeleteAccountScreen />, { server: createServer() });
 
     await screen.findByText('Workspaces you own');
@@ -197,7 +197,7 @@ describe('settings', () => {
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
   });
 
-  test('account deletion erases unsent work from the device', async () => {
+  it('account deletion erases unsent work from the device', async () => {
     const server = createServer(buildParticipantSnapshot({ create: true }));
     server.addRoute('DELETE', '/api/account', () => undefined);
     await renderInWorkspace(<DeleteAccountScreen />, { server });

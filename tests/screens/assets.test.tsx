@@ -159,7 +159,7 @@ describe('coverage', () => {
   });
 });
 
-it('shares the labels of a list as a PDF on the chosen paper', async () => {
+it('shares the labels of a lookup table as a PDF on the chosen paper', async () => {
   const renderedFile = new File(Paths.cache, 'labels-rendered.pdf');
   renderedFile.create({ intermediates: true });
   jest.mocked(printToFileAsync).mockResolvedValueOnce({ uri: renderedFile.uri, numberOfPages: 1 });

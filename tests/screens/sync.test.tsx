@@ -94,7 +94,7 @@ describe('sync status', () => {
     expect(screen.getByText('New record · next try in 3 s')).toBeOnTheScreen();
   });
 
-  it("saves the member's value with Keep mine", async () => {
+  it("saves the member's value with the local resolution", async () => {
     const server = await signInAndGoOffline();
     await updateRecord(record, { values: { amount: 820 }, baseValues: { amount: 800 } });
     server.records.saveRecord({ ...record, revision: 2, values: { ...record.values, amount: 790 } });
@@ -108,7 +108,7 @@ describe('sync status', () => {
     expect(server.records.findRecord(record.id).values.amount).toBe(820);
   });
 
-  it('adds an overtaken decision to the history with Keep mine', async () => {
+  it('adds a conflicting action to the history with the local resolution', async () => {
     const server = await signInAndGoOffline();
     await actOnRecord(record, 'reject', 'No receipt');
     server.records.saveRecord({
@@ -129,7 +129,7 @@ describe('sync status', () => {
     );
   });
 
-  it('says that the step fields of an overtaken decision are not saved', async () => {
+  it('says that the step fields of a conflicting action are not saved', async () => {
     const server = await signInAndGoOffline();
     await actOnRecord(record, 'approve', undefined, { edit: { values: { amount: 700 }, baseValues: { amount: 800 } } });
     server.records.saveRecord({

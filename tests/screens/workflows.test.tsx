@@ -110,7 +110,7 @@ it('keeps an edit on screen when its save conflicts', async () => {
   expect(screen.getByText('Reviewer')).toBeOnTheScreen();
 });
 
-it('sends no action for an automatic step in the test run', async () => {
+it('sends no action for an automatic step in a simulation', async () => {
   const automaticStep = { id: 'triage', name: 'Triage', automatic: true };
   const { server } = await renderEditor({ steps: [automaticStep, ...buildWorkflowDraft().steps] });
   const sentActions: SimulateWorkflow['actions'][] = [];

@@ -18,7 +18,7 @@ import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { ColumnOverride, ImportOptions, ImportPreview, Process } from '@/lib/api/generated';
-import { findBlocker, findOverride, setOverride, suggestProcessName } from '@/lib/imports/options';
+import { findBlockingIssue, findOverride, setOverride, suggestProcessName } from '@/lib/imports/options';
 import type { UploadedFile } from '@/lib/imports/upload';
 
 type ReviewScreenProps = {
@@ -51,18 +51,18 @@ export function ReviewScreen({ file, process, onChangeFile }: ReviewScreenProps)
   }
 
   function renderFooter(preview: ImportPreview) {
-    const blocker = !process && newProcess.name.trim() === '' ? 'noName' : findBlocker(preview);
+    const blockingIssue = !process && newProcess.name.trim() === '' ? 'noName' : findBlockingIssue(preview);
     return (
       <>
         {start.error && <Banner tone="danger" message={getErrorMessage(start.error)} />}
-        {blocker && (
+        {blockingIssue && (
           <Text variant="meta" tone="muted" className="text-center">
-            {t(`review.blockers.${blocker}`)}
+            {t(`review.blockers.${blockingIssue}`)}
           </Text>
         )}
         <Button
           label={t('review.start', getCountOptions(preview.rowCount - preview.rejectedCount))}
-          isDisabled={blocker !== undefined}
+          isDisabled={blockingIssue !== undefined}
           isLoading={start.isPending || previewQuery.isPlaceholderData}
           onPress={() => start.mutate({ options, newProcess: process ? null : newProcess }, { onSuccess: openResult })}
         />

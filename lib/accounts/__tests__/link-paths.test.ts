@@ -1,6 +1,6 @@
 import { getDeferredPath, isAppPath } from '@/lib/accounts/link-paths';
 
-test.each([
+it.each([
   ['bp://record/w/r', '/record/w/r'],
   ['bp:///settings', '/settings'],
   ['exp://192.0.2.7:8081/--/record/w/r', '/record/w/r'],
@@ -10,7 +10,7 @@ test.each([
   expect(getDeferredPath(url)).toBe(expectedPath);
 });
 
-test.each([
+it.each([
   null,
   'bp://',
   'exp://192.0.2.7:8081',
@@ -22,6 +22,6 @@ test.each([
   expect(getDeferredPath(url)).toBeNull();
 });
 
-test.each(['https://example.com', '//example.com', '/\\example.com', undefined])('%s is not an app path', (value) => {
+it.each(['https://example.com', '//example.com', '/\\example.com', undefined])('%s is not an app path', (value) => {
   expect(isAppPath(value)).toBe(false);
 });

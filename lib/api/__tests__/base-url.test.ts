@@ -3,28 +3,28 @@ import { resolveApiOrigin } from '@/lib/api/base-url';
 const RELEASE = { configuredUrl: undefined, isDevelopment: false, pageOrigin: undefined, hostUri: undefined };
 const DEVELOPMENT = { ...RELEASE, isDevelopment: true };
 
-test('a phone in development calls port 8000 on the host of its bundle', () => {
+it('a phone in development calls port 8000 on the host of its bundle', () => {
   expect(resolveApiOrigin({ ...DEVELOPMENT, hostUri: '192.0.2.7:8081' })).toBe('http://192.0.2.7:8000');
 });
 
-test('a browser in development calls port 8000 on the host of its page', () => {
+it('a browser in development calls port 8000 on the host of its page', () => {
   expect(resolveApiOrigin({ ...DEVELOPMENT, pageOrigin: 'http://localhost:8081' })).toBe('http://localhost:8000');
 });
 
-test('the configured URL takes precedence in development', () => {
+it('the configured URL takes precedence in development', () => {
   expect(resolveApiOrigin({ ...DEVELOPMENT, configuredUrl: 'http://localhost:9000/' })).toBe('http://localhost:9000');
 });
 
-test('the exported web build calls its own origin', () => {
+it('the exported web build calls its own origin', () => {
   const environment = { ...RELEASE, pageOrigin: 'https://a.example.com', configuredUrl: 'https://b.example.com' };
 
   expect(resolveApiOrigin(environment)).toBe('https://a.example.com');
 });
 
-test('a phone release build calls the configured https URL', () => {
+it('a phone release build calls the configured https URL', () => {
   expect(resolveApiOrigin({ ...RELEASE, configuredUrl: 'https://a.example.com' })).toBe('https://a.example.com');
 });
 
-test.each(['http://a.example.com', undefined])('a phone release build refuses the URL %s', (configuredUrl) => {
+it.each(['http://a.example.com', undefined])('a phone release build refuses the URL %s', (configuredUrl) => {
   expect(() => resolveApiOrigin({ ...RELEASE, configuredUrl })).toThrow('EXPO_PUBLIC_API_URL');
 });

@@ -13,7 +13,7 @@ function createTestClient(token: string | null) {
 
 const catchRequestError = () => checkHealth().catch((error: unknown) => error);
 
-test('a request has the origin, the token, the language and a timeout of 15 seconds', async () => {
+it('a request has the origin, the token, the language and a timeout of 15 seconds', async () => {
   createTestClient('token');
 
   const { config } = await checkHealth();
@@ -25,7 +25,7 @@ test('a request has the origin, the token, the language and a timeout of 15 seco
   });
 });
 
-test.each(['constructor', 'prototype'])('a request body retains the field key %s', async (key) => {
+it.each(['constructor', 'prototype'])('a request body retains the field key %s', async (key) => {
   const { server } = createTestClient('token');
   const body = { baseVersion: 0, fields: [], hiddenRoleIdsByFieldKey: { [key]: ['role'] } };
 
@@ -34,7 +34,7 @@ test.each(['constructor', 'prototype'])('a request body retains the field key %s
   expect(JSON.stringify(server.requests[0]?.body)).toBe(JSON.stringify(body));
 });
 
-test('a 401 for the current token is reported', async () => {
+it('a 401 for the current token is reported', async () => {
   const { server, onUnauthorized } = createTestClient('token');
   server.forcedError = new FakeApiError(401, 'unauthorized');
 
@@ -43,7 +43,7 @@ test('a 401 for the current token is reported', async () => {
   expect(onUnauthorized).toHaveBeenCalledTimes(1);
 });
 
-test('a 401 for the token of a previous session is not reported', async () => {
+it('a 401 for the token of a previous session is not reported', async () => {
   const { server, getToken, onUnauthorized } = createTestClient('token');
   server.forcedError = new FakeApiError(401, 'unauthorized');
   getToken.mockReturnValueOnce('previous-token');
@@ -53,7 +53,7 @@ test('a 401 for the token of a previous session is not reported', async () => {
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
-test('a refused sign-in is not reported', async () => {
+it('a refused sign-in is not reported', async () => {
   const { server, onUnauthorized } = createTestClient(null);
   server.forcedError = new FakeApiError(401, 'invalid_credentials');
 
@@ -62,7 +62,7 @@ test('a refused sign-in is not reported', async () => {
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
-test('a network error is not reported', async () => {
+it('a network error is not reported', async () => {
   const { server, onUnauthorized } = createTestClient('token');
   server.isOffline = true;
 
@@ -71,7 +71,7 @@ test('a network error is not reported', async () => {
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
-test('parseApiError returns the status, code and details of a refusal', async () => {
+it('parseApiError returns the status, code and details of an error response', async () => {
   createTestClient('token').server.forcedError = new FakeApiError(409, 'version_conflict', { version: 2 });
 
   expect(parseApiError(await catchRequestError())).toEqual({
@@ -82,6 +82,6 @@ test('parseApiError returns the status, code and details of a refusal', async ()
   });
 });
 
-test('getErrorMessage does not show the message of an unexpected error', () => {
+it('getErrorMessage does not show the message of an unexpected error', () => {
   expect(getErrorMessage(new TypeError('x is undefined'))).toBe('Something went wrong. Please try again.');
 });

@@ -1,6 +1,6 @@
 import { normalizeText } from '@/lib/search/normalize-text';
 import vectors from '@/test-vectors/search.json';
 
-test.each(vectors)('normalizeText $name', ({ text, expected }) => {
+it.each(vectors)('normalizeText $name', ({ text, expected }) => {
   expect(normalizeText(text)).toBe(expected);
 });

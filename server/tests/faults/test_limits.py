@@ -22,7 +22,7 @@ pytestmark = pytest.mark.faults
 
 MEGABYTE = 1024 * 1024
 # Leaves room for a slow machine. `pytest --durations` shows the actual times.
-MAX_REFUSAL_SECONDS = 20
+MAX_RESPONSE_SECONDS = 20
 TEXT_FIELDS = [FieldDef(f"text_{index}", "Text", FieldType.TEXT) for index in range(40)]
 TABLE_FIELD = FieldDef("items", "Items", FieldType.TABLE, columns=TEXT_FIELDS[:1])
 
@@ -31,7 +31,7 @@ TABLE_FIELD = FieldDef("items", "Items", FieldType.TABLE, columns=TEXT_FIELDS[:1
 def assert_quick_response():
     start_time = time.monotonic()
     yield
-    assert time.monotonic() - start_time < MAX_REFUSAL_SECONDS
+    assert time.monotonic() - start_time < MAX_RESPONSE_SECONDS
 
 
 def build_workbook_with_large_entry(megabyte_count):

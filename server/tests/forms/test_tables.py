@@ -70,7 +70,7 @@ def test_200_rows_are_accepted(team):
     assert record["values"]["amount"] == 2
 
 
-def test_refusal_of_201_rows_names_the_limit(team):
+def test_error_for_201_rows_names_the_limit(team):
     change = build_create_change(team.process, items=[build_row(cost=1) for _ in range(201)])
 
     assert get_field_errors(send_change(team.submitter, change)) == {"items": ["tooManyRows (limit=200)"]}

@@ -1,1 +1,1 @@
-"""The route that the app probes to detect connectivity."""
+"""The liveness and readiness checks. The app also probes the former to detect connectivity."""

@@ -98,7 +98,7 @@ def suggest_options(cell_counts: CellCounts) -> list[str]:
 
 def suggest_field_key(label: str, used_keys: Container[str]) -> str:
     stem = "_".join(re.findall(r"[a-z0-9]+", normalize_text(label)))
-    # A condition would read a key that starts with a digit as a number.
+    # In a condition, a key that starts with a digit is valid but looks like a number.
     stem = (stem if stem[:1].isalpha() else f"column_{stem}")[:MAX_KEY_STEM_LENGTH].rstrip("_")
     key, suffix = stem, 1
     while key in used_keys:

@@ -43,7 +43,7 @@ def build_action_error(member: Member, record: RecordData, request: ActionReques
 
 
 def check_action(member: Member, record: RecordData, request: ActionRequest, is_allowed: bool) -> None:
-    # A record that has moved on is no longer assigned to the member. That is a conflict rather than a refusal.
+    # A record that has left the step is no longer assigned to the member. That is a conflict, not a ForbiddenError.
     if member.get_access(record.process_id).act:
         check_step_entry(record, request.from_step_id, request.step_entry_number)
     if not is_allowed:
