@@ -4,7 +4,7 @@ import type { FieldDisplayProps } from '@/components/fields/field-view';
 import { FIELD_VIEWS } from '@/components/fields/field-views';
 import { FormattedValue } from '@/components/fields/formatted-value';
 import { Text } from '@/components/ui/text';
-import { isBlank } from '@/lib/fields/values';
+import { isBlank } from '@/lib/fields/blank-values';
 
 /** One stored value of any type, without its label. */
 export function FieldValue({ field, value }: FieldDisplayProps<unknown>) {

@@ -8,7 +8,8 @@ import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
 import { useFormatContext } from '@/hooks/fields/use-format-context';
 import type { FieldDef, PublicAccess, PublicLink } from '@/lib/api/generated';
-import { formatFieldValue, isBlank } from '@/lib/fields/values';
+import { isBlank } from '@/lib/fields/blank-values';
+import { formatFieldValue } from '@/lib/fields/values';
 
 type LinkListProps = { access: PublicAccess; fields: FieldDef[]; onOpenLink: (link: PublicLink) => void };
 

@@ -14,7 +14,8 @@ import { useFieldForm } from '@/hooks/fields/use-field-form';
 import { confirmDiscardChanges, useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import { SnapshotContext } from '@/hooks/workspaces/use-snapshot';
 import type { PublicForm } from '@/lib/api/generated';
-import { getDefaultValues, isBlank, type FieldValues } from '@/lib/fields/values';
+import { isBlank } from '@/lib/fields/blank-values';
+import { getDefaultValues, type FieldValues } from '@/lib/fields/values';
 import { createId } from '@/lib/platform/ids';
 import { VISITOR_SNAPSHOT } from '@/lib/public-forms/visitor-snapshot';
 import {

@@ -6,8 +6,9 @@ import { Text } from '@/components/ui/text';
 import { useReferenceTitles } from '@/hooks/lookup-tables/use-reference-titles';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import type { FieldDef, MemberProfile } from '@/lib/api/generated';
+import { isBlank } from '@/lib/fields/blank-values';
 import { listRows } from '@/lib/fields/table-rows';
-import { formatFieldValue, getAttachmentIds, isBlank } from '@/lib/fields/values';
+import { formatFieldValue, getAttachmentIds } from '@/lib/fields/values';
 
 const MAX_EMPHASIZED_LENGTH = 12;
 

@@ -2,10 +2,11 @@ import { compact, uniq } from 'es-toolkit';
 
 import type { FieldDef, HistoryEntry, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 import { RECORD_PAGE_STYLESHEET } from '@/lib/exports/record-page-styles';
+import { isBlank } from '@/lib/fields/blank-values';
 import type { FormatContext } from '@/lib/fields/field-handler';
 import { listRecordSections } from '@/lib/fields/sections';
 import type { TableRow } from '@/lib/fields/table-rows';
-import { formatFieldValue, getAttachmentIds, isBlank, type FieldValues } from '@/lib/fields/values';
+import { formatFieldValue, getAttachmentIds, type FieldValues } from '@/lib/fields/values';
 import { i18n } from '@/lib/i18n/i18n';
 import { buildDocument, html, Markup } from '@/lib/printing/html';
 import { formatQrLink } from '@/lib/qr/links';

@@ -3,7 +3,7 @@ import { isNotNil } from 'es-toolkit';
 import type { Expression, FieldDef } from '@/lib/api/generated';
 import { getComparator, getComparatorNames, type ComparatorName } from '@/lib/expressions/comparators';
 import { foldText } from '@/lib/expressions/evaluate-expression';
-import { isBlank } from '@/lib/fields/values';
+import { isBlank } from '@/lib/fields/blank-values';
 import { isCalendarDate } from '@/lib/formatting/calendar-dates';
 
 export type ConditionRow = { field: FieldDef; comparatorName: ComparatorName; value: Expression['value'] };

@@ -1,5 +1,6 @@
 import type { Expression } from '@/lib/api/generated';
-import { isBlank, type FieldValues } from '@/lib/fields/values';
+import { isBlank } from '@/lib/fields/blank-values';
+import type { FieldValues } from '@/lib/fields/values';
 
 type Literal = NonNullable<Expression['value']>;
 

@@ -1,6 +1,7 @@
 import type { FieldDef } from '@/lib/api/generated';
+import { isBlank } from '@/lib/fields/blank-values';
 import { evaluateForm } from '@/lib/fields/rules/evaluation';
-import { isBlank, type FieldValues } from '@/lib/fields/values';
+import type { FieldValues } from '@/lib/fields/values';
 
 export type FieldGroup = [FieldDef, ...FieldDef[]];
 

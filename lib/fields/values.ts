@@ -8,8 +8,6 @@ import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 /** Values by field key. In a form or a draft, a number field holds a string while its text is not a valid number. */
 export type FieldValues = Record<string, unknown>;
 
-export { isBlank };
-
 /** Returns the values of `fields` that are not blank. */
 export function pickFilledValues(fields: readonly FieldDef[], values: FieldValues): FieldValues {
   const fieldKeys = new Set(fields.map((field) => field.key));

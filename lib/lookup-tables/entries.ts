@@ -1,5 +1,6 @@
 import type { Process, ProcessRecord, RecordFilter, RecordSort, WorkspaceSnapshot } from '@/lib/api/generated';
-import { getSearchText, isBlank } from '@/lib/fields/values';
+import { isBlank } from '@/lib/fields/blank-values';
+import { getSearchText } from '@/lib/fields/values';
 import { DEFAULT_RECORD_SORT } from '@/lib/records/sort-records';
 import { normalizeText } from '@/lib/search/normalize-text';
 import { findFormVersion, findProcess, getFormFields } from '@/lib/snapshots/lookups';

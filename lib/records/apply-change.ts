@@ -4,8 +4,9 @@ import { difference, omitBy, union } from 'es-toolkit';
 import type { ActionChange, CreateChange, HistoryEntry, PendingChange, WorkspaceSnapshot } from '@/lib/api/generated';
 import { getOnBehalfOfId } from '@/lib/approvals/assignment';
 import { advanceRecord, predictAction, UNAPPROVED_STATE, UNASSIGNED_STATE } from '@/lib/approvals/predict-action';
+import { isBlank } from '@/lib/fields/blank-values';
 import { recalculateValues } from '@/lib/fields/rules/evaluation';
-import { isBlank, type FieldValues } from '@/lib/fields/values';
+import type { FieldValues } from '@/lib/fields/values';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { findProcess, findWorkflowVersion, getFormFields, getStepOnlyKeys } from '@/lib/snapshots/lookups';
 

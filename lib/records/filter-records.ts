@@ -3,7 +3,7 @@ import { getProcessAccess } from '@/lib/access/process-access';
 import { canReadRecord, hasTask } from '@/lib/access/record-access';
 import type { FieldValueFilter, ProcessRecord, RecordFilter, WorkspaceSnapshot } from '@/lib/api/generated';
 import { hasActors } from '@/lib/approvals/assignment';
-import { isBlank } from '@/lib/fields/values';
+import { isBlank } from '@/lib/fields/blank-values';
 import { isRelatedRecord } from '@/lib/lookup-tables/references';
 import { findSearchMatch } from '@/lib/search/match-record';
 import { normalizeText } from '@/lib/search/normalize-text';

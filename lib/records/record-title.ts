@@ -1,5 +1,6 @@
 import type { FormVersion, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
-import { formatFieldValue, isBlank, type FieldValues } from '@/lib/fields/values';
+import { isBlank } from '@/lib/fields/blank-values';
+import { formatFieldValue, type FieldValues } from '@/lib/fields/values';
 import { createFormatter } from '@/lib/formatting/formatter';
 import { i18n } from '@/lib/i18n/i18n';
 import { findFormVersion, findProcess } from '@/lib/snapshots/lookups';

@@ -1,5 +1,5 @@
 import type { ProcessRecord, RecordSort } from '@/lib/api/generated';
-import { isBlank } from '@/lib/fields/values';
+import { isBlank } from '@/lib/fields/blank-values';
 import { normalizeText } from '@/lib/search/normalize-text';
 
 export const DEFAULT_RECORD_SORT: RecordSort = { by: 'updatedAt', direction: 'desc' };

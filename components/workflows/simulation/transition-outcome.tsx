@@ -8,7 +8,8 @@ import { useDescribeCondition } from '@/hooks/conditions/use-describe-condition'
 import type { Transition } from '@/lib/api/generated';
 import { getFieldLabel } from '@/lib/expressions/describe-expression';
 import { getReferencedKeys } from '@/lib/expressions/referenced-keys';
-import { isBlank, type FieldValues } from '@/lib/fields/values';
+import { isBlank } from '@/lib/fields/blank-values';
+import type { FieldValues } from '@/lib/fields/values';
 import { attachExpression, getStepName } from '@/lib/workflows/definition';
 
 type TransitionOutcomeProps = { transition: Transition; values: FieldValues; isSelected: boolean };

@@ -1,13 +1,13 @@
 import type { FieldDef } from '@/lib/api/generated';
+import { isBlank } from '@/lib/fields/blank-values';
 import { summarizeField } from '@/lib/fields/definitions';
 import { parseOptionList } from '@/lib/fields/field-types/choice';
 import {
   areValuesEqual,
-  type FieldValues,
   formatFieldValue,
   getAttachmentIds,
   getDefaultValues,
-  isBlank,
+  type FieldValues,
 } from '@/lib/fields/values';
 import { createFormatter } from '@/lib/formatting/formatter';
 import { buildField, buildSnapshot, OTHER_USER_ID, USER_ID } from '@/tests/factories';

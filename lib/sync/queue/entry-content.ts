@@ -1,7 +1,8 @@
 import { difference, isEqual, union } from 'es-toolkit';
 
 import type { PendingChange } from '@/lib/api/generated';
-import { getAttachmentIds, isBlank, type FieldValues } from '@/lib/fields/values';
+import { isBlank } from '@/lib/fields/blank-values';
+import { getAttachmentIds, type FieldValues } from '@/lib/fields/values';
 import { getChangeBaseValues, getChangeValues, type QueueEntry } from '@/lib/sync/queue/queue-entry';
 
 export type ValueEdit = {
