@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { type Ref, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,14 +16,27 @@ function RowSeparator() {
   return <View className="h-2" />;
 }
 
+/**
+ * Returns `value` once React has committed it, before the paint. FlashList mutates its layout while rendering, and
+ * crashes if it has received other data in a deferred render that React then discards.
+ */
+function useCommittedValue<Value>(value: Value): Value {
+  const [committedValue, setCommittedValue] = useState(value);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- The render that this causes cannot be interrupted.
+  useLayoutEffect(() => setCommittedValue(value), [value]);
+  return committedValue;
+}
+
 /** A FlashList with the standard gutter and row gap, for the body of a Screen with `isScrollable={false}`. */
-export function VirtualList<Item>({ onRefresh, renderItem, ...listProps }: VirtualListProps<Item>) {
+export function VirtualList<Item>({ data, onRefresh, ...listProps }: VirtualListProps<Item>) {
+  const committedData = useCommittedValue(data);
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <View className="-mx-4 flex-1">
       <FlashList
+        data={committedData}
         ItemSeparatorComponent={RowSeparator}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -31,8 +44,6 @@ export function VirtualList<Item>({ onRefresh, renderItem, ...listProps }: Virtu
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: FLOATING_BUTTON_CLEARANCE + insets.bottom }}
-        // FlashList keeps the indexes of an interrupted deferred render, which can lie beyond the committed `data`.
-        renderItem={(info) => (info.item === undefined || !renderItem ? null : renderItem(info))}
         {...listProps}
       />
     </View>
