@@ -1,4 +1,4 @@
-"""Loads members with their permissions. Every request loads them, so a revoked permission ends with the next request."""
+"""Loads members with their permissions. Every request loads them, so a revoked permission ends with the next one."""
 
 from collections import defaultdict
 from collections.abc import Sequence
