@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { fillCredentials, signInWithPassword } from './support/account-screens';
 import { createAccount } from './support/accounts';
+import { pressButton } from './support/controls';
 import { enterWorkspace, signIn, test } from './support/devices';
-import { pressButton } from './support/offline';
+import { fillCredentials, signInWithPassword } from './support/screens/accounts';
 import { addMember, createWorkspace } from './support/workspaces';
 
 test('acceptance 1: a new account starts empty, creates "Facilities" and opens its empty Dashboard', async ({

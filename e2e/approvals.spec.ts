@@ -4,10 +4,10 @@ import { addDays } from 'date-fns/addDays';
 import { serializeCalendarDate } from '@/lib/formatting/calendar-dates';
 
 import { openDelegationSheet, publishTemplate, selectMember, setManager } from './support/approvals';
+import { getButton } from './support/controls';
 import { enterWorkspace, test } from './support/devices';
-import { getButton } from './support/locators';
-import { openRecordFromList, takeAction } from './support/record-screens';
 import { fetchRecords } from './support/records';
+import { openRecordFromList, takeAction } from './support/screens/records';
 import { addMember, createWorkspace } from './support/workspaces';
 
 function getVisibleText(page: Page, text: string | RegExp) {

@@ -5,14 +5,14 @@ import { toBuffer as renderQrCode } from 'qrcode';
 import * as api from '@/lib/api/generated';
 
 import { buildAssetValues, createInspectionProcesses, TABLE_NAME } from './support/assets';
+import { downloadFile } from './support/browser/downloads';
+import { test } from './support/browser/fake-camera';
+import { getButton } from './support/controls';
 import { enterWorkspace } from './support/devices';
-import { downloadFile } from './support/downloads';
-import { test } from './support/fake-camera';
-import { chooseImportFile } from './support/imports';
-import { printLabels } from './support/labels';
-import { getButton } from './support/locators';
 import { waitForServiceWorker } from './support/offline';
-import { takeAction } from './support/record-screens';
+import { chooseImportFile } from './support/screens/imports';
+import { printLabels } from './support/screens/labels';
+import { takeAction } from './support/screens/records';
 import { addMember, createWorkspace } from './support/workspaces';
 
 // The scanner loads its decoder from the service worker's cache while offline.

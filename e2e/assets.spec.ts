@@ -4,12 +4,12 @@ import { range } from 'es-toolkit';
 import * as api from '@/lib/api/generated';
 
 import { buildAssetValues, createAssetTable, TABLE_NAME } from './support/assets';
+import { getButton } from './support/controls';
 import { enterWorkspace, test } from './support/devices';
-import { printLabels } from './support/labels';
-import { getButton } from './support/locators';
 import { createDraftProcess, createProcess } from './support/processes';
 import { submitRecord } from './support/records';
-import { openWorkflowEditor } from './support/workflow-editor';
+import { printLabels } from './support/screens/labels';
+import { openWorkflowEditor } from './support/screens/workflow-editor';
 import { createWorkspace } from './support/workspaces';
 
 test('a Letter sheet holds 30 readable labels', async ({ page }) => {

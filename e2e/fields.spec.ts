@@ -3,9 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import type { FieldDef } from '@/lib/api/generated';
 
 import { enterWorkspace, test } from './support/devices';
-import { addPhoto, drawSignature } from './support/field-inputs';
 import { buildReviewWorkflow, createProcess } from './support/processes';
 import { fetchRecords } from './support/records';
+import { addPhoto, drawSignature } from './support/screens/field-inputs';
 import { createWorkspace, type TestWorkspace } from './support/workspaces';
 
 async function openForm(page: Page, ...fields: FieldDef[]): Promise<TestWorkspace> {

@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton } from './support/controls';
 import { enterWorkspace, test } from './support/devices';
-import { addPhoto } from './support/field-inputs';
-import { getButton } from './support/locators';
 import { buildReviewWorkflow, createProcess } from './support/processes';
 import { fetchRecords } from './support/records';
+import { addPhoto } from './support/screens/field-inputs';
 import { addMember, createWorkspace } from './support/workspaces';
 
 async function closeSheet(page: Page) {

@@ -1,13 +1,13 @@
 import { expect } from '@playwright/test';
 
+import { downloadFile } from './support/browser/downloads';
+import { capturePdf, readPdf } from './support/browser/pdf';
+import { getButton } from './support/controls';
 import { enterWorkspace, test } from './support/devices';
-import { downloadFile } from './support/downloads';
-import { chooseImportFile, EXTINGUISHER_FILE } from './support/imports';
-import { getButton } from './support/locators';
-import { capturePdf, readPdf } from './support/pdf';
 import { createProcess, setPermission } from './support/processes';
-import { chooseRecordMenuItem, openRecordFromList } from './support/record-screens';
 import { submitRecord, updateRecord } from './support/records';
+import { chooseImportFile, EXTINGUISHER_FILE } from './support/screens/imports';
+import { chooseRecordMenuItem, openRecordFromList } from './support/screens/records';
 import { addMember, createWorkspace } from './support/workspaces';
 
 test('a spreadsheet becomes a lookup table, which exports with clean values', async ({ page }) => {

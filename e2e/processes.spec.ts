@@ -3,12 +3,12 @@ import { range } from 'es-toolkit';
 
 import * as api from '@/lib/api/generated';
 
+import { dragTo, getCenter, startDrag } from './support/browser/drag';
+import { getButton } from './support/controls';
 import { enterWorkspace, test } from './support/devices';
-import { dragTo, getCenter, startDrag } from './support/drag';
-import { addPhoto, drawSignature } from './support/field-inputs';
-import { getButton } from './support/locators';
 import { createDraftProcess, createProcess, type TestProcess } from './support/processes';
 import { fetchRecords, submitRecord } from './support/records';
+import { addPhoto, drawSignature } from './support/screens/field-inputs';
 import { createWorkspace } from './support/workspaces';
 
 const LONG_FORM_FIELDS = range(1, 16).map((number): api.FieldDef => ({

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { capturePdf, readPdf } from './support/browser/pdf';
+import { getButton } from './support/controls';
 import { enterWorkspace, test } from './support/devices';
 import { createFaultProcess } from './support/fault-reports';
-import { addPhoto } from './support/field-inputs';
-import { getButton } from './support/locators';
-import { capturePdf, readPdf } from './support/pdf';
+import { addPhoto } from './support/screens/field-inputs';
 import { addMember, createWorkspace } from './support/workspaces';
 
 test('scenario: public form', async ({ page, openDevice }) => {

@@ -1,13 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { signInWithPassword } from './support/account-screens';
+import { downloadFile } from './support/browser/downloads';
+import { test } from './support/browser/fake-camera';
+import { pressButton } from './support/controls';
 import { enterWorkspace } from './support/devices';
-import { downloadFile } from './support/downloads';
-import { test } from './support/fake-camera';
-import { pressButton, waitForServiceWorker } from './support/offline';
+import { waitForServiceWorker } from './support/offline';
 import { createProcess } from './support/processes';
-import { openRecordFromList } from './support/record-screens';
 import { submitRecord } from './support/records';
+import { signInWithPassword } from './support/screens/accounts';
+import { openRecordFromList } from './support/screens/records';
 import { addMember, createWorkspace } from './support/workspaces';
 
 const TITLE = 'Flights to Lisbon';

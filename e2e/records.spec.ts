@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { enterWorkspace, test } from './support/devices';
 import { createProcess } from './support/processes';
-import { chooseRecordMenuItem, openRecordFromList, takeAction } from './support/record-screens';
 import { fetchRecords, submitRecord } from './support/records';
+import { chooseRecordMenuItem, openRecordFromList, takeAction } from './support/screens/records';
 import { addMember, createWorkspace } from './support/workspaces';
 
 test('acceptance 4: approving an amount of 800 moves the record to Director', async ({ page, openDevice }) => {

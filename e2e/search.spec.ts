@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { range } from 'es-toolkit';
 
+import { pressButton } from './support/controls';
 import { enterWorkspace, test } from './support/devices';
-import { pressButton } from './support/offline';
 import { createProcess, EXPENSE_FIELDS, setPermission } from './support/processes';
 import { submitRecord } from './support/records';
 import { addMember, createWorkspace } from './support/workspaces';

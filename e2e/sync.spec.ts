@@ -2,20 +2,20 @@ import { expect, type Page } from '@playwright/test';
 
 import { getAttachment } from '@/lib/api/generated';
 
+import { pressButton } from './support/controls';
 import { enterWorkspace, test } from './support/devices';
-import { addPhoto } from './support/field-inputs';
 import {
   approveClaim,
   createSharedClaim,
   editAmount,
   fillClaim,
   openRecordsTab,
-  pressButton,
   submitOffline,
   waitForServiceWorker,
 } from './support/offline';
 import { EXPENSE_FIELDS } from './support/processes';
 import { fetchRecords } from './support/records';
+import { addPhoto } from './support/screens/field-inputs';
 
 async function listClaimOnBothDevices(ownerPage: Page, colleaguePage: Page) {
   const { workspace, colleague } = await createSharedClaim();

@@ -2,11 +2,15 @@ import { expect, type Page } from '@playwright/test';
 
 import * as api from '@/lib/api/generated';
 
+import { dragTo, getCenter } from './support/browser/drag';
 import { test } from './support/devices';
-import { dragTo, getCenter } from './support/drag';
 import { createDraftProcess, createProcess, type TestProcess } from './support/processes';
 import { actOnRecord, fetchRecords, submitRecord } from './support/records';
-import { changeThreshold, createProcessWithUnreachableStep, openWorkflowEditor } from './support/workflow-editor';
+import {
+  changeThreshold,
+  createProcessWithUnreachableStep,
+  openWorkflowEditor,
+} from './support/screens/workflow-editor';
 import { createWorkspace } from './support/workspaces';
 
 function buildRequest({ id, workspace }: TestProcess) {

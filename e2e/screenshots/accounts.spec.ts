@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
+import { dismissSheet } from '../support/controls';
 import { signIn, test } from '../support/devices';
 import { addMember, createWorkspace } from '../support/workspaces';
 
@@ -12,8 +13,7 @@ async function captureAfterPress(page: Page, buttonName: string | RegExp, screen
 
 async function captureSheet(page: Page, buttonName: string | RegExp, screenName: string) {
   await captureAfterPress(page, buttonName, screenName);
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await dismissSheet(page);
 }
 
 test('account flow', async ({ page }) => {

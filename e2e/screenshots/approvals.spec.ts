@@ -7,11 +7,11 @@ import { serializeCalendarDate } from '@/lib/formatting/calendar-dates';
 
 import { openDelegationSheet, publishTemplate, selectMember } from '../support/approvals';
 import { captureScreen } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { getButton } from '../support/locators';
-import { chooseRecordMenuItem, openRecordFromList } from '../support/record-screens';
 import { actOnRecord, submitRecord } from '../support/records';
-import { openWorkflowEditor } from '../support/workflow-editor';
+import { chooseRecordMenuItem, openRecordFromList } from '../support/screens/records';
+import { openWorkflowEditor } from '../support/screens/workflow-editor';
 import { addMember, createWorkspace } from '../support/workspaces';
 
 function buildClaim(purpose: string, costByDescription: Record<string, number>) {

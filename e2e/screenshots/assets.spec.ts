@@ -3,8 +3,8 @@ import { range } from 'es-toolkit';
 
 import { buildAssetValues, createAssetTable, createInspectionProcesses, TABLE_NAME } from '../support/assets';
 import { captureScreen } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { getButton } from '../support/locators';
 import { createDraftProcess } from '../support/processes';
 import { actOnRecord, submitRecord } from '../support/records';
 import { addWidgets } from '../support/widgets';

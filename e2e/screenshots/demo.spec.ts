@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
+import { setColorScheme } from '../support/browser/page-appearance';
 import { captureScreen, captureThemes } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { enterDemo, loadDemo } from '../support/demo';
 import { test } from '../support/devices';
-import { getButton } from '../support/locators';
-import { setColorScheme } from '../support/page-appearance';
-import { openRecordFromList } from '../support/record-screens';
+import { openRecordFromList } from '../support/screens/records';
 
 // One worker runs these tests in order, so that the demo is not loaded twice at the same time.
 test.describe.configure({ mode: 'default' });

@@ -4,8 +4,8 @@ import type { FieldDef } from '@/lib/api/generated';
 
 import { captureScreen } from '../support/capture-screen';
 import { enterWorkspace, test } from '../support/devices';
-import { addPhoto, drawSignature } from '../support/field-inputs';
 import { buildReviewWorkflow, createProcess } from '../support/processes';
+import { addPhoto, drawSignature } from '../support/screens/field-inputs';
 import { addMember, createWorkspace } from '../support/workspaces';
 
 const FIELDS: FieldDef[] = [

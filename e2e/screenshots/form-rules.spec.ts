@@ -5,11 +5,11 @@ import { expect, type Page } from '@playwright/test';
 import type { FieldDef } from '@/lib/api/generated';
 
 import { captureScreen, captureThemes } from '../support/capture-screen';
+import { dismissSheet, getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { addPhoto } from '../support/field-inputs';
-import { getButton } from '../support/locators';
 import { createProcess } from '../support/processes';
 import { submitRecord } from '../support/records';
+import { addPhoto } from '../support/screens/field-inputs';
 import { createWorkspace } from '../support/workspaces';
 
 const MONEY = { type: 'number', currency: 'EUR', decimalCount: 2, min: 0 } as const;
@@ -69,11 +69,6 @@ async function createClaim(page: Page) {
   const record = await submitRecord(workspace.owner, process, values);
   await enterWorkspace(page, workspace.owner, workspace);
   return { workspace, designerPath: `/processes/${process.id}`, recordPath: `/records/${record.id}` };
-}
-
-async function dismissSheet(page: Page) {
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 async function editHotelAmount(page: Page, amount: string) {

@@ -1,7 +1,7 @@
 import { captureScreen } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { chooseImportFile, EXTINGUISHER_FILE } from '../support/imports';
-import { getButton } from '../support/locators';
+import { chooseImportFile, EXTINGUISHER_FILE } from '../support/screens/imports';
 import { createWorkspace } from '../support/workspaces';
 
 test('import and export', async ({ page }) => {

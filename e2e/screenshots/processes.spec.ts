@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 
 import * as api from '@/lib/api/generated';
 
+import { getCenter, startDrag } from '../support/browser/drag';
 import { captureScreen, captureThemes } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { getCenter, startDrag } from '../support/drag';
-import { getButton } from '../support/locators';
 import { addMember, createWorkspace, type TestWorkspace } from '../support/workspaces';
 
 /** Publishes three templates and leaves a fourth as a draft. Returns the request options for the expense claim. */

@@ -1,12 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 
+import { capturePdf, readPdf } from '../support/browser/pdf';
 import { captureScreen } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
 import { createFaultProcess } from '../support/fault-reports';
-import { addPhoto, drawSignature } from '../support/field-inputs';
-import { getButton } from '../support/locators';
-import { capturePdf, readPdf } from '../support/pdf';
-import { chooseRecordMenuItem, takeAction } from '../support/record-screens';
+import { addPhoto, drawSignature } from '../support/screens/field-inputs';
+import { chooseRecordMenuItem, takeAction } from '../support/screens/records';
 import { createWorkspace } from '../support/workspaces';
 
 test('public form, its poster and its printed record', async ({ page, openDevice }) => {

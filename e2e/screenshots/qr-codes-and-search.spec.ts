@@ -1,13 +1,13 @@
 import { expect } from '@playwright/test';
 
+import { downloadFile } from '../support/browser/downloads';
+import { test } from '../support/browser/fake-camera';
 import { captureScreen } from '../support/capture-screen';
+import { pressButton } from '../support/controls';
 import { enterWorkspace } from '../support/devices';
-import { downloadFile } from '../support/downloads';
-import { test } from '../support/fake-camera';
-import { pressButton } from '../support/offline';
 import { buildReviewWorkflow, createProcess } from '../support/processes';
-import { openRecordFromList } from '../support/record-screens';
 import { submitRecord } from '../support/records';
+import { openRecordFromList } from '../support/screens/records';
 import { addMember, createWorkspace } from '../support/workspaces';
 
 async function createMaintenanceWorkspace() {

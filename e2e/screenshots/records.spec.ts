@@ -3,8 +3,8 @@ import { expect } from '@playwright/test';
 import { captureScreen } from '../support/capture-screen';
 import { enterWorkspace, test } from '../support/devices';
 import { createProcess, EXPENSE_FIELDS } from '../support/processes';
-import { chooseRecordMenuItem, openRecordFromList } from '../support/record-screens';
 import { actOnRecord, submitRecord } from '../support/records';
+import { chooseRecordMenuItem, openRecordFromList } from '../support/screens/records';
 import { addMember, createWorkspace } from '../support/workspaces';
 
 test('record screens', async ({ page }) => {

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import * as api from '@/lib/api/generated';
 
 import { captureScreen } from '../support/capture-screen';
+import { dismissSheet } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
 import { createProcess, setPermission } from '../support/processes';
 import { submitRecord } from '../support/records';
@@ -29,8 +30,7 @@ async function createPopulatedWorkspace() {
 async function captureSheet(page: Page, buttonName: string, name: string) {
   await page.getByRole('button', { name: buttonName }).click();
   await captureScreen(page, name);
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await dismissSheet(page);
 }
 
 test('security', async ({ page }) => {

@@ -4,8 +4,8 @@ import { expect } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
 import { captureScreen, captureThemes } from '../support/capture-screen';
+import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { getButton } from '../support/locators';
 import { createProcess } from '../support/processes';
 import { submitRecord } from '../support/records';
 import { addWidgets } from '../support/widgets';

@@ -3,19 +3,19 @@ import { expect } from '@playwright/test';
 import { leaveWorkspace } from '@/lib/api/generated';
 
 import { captureScreen } from '../support/capture-screen';
+import { pressButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { addPhoto } from '../support/field-inputs';
 import {
   approveClaim,
   createSharedClaim,
   editAmount,
   fillClaim,
   openRecordsTab,
-  pressButton,
   submitOffline,
 } from '../support/offline';
 import { EXPENSE_FIELDS } from '../support/processes';
 import { actOnRecord, submitRecord, updateRecord } from '../support/records';
+import { addPhoto } from '../support/screens/field-inputs';
 
 const FIELDS = [...EXPENSE_FIELDS, { key: 'receipt', label: 'Receipt', type: 'photo' } as const];
 

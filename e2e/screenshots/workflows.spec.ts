@@ -4,7 +4,11 @@ import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/devices';
 import { createProcess } from '../support/processes';
 import { actOnRecord, submitRecord } from '../support/records';
-import { changeThreshold, createProcessWithUnreachableStep, openWorkflowEditor } from '../support/workflow-editor';
+import {
+  changeThreshold,
+  createProcessWithUnreachableStep,
+  openWorkflowEditor,
+} from '../support/screens/workflow-editor';
 import { addMember, createWorkspace } from '../support/workspaces';
 
 async function createStaffedWorkspace() {

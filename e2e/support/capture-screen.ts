@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { enlargeText, setColorScheme, setLanguage, waitForStableDom } from './browser/page-appearance';
 import { IS_SCREENSHOT_AUDIT } from './environment';
-import { enlargeText, setColorScheme, setLanguage, waitForStableDom } from './page-appearance';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 const WIDE_VIEWPORT = { width: 1280, height: 800 };

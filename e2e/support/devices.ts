@@ -1,7 +1,7 @@
 import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
 
 import type { TestAccount } from './accounts';
-import { collectPageErrors } from './page-errors';
+import { collectPageErrors } from './browser/page-errors';
 import type { TestWorkspace } from './workspaces';
 
 type TestSession = Pick<TestAccount, 'token' | 'user'>;

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { pressButton } from './controls';
 import { createProcess, EXPENSE_FIELDS } from './processes';
 import { submitRecord } from './records';
 import { addMember, createWorkspace } from './workspaces';
@@ -11,10 +12,6 @@ export async function createSharedClaim(fields = EXPENSE_FIELDS) {
   const colleague = await addMember(workspace, 'Tom Weber', 'Builder');
   const record = await submitRecord(workspace.owner, process, { title: 'Flights to Lisbon', amount: 800 });
   return { workspace, process, colleague, record };
-}
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 export async function waitForServiceWorker(page: Page) {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './offline';
+import { pressButton } from '../controls';
 
 export async function fillCredentials(page: Page, { email, password }: { email: string; password: string }) {
   await page.getByLabel('Email').fill(email);

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { enterWorkspace } from './devices';
-import { buildExpenseWorkflow, createDraftProcess, type TestProcess } from './processes';
-import type { TestWorkspace } from './workspaces';
+import { enterWorkspace } from '../devices';
+import { buildExpenseWorkflow, createDraftProcess, type TestProcess } from '../processes';
+import type { TestWorkspace } from '../workspaces';
 
 export async function openWorkflowEditor(page: Page, process: TestProcess) {
   await enterWorkspace(page, process.workspace.owner, process.workspace);

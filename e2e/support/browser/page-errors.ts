@@ -1,6 +1,6 @@
 import type { BrowserContext } from '@playwright/test';
 
-import { BASE_URL } from './environment';
+import { BASE_URL } from '../environment';
 
 /** Chromium logs every failed request. Tests cause those on purpose: offline, refused, or cut by a navigation. */
 const NETWORK_FAILURE_PATTERN = /^Failed to load resource|^WebSocket connection to|^WebSocket is already in CLOSING/;

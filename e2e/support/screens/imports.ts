@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './locators';
+import { getButton } from '../controls';
 
 /** As a German spreadsheet program saves it: a title, semicolons, decimal commas, a total, and Windows-1252. */
 export const EXTINGUISHER_FILE = {

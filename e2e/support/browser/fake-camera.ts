@@ -2,8 +2,8 @@ import { writeFile } from 'node:fs/promises';
 
 import type { Browser, Page } from '@playwright/test';
 
-import { test as baseTest } from './devices';
-import { CHROMIUM_ARGUMENTS } from './environment';
+import { test as baseTest } from '../devices';
+import { CHROMIUM_ARGUMENTS } from '../environment';
 import { collectPageErrors } from './page-errors';
 
 const FRAME = { width: 720, height: 1280, imageWidth: 360 };

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './locators';
-import { capturePdf, readPdf } from './pdf';
+import { capturePdf, readPdf } from '../browser/pdf';
+import { getButton } from '../controls';
 
 /** Starts on a record list, and closes the label sheet afterwards. */
 export async function printLabels(page: Page, paperSize: string) {
