@@ -5,6 +5,7 @@ import { RoleNameSheet } from '@/components/security/roles/role-name-sheet';
 import type { FieldProps } from '@/components/ui/inputs/field-frame';
 import { SelectField } from '@/components/ui/inputs/select-field';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { buildSelectOption } from '@/lib/ui/select-options';
 
 const NEW_ROLE_VALUE = 'new';
 
@@ -19,9 +20,7 @@ export function RoleSelectField({ onChange, excludedRoleId, ...fieldProps }: Rol
   const { t } = useTranslation('security');
   const { roles, currentMember } = useSnapshot();
   const [isCreating, setIsCreating] = useState(false);
-  const roleOptions = roles
-    .filter((role) => role.id !== excludedRoleId)
-    .map((role) => ({ value: role.id, label: role.name }));
+  const roleOptions = roles.filter((role) => role.id !== excludedRoleId).map(buildSelectOption);
   const newRoleOption = { value: NEW_ROLE_VALUE, label: t('roles.newOption') };
 
   return (

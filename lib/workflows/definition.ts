@@ -31,10 +31,6 @@ export function getStepName(steps: readonly Step[], stepId: string | null | unde
   return steps.find(({ id }) => id === stepId)?.name ?? i18n.t('workflows:steps.deletedName');
 }
 
-export function listStepOptions(steps: readonly Step[]): { value: string; label: string }[] {
-  return steps.map(({ id, name }) => ({ value: id, label: name }));
-}
-
 export function listTransitions(definition: WorkflowDefinition, stepId: string): EditableTransition[] {
   return definition.transitions.filter(({ fromStepId }) => fromStepId === stepId);
 }

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { SelectRow } from '@/components/ui/inputs/select-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import type { Coverage, Process } from '@/lib/api/generated';
+import type { Coverage } from '@/lib/api/generated';
 import { buildCoverageSettings, COVERAGE_PERIODS, listCoverableTables } from '@/lib/dashboard/coverage';
 import type { WidgetDraft } from '@/lib/dashboard/widget-drafts';
 import { listReferrers } from '@/lib/lookup-tables/references';
-
-const buildOption = ({ id, name }: Process) => ({ value: id, label: name });
+import { buildSelectOption } from '@/lib/ui/select-options';
 
 type CoverageOptionsProps = {
   lookupTableId: string;
@@ -24,13 +23,13 @@ export function CoverageOptions({ lookupTableId, coverage, onChange }: CoverageO
     <ListGroup footnote={t('coverage.help')}>
       <SelectRow
         label={t('reference.list')}
-        options={listCoverableTables(snapshot).map(buildOption)}
+        options={listCoverableTables(snapshot).map(buildSelectOption)}
         value={lookupTableId}
         onChange={(tableId) => onChange(buildCoverageSettings(snapshot, tableId, coverage.period))}
       />
       <SelectRow
         label={t('coverage.process')}
-        options={listReferrers(snapshot, lookupTableId).map(({ process }) => buildOption(process))}
+        options={listReferrers(snapshot, lookupTableId).map(({ process }) => buildSelectOption(process))}
         value={coverage.processId}
         onChange={(processId) => onChange({ coverage: { ...coverage, processId } })}
       />

@@ -13,6 +13,7 @@ import {
   type WidgetDraft,
 } from '@/lib/dashboard/widget-drafts';
 import { findProcess, findWorkflowVersion, getFormFields } from '@/lib/snapshots/lookups';
+import { buildSelectOption } from '@/lib/ui/select-options';
 
 const GROUP_BY_VALUES = ['status', 'step', 'process'] as const;
 
@@ -57,7 +58,7 @@ export function WidgetOptions({ draft, onChange }: WidgetOptionsProps) {
       <SelectRow
         label={t('records:filters.process')}
         placeholder={t('allProcesses')}
-        options={snapshot.processes.map(({ id, name }) => ({ value: id, label: name }))}
+        options={snapshot.processes.map(buildSelectOption)}
         value={draft.processId}
         onChange={(processId) => onChange(changeWidgetProcess(draft, processId))}
         onClear={() => onChange(changeWidgetProcess(draft, null))}
@@ -74,7 +75,7 @@ export function WidgetOptions({ draft, onChange }: WidgetOptionsProps) {
         <SelectRow
           label={t('records:filters.step')}
           placeholder={t('editor.anyStep')}
-          options={steps.map(({ id, name }) => ({ value: id, label: name }))}
+          options={steps.map(buildSelectOption)}
           value={filter.stepIds?.[0]}
           onChange={(stepId) => onChange({ filter: { ...filter, stepIds: [stepId] } })}
           onClear={() => onChange({ filter: omit(filter, ['stepIds']) })}

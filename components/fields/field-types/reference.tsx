@@ -13,6 +13,7 @@ import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorCodeMessage } from '@/lib/api/errors';
 import { listLookupTables } from '@/lib/lookup-tables/entries';
 import { getRecordTitle } from '@/lib/records/record-title';
+import { buildSelectOption } from '@/lib/ui/select-options';
 
 function ReferenceDisplay({ field, value }: FieldDisplayProps<string>) {
   const { t } = useTranslation('lists');
@@ -47,7 +48,7 @@ function ReferenceProperties({ field, errors, onChange }: FieldPropertiesProps) 
     <SelectField
       label={t('reference.list')}
       help={t(tables.length > 0 ? 'reference.listHelp' : 'reference.noListsHelp')}
-      options={tables.map(({ id, name }) => ({ value: id, label: name }))}
+      options={tables.map(buildSelectOption)}
       value={field.lookupTableId}
       error={errors.lookupTableId}
       onChange={(lookupTableId) => onChange({ lookupTableId })}

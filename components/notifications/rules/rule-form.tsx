@@ -13,6 +13,7 @@ import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { NotificationRule, Step } from '@/lib/api/generated';
 import { RECORD_RECIPIENTS, toggleRecipientRole, TRIGGERS, validateRule } from '@/lib/notifications/rules';
 import { renderTemplate } from '@/lib/notifications/templates';
+import { buildSelectOption } from '@/lib/ui/select-options';
 import { ACTIONS } from '@/lib/workflows/actions';
 
 type RuleFieldProps = { rule: NotificationRule; onChange: (changes: Partial<NotificationRule>) => void };
@@ -20,9 +21,7 @@ type RuleFieldProps = { rule: NotificationRule; onChange: (changes: Partial<Noti
 function TriggerRows({ rule, onChange, steps }: RuleFieldProps & { steps: Step[] }) {
   const { t } = useTranslation(['notifications', 'records']);
   // A terminal step is entered, but has neither actions nor a due date.
-  const stepOptions = steps
-    .filter((step) => rule.trigger === 'stepEntered' || !step.terminal)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const stepOptions = steps.filter((step) => rule.trigger === 'stepEntered' || !step.terminal).map(buildSelectOption);
   if (rule.stepId && !stepOptions.some(({ value }) => value === rule.stepId)) {
     stepOptions.push({ value: rule.stepId, label: t('rules.deletedStep') });
   }

@@ -9,6 +9,7 @@ import { SwitchRow } from '@/components/ui/lists/list-row';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import type { StepOptionProps } from '@/components/workflows/options/option-props';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { buildSelectOption } from '@/lib/ui/select-options';
 import type { StepOptions } from '@/lib/workflows/step-form';
 
 type Assignee = Pick<StepOptions, 'assigneeType' | 'assigneeFieldKey'>;
@@ -82,7 +83,7 @@ export function AssignmentOptions({ options, onChange, roleId }: StepOptionProps
       <SelectField
         label={t('escalation')}
         placeholder={t('noEscalation')}
-        options={roles.map(({ id, name }) => ({ value: id, label: name }))}
+        options={roles.map(buildSelectOption)}
         value={options.escalationRoleId}
         onChange={(escalationRoleId) => onChange({ escalationRoleId })}
         onClear={() => onChange({ escalationRoleId: null })}

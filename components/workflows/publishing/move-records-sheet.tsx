@@ -11,7 +11,7 @@ import { useEditorContext } from '@/components/workflows/editor-context';
 import { useMoveRecords, useOutdatedRecords } from '@/hooks/workflows/use-outdated-records';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { findStep, findWorkflowVersion } from '@/lib/snapshots/lookups';
-import { listStepOptions } from '@/lib/workflows/definition';
+import { buildSelectOption } from '@/lib/ui/select-options';
 import { showToast } from '@/stores/toast-store';
 
 export function MoveRecordsSheet() {
@@ -68,7 +68,7 @@ export function MoveRecordsSheet() {
             name: findStep(snapshot, workflowVersionId, stepId)?.name,
           })}
           placeholder={t('noTarget')}
-          options={listStepOptions(targetSteps)}
+          options={targetSteps.map(buildSelectOption)}
           value={stepMapping[stepId]}
           onChange={(targetId) => setStepMapping({ ...stepMapping, [stepId]: targetId })}
           onClear={() => setStepMapping(omit(stepMapping, [stepId]))}

@@ -17,7 +17,7 @@ import { TaskFields } from '@/components/workflows/steps/task-fields';
 import { useConditionEditor } from '@/hooks/conditions/use-condition-editor';
 import type { Step } from '@/lib/api/generated';
 import { createId } from '@/lib/platform/ids';
-import { listStepOptions } from '@/lib/workflows/definition';
+import { buildSelectOption } from '@/lib/ui/select-options';
 import { removeStep } from '@/lib/workflows/edit-steps';
 import {
   applyStepForm,
@@ -98,7 +98,7 @@ export function StepSheet({ step }: { step: Step | undefined }) {
             <SelectField
               label={t('predecessor')}
               placeholder={t('noPredecessor')}
-              options={listStepOptions(definition.steps.filter((other) => !other.terminal))}
+              options={definition.steps.filter((other) => !other.terminal).map(buildSelectOption)}
               value={field.value}
               onChange={field.onChange}
               onClear={() => field.onChange(null)}

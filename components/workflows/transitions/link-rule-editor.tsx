@@ -8,6 +8,7 @@ import { listAdministeredProcesses } from '@/lib/access/process-access';
 import type { FieldCopy, LinkRule } from '@/lib/api/generated';
 import { canCopyField, suggestFieldCopies } from '@/lib/linked-records/field-copies';
 import { getFormFields } from '@/lib/snapshots/lookups';
+import { buildSelectOption } from '@/lib/ui/select-options';
 
 type LinkRuleEditorProps = { value: LinkRule | null; onChange: (rule: LinkRule | null) => void };
 
@@ -40,7 +41,7 @@ export function LinkRuleEditor({ value: rule, onChange }: LinkRuleEditorProps) {
         label={t('target')}
         placeholder={t(rule ? 'unknownTarget' : 'noTarget')}
         help={t(targets.length > 0 ? 'targetHelp' : 'noTargetsHelp')}
-        options={targets.map(({ id, name }) => ({ value: id, label: name }))}
+        options={targets.map(buildSelectOption)}
         value={rule?.processId}
         onChange={(processId) =>
           onChange({ processId, fieldCopies: suggestFieldCopies(fields, getTargetFields(processId)) })

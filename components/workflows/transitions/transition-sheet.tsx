@@ -11,7 +11,8 @@ import { FormSheet } from '@/components/workflows/form-sheet';
 import { LinkRuleEditor } from '@/components/workflows/transitions/link-rule-editor';
 import { useConditionEditor } from '@/hooks/conditions/use-condition-editor';
 import type { Step } from '@/lib/api/generated';
-import { haveSameTrigger, listStepOptions, type EditableTransition } from '@/lib/workflows/definition';
+import { buildSelectOption } from '@/lib/ui/select-options';
+import { haveSameTrigger, type EditableTransition } from '@/lib/workflows/definition';
 import { addTransition, removeTransition, replaceTransition } from '@/lib/workflows/edit-transitions';
 import { getTransitionFormValues, suggestDefaultStepId, transitionFormSchema } from '@/lib/workflows/transition-form';
 
@@ -33,7 +34,7 @@ export function TransitionSheet({ step, transition }: { step: Step; transition: 
   const hasOtherDefault = otherTransitions.some((other) => haveSameTrigger(trigger, other) && !other.condition);
   const needsDefault = conditionEditor.hasCondition && !hasOtherDefault;
   const defaultStepId = defaultTarget.value ?? suggestDefaultStepId(definition, transition, target.value);
-  const stepOptions = listStepOptions(definition.steps.filter(({ id }) => id !== step.id || id === target.value));
+  const stepOptions = definition.steps.filter(({ id }) => id !== step.id || id === target.value).map(buildSelectOption);
 
   async function saveTransition() {
     const condition = await conditionEditor.submitCondition();
