@@ -17,6 +17,7 @@ import { connectApiClient, useAuthStore } from '@/stores/auth-store';
 import { saveDraft } from '@/stores/draft-store';
 import { createRecord } from '@/stores/pending-change-store';
 import { usePreferencesStore } from '@/stores/preferences-store';
+import { pressButton } from '@/tests/controls';
 import {
   buildId,
   buildParticipantSnapshot,
@@ -49,11 +50,6 @@ function renderSignedOut(element: ReactElement) {
   useAuthStore.setState({ ...useAuthStore.getInitialState(), status: 'signedOut' });
   renderWithProviders(element);
   return server;
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
 }
 
 function fillFields(textByLabel: Record<string, string>) {

@@ -9,6 +9,7 @@ import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import type { SaveWorkflow } from '@/lib/api/generated';
 import { loadDraft } from '@/stores/draft-store';
 import { buildApprovalSnapshot } from '@/tests/approval-factories';
+import { pressButton } from '@/tests/controls';
 import {
   buildProcess,
   buildRecord,
@@ -45,16 +46,16 @@ async function openUrl(initialUrl: string, { snapshot = buildApprovalSnapshot(),
   return { savedWorkflows, listRecords: () => server.records.listRecords() };
 }
 
-async function pressButton(name: string | RegExp, sheetTitle?: string) {
-  const scope = sheetTitle ? within(await screen.findByLabelText(sheetTitle)) : screen;
-  await userEvent.press(await scope.findByRole('button', { name }));
+async function pressSheetButton(name: string | RegExp, sheetTitle: string) {
+  const sheet = within(await screen.findByLabelText(sheetTitle));
+  await userEvent.press(await sheet.findByRole('button', { name }));
 }
 
 it('asks for a comment before it returns a record', async () => {
   await openUrl(RECORD_URL);
 
   await pressButton('Send back');
-  await pressButton('Send back', 'Send this record back?');
+  await pressSheetButton('Send back', 'Send this record back?');
 
   expect(await screen.findByText('Add a comment that says why.')).toBeOnTheScreen();
 });
@@ -71,7 +72,7 @@ it('saves a step field together with the action', async () => {
 
   await pressButton('Approve');
   fireEvent.changeText(await screen.findByLabelText('Reference'), 'A-1');
-  await pressButton('Approve', 'Approve this record?');
+  await pressSheetButton('Approve', 'Approve this record?');
 
   await waitFor(() => expect(listRecords()).toMatchObject([{ status: 'done', values: { reference: 'A-1' } }]));
 });
@@ -99,7 +100,7 @@ it('withdraws an own record from the menu', async () => {
 
   await pressButton('More options');
   await pressButton(/Withdraw/);
-  await pressButton('Withdraw', 'Withdraw this record?');
+  await pressSheetButton('Withdraw', 'Withdraw this record?');
 
   expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
 });
@@ -125,7 +126,7 @@ it('requires a delegate for a delegation period', async () => {
 describe('workflow editor', () => {
   async function saveStepOption(role: 'switch' | 'checkbox', name: string) {
     await pressButton(/^Edit Review/);
-    await pressButton('More options', 'Edit step');
+    await pressSheetButton('More options', 'Edit step');
     await userEvent.press(screen.getByRole(role, { name }));
     await pressButton('Save step');
   }

@@ -187,7 +187,14 @@ describe('export', () => {
   });
 
   it('prints a record to a PDF on the device', async () => {
-    await renderInWorkspace(<RecordMenu record={buildRecord({ values: { title: 'Taxi' } })} title="Taxi" />);
+    await renderInWorkspace(
+      <RecordMenu
+        record={buildRecord({ values: { title: 'Taxi' } })}
+        title="Taxi"
+        onEdit={jest.fn()}
+        onWithdraw={jest.fn()}
+      />,
+    );
 
     await pressButton('More options');
     await pressButton('Print or save as PDF');
