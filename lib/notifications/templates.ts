@@ -13,10 +13,31 @@ export function renderTemplate(template: string, getText: (name: string) => stri
   return template.replace(PLACEHOLDER_PATTERN, (_, name: string) => getText(name) ?? '');
 }
 
-/** Replaces `selection` with the placeholder, after a space if it would otherwise touch a word. */
-export function insertPlaceholder(template: string, name: string, selection: TextSelection) {
-  const prefix = template.slice(0, selection.start);
+/** Returns what the editor shows for each placeholder, such as `[Amount]`. A repeated label is numbered. */
+export function buildTokensByName(placeholders: Iterable<{ name: string; label: string }>): Map<string, string> {
+  const tokensByName = new Map<string, string>();
+  for (const { name, label } of placeholders) {
+    const usedTokens = [...tokensByName.values()];
+    let token = `[${label}]`;
+    for (let number = 2; usedTokens.includes(token); number += 1) token = `[${label} ${number}]`;
+    tokensByName.set(name, token);
+  }
+  return tokensByName;
+}
+
+/** An unknown placeholder keeps its braces. */
+export function convertToEditorText(template: string, tokensByName: Map<string, string>): string {
+  return renderTemplate(template, (name) => tokensByName.get(name) ?? `{${name}}`);
+}
+
+export function convertToTemplate(editorText: string, tokensByName: Map<string, string>): string {
+  return [...tokensByName].reduce((text, [name, token]) => text.replaceAll(token, `{${name}}`), editorText);
+}
+
+/** Replaces `selection` with `token`, after a space if it would otherwise touch a word. */
+export function insertToken(editorText: string, token: string, selection: TextSelection) {
+  const prefix = editorText.slice(0, selection.start);
   const separator = /(^|[\s("'“„«¿¡])$/.test(prefix) ? '' : ' ';
-  const textBeforeCaret = `${prefix}${separator}{${name}}`;
-  return { template: textBeforeCaret + template.slice(selection.end), caretIndex: textBeforeCaret.length };
+  const textBeforeCaret = prefix + separator + token;
+  return { text: textBeforeCaret + editorText.slice(selection.end), caretIndex: textBeforeCaret.length };
 }

@@ -145,7 +145,7 @@ describe('rules', () => {
 
     await pressButton('Insert Amount');
 
-    expect(screen.getByDisplayValue('Pay {amount}')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Pay [Amount]')).toBeOnTheScreen();
     expect(screen.getByText('Pay 120')).toBeOnTheScreen();
   });
 

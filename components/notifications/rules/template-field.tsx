@@ -6,7 +6,14 @@ import { Chip, ChipRow } from '@/components/ui/inputs/chip';
 import { TextField } from '@/components/ui/inputs/text-field';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import type { Placeholder } from '@/lib/notifications/placeholders';
-import { insertPlaceholder, splitTemplate, type TextSelection } from '@/lib/notifications/templates';
+import {
+  buildTokensByName,
+  convertToEditorText,
+  convertToTemplate,
+  insertToken,
+  splitTemplate,
+  type TextSelection,
+} from '@/lib/notifications/templates';
 
 const MAX_TEMPLATE_LENGTH = 500;
 
@@ -22,10 +29,13 @@ export function TemplateField({ value, onChange, placeholders, error }: Template
   const isWideLayout = useIsWideLayout();
   const selectionRef = useRef<TextSelection>(undefined);
   const unknownPart = splitTemplate(value).find(({ text, isPlaceholder }) => isPlaceholder && !placeholders.has(text));
+  const tokensByName = buildTokensByName(placeholders.values());
+  const editorText = convertToEditorText(value, tokensByName);
 
   function insertAtCaret(name: string) {
-    const selection = selectionRef.current ?? { start: value.length, end: value.length };
-    const { template, caretIndex } = insertPlaceholder(value, name, selection);
+    const selection = selectionRef.current ?? { start: editorText.length, end: editorText.length };
+    const { text, caretIndex } = insertToken(editorText, convertToEditorText(`{${name}}`, tokensByName), selection);
+    const template = convertToTemplate(text, tokensByName);
     if (template.length > MAX_TEMPLATE_LENGTH) return;
     selectionRef.current = { start: caretIndex, end: caretIndex };
     onChange(template);
@@ -39,9 +49,9 @@ export function TemplateField({ value, onChange, placeholders, error }: Template
         help={unknownPart && t('rules.unknownPlaceholder', { placeholder: `{${unknownPart.text}}` })}
         error={error}
         multiline
-        maxLength={MAX_TEMPLATE_LENGTH}
-        value={value}
-        onChangeText={onChange}
+        maxLength={editorText.length + MAX_TEMPLATE_LENGTH - value.length}
+        value={editorText}
+        onChangeText={(text) => onChange(convertToTemplate(text, tokensByName))}
         onSelectionChange={(event) => {
           selectionRef.current = event.nativeEvent.selection;
         }}
