@@ -14,7 +14,7 @@ from tests.support.records import (
     update_record,
 )
 from tests.support.spreadsheets import export_csv_rows
-from tests.support.widgets import post_preview
+from tests.support.widgets import list_widget_titles, post_preview, save_widget
 
 
 def create_returned_record(team):
@@ -28,6 +28,15 @@ def test_returned_record_is_a_task_of_its_submitter_only(team):
     record = create_returned_record(team)
 
     assert (get_task_ids(team.submitter), get_task_ids(team.manager)) == ([record["id"]], [])
+
+
+def test_returned_record_adds_my_tasks_to_the_dashboard_of_its_submitter(owner, team):
+    team.publish_process()
+    save_widget(owner, type="myTasks", title="Tasks")
+
+    create_returned_record(team)
+
+    assert list_widget_titles(team.submitter) == ["Tasks"]
 
 
 def test_submitter_without_edit_permission_corrects_a_formerly_locked_field(team):

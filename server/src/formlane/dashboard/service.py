@@ -13,7 +13,7 @@ from formlane.core.errors import ErrorCode, ValidationError
 from formlane.dashboard.definitions import WidgetDefinition, WidgetResult
 from formlane.dashboard.models import Widget
 from formlane.dashboard.results import compute_results
-from formlane.dashboard.visibility import WidgetVisibility, check_references
+from formlane.dashboard.visibility import WidgetVisibility, check_references, is_relevant
 from formlane.live.events import LiveEvent, publish_workspace_event
 
 MAX_WIDGET_COUNT = 40
@@ -34,7 +34,8 @@ def build_dashboard(member: Member) -> list[DashboardItem]:
     visibility = WidgetVisibility(member)
     widgets = [widget for widget in list_widgets(member.workspace_id) if visibility.is_visible(widget.definition)]
     results = compute_results(member, [widget.definition for widget in widgets])
-    return [DashboardItem(widget, result) for widget, result in zip(widgets, results, strict=True)]
+    items = [DashboardItem(widget, result) for widget, result in zip(widgets, results, strict=True)]
+    return [item for item in items if is_relevant(member, item.result)]
 
 
 def preview_widget(member: Member, definition: WidgetDefinition) -> WidgetResult:

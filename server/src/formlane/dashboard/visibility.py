@@ -10,7 +10,7 @@ from formlane.access.predicates import build_visible_process_predicate, cache_me
 from formlane.access.rules import Member, ProcessAccess, Scope
 from formlane.core.database import fetch_rows
 from formlane.core.request_parsing import build_field_error
-from formlane.dashboard.definitions import WidgetDefinition
+from formlane.dashboard.definitions import WidgetDefinition, WidgetResult
 from formlane.dashboard.filters import build_widget_filter
 from formlane.forms.definitions import FieldDef
 from formlane.processes.models import Process
@@ -55,7 +55,13 @@ def check_references(member: Member, definition: WidgetDefinition) -> None:
 def can_match_filter(access: ProcessAccess, record_filter: RecordFilter) -> bool:
     if record_filter.unassigned or record_filter.deleted:
         return access.admin
-    return access.act if record_filter.my_tasks else access.read != Scope.NONE
+    return (access.act or access.create) if record_filter.my_tasks else access.read != Scope.NONE
+
+
+def is_relevant(member: Member, result: WidgetResult) -> bool:
+    """A member who cannot act has a task only while a record is returned to them, and needs no empty task list."""
+    can_act = member.is_admin or any(access.act for access in member.access_by_process_id.values())
+    return can_act or result.count > 0 or not result.record_filter.my_tasks
 
 
 class WidgetVisibility:
