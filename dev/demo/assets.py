@@ -1,4 +1,4 @@
-"""Adds a list of fire extinguishers, their monthly checks, the repairs that failed checks raise, and their coverage."""
+"""Adds a list of fire extinguishers, their monthly checks, and the repairs that failed checks raise."""
 
 from datetime import datetime, timedelta
 from itertools import product
@@ -93,7 +93,7 @@ def publish_check_process(workspace: DemoWorkspace, asset_field: Json, repair_pr
 
 
 def create_assets(workspace: DemoWorkspace) -> list[str]:
-    """Publish the three processes, add the coverage widget, and return the ids of the extinguishers."""
+    """Publish the three processes, and return the ids of the extinguishers."""
     table_id = publish_asset_table(workspace)
     asset_field = {
         "key": "asset",
@@ -102,10 +102,7 @@ def create_assets(workspace: DemoWorkspace) -> list[str]:
         "required": True,
         "lookupTableId": table_id,
     }
-    check_process_id = publish_check_process(workspace, asset_field, publish_repair_process(workspace, asset_field))
-    coverage = {"processId": check_process_id, "period": "month", "timeZone": "UTC"}
-    widget = {"workspaceId": workspace.id, "type": "coverage", "processId": table_id, "coverage": coverage}
-    workspace.owner.send_request("PUT", f"/widgets/{uuid4()}", widget)
+    publish_check_process(workspace, asset_field, publish_repair_process(workspace, asset_field))
 
     asset_ids = []
     for index, (floor, location) in enumerate(product(FLOORS, LOCATIONS)):

@@ -9,10 +9,14 @@ from dev.demo.workspace import DemoWorkspace
 def add_widgets(workspace: DemoWorkspace) -> None:
     expense_id = workspace.processes_by_template_id["expense_claim"]["id"]
     maintenance_id = workspace.processes_by_template_id["maintenance_request"]["id"]
+    table_id = workspace.processes_by_template_id["extinguisher"]["id"]
+    check_id = workspace.processes_by_template_id["extinguisher_check"]["id"]
+    coverage = {"processId": check_id, "period": "month", "timeZone": "UTC"}
     widgets: list[dict[str, Any]] = [
         {"type": "count", "filter": {"statuses": ["open"]}},
         {"type": "count", "filter": {"overdue": True}},
         {"type": "myTasks"},
+        {"type": "coverage", "processId": table_id, "coverage": coverage},
         {"type": "bar", "title": "Claims by category", "processId": expense_id, "groupByField": "category"},
         {"type": "stepTime", "processId": expense_id},
         {"type": "list", "title": "Open repairs", "processId": maintenance_id, "filter": {"statuses": ["open"]}},
@@ -23,10 +27,10 @@ def add_widgets(workspace: DemoWorkspace) -> None:
 
 def add_notification_rule(workspace: DemoWorkspace) -> None:
     rule = {
-        "processId": workspace.processes_by_template_id["expense_claim"]["id"],
+        "processId": workspace.processes_by_template_id["maintenance_request"]["id"],
         "trigger": "recordCreated",
         "recipients": ["role"],
         "recipientRoleIds": [workspace.get_role_id("Builder")],
-        "template": "{record.submitter} claims {amount} for “{purpose}”",
+        "template": "New request: {fault} ({location})",
     }
     workspace.owner.send_request("PUT", f"/notification-rules/{uuid4()}", rule)

@@ -11,7 +11,15 @@ from dev.demo.logins import MEMBER_LOGINS, OWNER_LOGIN, Login
 
 PUBLISHED_TEMPLATE_IDS = ["expense_claim", "maintenance_request", "safety_inspection", "leave_request", "onboarding"]
 VIEWER_HIDDEN_KEYS_BY_TEMPLATE_ID = {"expense_claim": ["items", "bank_account"], "maintenance_request": []}
-MANAGER_BY_USERNAME = {"priya": "tom", "jonas": "nadia", "tom": "helen", "nadia": "helen"}
+MANAGER_BY_USERNAME = {
+    "priya": "tom",
+    "jonas": "nadia",
+    "tom": "helen",
+    "nadia": "helen",
+    "omar": "maya",
+    "grace": "maya",
+    "helen": "maya",
+}
 
 
 @dataclass
