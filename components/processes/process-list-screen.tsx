@@ -56,13 +56,16 @@ export function ProcessListScreen() {
     return isAdmin ? 'builder' : 'member';
   }
   const emptyReason = getEmptyReason();
+  const isFirstProcess = processes.length === 0 && emptyReason === 'builder';
 
   return (
     <Screen
       title={t('common:tabs.processes')}
       actions={isAdmin && <IconButton icon="upload-file" label={t('imports:title')} onPress={openImport} />}
       onRefresh={() => Promise.all([refreshSnapshot(), openCounts.refetch()])}
-      floatingButton={isAdmin && <FloatingButton label={t('details.newTitle')} onPress={addProcess} />}
+      floatingButton={
+        isAdmin && !isFirstProcess && <FloatingButton label={t('details.newTitle')} onPress={addProcess} />
+      }
     >
       {snapshot.processes.length > 0 && (
         <SearchField placeholder={t('list.search')} value={searchText} onChangeText={setSearchText} />
@@ -78,10 +81,7 @@ export function ProcessListScreen() {
           icon={EMPTY_STATE_ICONS[emptyReason]}
           title={t(`empty.${emptyReason}.title`)}
           message={t(`empty.${emptyReason}.message`)}
-          {...(emptyReason === 'builder' && {
-            action: { label: t('empty.builder.action'), onPress: addProcess },
-            className: 'pb-6',
-          })}
+          className={isFirstProcess ? 'grow-0 gap-4 pb-3 pt-2' : undefined}
         />
       ) : (
         <View className="gap-2">
@@ -95,7 +95,9 @@ export function ProcessListScreen() {
           ))}
         </View>
       )}
-      {isAdmin && !isArchiveShown && query === '' && <TemplateGallery />}
+      {isAdmin && !isArchiveShown && query === '' && (
+        <TemplateGallery isExpanded={isFirstProcess} onStartFromScratch={addProcess} />
+      )}
       <ProcessMenu process={menuProcess} onClose={() => setMenuProcess(null)} onEditDetails={setEditedProcess} />
       <ProcessDetailsSheet process={editedProcess} onClose={() => setEditedProcess(null)} />
     </Screen>

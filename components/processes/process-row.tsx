@@ -17,7 +17,8 @@ import type { Process } from '@/lib/api/generated';
 import { findWorkflowVersion } from '@/lib/snapshots/lookups';
 
 /** Below this window width, divided by the text scale, Start and the status move under the name. */
-const SINGLE_LINE_MIN_WIDTH = 350;
+const SINGLE_LINE_MIN_WIDTH = 316;
+const MENU_BUTTON_WIDTH = 34;
 
 type ProcessRowProps = { process: Process; openCount: number | undefined; onOpenMenu: () => void };
 
@@ -28,7 +29,7 @@ export function ProcessRow({ process, openCount, onOpenMenu }: ProcessRowProps) 
   const { width, fontScale } = useWindowDimensions();
   const { openProcess, startRecord } = useProcessNavigation();
   const access = getProcessAccess(snapshot, process.id);
-  const isSingleLine = width / fontScale >= SINGLE_LINE_MIN_WIDTH;
+  const isSingleLine = width / fontScale >= SINGLE_LINE_MIN_WIDTH + (access.admin ? MENU_BUTTON_WIDTH : 0);
 
   const { isLookupTable } = process;
   const steps = findWorkflowVersion(snapshot, process.currentWorkflowVersionId)?.steps;

@@ -11,6 +11,7 @@ import { SectionCaption } from '@/components/ui/section-caption';
 import { Text } from '@/components/ui/text';
 import type { Template, TemplateGallery } from '@/lib/api/generated';
 import { describeAccess } from '@/lib/security/descriptions';
+import { describeDueTime } from '@/lib/workflows/due-time';
 
 /** Without `number`, it marks the terminal steps. */
 function StepMarker({ number }: { number?: number }) {
@@ -67,7 +68,7 @@ export function TemplateContents({
               compact([step.roleKey, ...step.parallelRoleKeys])
                 .map((roleKey) => rolesByKey[roleKey]?.name)
                 .join(' + '),
-              step.dueHours && t('templates.dueHours', { count: step.dueHours }),
+              step.dueHours && describeDueTime(step.dueHours),
             ]).join(' · ')}
           />
         ))}

@@ -8,28 +8,43 @@ import { TemplateSheet } from '@/components/templates/template-sheet';
 import { Card } from '@/components/ui/card';
 import { Banner } from '@/components/ui/feedback/banner';
 import { Skeleton } from '@/components/ui/feedback/skeleton';
+import { IconTile } from '@/components/ui/icon-tile';
 import { SectionCaption } from '@/components/ui/section-caption';
 import { Text } from '@/components/ui/text';
 import { useTemplateGallery } from '@/hooks/processes/use-process-queries';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import { parseApiError } from '@/lib/api/errors';
 import type { Template } from '@/lib/api/generated';
+import { mergeClassNames } from '@/lib/ui/class-names';
 
-export function TemplateGallery() {
+type TemplateGalleryProps = {
+  /** Shows all templates in a grid, also on a phone. */
+  isExpanded: boolean;
+  onStartFromScratch: () => void;
+};
+
+export function TemplateGallery({ isExpanded, onStartFromScratch }: TemplateGalleryProps) {
   const { t } = useTranslation('processes');
   const isWideLayout = useIsWideLayout();
   const { data: gallery, error, refetch } = useTemplateGallery();
   const [openTemplate, setOpenTemplate] = useState<Template | null>(null);
+  const isGrid = isExpanded || isWideLayout;
+  const gridCellClassName = isWideLayout ? 'min-w-[23%] grow' : 'min-w-[48%] grow';
+  const cardClassName = mergeClassNames('gap-2.5', isGrid ? gridCellClassName : 'min-w-[140px]');
 
-  function renderCards() {
-    if (!gallery)
-      return range(3).map((index) => <Skeleton key={index} className="h-[93px] w-[140px] grow rounded-card" />);
+  function renderTemplateCards() {
+    if (error && !gallery) return null;
+    if (!gallery) {
+      return range(3).map((index) => (
+        <Skeleton key={index} className={mergeClassNames('h-[93px] rounded-card', cardClassName)} />
+      ));
+    }
     return gallery.templates.map((template) => (
       <Card
         key={template.id}
         aria-label={t('templates.cardLabel', { name: template.name })}
         onPress={() => setOpenTemplate(template)}
-        className={isWideLayout ? 'w-[30%] grow gap-2.5' : 'min-w-[140px] gap-2.5'}
+        className={cardClassName}
       >
         <ProcessIcon process={template} />
         <Text variant="label">{template.name}</Text>
@@ -37,31 +52,43 @@ export function TemplateGallery() {
     ));
   }
 
-  function renderBody() {
-    if (error && !gallery) {
-      return parseApiError(error).isNetworkError ? (
-        <Banner tone="neutral" icon="cloud-off" message={t('templates.offline')} onRetry={refetch} />
-      ) : (
-        <Banner tone="danger" message={t('templates.loadError')} onRetry={refetch} />
-      );
-    }
-    if (isWideLayout) return <View className="flex-row flex-wrap gap-2">{renderCards()}</View>;
-    return (
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className="-mx-4"
-        contentContainerClassName="gap-2 px-4"
-      >
-        {renderCards()}
-      </ScrollView>
+  function renderError() {
+    if (!error || gallery) return null;
+    return parseApiError(error).isNetworkError ? (
+      <Banner tone="neutral" icon="cloud-off" message={t('templates.offline')} onRetry={refetch} />
+    ) : (
+      <Banner tone="danger" message={t('templates.loadError')} onRetry={refetch} />
     );
   }
+
+  const cards = (
+    <>
+      {renderTemplateCards()}
+      <Card aria-label={t('templates.blank')} onPress={onStartFromScratch} className={cardClassName}>
+        <IconTile icon="add" />
+        <Text variant="label" tone="accent">
+          {t('templates.blank')}
+        </Text>
+      </Card>
+    </>
+  );
 
   return (
     <View className="gap-2">
       <SectionCaption>{t('templates.caption')}</SectionCaption>
-      {renderBody()}
+      {renderError()}
+      {isGrid ? (
+        <View className="flex-row flex-wrap gap-2">{cards}</View>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="-mx-4"
+          contentContainerClassName="gap-2 px-4"
+        >
+          {cards}
+        </ScrollView>
+      )}
       <TemplateSheet
         template={openTemplate}
         rolesByKey={gallery?.rolesByKey ?? {}}

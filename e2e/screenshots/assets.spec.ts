@@ -96,7 +96,7 @@ test('a new lookup table', async ({ page }) => {
   const workspace = await createWorkspace();
   await enterWorkspace(page, workspace.owner, workspace);
   await page.getByRole('tab', { name: 'Processes' }).click();
-  await getButton(page, 'New process').last().click();
+  await getButton(page, 'Start from scratch').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Rooms');
   await getButton(page, 'More options').click();
   await page.getByRole('switch', { name: 'List without a workflow' }).click();

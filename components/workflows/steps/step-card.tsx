@@ -16,6 +16,7 @@ import type { Step } from '@/lib/api/generated';
 import { describeAssignee, describeStepRules } from '@/lib/approvals/describe-step';
 import { mergeClassNames } from '@/lib/ui/class-names';
 import { listTransitions } from '@/lib/workflows/definition';
+import { describeDueTime } from '@/lib/workflows/due-time';
 import { isBlocking, type DescribedIssue } from '@/lib/workflows/issues';
 
 function IssueMessage({ issue }: { issue: DescribedIssue }) {
@@ -45,7 +46,7 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
     step.id === definition.startStepId && t('steps.start'),
     step.terminal && t('steps.terminal'),
     describeAssignee(snapshot, step, fields),
-    step.dueHours && t('steps.dueIn', { hours: step.dueHours }),
+    step.dueHours && describeDueTime(step.dueHours),
   ]).join(' · ');
   const rules = describeStepRules(snapshot, step, fields);
 
@@ -87,7 +88,7 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
           key={index}
           accessibilityHint={t('transitions.editHint')}
           onPress={() => openSheet({ type: 'transition', step, transition })}
-          className="min-h-11 justify-center border-t border-border/50 py-1"
+          className="min-h-11 justify-center border-t border-border/50 py-2"
         >
           <TransitionSummary transition={transition} />
         </Pressable>
