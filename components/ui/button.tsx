@@ -44,7 +44,8 @@ export function Button({
   className,
   ...props
 }: ButtonProps) {
-  const { tone } = VARIANTS[variant];
+  // A dimmed orange would still read as the main action.
+  const { tone, className: variantClassName } = VARIANTS[isDisabled && variant === 'primary' ? 'neutral' : variant];
 
   return (
     <Pressable
@@ -56,7 +57,7 @@ export function Button({
       className={mergeClassNames(
         'flex-row items-center justify-center gap-2 px-4 py-2',
         SIZE_CLASS_NAMES[size],
-        VARIANTS[variant].className,
+        variantClassName,
         isLoading && 'opacity-80',
         className,
       )}

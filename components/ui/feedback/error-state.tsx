@@ -13,7 +13,7 @@ export function ErrorState({ onRetry, isRetrying, message }: ErrorStateProps) {
       tone="danger"
       title={t('states.errorTitle')}
       message={message ?? t('states.errorMessage')}
-      action={{ label: t('actions.retry'), onPress: onRetry, isLoading: isRetrying }}
+      action={{ variant: 'tinted', label: t('actions.retry'), onPress: onRetry, isLoading: isRetrying }}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { SwitchIndicator } from '@/components/ui/inputs/switch';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
@@ -13,7 +14,7 @@ type ListRowProps = AccessibilityProps & {
   /** Marks a row that is a required input. */
   isRequired?: boolean;
   subtitle?: string;
-  /** Muted text at the end of the row. */
+  /** Muted text at the end of the row, or under the title with large text. */
   value?: string;
   icon?: IconName;
   /** An IconTile or an Avatar. */
@@ -46,6 +47,7 @@ export function ListRow({
   className,
   ...accessibilityProps
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const contentClassName = mergeClassNames(
     'min-h-12 flex-1 flex-row items-center gap-3 px-3.5',
     subtitle ? 'py-2.5' : 'py-2',
@@ -71,8 +73,13 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isLargeText ? (
+          <Text variant="secondary" tone="muted">
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <Text variant="secondary" tone="muted" numberOfLines={2} className="max-w-[50%] text-right">
           {value}
         </Text>

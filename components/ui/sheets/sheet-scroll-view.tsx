@@ -1,19 +1,27 @@
-import { useRef, type ReactNode } from 'react';
-import { Platform, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, ScrollView, TextInput, View } from 'react-native';
 
 import { GUTTER } from '@/constants/layout';
 import { ScrollToViewContext, useScrollContainer } from '@/hooks/ui/scrolling/use-scroll-container';
 
+type SheetScrollViewProps = {
+  children: ReactNode;
+  /** Docked under the content, with a line above it while the content overflows. */
+  footer?: ReactNode;
+};
+
 /** The scrolling body of a sheet. It keeps the focused input visible when the keyboard reduces its height. */
-export function SheetScrollView({ children }: { children: ReactNode }) {
+export function SheetScrollView({ children, footer }: SheetScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
   const scrollToView = useScrollContainer(scrollViewRef, contentRef);
+  const [visibleHeight, setVisibleHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - visibleHeight > GUTTER;
 
-  function revealFocusedInput(event: LayoutChangeEvent) {
+  function revealFocusedInput(viewportHeight: number) {
     if (Platform.OS === 'web' || !contentRef.current) return;
-    const viewportHeight = event.nativeEvent.layout.height;
 
     TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const minimumOffset = top + height + GUTTER - viewportHeight;
@@ -23,20 +31,29 @@ export function SheetScrollView({ children }: { children: ReactNode }) {
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={32}
-      onLayout={revealFocusedInput}
-      onScroll={(event) => {
-        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-      }}
-      className="grow-0"
-    >
-      <View ref={contentRef} collapsable={false} className="gap-4 px-4 pb-4 pt-1">
-        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
-      </View>
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onLayout={({ nativeEvent: { layout } }) => {
+          setVisibleHeight(layout.height);
+          revealFocusedInput(layout.height);
+        }}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onScroll={(event) => {
+          scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+        }}
+        className="grow-0"
+      >
+        <View ref={contentRef} collapsable={false} className="gap-4 px-4 pb-4 pt-1">
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        </View>
+      </ScrollView>
+      {/* The negative margin cancels the height, so that the line cannot change whether the content overflows. */}
+      {footer && isOverflowing ? <View className="-mt-2 h-2 border-t border-border/50 bg-card" /> : null}
+      {footer}
+    </>
   );
 }

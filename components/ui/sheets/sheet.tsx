@@ -24,6 +24,7 @@ export type SheetProps = SheetHeaderProps & {
  */
 export function Sheet({ isOpen, onClose, children, footer, isScrollable = true, ...headerProps }: SheetProps) {
   const id = useId();
+  const footerView = footer ? <View className="gap-2 px-4 pb-5 pt-1">{footer}</View> : null;
 
   return (
     <SheetModal
@@ -34,11 +35,13 @@ export function Sheet({ isOpen, onClose, children, footer, isScrollable = true, 
       header={<SheetHeader {...headerProps} />}
     >
       {isScrollable ? (
-        <SheetScrollView>{children}</SheetScrollView>
+        <SheetScrollView footer={footerView}>{children}</SheetScrollView>
       ) : (
-        <View className="shrink gap-3 px-4 pb-4 pt-1">{children}</View>
+        <>
+          <View className="shrink gap-3 px-4 pb-4 pt-1">{children}</View>
+          {footerView}
+        </>
       )}
-      {footer ? <View className="gap-2 px-4 pb-5 pt-1">{footer}</View> : null}
       <ConfirmationHost />
     </SheetModal>
   );
