@@ -5,7 +5,9 @@ import { getDueLabel } from '@/lib/records/presentation/due-labels';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
-export function DueBadge({ dueAt, isShort = false }: { dueAt: string; isShort?: boolean }) {
+type DueBadgeProps = { dueAt: string; isDetailed?: boolean; hasIcon?: boolean };
+
+export function DueBadge({ dueAt, isDetailed, hasIcon }: DueBadgeProps) {
   const { label, shortLabel, tone } = getDueLabel(dueAt, useFormatter(), useCurrentTime(REFRESH_INTERVAL_MS));
-  return isShort ? <Badge label={shortLabel} tone={tone} /> : <Badge label={label} tone={tone} icon="schedule" />;
+  return <Badge label={isDetailed ? label : shortLabel} tone={tone} icon={hasIcon ? 'schedule' : undefined} />;
 }

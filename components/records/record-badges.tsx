@@ -34,9 +34,11 @@ type RecordBadgesProps = {
   record: LocalRecord;
   /** Replaces the name of the current step. */
   stepLabel?: string;
+  /** Spells out the due time, which does not fit on one line of a card. */
+  isDetailed?: boolean;
 };
 
-export function RecordBadges({ record, stepLabel }: RecordBadgesProps) {
+export function RecordBadges({ record, stepLabel, isDetailed }: RecordBadgesProps) {
   const { t } = useTranslation('records');
   const { dueAt, syncStatus } = record;
   if (record.status === 'listed' && !syncStatus) return null;
@@ -44,7 +46,7 @@ export function RecordBadges({ record, stepLabel }: RecordBadgesProps) {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <StepBadge record={record} label={stepLabel} />
-      {dueAt && !record.deleted && !syncStatus && <DueBadge dueAt={dueAt} />}
+      {dueAt && !record.deleted && !syncStatus && <DueBadge hasIcon dueAt={dueAt} isDetailed={isDetailed} />}
       {syncStatus && <Badge label={t(`syncStatuses.${syncStatus}`)} {...SYNC_STATUS_STYLES[syncStatus]} />}
     </View>
   );

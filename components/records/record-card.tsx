@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useRecordNavigation } from '@/hooks/records/use-record-navigation';
 import { useRecordTitle } from '@/hooks/records/use-record-title';
 import { useFormatter } from '@/hooks/ui/use-formatter';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { listSummaryTexts } from '@/lib/lookup-tables/entries';
 import type { LocalRecord } from '@/lib/records/local-record';
@@ -27,6 +28,7 @@ export const RecordCard = memo(function RecordCard({ record, timestamp }: Record
   const snapshot = useSnapshot();
   const title = useRecordTitle(record);
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { openRecord } = useRecordNavigation();
   const process = findProcess(snapshot, record.processId);
   const amount = getRecordAmount(snapshot, record, formatter);
@@ -43,8 +45,8 @@ export const RecordCard = memo(function RecordCard({ record, timestamp }: Record
     <Card onPress={() => openRecord(record.id)} className="flex-row gap-3 p-3">
       <ProcessIcon process={process} size="large" />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row gap-3">
-          <Text variant="bodyMedium" numberOfLines={2} className="flex-1">
+        <View className={isLargeText ? 'flex-col' : 'flex-row justify-between gap-3'}>
+          <Text variant="bodyMedium" numberOfLines={2} className="shrink">
             {title}
           </Text>
           {amount ? <Text variant="bodyMedium">{amount}</Text> : null}

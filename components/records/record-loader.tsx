@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ErrorState } from '@/components/ui/feedback/error-state';
 import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
 import { OfflineState } from '@/components/ui/feedback/offline-state';
-import { Skeleton } from '@/components/ui/feedback/skeleton';
+import { Skeleton, SkeletonList } from '@/components/ui/feedback/skeleton';
 import { Screen } from '@/components/ui/layout/screen';
 import { useRecord } from '@/hooks/records/use-record';
 import type { LocalRecord } from '@/lib/records/local-record';
@@ -20,7 +20,13 @@ export function RecordLoader({ recordId, children }: RecordLoaderProps) {
   function renderState() {
     if (isForbidden) return <ForbiddenState />;
     if (isLoading) {
-      return ['h-4 w-40', 'h-8 w-64', 'h-48', 'h-28'].map((size) => <Skeleton key={size} className={size} />);
+      return (
+        <>
+          <Skeleton className="h-4 w-40" />
+          <Skeleton className="h-8 w-64" />
+          <SkeletonList rowCount={4} />
+        </>
+      );
     }
     return error ? <ErrorState onRetry={refetch} /> : <OfflineState onRetry={refetch} />;
   }

@@ -39,6 +39,11 @@ test('dashboard and its editor', async ({ page }) => {
   await expect(page.getByText('Team lunch')).toBeVisible();
   await captureScreen(page, 'dashboard');
 
+  await page.getByRole('button', { name: 'Travel: 2' }).click();
+  await expect(page.getByText('Type: Travel')).toBeVisible();
+  await captureScreen(page, 'dashboard-bar-records');
+  await page.getByRole('button', { name: 'Home' }).click();
+
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await captureScreen(page, 'dashboard-edit');
   await page.getByRole('button', { name: 'Add widget' }).click();

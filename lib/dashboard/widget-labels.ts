@@ -5,7 +5,7 @@ import { findFilterPreset, type WidgetDraft } from '@/lib/dashboard/widget-draft
 import { formatFieldValue } from '@/lib/fields/values';
 import type { Formatter } from '@/lib/formatting/formatter';
 import { i18n } from '@/lib/i18n/i18n';
-import { findProcess, type OptionalId } from '@/lib/snapshots/lookups';
+import { findLatestField, findProcess, type OptionalId } from '@/lib/snapshots/lookups';
 
 /** Returns the name in the latest workflow version that has the step. */
 function findStepName(snapshot: WorkspaceSnapshot, processId: OptionalId, stepId: unknown): string | undefined {
@@ -16,10 +16,7 @@ function findStepName(snapshot: WorkspaceSnapshot, processId: OptionalId, stepId
 }
 
 export function findGroupField(snapshot: WorkspaceSnapshot, widget: WidgetDraft): FieldDef | undefined {
-  return snapshot.formVersions
-    .filter((version) => version.processId === widget.processId)
-    .flatMap((version) => version.fields.filter((field) => field.key === widget.groupByField))
-    .at(-1);
+  return findLatestField(snapshot, widget.processId, widget.groupByField);
 }
 
 export function getDefaultTitle(snapshot: WorkspaceSnapshot, widget: WidgetDraft): string {

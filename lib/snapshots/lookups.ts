@@ -24,6 +24,18 @@ export function getFormFields(snapshot: WorkspaceSnapshot, formVersionId: Option
   return findFormVersion(snapshot, formVersionId)?.fields ?? [];
 }
 
+/** Returns the field with `key` from the latest form version of the process that has one. */
+export function findLatestField(
+  snapshot: WorkspaceSnapshot,
+  processId: OptionalId,
+  key: OptionalId,
+): FieldDef | undefined {
+  return snapshot.formVersions
+    .filter((version) => version.processId === processId)
+    .flatMap((version) => version.fields.filter((field) => field.key === key))
+    .at(-1);
+}
+
 export function findWorkflowVersion(
   snapshot: WorkspaceSnapshot,
   workflowVersionId: OptionalId,

@@ -60,6 +60,23 @@ describe('record list', () => {
     expect(await screen.findByText('No matching records')).toBeOnTheScreen();
   });
 
+  it('removes the field value of a chart with its chip', async () => {
+    const filter = { processIds: [PROCESS_ID], fieldValue: { key: 'title', value: 'Taxi' } };
+    await openUrl(`/records/list?filter=${encodeURIComponent(JSON.stringify(filter))}`);
+
+    await pressButton('Remove filter: Title: Taxi');
+
+    expect(await screen.findByText('Flights to Lisbon')).toBeOnTheScreen();
+  });
+
+  it('is named by the back link of an opened record', async () => {
+    await openUrl('/records/list?title=Open%20claims&filter=%7B%7D');
+
+    await userEvent.press(await screen.findByText('Flights to Lisbon'));
+
+    expect(await screen.findByRole('button', { name: 'Open claims' })).toBeOnTheScreen();
+  });
+
   it('falls back to all records for a malformed filter parameter', async () => {
     await openUrl('/records/list?filter=%7B');
 

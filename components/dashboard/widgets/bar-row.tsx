@@ -30,8 +30,8 @@ export function BarRow({ label, value, detail, ratio, isMuted, onPress }: BarRow
       onPress={onPress}
       className="min-h-11 gap-1 px-3.5 pb-3"
     >
-      <View className="flex-row items-baseline gap-2">
-        <Text variant="secondary" numberOfLines={2} className="flex-1">
+      <View className="flex-row flex-wrap items-baseline justify-end gap-x-2">
+        <Text variant="secondary" numberOfLines={2} className="shrink grow basis-2/5">
           {label}
         </Text>
         {detail ? (

@@ -39,7 +39,7 @@ export function CountWidget({ item, title, scope, onOpen }: WidgetProps) {
         </Text>
         <IconTile size="small" {...TILES_BY_PRESET[findFilterPreset(item.filter) ?? 'all']} />
       </View>
-      <Text variant="secondary" className="pt-0.5 font-medium">
+      <Text variant="secondary" numberOfLines={3} className="pt-0.5 font-medium">
         {title}
       </Text>
       <Text variant="meta" tone="muted" numberOfLines={2}>

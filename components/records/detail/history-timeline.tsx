@@ -53,7 +53,7 @@ export function HistoryTimeline({ record }: { record: LocalRecord }) {
           tone="info"
           subject={record.assigneeIds.map((assigneeId) => getAssigneeName(snapshot, assigneeId)).join(', ')}
           predicate={t('history.assigned', { count: record.assigneeIds.length })}
-          details={t('history.since', { time: formatter.formatDateTime(record.stepEnteredAt) })}
+          details={t('history.since', { time: formatter.formatShortDateTime(record.stepEnteredAt) })}
           isLast={false}
         />
       )}

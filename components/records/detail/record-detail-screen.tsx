@@ -91,7 +91,11 @@ export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
       }
       onRefresh={refetch}
     >
-      <RecordBadges record={record} stepLabel={hasTask(snapshot, record) ? t('detail.waitingForYou') : undefined} />
+      <RecordBadges
+        isDetailed
+        record={record}
+        stepLabel={hasTask(snapshot, record) ? t('detail.waitingForYou') : undefined}
+      />
       {error && <Banner tone="danger" message={getErrorMessage(error)} onRetry={refetch} />}
       {record.deleted && <DeletedBanner recordId={record.id} />}
       <StepProgress record={record} />

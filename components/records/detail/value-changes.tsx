@@ -16,6 +16,7 @@ export function ValueChanges({ fields, changes }: { fields: FieldDef[]; changes:
     if (!change) return null;
     const [oldValue, newValue] = omitEqualRows(field, change.oldValue, change.newValue);
     const oldText = formatFieldValue(field, oldValue, context);
+    const newText = formatFieldValue(field, newValue, context) || '–';
 
     return (
       <View key={field.key} className="mt-1 rounded-field bg-inset px-2.5 py-2">
@@ -23,10 +24,10 @@ export function ValueChanges({ fields, changes }: { fields: FieldDef[]; changes:
           {field.label}
         </Text>
         <Text variant="label">
-          <Text variant="label" tone="muted" className={oldText ? 'font-normal line-through' : undefined}>
-            {oldText || '–'}
+          <Text variant="label" tone="muted" className="font-normal line-through">
+            {oldText}
           </Text>
-          {` → ${formatFieldValue(field, newValue, context) || '–'}`}
+          {oldText ? ` → ${newText}` : `+ ${newText}`}
         </Text>
       </View>
     );

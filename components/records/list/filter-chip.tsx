@@ -8,7 +8,7 @@ import type { ListOption } from '@/lib/records/presentation/filter-options';
 
 export type FilterProps = { filter: RecordFilter; onChange: (filter: RecordFilter) => void };
 
-type FilterChipProps = FilterProps & {
+export type FilterPicker = {
   label: string;
   /** The properties of the filter that this chip sets and clears. */
   properties: (keyof RecordFilter)[];
@@ -23,7 +23,7 @@ export function ActiveFilterChip({ label, onClear }: { label: string; onClear: (
 }
 
 /** A picker while `filter` has none of `properties`, and a chip that removes them otherwise. */
-export function FilterChip({ label, properties, options, filter, onChange }: FilterChipProps) {
+export function FilterChip({ label, properties, options, filter, onChange }: FilterProps & FilterPicker) {
   const selection = pick(filter, properties);
 
   if (Object.keys(selection).length > 0) {
