@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { FieldBox, FieldFrame } from '@/components/ui/inputs/field-frame';
 import { Text } from '@/components/ui/text';
 
-const OUTPUT_CLASS_NAME = 'gap-3 border-transparent bg-muted/10 py-2.5';
+const OUTPUT_CLASS_NAME = 'gap-3 border-transparent bg-fill/10 py-2.5';
 
 export function LockedOutput({ field, value, error }: FieldInputProps<unknown>) {
   const { t } = useTranslation('fields');

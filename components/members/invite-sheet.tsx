@@ -5,8 +5,6 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Banner } from '@/components/ui/feedback/banner';
-import { ListGroup } from '@/components/ui/lists/list-group';
-import { ListRow } from '@/components/ui/lists/list-row';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { Text } from '@/components/ui/text';
 import { useSecurityMutation } from '@/hooks/security/use-security-mutation';
@@ -93,15 +91,12 @@ export function InviteSheet({ invite, isOpen, onClose }: { invite: Invite; isOpe
         <ShareableCode invite={invite} />
       )}
       {revocation.error && <Banner tone="danger" message={getErrorMessage(revocation.error)} />}
-      <ListGroup>
-        <ListRow
-          icon="block"
-          title={t('invites.revoke')}
-          isDestructive
-          isDisabled={revocation.isPending}
-          onPress={confirmRevocation}
-        />
-      </ListGroup>
+      <Button
+        variant="danger"
+        label={t('invites.revoke')}
+        isLoading={revocation.isPending}
+        onPress={confirmRevocation}
+      />
     </Sheet>
   );
 }

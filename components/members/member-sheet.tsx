@@ -59,19 +59,14 @@ function MemberForm({ member, onClose }: Omit<MemberSheetProps, 'isOpen'>) {
     <>
       {isOwner && <Banner icon="verified-user" message={t('members.ownerProtected')} />}
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-      <MemberSettings member={member} />
-      {(!isOwner || isCurrentMember) && (
+      {(!isOwner || isCurrentMember) && <RoleSelectField label={t('roles.role')} value={roleId} onChange={setRoleId} />}
+      {roleId !== member.roleId && (
         <>
-          <RoleSelectField label={t('roles.role')} value={roleId} onChange={setRoleId} />
-          {roleId !== member.roleId && <AdminRoleWarning roleId={roleId} />}
-          <Button
-            label={t('members.changeRole')}
-            isDisabled={roleId === member.roleId}
-            isLoading={roleChange.isPending}
-            onPress={saveRoleChange}
-          />
+          <AdminRoleWarning roleId={roleId} />
+          <Button label={t('members.changeRole')} isLoading={roleChange.isPending} onPress={saveRoleChange} />
         </>
       )}
+      <MemberSettings member={member} />
       {!isOwner && !isCurrentMember && (
         <Button variant="danger" label={t('members.remove')} isLoading={removal.isPending} onPress={confirmRemoval} />
       )}

@@ -34,7 +34,7 @@ export function Viewfinder({ onTypeCode }: { onTypeCode: () => void }) {
           </Text>
         </View>
       </View>
-      <View className="rounded-button bg-black/70">
+      <View className="overflow-hidden rounded-button border border-white/30 bg-black/70">
         <Button variant="overlay" icon="keyboard" label={t('camera.typeCode')} onPress={onTypeCode} className="px-5" />
       </View>
     </View>

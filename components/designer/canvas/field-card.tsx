@@ -17,7 +17,7 @@ import { mergeClassNames } from '@/lib/ui/class-names';
 
 type FieldCardProps = {
   field: DraftField;
-  /** Comma-separated, and empty if every role sees the field. */
+  /** Comma-separated or a count, and empty if every role sees the field. */
   hiddenRoleNames: string;
   /** The visibility condition as a sentence, and empty if there is none. */
   conditionText: string;

@@ -18,6 +18,8 @@ import { mergeClassNames } from '@/lib/ui/class-names';
 
 const DROP_INDICATOR_CLASS_NAME = 'mb-2 rounded-card border-[1.5px] border-dashed border-primary bg-accent-tint';
 
+const MAX_NAMED_ROLE_COUNT = 2;
+
 function EmptyCanvas({ isDropTarget }: { isDropTarget: boolean }) {
   const { t } = useTranslation('designer');
 
@@ -76,7 +78,11 @@ export function FormCanvas({ editor, viewport, dropIndex, footer }: FormCanvasPr
           {heading ? <SectionCaption className="pb-2">{heading}</SectionCaption> : null}
           <FieldCard
             field={field}
-            hiddenRoleNames={hiddenRoleNames.sort().join(', ')}
+            hiddenRoleNames={
+              hiddenRoleNames.length > MAX_NAMED_ROLE_COUNT
+                ? t('canvas.roleCount', { roleCount: hiddenRoleNames.length })
+                : hiddenRoleNames.sort().join(', ')
+            }
             conditionText={describeCondition({ expression: field.definition.visibilityExpression })}
             error={Object.values(editor.errorsByFieldId.get(field.id) ?? {})[0]}
             isTitle={field.id === draft.titleFieldId}

@@ -28,6 +28,8 @@ export function SecurityLog() {
           <EmptyState icon="history" title={t('log.emptyTitle')} message={t('log.emptyMessage')} />
         ) : (
           <VirtualList
+            // No row is focusable, so a keyboard could not scroll the list otherwise.
+            tabIndex={0}
             data={markDayBoundaries(events, ({ createdAt }) => createdAt)}
             keyExtractor={(entry) => entry.item.id}
             onRefresh={refreshSecurityData}

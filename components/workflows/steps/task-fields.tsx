@@ -7,12 +7,14 @@ import { RoleSelectField } from '@/components/security/role-select-field';
 import { FormTextField } from '@/components/ui/inputs/form-text-field';
 import { Text } from '@/components/ui/text';
 import { ActionChips } from '@/components/workflows/action-chips';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { ACTIONS } from '@/lib/workflows/actions';
 import type { StepFormValues } from '@/lib/workflows/step-form';
 
 /** The inputs that only a non-terminal step has. */
 export function TaskFields({ control }: { control: Control<StepFormValues> }) {
   const { t } = useTranslation('workflows', { keyPrefix: 'steps' });
+  const isLargeText = useIsLargeText();
   const assignee = useController({ control, name: 'assigneeRoleId' });
   const actions = useController({ control, name: 'actions' });
 
@@ -33,7 +35,7 @@ export function TaskFields({ control }: { control: Control<StepFormValues> }) {
           placeholder="–"
           inputMode="numeric"
           trailing={<Text tone="muted">{t('hours')}</Text>}
-          className="grow basis-32"
+          className={isLargeText ? 'grow basis-56' : 'grow basis-32'}
         />
       </View>
       <ActionChips
