@@ -59,5 +59,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.config.js', 'plugins/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // A Playwright fixture without dependencies must still destructure its first parameter.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] } },
   ...LAYERS.map(createLayerConfig),
 ]);
