@@ -6,7 +6,7 @@ from typing import Annotated, NamedTuple
 from uuid import UUID
 
 import msgspec
-from sqlalchemy import Executable, and_, bindparam, or_, select
+from sqlalchemy import Executable, and_, bindparam, func, or_, select
 
 from formlane.access.predicates import (
     Predicate,
@@ -17,7 +17,7 @@ from formlane.access.predicates import (
 from formlane.access.rules import Member, can_read_record
 from formlane.core.clock import get_current_time
 from formlane.core.cursors import decode_cursor, encode_cursor
-from formlane.core.database import db
+from formlane.core.database import fetch_rows
 from formlane.processes.models import Process
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record
@@ -27,7 +27,13 @@ from formlane.workspaces.models import ChangeCounter
 
 FIRST_SYNC_PERIOD = timedelta(days=30)
 
-LATEST_SEQUENCE_NUMBER_STATEMENT = select(ChangeCounter.sequence_number).where(
+OFFLINE_PROCESS_IDS = func.array(
+    select(Process.id)
+    .where(Process.workspace_id == bindparam("workspace_id"), Process.is_available_offline)
+    .scalar_subquery()
+)
+# As a subquery of the feed's statement, the process ids would keep PostgreSQL from combining the scope's indexes.
+FEED_STATE_STATEMENT = select(ChangeCounter.sequence_number, OFFLINE_PROCESS_IDS).where(
     ChangeCounter.workspace_id == bindparam("workspace_id")
 )
 
@@ -55,11 +61,6 @@ def build_sync_scope_predicate(member: Member) -> Predicate:
     return or_(Record.submitter_id == member.user_id, Record.all_assignee_ids.overlap(member.assignee_ids))
 
 
-def build_offline_predicate(member: Member) -> Predicate:
-    process_ids = select(Process.id).where(Process.workspace_id == member.workspace_id, Process.is_available_offline)
-    return Record.process_id.in_(process_ids)
-
-
 def build_feed_predicate(member: Member) -> Predicate:
     is_after_first_sync = Record.sequence_number > bindparam("first_sync_number")
     is_current = or_(
@@ -74,7 +75,7 @@ def build_feed_predicate(member: Member) -> Predicate:
         or_(build_read_scope_predicate(member), and_(is_temporary, is_after_first_sync)),
         or_(
             and_(~Record.deleted, or_(build_sync_scope_predicate(member), is_temporary), is_current),
-            and_(~Record.deleted, build_offline_predicate(member)),
+            and_(~Record.deleted, Record.process_id.in_(bindparam("offline_process_ids"))),
             # A device also caches the readable records that it has listed, so deletions are not limited to the scope.
             and_(Record.deleted, is_after_first_sync),
         ),
@@ -88,12 +89,15 @@ def build_feed_statement(member: Member) -> Executable:
     return statement.order_by(Record.sequence_number).limit(bindparam("limit"))
 
 
-def load_unseen_records(member: Member, cursor: FeedCursor, last_number: int, limit: int) -> list[RecordData]:
+def load_unseen_records(
+    member: Member, cursor: FeedCursor, last_number: int, offline_process_ids: list[UUID], limit: int
+) -> list[RecordData]:
     parameters = {
         "first_number": cursor.sequence_number + 1,
         "last_number": last_number,
         "first_sync_number": cursor.first_sync_number,
         "first_sync_period_start": get_current_time() - FIRST_SYNC_PERIOD,
+        "offline_process_ids": offline_process_ids,
         "limit": limit,
     }
     return load_records(build_feed_statement(member), parameters)
@@ -101,8 +105,7 @@ def load_unseen_records(member: Member, cursor: FeedCursor, last_number: int, li
 
 def load_feed_page(member: Member, since: str | None, limit: int) -> FeedPage:
     # The counter commits together with the records, so every change up to this number is visible from here on.
-    parameters = {"workspace_id": member.workspace_id}
-    latest_number = db.session.execute(LATEST_SEQUENCE_NUMBER_STATEMENT, parameters).scalar_one()
+    latest_number, offline_process_ids = fetch_rows(FEED_STATE_STATEMENT, {"workspace_id": member.workspace_id})[0]
     first_cursor = FeedCursor(member.access_version, sequence_number=0, first_sync_number=latest_number)
     cursor = decode_cursor(since, FeedCursor, "since") if since else first_cursor
     if cursor.access_version != member.access_version or cursor.sequence_number > latest_number:
@@ -110,7 +113,7 @@ def load_feed_page(member: Member, since: str | None, limit: int) -> FeedPage:
     if cursor.sequence_number == latest_number:
         return FeedPage([], [], encode_cursor(cursor), has_more=False)
 
-    records = load_unseen_records(member, cursor, latest_number, limit + 1)
+    records = load_unseen_records(member, cursor, latest_number, offline_process_ids, limit + 1)
     has_more, records = len(records) > limit, records[:limit]
     next_number = records[-1].sequence_number if has_more else latest_number
     page = FeedPage([], [], encode_cursor(cursor._replace(sequence_number=next_number)), has_more)

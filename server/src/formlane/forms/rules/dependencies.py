@@ -20,6 +20,8 @@ def get_input_keys(field: FieldDef) -> set[str]:
 def sort_dependent_fields(fields: Sequence[FieldDef]) -> list[FieldDef]:
     """List the calculated and the conditional fields, each after those that it reads. Raises graphlib.CycleError."""
     field_by_key = {field.key: field for field in fields if field.calculation or field.visibility_condition}
+    if not field_by_key:
+        return []
     sorter = TopologicalSorter({key: get_input_keys(field) for key, field in field_by_key.items()})
     return [field_by_key[key] for key in sorter.static_order() if key in field_by_key]
 

@@ -7,7 +7,7 @@ from formlane.forms.rules.dependencies import add_calculated_keys, get_visibilit
 
 def redact_field(field: FieldDef, hidden_keys: Set[str]) -> FieldDef:
     """Remove the rules that read `hidden_keys`. Their text would reveal a hidden key, and their outcome its value."""
-    if get_visibility_keys(field) & hidden_keys:
+    if field.visibility_condition and get_visibility_keys(field) & hidden_keys:
         field = replace(field, visibility_condition=None, required=False)
     if field.checks:
         field = replace(field, checks=[check for check in field.checks if check.field_key not in hidden_keys] or None)
