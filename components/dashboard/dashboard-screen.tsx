@@ -8,6 +8,7 @@ import { WidgetTypeMenu } from '@/components/dashboard/editor/widget-type-menu';
 import { MemberShortcuts } from '@/components/dashboard/member-shortcuts';
 import { SetupChecklist } from '@/components/dashboard/setup-checklist';
 import { WidgetGrid } from '@/components/dashboard/widget-grid';
+import { NewRecordButton } from '@/components/records/list/new-record-button';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/feedback/empty-state';
 import { QueryContent } from '@/components/ui/feedback/query-content';
@@ -19,12 +20,15 @@ import { useIsOnline } from '@/hooks/sync/use-is-online';
 import { useSheetDraft } from '@/hooks/ui/sheets/use-sheet-draft';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { listStartableProcesses } from '@/lib/access/process-access';
 
 type OverviewScreenProps = { query: ReturnType<typeof useDashboard>; onEdit: () => void; onAddWidget: () => void };
 
 function OverviewScreen({ query, onEdit, onAddWidget }: OverviewScreenProps) {
   const { t } = useTranslation(['dashboard', 'common']);
-  const { isAdmin } = useSnapshot().currentMember;
+  const snapshot = useSnapshot();
+  const { isAdmin } = snapshot.currentMember;
+  const startableProcesses = listStartableProcesses(snapshot);
   const isOnline = useIsOnline();
   const { formatShortDateTime } = useFormatter();
   const hasWidgets = Boolean(query.data?.length);
@@ -48,6 +52,10 @@ function OverviewScreen({ query, onEdit, onAddWidget }: OverviewScreenProps) {
         )
       }
       maxWidth={query.data?.length === 0 ? 'regular' : 'wide'}
+      floatingButton={
+        hasWidgets &&
+        startableProcesses.length > 0 && <NewRecordButton label={t('startRecord')} processes={startableProcesses} />
+      }
       onRefresh={query.refetch}
     >
       <QueryContent query={query} skeleton={<DashboardSkeleton />} isAvailableOffline>

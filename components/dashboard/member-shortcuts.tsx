@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/lists/list-row';
 import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
 import { useRecordNavigation } from '@/hooks/records/use-record-navigation';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import { canStartProcess } from '@/lib/access/process-access';
+import { listStartableProcesses } from '@/lib/access/process-access';
 
 /** What a member who cannot add widgets can do from an empty dashboard. */
 export function MemberShortcuts() {
@@ -17,9 +17,7 @@ export function MemberShortcuts() {
   const snapshot = useSnapshot();
   const { startRecord } = useProcessNavigation();
   const { openRecordList } = useRecordNavigation();
-  const startableProcesses = snapshot.processes.filter(
-    (process) => !process.isLookupTable && canStartProcess(snapshot, process),
-  );
+  const startableProcesses = listStartableProcesses(snapshot);
   const canAct = Object.values(snapshot.accessByProcessId).some((access) => access.act);
 
   return (

@@ -21,3 +21,8 @@ export function canManageSecurity(snapshot: WorkspaceSnapshot): boolean {
 export function canStartProcess(snapshot: WorkspaceSnapshot, process: Process): boolean {
   return process.status === 'published' && getProcessAccess(snapshot, process.id).create;
 }
+
+/** Returns the processes, other than lookup tables, in which the member can submit a record. */
+export function listStartableProcesses(snapshot: WorkspaceSnapshot): Process[] {
+  return snapshot.processes.filter((process) => !process.isLookupTable && canStartProcess(snapshot, process));
+}

@@ -55,6 +55,12 @@ it('offers a Participant their forms, and no editing, while it is empty', async 
   expect(screen.queryByText('Add a widget')).toBeNull();
 });
 
+it('offers a Participant a form beside the widgets', async () => {
+  await openDashboard([buildItem()], buildParticipantSnapshot({ create: true, read: 'own' }));
+
+  expect(await screen.findByRole('button', { name: 'Fill in a form' })).toBeOnTheScreen();
+});
+
 it('opens the records of one bar', async () => {
   const group = { value: 'done', count: 1, filter: { statuses: ['done' as const] }, averageSeconds: null };
   await openDashboard([buildItem({ type: 'bar', groupBy: 'status' }, { groups: [group] })]);

@@ -8,7 +8,7 @@ import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
 import type { Process } from '@/lib/api/generated';
 
 /** Opens the form of one of `processes`, and asks which if there are several. */
-export function NewRecordButton({ processes }: { processes: Process[] }) {
+export function NewRecordButton({ label, processes }: { label: string; processes: Process[] }) {
   const { t } = useTranslation('records');
   const { startRecord } = useProcessNavigation();
   const [isOpen, setIsOpen] = useState(false);
@@ -21,7 +21,7 @@ export function NewRecordButton({ processes }: { processes: Process[] }) {
   return (
     <>
       <FloatingButton
-        label={t('list.newRecord')}
+        label={label}
         onPress={() => (processes.length === 1 ? startProcess(processes[0]?.id) : setIsOpen(true))}
       />
       <OptionSheet

@@ -63,7 +63,7 @@ export function RecordListScreen({ title, back, initialFilter = {} }: RecordList
           {!back && <ListMenu />}
         </>
       }
-      floatingButton={canSubmit && <NewRecordButton processes={startableProcesses} />}
+      floatingButton={canSubmit && <NewRecordButton label={t('list.newRecord')} processes={startableProcesses} />}
     >
       <SearchField
         placeholder={t('list.search')}
