@@ -31,11 +31,11 @@ for (const username of ['maya', 'priya', 'tom']) {
 }
 
 test('README images of daily work', async ({ page }) => {
-  await enterDemo(page, 'tom');
-  await expect(page.getByText('Taxi from the airport')).toBeVisible();
+  await enterDemo(page, 'maya');
+  await expect(page.getByText('Tax seminar in Ghent')).toBeVisible();
   await captureReadmeImage(page, 'dashboard');
 
-  await openRecordFromList(page, 'Taxi from the airport');
+  await openRecordFromList(page, 'Tax seminar in Ghent');
   await captureReadmeImage(page, 'record');
 });
 
