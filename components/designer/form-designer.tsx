@@ -111,7 +111,7 @@ export function FormDesigner({ ref, process, design, storedDraft, onUnsavedChang
       {drag.draggedType && <DragPreview type={drag.draggedType} pointer={drag.pointer} />}
       {!isWideLayout && <PropertiesSheet process={process} editor={editor} />}
       <AdvancedTypesMenu editor={editor} isOpen={openSheet === 'advancedTypes'} onClose={closeSheet} />
-      <PreviewSheet editor={editor} isOpen={openSheet === 'preview'} onClose={closeSheet} />
+      <PreviewSheet process={process} editor={editor} isOpen={openSheet === 'preview'} onClose={closeSheet} />
       <HistorySheet processId={process.id} editor={editor} isOpen={openSheet === 'history'} onClose={closeSheet} />
     </View>
   );

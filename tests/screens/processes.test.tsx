@@ -13,6 +13,7 @@ import {
   buildParticipantSnapshot,
   buildProcess,
   buildSnapshot,
+  buildWorkflowVersion,
   OTHER_USER_ID,
   PROCESS_ID,
   VIEWER_ROLE_ID,
@@ -279,6 +280,20 @@ describe('form designer', () => {
 
     await userEvent.press(screen.getByRole('radio', { name: 'Viewer' }));
 
+    expect(screen.queryByLabelText('Amount')).toBeNull();
+  });
+
+  it('omits from the preview a field that only a step fills in', async () => {
+    const { steps } = buildWorkflowVersion();
+    const stepFields = [{ key: 'amount', isStepOnly: true }];
+    const workflowVersion = buildWorkflowVersion({
+      steps: steps.map((step) => (step.terminal ? step : { ...step, stepFields })),
+    });
+    await renderDesigner(createServer(buildFormDesign(), buildSnapshot({ workflowVersions: [workflowVersion] })));
+
+    await pressButton('Preview');
+
+    await screen.findByRole('button', { name: 'Submit' });
     expect(screen.queryByLabelText('Amount')).toBeNull();
   });
 

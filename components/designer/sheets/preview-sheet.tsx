@@ -11,15 +11,19 @@ import { Sheet } from '@/components/ui/sheets/sheet';
 import type { FormEditor } from '@/hooks/designer/use-form-editor';
 import { useFieldForm, type FieldFormController } from '@/hooks/fields/use-field-form';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import type { Process } from '@/lib/api/generated';
 import { listRestrictableRoles } from '@/lib/designer/form-design';
 import { getHiddenKeys, getHiddenRoleIds, listDefinitions } from '@/lib/designer/form-draft';
 import { redactForm } from '@/lib/fields/rules/redaction';
 import { getDefaultValues } from '@/lib/fields/values';
 import { triggerHaptic } from '@/lib/platform/haptics';
+import { getStepOnlyKeys } from '@/lib/snapshots/lookups';
 import { showToast } from '@/stores/toast-store';
 
+type PreviewProps = { process: Process; editor: FormEditor };
+
 /** Mounted only while the sheet is open, so that every preview starts with the default values. */
-function PreviewForm({ editor, ref }: { editor: FormEditor; ref: Ref<FieldFormController> }) {
+function PreviewForm({ process, editor, ref }: PreviewProps & { ref: Ref<FieldFormController> }) {
   const { t } = useTranslation('designer');
   const snapshot = useSnapshot();
   const { draft, design } = editor;
@@ -27,7 +31,9 @@ function PreviewForm({ editor, ref }: { editor: FormEditor; ref: Ref<FieldFormCo
   const [roleId, setRoleId] = useState(roles[0]?.id);
 
   const hasHiddenFields = draft.fields.some((field) => getHiddenRoleIds(field, design).length > 0);
-  const fields = redactForm(listDefinitions(draft), roleId ? getHiddenKeys(draft, design, roleId) : []);
+  const stepOnlyKeys = getStepOnlyKeys(snapshot, process.currentWorkflowVersionId);
+  const visibleFields = redactForm(listDefinitions(draft), roleId ? getHiddenKeys(draft, design, roleId) : []);
+  const fields = visibleFields.filter(({ key }) => !stepOnlyKeys.includes(key));
   const initialValues = getDefaultValues(listDefinitions(draft), snapshot.currentMember.userId);
   const form = useFieldForm({ fields, initialValues, isTemporary: true });
   useImperativeHandle(ref, () => form);
@@ -55,9 +61,9 @@ function PreviewForm({ editor, ref }: { editor: FormEditor; ref: Ref<FieldFormCo
   );
 }
 
-type PreviewSheetProps = { editor: FormEditor; isOpen: boolean; onClose: () => void };
+type PreviewSheetProps = PreviewProps & { isOpen: boolean; onClose: () => void };
 
-export function PreviewSheet({ editor, isOpen, onClose }: PreviewSheetProps) {
+export function PreviewSheet({ process, editor, isOpen, onClose }: PreviewSheetProps) {
   const { t } = useTranslation(['designer', 'common']);
   const formRef = useRef<FieldFormController>(null);
 
@@ -83,7 +89,7 @@ export function PreviewSheet({ editor, isOpen, onClose }: PreviewSheetProps) {
         </View>
       }
     >
-      <PreviewForm ref={formRef} editor={editor} />
+      <PreviewForm process={process} ref={formRef} editor={editor} />
     </Sheet>
   );
 }
