@@ -12,6 +12,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { SectionCaption } from '@/components/ui/section-caption';
 import { Text } from '@/components/ui/text';
 import { useTemplateGallery } from '@/hooks/processes/use-process-queries';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import { parseApiError } from '@/lib/api/errors';
 import type { Template } from '@/lib/api/generated';
@@ -26,10 +27,11 @@ type TemplateGalleryProps = {
 export function TemplateGallery({ isExpanded, onStartFromScratch }: TemplateGalleryProps) {
   const { t } = useTranslation('processes');
   const isWideLayout = useIsWideLayout();
+  const isLargeText = useIsLargeText();
   const { data: gallery, error, refetch } = useTemplateGallery();
   const [openTemplate, setOpenTemplate] = useState<Template | null>(null);
   const isGrid = isExpanded || isWideLayout;
-  const gridCellClassName = isWideLayout ? 'min-w-[23%] grow' : 'min-w-[48%] grow';
+  const gridCellClassName = isLargeText ? 'w-72 grow' : 'w-40 grow';
   const cardClassName = mergeClassNames('gap-2.5', isGrid ? gridCellClassName : 'min-w-[140px]');
 
   function renderTemplateCards() {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { findWorkflowVersion } from '@/lib/snapshots/lookups';
@@ -14,12 +15,13 @@ const CURRENT_STEP_CLASS_NAMES = { open: 'bg-brand', done: 'bg-success', rejecte
 
 export function StepProgress({ record }: { record: LocalRecord }) {
   const { t } = useTranslation('records');
+  const isLargeText = useIsLargeText();
   const workflowVersion = findWorkflowVersion(useSnapshot(), record.workflowVersionId);
   if (!workflowVersion || record.isReturned || record.status === 'listed' || record.status === 'withdrawn') return null;
 
   const { steps, currentIndex } = getExpectedSteps(workflowVersion, record.currentStepId, record.values);
   const currentClassName = CURRENT_STEP_CLASS_NAMES[record.status];
-  const hasLabels = steps.length <= MAX_LABELLED_STEP_COUNT;
+  const hasLabels = steps.length <= MAX_LABELLED_STEP_COUNT && !isLargeText;
   const summary = t('detail.progress', {
     number: currentIndex + 1,
     total: steps.length,

@@ -64,7 +64,7 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
         <Pressable
           aria-label={t('steps.edit', { name: step.name, summary })}
           onPress={() => openSheet({ type: 'step', step })}
-          className="min-h-11 flex-1 py-1.5"
+          className="-ml-2 min-h-11 flex-1 rounded-field py-1.5 pl-2"
         >
           <Text variant="bodyStrong">{step.name}</Text>
           <Text variant="meta" tone="muted">
