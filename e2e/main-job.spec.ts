@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { fillCredentials } from './support/account-screens';
+import { fillCredentials } from './support/screens/accounts';
 import { test } from './support/devices';
-import { pressButton } from './support/offline';
-import { takeAction } from './support/record-screens';
+import { pressButton } from './support/controls';
+import { takeAction } from './support/screens/records';
 
 test('a new account builds, submits and approves an expense claim through the screens alone', async ({ page }) => {
   await test.step('create an account and a workspace', async () => {
