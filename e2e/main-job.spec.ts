@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { fillCredentials } from './support/screens/accounts';
-import { test } from './support/devices';
 import { pressButton } from './support/controls';
+import { test } from './support/devices';
+import { fillCredentials } from './support/screens/accounts';
 import { takeAction } from './support/screens/records';
 
 test('a new account builds, submits and approves an expense claim through the screens alone', async ({ page }) => {
