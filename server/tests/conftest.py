@@ -14,8 +14,8 @@ from tests.support.recording_mailer import RecordingMailer
 
 
 @pytest.fixture(scope="session")
-def settings():
-    return load_dev_settings("test")
+def settings(worker_id):
+    return load_dev_settings(f"test_{worker_id}")
 
 
 @pytest.fixture(scope="session")
