@@ -48,7 +48,7 @@ export function advanceRecord(
   const movedRecord = {
     ...leaveStep(record, at),
     currentStepId: step.id,
-    status: getRecordStatus(step, action),
+    status: getRecordStatus(version, step, action),
     dueAt: step.dueHours && !step.terminal ? addHours(at, step.dueHours).toISOString() : null,
     assigneeRoleId: step.assigneeRoleId ?? null,
     pendingRoleIds: step.parallelRoleIds?.length ? getRequiredRoleIds(step) : [],

@@ -60,6 +60,13 @@ it('passes an automatic step', () => {
   expect(predictRecord(buildRecord(), {}, buildAutomaticSnapshot(false))?.status).toBe('done');
 });
 
+it('rejects on an automatic transition to the step that rejections reach', () => {
+  const snapshot = buildAutomaticSnapshot(false);
+  snapshot.workflowVersions[0].transitions.at(-1)!.toStepId = 'rejected';
+
+  expect(predictRecord(buildRecord(), {}, snapshot)?.status).toBe('rejected');
+});
+
 it('leaves an automatic step with a hidden condition to the server', () => {
   expect(predictRecord(buildRecord(), {}, buildAutomaticSnapshot(true))?.isNextStepUnknown).toBe(true);
 });

@@ -45,6 +45,13 @@ def test_rejection_through_an_automatic_step_ends_as_rejected(team):
     assert act_on_record(team.manager, team.submit_record(amount=100), "reject")["status"] == "rejected"
 
 
+def test_automatic_transition_to_the_step_that_rejections_reach_ends_as_rejected(team):
+    automatic_rejection = Transition("router", Action.COMPLETE, "declined", "amount > 700")
+    team.publish_process(extra_steps=[ROUTER], transitions=[automatic_rejection, *TRANSITIONS])
+
+    assert act_on_record(team.manager, team.submit_record(amount=800))["status"] == "rejected"
+
+
 def test_automatic_start_step_can_close_a_new_record(team):
     team.publish_process(automatic=True, transitions=[Transition("manager", Action.COMPLETE, "paid")])
 

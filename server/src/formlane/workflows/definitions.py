@@ -159,8 +159,20 @@ def get_step_only_keys(workflow: WorkflowGraph) -> set[str]:
     return {step_field.key for step in workflow.steps for step_field in step.step_fields if step_field.is_step_only}
 
 
-def get_record_status(step: Step, action: Action) -> RecordStatus:
+def is_rejection_step(workflow: WorkflowGraph, step: Step) -> bool:
+    """Whether members lead to `step` only by rejecting. An automatic transition to it then also rejects."""
+    automatic_step_ids = {other.id for other in workflow.steps if other.automatic}
+    actions = {
+        transition.action
+        for transition in workflow.transitions
+        if transition.to_step_id == step.id and transition.from_step_id not in automatic_step_ids
+    }
+    return actions == {Action.REJECT}
+
+
+def get_record_status(workflow: WorkflowGraph, step: Step, action: Action) -> RecordStatus:
     """Return the status of a record that `action` has moved to `step`."""
     if not step.terminal:
         return RecordStatus.OPEN
-    return RecordStatus.REJECTED if action == Action.REJECT else RecordStatus.DONE
+    is_rejected = action == Action.REJECT or is_rejection_step(workflow, step)
+    return RecordStatus.REJECTED if is_rejected else RecordStatus.DONE

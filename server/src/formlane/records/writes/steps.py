@@ -18,11 +18,10 @@ def leave_step(record: RecordData, left_at: datetime) -> None:
     record.prevent_self_approval = record.is_returned = False
 
 
-def enter_step(record: RecordData, step: Step, entered_at: datetime, action: Action = Action.COMPLETE) -> None:
+def enter_step(record: RecordData, step: Step, entered_at: datetime) -> None:
     """Assign the step's roles. `assignment.assign_step_user` then replaces them if the step names a user."""
     leave_step(record, entered_at)
     record.current_step_id = step.id
-    record.status = get_record_status(step, action)
     if step.terminal:
         return
     record.due_at = entered_at + timedelta(hours=step.due_hours) if step.due_hours else None
@@ -38,7 +37,8 @@ def route_record(
 ) -> list[Transition]:
     """Enter `step_id` or, if it is automatic, the step that it leads to. Return the transitions on the way."""
     step, selection_by_step_id = resolve_automatic_steps(workflow, step_id, record.values)
-    enter_step(record, step, entered_at, action)
+    enter_step(record, step, entered_at)
+    record.status = get_record_status(workflow, step, action)
     locked_keys = set(record.locked_field_keys)
     for selection in selection_by_step_id.values():
         locked_keys |= selection.read_field_keys

@@ -57,7 +57,7 @@ class Simulation:
         self.step, selection_by_step_id = resolve_automatic_steps(self.workflow, step_id, self.values)
         for automatic_step_id, selection in selection_by_step_id.items():
             self.actions.append(SimulatedAction(automatic_step_id, Action.COMPLETE, selection))
-        self.status = get_record_status(self.step, action)
+        self.status = get_record_status(self.workflow, self.step, action)
         self.pending_role_ids = self.step.required_role_ids if self.step.parallel_role_ids else []
         self.is_returned = False
 
