@@ -46,8 +46,7 @@ export function AccessReviewSheet({ processId, isOpen, isPublishing, onClose, on
         <Button
           label={t('review.confirm')}
           isLoading={isPublishing}
-          // A cached review can describe an earlier draft.
-          isDisabled={!review.isSuccess || review.isFetching}
+          isDisabled={!review.isSuccess || review.isPlaceholderData}
           onPress={() => onConfirm(changedPermissions)}
         />
       }

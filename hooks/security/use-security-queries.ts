@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getAccessReview, getRolePreview, listPermissions, listSecurityEvents } from '@/lib/api/generated';
@@ -20,9 +20,12 @@ export function usePermissions() {
 
 export function useAccessReview(processId: string, isEnabled: boolean) {
   return useQuery({
-    queryKey: [SECURITY_QUERY_KEY, 'access-review', processId],
+    // A cached review can describe an earlier draft, so the entry is dropped when the sheet closes.
+    queryKey: [SECURITY_QUERY_KEY, 'access-review', processId, isEnabled],
     queryFn: async () => (await getAccessReview({ path: { processId } })).data,
     enabled: isEnabled,
+    gcTime: 0,
+    placeholderData: keepPreviousData,
   });
 }
 
