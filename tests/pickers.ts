@@ -4,9 +4,9 @@ import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-lib
 import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 
-import { DateTrigger } from '@/components/ui/inputs/date-trigger';
-import { SelectTrigger } from '@/components/ui/inputs/select-trigger';
-import type { SelectOption } from '@/components/ui/inputs/trigger-props';
+import { DateTrigger } from '@/components/ui/inputs/pickers/date-trigger';
+import { SelectTrigger } from '@/components/ui/inputs/pickers/select-trigger';
+import type { SelectOption } from '@/components/ui/inputs/pickers/trigger-props';
 import { parseCalendarDate } from '@/lib/formatting/calendar-dates';
 
 function findTrigger<Props>(triggerType: ComponentType<Props>, label: string) {

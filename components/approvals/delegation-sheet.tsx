@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { MemberSelectRow } from '@/components/members/member-select-row';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
-import { DateRow } from '@/components/ui/inputs/date-field';
+import { DateRow } from '@/components/ui/inputs/pickers/date-field';
 import { FieldError } from '@/components/ui/inputs/field-frame';
 import { FormSubmit } from '@/components/ui/inputs/form-submit';
 import { ListGroup } from '@/components/ui/lists/list-group';

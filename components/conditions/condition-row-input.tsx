@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ConditionValueInput } from '@/components/conditions/condition-value-input';
 import { IconButton } from '@/components/ui/icon-button';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import type { FieldDef } from '@/lib/api/generated';
 import { getComparatorNames } from '@/lib/expressions/comparators';
 import { createRow, isRowComplete, requiresValue, type ConditionRow } from '@/lib/expressions/condition-rows';

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { NumberField } from '@/components/fields/number-field';
-import { DateField } from '@/components/ui/inputs/date-field';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { DateField } from '@/components/ui/inputs/pickers/date-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import { TextField } from '@/components/ui/inputs/text-field';
-import type { SelectOption } from '@/components/ui/inputs/trigger-props';
+import type { SelectOption } from '@/components/ui/inputs/pickers/trigger-props';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { WorkspaceSnapshot } from '@/lib/api/generated';
 import type { ConditionRow } from '@/lib/expressions/condition-rows';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldForm } from '@/components/fields/field-form';
 import { FormSubmit } from '@/components/ui/inputs/form-submit';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import { TextField } from '@/components/ui/inputs/text-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useFieldForm } from '@/hooks/fields/use-field-form';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RoleNameSheet } from '@/components/security/roles/role-name-sheet';
 import type { FieldProps } from '@/components/ui/inputs/field-frame';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { buildSelectOption } from '@/lib/ui/select-options';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SelectRow } from '@/components/ui/inputs/select-field';
+import { SelectRow } from '@/components/ui/inputs/pickers/select-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { Coverage } from '@/lib/api/generated';

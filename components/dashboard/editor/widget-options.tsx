@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { SelectRow } from '@/components/ui/inputs/select-field';
+import { SelectRow } from '@/components/ui/inputs/pickers/select-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import {

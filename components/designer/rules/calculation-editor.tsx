@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OperandInputs } from '@/components/designer/rules/operand-inputs';
 import type { RuleEditorProps } from '@/components/designer/rules/rule-editor-props';
 import { FieldFrame } from '@/components/ui/inputs/field-frame';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import type { Calculation } from '@/lib/api/generated';
 import { CALCULATION_OPERATORS, changeOperator } from '@/lib/designer/rules/calculations';
 import { listInputCandidates } from '@/lib/designer/rules/references';

@@ -5,7 +5,7 @@ import type { RuleEditorProps } from '@/components/designer/rules/rule-editor-pr
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { FieldFrame } from '@/components/ui/inputs/field-frame';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import { TextField } from '@/components/ui/inputs/text-field';
 import type { FieldCheck } from '@/lib/api/generated';
 import { buildCheck, listCheckComparators, listComparableFields } from '@/lib/designer/rules/checks';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { NumberField } from '@/components/fields/number-field';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { SelectField, SelectRow } from '@/components/ui/inputs/select-field';
+import { SelectField, SelectRow } from '@/components/ui/inputs/pickers/select-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { Text } from '@/components/ui/text';
 import type { Calculation, FieldDef } from '@/lib/api/generated';

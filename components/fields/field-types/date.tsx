@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FieldInputProps, FieldPropertiesProps, FieldView } from '@/components/fields/field-view';
 import { DynamicDefaultInput } from '@/components/fields/property-inputs';
 import { RowFrame } from '@/components/fields/row-frame';
-import { DateRow } from '@/components/ui/inputs/date-field';
+import { DateRow } from '@/components/ui/inputs/pickers/date-field';
 import { TODAY_DEFAULT } from '@/lib/fields/field-types/date';
 
 function DateInput({ field, value, onChange, error }: FieldInputProps<string>) {

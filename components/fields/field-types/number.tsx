@@ -12,7 +12,7 @@ import {
 import { FormattedValue } from '@/components/fields/formatted-value';
 import { NumberField, type NumberInputValue } from '@/components/fields/number-field';
 import { DefaultInput, RangeInputs } from '@/components/fields/property-inputs';
-import { SelectRow } from '@/components/ui/inputs/select-field';
+import { SelectRow } from '@/components/ui/inputs/pickers/select-field';
 import { TextField } from '@/components/ui/inputs/text-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { CURRENCY_CODES } from '@/constants/currencies';

@@ -4,7 +4,7 @@ import type { FieldDisplayProps, FieldPropertiesProps, FieldView } from '@/compo
 import { ReferenceInput } from '@/components/lookup-tables/reference-input';
 import { Skeleton } from '@/components/ui/feedback/skeleton';
 import { Icon } from '@/components/ui/icon';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useRecord } from '@/hooks/records/use-record';

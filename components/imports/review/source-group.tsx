@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
-import { SelectRow } from '@/components/ui/inputs/select-field';
-import { SelectTrigger } from '@/components/ui/inputs/select-trigger';
+import { SelectRow } from '@/components/ui/inputs/pickers/select-field';
+import { SelectTrigger } from '@/components/ui/inputs/pickers/select-trigger';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
 import { useCountOptions } from '@/hooks/imports/use-count-options';

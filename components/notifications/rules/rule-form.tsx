@@ -6,7 +6,7 @@ import { NotificationContent } from '@/components/notifications/inbox/notificati
 import { TemplateField } from '@/components/notifications/rules/template-field';
 import { Chip, ChipRow } from '@/components/ui/inputs/chip';
 import { FieldFrame } from '@/components/ui/inputs/field-frame';
-import { SelectRow } from '@/components/ui/inputs/select-field';
+import { SelectRow } from '@/components/ui/inputs/pickers/select-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { usePlaceholders } from '@/hooks/notifications/use-placeholders';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';

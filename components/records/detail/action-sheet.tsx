@@ -6,7 +6,7 @@ import { FieldForm } from '@/components/fields/field-form';
 import { ActionButton } from '@/components/records/detail/action-buttons';
 import { CommentField } from '@/components/records/detail/comment-field';
 import { Banner } from '@/components/ui/feedback/banner';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import type { ActionRequest, ActionSheetState } from '@/hooks/approvals/use-action-sheet';
 import { CameraRecoveryContext, useCameraRecovery } from '@/hooks/attachments/use-camera-recovery';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActiveFilterChip, type FilterProps } from '@/components/records/list/filter-chip';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/inputs/chip';
-import { DateField } from '@/components/ui/inputs/date-field';
+import { DateField } from '@/components/ui/inputs/pickers/date-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { serializeCalendarDate } from '@/lib/formatting/calendar-dates';

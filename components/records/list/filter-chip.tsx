@@ -2,7 +2,7 @@ import { isEqual, omit, pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipContent } from '@/components/ui/inputs/chip';
-import { SelectTrigger } from '@/components/ui/inputs/select-trigger';
+import { SelectTrigger } from '@/components/ui/inputs/pickers/select-trigger';
 import type { RecordFilter } from '@/lib/api/generated';
 import type { ListOption } from '@/lib/records/presentation/filter-options';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { SelectTrigger } from '@/components/ui/inputs/select-trigger';
+import { SelectTrigger } from '@/components/ui/inputs/pickers/select-trigger';
 import type { RecordSort } from '@/lib/api/generated';
 import type { ListOption } from '@/lib/records/presentation/filter-options';
 

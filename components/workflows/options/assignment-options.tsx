@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/ui/inputs/chip';
 import { FieldFrame } from '@/components/ui/inputs/field-frame';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { SwitchRow } from '@/components/ui/lists/list-row';
 import { useEditorContext } from '@/components/workflows/editor-context';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { ProgressBar } from '@/components/ui/feedback/progress-bar';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import { useMoveRecords, useOutdatedRecords } from '@/hooks/workflows/use-outdated-records';

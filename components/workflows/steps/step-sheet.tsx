@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConditionEditor } from '@/components/conditions/condition-editor';
 import { FormTextField } from '@/components/ui/inputs/form-text-field';
 import { SegmentedControl } from '@/components/ui/inputs/segmented-control';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { SwitchRow } from '@/components/ui/lists/list-row';
 import { MoreOptions } from '@/components/ui/more-options';

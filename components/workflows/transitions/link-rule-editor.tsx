@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SelectField, SelectRow } from '@/components/ui/inputs/select-field';
+import { SelectField, SelectRow } from '@/components/ui/inputs/pickers/select-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';

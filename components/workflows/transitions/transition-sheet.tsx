@@ -3,7 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConditionEditor } from '@/components/conditions/condition-editor';
-import { SelectField } from '@/components/ui/inputs/select-field';
+import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import { MoreOptions } from '@/components/ui/more-options';
 import { ActionChips } from '@/components/workflows/action-chips';
 import { useEditorContext } from '@/components/workflows/editor-context';

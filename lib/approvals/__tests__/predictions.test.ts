@@ -2,7 +2,7 @@ import type { ActionPayload, PendingChange, ProcessRecord, Step, WorkspaceSnapsh
 import { hasActors } from '@/lib/approvals/assignment';
 import { canApproveInBatch } from '@/lib/approvals/available-actions';
 import { applyChange } from '@/lib/records/apply-change';
-import { buildApprovalSnapshot } from '@/tests/approval-factories';
+import { buildApprovalSnapshot } from '@/tests/factories/approvals';
 import {
   BUILDER_ROLE_ID,
   buildId,

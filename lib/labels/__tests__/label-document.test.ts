@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildLabel, buildLabelDocument, type Label } from '@/lib/labels/label-document';
 import type { PaperSize } from '@/lib/platform/files/paper-size';
-import { buildAsset, buildAssetSnapshot } from '@/tests/asset-factories';
+import { buildAsset, buildAssetSnapshot } from '@/tests/factories/assets';
 import { WORKSPACE_ID } from '@/tests/factories';
 
 const asset = buildAsset();

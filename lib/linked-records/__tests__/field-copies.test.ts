@@ -1,7 +1,7 @@
 import type { FieldDef } from '@/lib/api/generated';
 import { canCopyField, suggestFieldCopies } from '@/lib/linked-records/field-copies';
 import vectors from '@/test-vectors/field-copies.json';
-import { ASSET_FIELD } from '@/tests/asset-factories';
+import { ASSET_FIELD } from '@/tests/factories/assets';
 import { buildField } from '@/tests/factories';
 
 it.each(vectors)('can copy $name: $expected', ({ source, target, expected }) => {

@@ -2,7 +2,7 @@ import { getDefaultSort, matchesCode } from '@/lib/lookup-tables/entries';
 import { collectCoveredIds, listStartableReferrers } from '@/lib/lookup-tables/references';
 import { createRecordPredicate } from '@/lib/records/filter-records';
 import { getRecordTitle } from '@/lib/records/record-title';
-import { buildAsset, buildAssetSnapshot, TABLE_ID } from '@/tests/asset-factories';
+import { buildAsset, buildAssetSnapshot, TABLE_ID } from '@/tests/factories/assets';
 import { buildRecord, PROCESS_ID, TIMESTAMP } from '@/tests/factories';
 
 const snapshot = buildAssetSnapshot();

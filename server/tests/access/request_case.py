@@ -1,4 +1,4 @@
-"""Describes a valid request, which the access tests send as different callers. See docs/permissions.md."""
+"""Describes a valid request, which the access tests send as different callers. See docs/managers/permissions.md."""
 
 import re
 from collections.abc import Callable

@@ -1,0 +1,62 @@
+import { expect } from '@playwright/test';
+
+import { enterWorkspace, test } from '../support/devices';
+import { createProcess } from '../support/processes';
+import { fetchRecords, submitRecord } from '../support/records';
+import { chooseRecordMenuItem, openRecordFromList, takeAction } from '../support/screens/records';
+import { addMember, createWorkspace } from '../support/workspaces';
+
+test('acceptance 4: approving an amount of 800 moves the record to Director', async ({ page, openDevice }) => {
+  const workspace = await createWorkspace();
+  await createProcess(workspace);
+  const participant = await addMember(workspace, 'Priya Nair', 'Participant');
+  const manager = await addMember(workspace, 'Tom Weber', 'Manager');
+
+  await enterWorkspace(page, participant, workspace);
+  await page.getByRole('tab', { name: 'Records' }).click();
+  await page.getByRole('button', { name: 'New record' }).click();
+  await page.getByLabel('What was it for?').fill('Flights to Lisbon');
+  await page.getByLabel('Amount').fill('800');
+  await page.getByRole('button', { name: 'Submit' }).click();
+
+  const managerPage = await openDevice();
+  await enterWorkspace(managerPage, manager, workspace);
+  await openRecordFromList(managerPage, 'Flights to Lisbon');
+  await takeAction(managerPage, 'Approve');
+
+  await expect(page.getByText('Director has it now')).toBeVisible();
+  await expect(page.getByRole('listitem').filter({ hasText: 'Tom Weber approved' })).toContainText(
+    'Manager → Director',
+  );
+});
+
+test('a double press on Approve makes one transition', async ({ page }) => {
+  const workspace = await createWorkspace();
+  await submitRecord(workspace.owner, await createProcess(workspace), { title: 'Flights to Lisbon', amount: 800 });
+  await enterWorkspace(page, workspace.owner, workspace);
+  await openRecordFromList(page, 'Flights to Lisbon');
+
+  await page.getByRole('button', { name: 'Approve' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Approve' }).dblclick();
+
+  await expect(page.getByText('Director has it now')).toBeVisible();
+  await expect(page.getByText('Waiting to send').filter({ visible: true })).toHaveCount(0);
+  expect(await fetchRecords(workspace.owner, workspace.id)).toMatchObject([{ currentStepId: 'director' }]);
+});
+
+test('an admin restores a deleted record from the Deleted list', async ({ page }) => {
+  const workspace = await createWorkspace();
+  await submitRecord(workspace.owner, await createProcess(workspace), { title: 'Team lunch', amount: 64 });
+  await enterWorkspace(page, workspace.owner, workspace);
+  await openRecordFromList(page, 'Team lunch');
+  await chooseRecordMenuItem(page, 'Delete');
+  await page.getByRole('dialog', { name: 'Delete this record?' }).getByRole('button', { name: 'Delete' }).click();
+  await expect.poll(() => fetchRecords(workspace.owner, workspace.id)).toHaveLength(0);
+
+  await page.getByRole('button', { name: 'More lists' }).click();
+  await page.getByRole('dialog').getByText('Deleted', { exact: true }).click();
+  await page.getByRole('button', { name: 'Team lunch' }).click();
+  await page.getByRole('button', { name: 'Restore' }).click();
+
+  await expect.poll(() => fetchRecords(workspace.owner, workspace.id)).toHaveLength(1);
+});
