@@ -25,7 +25,7 @@ function launchApp(initialUrl = '/') {
     { ...server.snapshot.workspace, roleName: 'Builder', memberCount: 2 },
   ]);
   connectApiClient(server.adapter);
-  renderRouter('@/tests/screens/app', { initialUrl });
+  renderRouter('./app', { initialUrl });
 }
 
 beforeEach(async () => {
