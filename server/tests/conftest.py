@@ -7,10 +7,10 @@ from formlane.app import create_app
 from formlane.core.database import db
 from formlane.core.models import Base
 from formlane.core.rate_limits import limiter
-from tests.support.expense_team import create_expense_team
 from tests.support.factory import Factory
-from tests.support.inspections import create_inspection_site
 from tests.support.recording_mailer import RecordingMailer
+from tests.support.scenarios.expense_team import create_expense_team
+from tests.support.scenarios.inspections import create_inspection_site
 
 
 @pytest.fixture(scope="session")

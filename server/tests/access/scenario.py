@@ -9,9 +9,9 @@ from formlane.expressions.definitions import Operator
 from formlane.forms.definitions import Calculation, CalculationOperator, FieldCheck, FieldDef, FieldType
 from formlane.workflows.definitions import Action, AssigneeType, FieldCopy, LinkRule, Step, StepField, Transition
 from tests.access.request_case import Level
+from tests.support.api.images import upload_attachment
+from tests.support.api.records import submit_record, update_record
 from tests.support.factory import EXPENSE_FIELDS, EXPENSE_TRANSITIONS, build_expense_steps
-from tests.support.images import upload_attachment
-from tests.support.records import submit_record, update_record
 
 # The hidden field has the sentinel in its key, label, default, current value and previous value, and in a condition.
 SENTINEL = "ZEBRA"

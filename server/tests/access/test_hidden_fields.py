@@ -7,7 +7,7 @@ import pytest
 
 from tests.access.request_case import load_cases
 from tests.access.scenario import HIDDEN_KEY, SENTINEL
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
     build_update_change,
     get_record,

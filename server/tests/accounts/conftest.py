@@ -1,7 +1,7 @@
 import pytest
 from werkzeug.security import generate_password_hash
 
-from tests.support.credentials import EMAIL, PASSWORD
+from tests.support.api.credentials import EMAIL, PASSWORD
 
 
 @pytest.fixture

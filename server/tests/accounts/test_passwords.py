@@ -4,8 +4,8 @@ from datetime import timedelta
 import pytest
 
 from formlane.core.clock import get_current_time
-from tests.support.credentials import EMAIL, NEW_PASSWORD, PASSWORD, sign_in
-from tests.support.responses import get_error
+from tests.support.api.credentials import EMAIL, NEW_PASSWORD, PASSWORD, sign_in
+from tests.support.api.responses import get_error
 
 
 def request_reset(client, email=EMAIL, **options):

@@ -7,9 +7,9 @@ from sqlalchemy import select
 from formlane.access.rules import Scope
 from formlane.core.database import db
 from formlane.core.models import Base
-from tests.support.credentials import EMAIL, PASSWORD, sign_in
-from tests.support.records import submit_record
-from tests.support.responses import get_error
+from tests.support.api.credentials import EMAIL, PASSWORD, sign_in
+from tests.support.api.records import submit_record
+from tests.support.api.responses import get_error
 
 
 @pytest.fixture

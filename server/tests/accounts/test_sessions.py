@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from formlane.core.clock import get_current_time
-from tests.support.credentials import EMAIL, PASSWORD, sign_in
-from tests.support.responses import get_error
+from tests.support.api.credentials import EMAIL, PASSWORD, sign_in
+from tests.support.api.responses import get_error
 
 
 def create_account(client, **overrides):

@@ -1,5 +1,5 @@
-from tests.support.credentials import EMAIL, sign_in
-from tests.support.responses import get_error
+from tests.support.api.credentials import EMAIL, sign_in
+from tests.support.api.responses import get_error
 
 
 def fail_sign_in(client, attempt_count, email=EMAIL):

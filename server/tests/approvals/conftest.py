@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.approvals import ApprovalTeam
+from tests.support.scenarios.approvals import ApprovalTeam
 
 
 @pytest.fixture

@@ -1,9 +1,9 @@
 from formlane.workflows.definitions import AssigneeType
-from tests.support.approvals import get_action_error, get_task_ids
-from tests.support.notifications import list_inbox_texts, save_rule
-from tests.support.records import act_on_record, query_records
-from tests.support.responses import request_snapshot
-from tests.support.workflow_requests import build_workflow_body, publish_workflow
+from tests.support.api.notifications import list_inbox_texts, save_rule
+from tests.support.api.records import act_on_record, query_records
+from tests.support.api.responses import request_snapshot
+from tests.support.api.workflows import build_workflow_body, publish_workflow
+from tests.support.scenarios.approvals import get_action_error, get_task_ids
 
 
 def test_step_is_assigned_to_the_submitters_manager(team):

@@ -5,10 +5,10 @@ from formlane.workflows.definitions import (
     Step,
     Transition,
 )
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
 )
-from tests.support.workflow_requests import publish_workflow
+from tests.support.api.workflows import publish_workflow
 
 ROUTER = Step("router", "Router", actions=[Action.COMPLETE], automatic=True)
 TRANSITIONS = [

@@ -7,10 +7,10 @@ from formlane.core.clock import get_current_time
 from formlane.workflows.definitions import (
     AssigneeType,
 )
-from tests.support.approvals import get_delegation_path, get_task_ids, save_delegation
+from tests.support.api.notifications import list_inbox_texts, save_rule
+from tests.support.api.records import act_on_record, get_feed, get_ids, get_record, query_records
 from tests.support.clock import advance_clock
-from tests.support.notifications import list_inbox_texts, save_rule
-from tests.support.records import act_on_record, get_feed, get_ids, get_record, query_records
+from tests.support.scenarios.approvals import get_delegation_path, get_task_ids, save_delegation
 
 
 @pytest.fixture

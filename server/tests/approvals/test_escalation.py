@@ -3,12 +3,12 @@ from datetime import timedelta
 import pytest
 
 from formlane.records.tasks import escalate_overdue_records
-from tests.support.approvals import (
+from tests.support.api.notifications import list_inbox_texts, save_rule
+from tests.support.api.records import act_on_record, get_record, query_records
+from tests.support.clock import advance_clock
+from tests.support.scenarios.approvals import (
     get_task_ids,
 )
-from tests.support.clock import advance_clock
-from tests.support.notifications import list_inbox_texts, save_rule
-from tests.support.records import act_on_record, get_record, query_records
 
 
 @pytest.fixture

@@ -3,9 +3,16 @@ import pytest
 from formlane.workflows.definitions import (
     StepField,
 )
-from tests.support.approvals import get_action_error
-from tests.support.notifications import list_inbox_texts, save_rule
-from tests.support.records import act_on_record, build_action_change, get_ids, query_records, send_change, update_record
+from tests.support.api.notifications import list_inbox_texts, save_rule
+from tests.support.api.records import (
+    act_on_record,
+    build_action_change,
+    get_ids,
+    query_records,
+    send_change,
+    update_record,
+)
+from tests.support.scenarios.approvals import get_action_error
 
 
 @pytest.fixture

@@ -2,9 +2,8 @@ import pytest
 
 from formlane.access.rules import Scope
 from formlane.workflows.definitions import WorkflowOptions
-from tests.support.approvals import get_action_error, get_task_ids
-from tests.support.notifications import list_inbox_texts, save_rule
-from tests.support.records import (
+from tests.support.api.notifications import list_inbox_texts, save_rule
+from tests.support.api.records import (
     act_on_record,
     build_action_change,
     get_feed,
@@ -13,8 +12,9 @@ from tests.support.records import (
     send_change,
     update_record,
 )
-from tests.support.spreadsheets import export_csv_rows
-from tests.support.widgets import list_widget_titles, post_preview, save_widget
+from tests.support.api.spreadsheets import export_csv_rows
+from tests.support.api.widgets import list_widget_titles, post_preview, save_widget
+from tests.support.scenarios.approvals import get_action_error, get_task_ids
 
 
 def create_returned_record(team):

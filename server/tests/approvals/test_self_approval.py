@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.approvals import get_action_error, get_task_ids, save_delegation
-from tests.support.notifications import list_inbox_texts, save_rule
-from tests.support.records import act_on_record, get_ids, query_records
+from tests.support.api.notifications import list_inbox_texts, save_rule
+from tests.support.api.records import act_on_record, get_ids, query_records
+from tests.support.scenarios.approvals import get_action_error, get_task_ids, save_delegation
 
 
 @pytest.fixture(autouse=True)

@@ -7,17 +7,17 @@ from formlane.workflows.definitions import (
     StepField,
     Transition,
 )
-from tests.support.approvals import FIELDS, get_action_error
-from tests.support.public_forms import create_link, get_token
-from tests.support.records import (
+from tests.support.api.public_forms import create_link, get_token
+from tests.support.api.records import (
     act_on_record,
     build_action_change,
     build_create_change,
     build_update_change,
     send_change,
 )
-from tests.support.responses import request_snapshot
-from tests.support.spreadsheets import preview_file
+from tests.support.api.responses import request_snapshot
+from tests.support.api.spreadsheets import preview_file
+from tests.support.scenarios.approvals import FIELDS, get_action_error
 
 STEP_FIELDS = [StepField("reference", required=True, is_step_only=True)]
 

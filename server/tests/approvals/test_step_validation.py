@@ -5,7 +5,7 @@ from formlane.workflows.definitions import (
     AssigneeType,
     StepField,
 )
-from tests.support.workflow_requests import get_workflow
+from tests.support.api.workflows import get_workflow
 
 
 def list_issues(team):

@@ -4,8 +4,14 @@ import pytest
 
 from formlane.access.rules import Scope
 from formlane.forms.definitions import FieldDef, FieldType
-from tests.support.images import build_photo, get_attachment, put_attachment, upload_attachment
-from tests.support.records import build_create_change, build_update_change, send_change, submit_record, update_record
+from tests.support.api.images import build_photo, get_attachment, put_attachment, upload_attachment
+from tests.support.api.records import (
+    build_create_change,
+    build_update_change,
+    send_change,
+    submit_record,
+    update_record,
+)
 
 FIELDS = [FieldDef("receipt", "Receipt", FieldType.PHOTO), FieldDef("passport", "Passport", FieldType.PHOTO)]
 

@@ -5,8 +5,7 @@ from PIL import ExifTags, Image
 
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.maintenance.tasks import delete_unused_files
-from tests.support.clock import advance_clock
-from tests.support.images import (
+from tests.support.api.images import (
     build_photo,
     encode_test_image,
     get_attachment,
@@ -14,8 +13,9 @@ from tests.support.images import (
     put_attachment,
     upload_attachment,
 )
-from tests.support.records import submit_record
-from tests.support.responses import get_error
+from tests.support.api.records import submit_record
+from tests.support.api.responses import get_error
+from tests.support.clock import advance_clock
 
 ROTATE_CLOCKWISE_ORIENTATION = 6
 

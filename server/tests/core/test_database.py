@@ -1,6 +1,6 @@
 from dev.server.storage import connect_to_postgres, get_database_name
 from formlane.core import database
-from tests.support.responses import get_error
+from tests.support.api.responses import get_error
 
 
 def terminate_connections(settings):

@@ -5,7 +5,7 @@ from marshmallow import fields
 from formlane.core.api import Blueprint, init_api
 from formlane.core.request_parsing import MAX_JSON_BYTE_COUNT
 from formlane.core.schemas import BaseSchema, NameField
-from tests.support.responses import get_error
+from tests.support.api.responses import get_error
 
 
 class EchoSchema(BaseSchema):

@@ -5,9 +5,9 @@ import pytest
 
 from formlane.dashboard.definitions import Coverage, CoveragePeriod
 from formlane.dashboard.periods import get_period_start
+from tests.support.api.records import delete_record, get_ids, post_query, query_records
+from tests.support.api.widgets import get_dashboard, put_widget, save_widget
 from tests.support.clock import advance_clock
-from tests.support.records import delete_record, get_ids, post_query, query_records
-from tests.support.widgets import get_dashboard, put_widget, save_widget
 
 
 def build_attributes(site, **coverage):

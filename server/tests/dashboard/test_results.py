@@ -5,9 +5,9 @@ import time_machine
 
 from formlane.core.clock import get_current_time
 from formlane.forms.definitions import FieldDef, FieldType
-from tests.support.records import act_on_record, get_ids, query_records, submit_record
+from tests.support.api.records import act_on_record, get_ids, query_records, submit_record
+from tests.support.api.widgets import get_dashboard, post_preview, save_widget
 from tests.support.statements import capture_statements
-from tests.support.widgets import get_dashboard, post_preview, save_widget
 
 
 def get_counts_by_value(result):

@@ -4,9 +4,7 @@ import pytest
 
 from formlane.access.rules import Scope
 from formlane.forms.definitions import FieldDef, FieldType
-from tests.support.expense_team import create_expense_team
-from tests.support.factory import EXPENSE_FIELDS
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
     build_create_change,
     build_update_change,
@@ -15,8 +13,10 @@ from tests.support.records import (
     submit_record,
     update_record,
 )
+from tests.support.api.widgets import post_preview
+from tests.support.factory import EXPENSE_FIELDS
+from tests.support.scenarios.expense_team import create_expense_team
 from tests.support.statements import capture_statements
-from tests.support.widgets import post_preview
 
 FIELDS = [
     *EXPENSE_FIELDS,

@@ -1,7 +1,7 @@
 import pytest
 
 from formlane.templates.catalog import TEMPLATE_PATHS_BY_ID
-from tests.support.widgets import get_dashboard, list_widget_titles, post_preview, put_widget, save_widget
+from tests.support.api.widgets import get_dashboard, list_widget_titles, post_preview, put_widget, save_widget
 
 
 def test_reordering_puts_unlisted_widgets_last(owner, workspace):

@@ -8,8 +8,8 @@ from formlane.access.rules import Scope
 from formlane.exports import service
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.workflows.definitions import Action, Transition
-from tests.support.records import act_on_record, query_records, submit_record
-from tests.support.spreadsheets import build_csv, export_csv_rows, import_file, post_export, read_worksheet
+from tests.support.api.records import act_on_record, query_records, submit_record
+from tests.support.api.spreadsheets import build_csv, export_csv_rows, import_file, post_export, read_worksheet
 
 ASSET_FIELDS = [
     FieldDef("tag", "Tag", FieldType.TEXT),

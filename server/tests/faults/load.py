@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from threading import Event
 
 from tests.faults.processes import TIMEOUT_SECONDS, wait_until
-from tests.support.records import build_action_change, build_comment_change, build_create_change, post_changes
+from tests.support.api.records import build_action_change, build_comment_change, build_create_change, post_changes
 
 MAX_RECORD_COUNT_PER_WRITER = 2000
 # 502 is the client's own status for a failed connection.

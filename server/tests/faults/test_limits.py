@@ -13,10 +13,10 @@ from PIL import Image
 
 from formlane.forms.definitions import FieldDef, FieldType
 from tests.faults.processes import TIMEOUT_SECONDS
+from tests.support.api.images import encode_test_image, put_attachment
+from tests.support.api.records import build_comment_change, build_create_change, post_changes, send_change
+from tests.support.api.spreadsheets import build_workbook, encode_workbook, put_import
 from tests.support.factory import EXPENSE_FIELDS
-from tests.support.images import encode_test_image, put_attachment
-from tests.support.records import build_comment_change, build_create_change, post_changes, send_change
-from tests.support.spreadsheets import build_workbook, encode_workbook, put_import
 
 pytestmark = pytest.mark.faults
 

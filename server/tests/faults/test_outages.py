@@ -3,8 +3,8 @@
 import pytest
 
 from tests.faults.processes import wait_until
-from tests.support.notifications import save_rule
-from tests.support.records import submit_record
+from tests.support.api.notifications import save_rule
+from tests.support.api.records import submit_record
 
 pytestmark = pytest.mark.faults
 

@@ -12,8 +12,8 @@ from formlane.outbox.models import OutboxEvent
 from formlane.records.models import Record
 from tests.faults.load import FeedReader, Load, Writer
 from tests.faults.processes import TIMEOUT_SECONDS, wait_until
-from tests.support.notifications import save_rule
-from tests.support.records import submit_record
+from tests.support.api.notifications import save_rule
+from tests.support.api.records import submit_record
 
 pytestmark = pytest.mark.faults
 

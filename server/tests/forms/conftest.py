@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.claim_form import create_claim_team
+from tests.support.scenarios.claim_form import create_claim_team
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.claim_form import CLAIM_FIELDS, build_calculated_field, build_field, build_row, put_form
-from tests.support.records import get_feed, get_record, post_query, submit_record, update_record
+from tests.support.api.records import get_feed, get_record, post_query, submit_record, update_record
+from tests.support.scenarios.claim_form import CLAIM_FIELDS, build_calculated_field, build_field, build_row, put_form
 
 
 def hide_fields(owner, team, *keys):

@@ -1,6 +1,13 @@
 import pytest
 
-from tests.support.claim_form import CLAIM_FIELDS, COLUMNS, build_calculated_field, build_check, build_field, put_form
+from tests.support.scenarios.claim_form import (
+    CLAIM_FIELDS,
+    COLUMNS,
+    build_calculated_field,
+    build_check,
+    build_field,
+    put_form,
+)
 
 
 def test_saved_form_has_the_syntax_tree_of_a_condition(owner, process):

@@ -4,9 +4,7 @@ import pytest
 
 from formlane.forms.schemas import FieldDefSchema
 from formlane.workflows.definitions import StepField
-from tests.support.claim_form import CLAIM_FIELDS, build_row, get_field_errors
-from tests.support.factory import build_expense_steps
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
     build_create_change,
     build_update_change,
@@ -14,6 +12,8 @@ from tests.support.records import (
     submit_record,
     update_record,
 )
+from tests.support.factory import build_expense_steps
+from tests.support.scenarios.claim_form import CLAIM_FIELDS, build_row, get_field_errors
 
 
 def test_sent_calculated_value_is_recomputed(team):

@@ -4,9 +4,8 @@ from formlane.forms.field_types import format_value, merge_value
 from formlane.forms.field_types.base import MergeResult
 from formlane.forms.schemas import FieldDefSchema
 from formlane.forms.validation import validate_value
-from tests.support.claim_form import CLAIM_FIELDS, build_row, edit_row, get_field_errors
-from tests.support.images import get_attachment, upload_attachment
-from tests.support.records import (
+from tests.support.api.images import get_attachment, upload_attachment
+from tests.support.api.records import (
     build_create_change,
     build_update_change,
     search_workspace,
@@ -14,6 +13,7 @@ from tests.support.records import (
     submit_record,
     update_record,
 )
+from tests.support.scenarios.claim_form import CLAIM_FIELDS, build_row, edit_row, get_field_errors
 
 TABLE = FieldDefSchema().load(CLAIM_FIELDS[0])
 TAXI = build_row(name="Taxi", cost=20)

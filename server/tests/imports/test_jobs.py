@@ -9,10 +9,9 @@ from formlane.maintenance.tasks import IMPORT_UPLOAD_RETENTION, delete_expired_r
 from formlane.members.models import MembershipStatus
 from formlane.outbox.service import claim_events
 from formlane.security.models import Role
-from tests.support.clock import advance_clock
-from tests.support.lookup_tables import create_lookup_table
-from tests.support.records import query_records, submit_record
-from tests.support.spreadsheets import (
+from tests.support.api.lookup_tables import create_lookup_table
+from tests.support.api.records import query_records, submit_record
+from tests.support.api.spreadsheets import (
     build_csv,
     get_import,
     import_file,
@@ -21,6 +20,7 @@ from tests.support.spreadsheets import (
     read_worksheet,
     upload_file,
 )
+from tests.support.clock import advance_clock
 
 FIVE_EXPENSES = build_csv("Title,Amount", *(f"Taxi {number},{number}" for number in range(1, 6)))
 

@@ -1,8 +1,8 @@
 from uuid import uuid4
 
 from formlane.forms.definitions import FieldDef, FieldType
-from tests.support.records import query_records
-from tests.support.spreadsheets import (
+from tests.support.api.records import query_records
+from tests.support.api.spreadsheets import (
     build_csv,
     build_workbook,
     encode_workbook,

@@ -5,11 +5,11 @@ from datetime import date
 
 import pytest
 
-from formlane.imports.mapping import map_columns
+from formlane.imports.planning.mapping import map_columns
 from formlane.imports.reading.files import read_sheets
 from formlane.imports.reading.tables import extract_table, suggest_header
 from formlane.imports.rows import RowParser
-from tests.support.spreadsheets import build_csv, build_workbook, encode_workbook
+from tests.support.api.spreadsheets import build_csv, build_workbook, encode_workbook
 
 HEADER = "Tag,Location,Price,Serviced"
 ROWS = ["007,Küche Süd,1234.5,2025-01-15", "012,Büro Müller,89,2025-01-09"]

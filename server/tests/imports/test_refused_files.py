@@ -4,9 +4,9 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 
 from formlane.imports.reading.limits import MAX_COLUMN_COUNT, MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT
-from tests.support.images import build_photo
-from tests.support.responses import get_error
-from tests.support.spreadsheets import build_csv, build_workbook, encode_workbook, put_import
+from tests.support.api.images import build_photo
+from tests.support.api.responses import get_error
+from tests.support.api.spreadsheets import build_csv, build_workbook, encode_workbook, put_import
 
 
 def build_archive(name, content):

@@ -1,9 +1,9 @@
 import pytest
 
 from formlane.workflows.definitions import Action, FieldCopy, LinkRule, Step, Transition, WorkflowOptions
+from tests.support.api.records import act_on_record, submit_record, update_record
 from tests.support.factory import EXPENSE_FIELDS
-from tests.support.inspections import build_steps
-from tests.support.records import act_on_record, submit_record, update_record
+from tests.support.scenarios.inspections import build_steps
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
     build_action_change,
     build_create_change,

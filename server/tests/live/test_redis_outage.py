@@ -10,8 +10,8 @@ from formlane.core.database import db
 from formlane.core.rate_limits import init_rate_limits
 from formlane.core.task_queue import publish_task
 from formlane.mail.tasks import send_pending_emails
+from tests.support.api.records import get_record, submit_record
 from tests.support.factory import Factory
-from tests.support.records import get_record, submit_record
 
 # The expected duration is below one second. The margin is for a busy machine.
 MAX_DURATION_SECONDS = 3

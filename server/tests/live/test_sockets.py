@@ -11,7 +11,7 @@ import simple_websocket
 from werkzeug.serving import make_server
 
 from formlane.members.models import MembershipStatus
-from tests.support.records import submit_record
+from tests.support.api.records import submit_record
 
 # Socket.IO packet types
 CONNECT = "40"

@@ -5,9 +5,9 @@ import pytest
 
 from formlane.access.rules import Scope
 from formlane.security.models import Role
+from tests.support.api.lookup_tables import create_lookup_table, save_process
+from tests.support.api.records import get_feed, get_ids, query_records, submit_record, update_record
 from tests.support.clock import advance_clock
-from tests.support.lookup_tables import create_lookup_table, save_process
-from tests.support.records import get_feed, get_ids, query_records, submit_record, update_record
 
 
 @pytest.fixture

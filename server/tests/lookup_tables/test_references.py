@@ -2,8 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.lookup_tables import create_lookup_table
-from tests.support.records import (
+from tests.support.api.lookup_tables import create_lookup_table
+from tests.support.api.records import (
     build_create_change,
     delete_record,
     get_ids,

@@ -11,7 +11,7 @@ from flask import Flask
 
 from formlane.mail import smtp_mailer
 from formlane.mail.mailer import DeliveryError, Email
-from tests.support.credentials import PASSWORD
+from tests.support.api.credentials import PASSWORD
 
 HOST = "127.0.0.1"
 EMAIL = Email("maya@example.com", "Passwort zurücksetzen", "Código: 12345678")

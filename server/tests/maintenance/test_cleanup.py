@@ -9,8 +9,8 @@ from formlane.attachments.models import Attachment
 from formlane.attachments.storage import ImageVariant, get_file_path, write_file
 from formlane.core.database import db
 from formlane.maintenance.tasks import delete_expired_rows, delete_unused_files
+from tests.support.api.records import apply_change, build_comment_change, submit_record
 from tests.support.clock import advance_clock
-from tests.support.records import apply_change, build_comment_change, submit_record
 
 
 def run_cleanup_after(day_count):

@@ -1,4 +1,4 @@
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
     apply_change,
     build_action_change,

@@ -4,8 +4,8 @@ from threading import Barrier
 
 import pytest
 
+from tests.support.api.responses import get_error
 from tests.support.clock import advance_clock
-from tests.support.responses import get_error
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.responses import get_error, get_snapshot, request_snapshot
+from tests.support.api.responses import get_error, get_snapshot, request_snapshot
 
 
 @pytest.fixture

@@ -5,9 +5,9 @@ import pytest
 
 from formlane.notifications.tasks import drain_outbox, notify_overdue_records
 from formlane.workflows.definitions import Action, Step, Transition
+from tests.support.api.notifications import list_inbox_texts, save_rule
+from tests.support.api.records import act_on_record, submit_record, update_record
 from tests.support.clock import advance_clock
-from tests.support.notifications import list_inbox_texts, save_rule
-from tests.support.records import act_on_record, submit_record, update_record
 
 
 def run_workers(app, task, worker_count=1):

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.notifications import get_inbox, list_inbox_texts, save_rule
-from tests.support.records import act_on_record, delete_record, submit_record
+from tests.support.api.notifications import get_inbox, list_inbox_texts, save_rule
+from tests.support.api.records import act_on_record, delete_record, submit_record
 
 
 @pytest.fixture

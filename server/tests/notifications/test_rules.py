@@ -2,8 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.notifications import list_inbox_texts, list_rules, put_rule, save_rule
-from tests.support.records import submit_record
+from tests.support.api.notifications import list_inbox_texts, list_rules, put_rule, save_rule
+from tests.support.api.records import submit_record
 
 
 def create_process(owner):

@@ -2,7 +2,7 @@ import pytest
 
 from formlane.core.database import db
 from formlane.outbox.service import claim_events
-from tests.support.records import act_on_record, build_create_change, send_change, submit_record, update_record
+from tests.support.api.records import act_on_record, build_create_change, send_change, submit_record, update_record
 
 pytestmark = pytest.mark.usefixtures("deferred_tasks")
 

@@ -9,7 +9,7 @@ from formlane.core.database import db
 from formlane.core.rate_limits import limiter
 from formlane.core.settings import SettingsError
 from formlane.production.app import create_production_app
-from tests.support.credentials import sign_in
+from tests.support.api.credentials import sign_in
 
 PUBLIC_URL = "https://formlane.example.com"
 

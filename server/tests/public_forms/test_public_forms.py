@@ -7,11 +7,11 @@ import pytest
 from formlane.access.visitors import VISITOR_USER_ID
 from formlane.forms.definitions import Calculation, CalculationOperator, FieldDef, FieldType
 from formlane.workflows.definitions import Action, Transition
-from tests.support.images import build_photo, get_attachment, upload_attachment
-from tests.support.lookup_tables import create_lookup_table
-from tests.support.public_forms import create_link, get_token, put_link
-from tests.support.records import query_records, submit_record, update_record
-from tests.support.spreadsheets import build_csv, export_csv_rows, import_file
+from tests.support.api.images import build_photo, get_attachment, upload_attachment
+from tests.support.api.lookup_tables import create_lookup_table
+from tests.support.api.public_forms import create_link, get_token, put_link
+from tests.support.api.records import query_records, submit_record, update_record
+from tests.support.api.spreadsheets import build_csv, export_csv_rows, import_file
 
 FIELDS = [
     FieldDef("fault", "Fault", FieldType.TEXT, required=True),

@@ -5,9 +5,9 @@ import pytest
 from formlane.access.rules import Scope
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.members.models import MembershipStatus
+from tests.support.api.records import act_on_record, query_records, submit_record
 from tests.support.clock import advance_clock
 from tests.support.factory import EXPENSE_FIELDS, build_expense_steps
-from tests.support.records import act_on_record, query_records, submit_record
 
 
 @pytest.fixture

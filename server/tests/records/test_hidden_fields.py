@@ -4,7 +4,7 @@ from sqlalchemy import update
 from formlane.access.rules import Scope
 from formlane.core.database import db
 from formlane.security.models import Permission
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
     build_action_change,
     build_change,

@@ -16,8 +16,7 @@ from formlane.access.rules import (
 )
 from formlane.core.database import db
 from formlane.records.models import Record
-from tests.support.expense_team import create_expense_team
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
     apply_change,
     build_comment_change,
@@ -27,6 +26,7 @@ from tests.support.records import (
     send_change,
     submit_record,
 )
+from tests.support.scenarios.expense_team import create_expense_team
 
 ACCESSES = [
     ProcessAccess(create=True),

@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.support.records import (
+from tests.support.api.records import (
     build_action_change,
     build_create_change,
     build_update_change,
@@ -12,8 +12,8 @@ from tests.support.records import (
     search_workspace,
     send_changes,
 )
+from tests.support.api.widgets import get_dashboard, save_widget
 from tests.support.statements import capture_statements
-from tests.support.widgets import get_dashboard, save_widget
 
 pytestmark = pytest.mark.usefixtures("deferred_tasks")
 

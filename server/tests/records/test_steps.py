@@ -8,7 +8,7 @@ from formlane.records.writes.actions import move_records
 from formlane.records.writes.steps import restarts_approvals
 from formlane.workflows.definitions import Action, Step, Transition, WorkflowDefinition
 from formlane.workflows.models import WorkflowVersion
-from tests.support.records import act_on_record, get_record, submit_record
+from tests.support.api.records import act_on_record, get_record, submit_record
 
 
 def publish_version_without_manager(team):

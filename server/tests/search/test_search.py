@@ -6,7 +6,7 @@ from dev.server.settings import ROOT_DIRECTORY
 from formlane.access.rules import Scope
 from formlane.members.models import MembershipStatus
 from formlane.search.normalization import normalize_text
-from tests.support.records import (
+from tests.support.api.records import (
     apply_change,
     build_create_change,
     delete_record,

@@ -5,8 +5,8 @@ import pytest
 from formlane.access.rules import Scope
 from formlane.processes.models import Process
 from formlane.security.models import Role
-from tests.support.records import act_on_record, submit_record
-from tests.support.workflow_requests import build_workflow_body, publish_workflow, save_workflow
+from tests.support.api.records import act_on_record, submit_record
+from tests.support.api.workflows import build_workflow_body, publish_workflow, save_workflow
 
 
 @pytest.fixture

@@ -1,5 +1,5 @@
 from formlane.access.rules import Scope
-from tests.support.records import get_record, submit_record
+from tests.support.api.records import get_record, submit_record
 
 
 def get_preview(actor, process, role):

@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.records import act_on_record, get_feed, get_ids, query_records, submit_record
-from tests.support.responses import get_snapshot
-from tests.support.workflow_requests import build_workflow_body, get_workflow, save_workflow
+from tests.support.api.records import act_on_record, get_feed, get_ids, query_records, submit_record
+from tests.support.api.responses import get_snapshot
+from tests.support.api.workflows import build_workflow_body, get_workflow, save_workflow
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from formlane.access import guards
 from formlane.access.guards import require_locked_counter
-from tests.support.responses import get_error
+from tests.support.api.responses import get_error
 
 
 def save_role(actor, role_id, **body):

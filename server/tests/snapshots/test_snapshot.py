@@ -1,5 +1,5 @@
 from formlane.access.rules import Scope
-from tests.support.responses import get_snapshot
+from tests.support.api.responses import get_snapshot
 
 
 def test_snapshot_omits_a_process_that_is_not_granted(factory, workspace):

@@ -2,9 +2,7 @@ import pytest
 
 from formlane.access.rules import Scope
 from formlane.workflows.definitions import Action, Transition
-from tests.support.expense_team import create_expense_team
-from tests.support.factory import EXPENSE_TRANSITIONS
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
     apply_change,
     build_action_change,
@@ -15,6 +13,8 @@ from tests.support.records import (
     submit_record,
     update_record,
 )
+from tests.support.factory import EXPENSE_TRANSITIONS
+from tests.support.scenarios.expense_team import create_expense_team
 
 
 @pytest.fixture

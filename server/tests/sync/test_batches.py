@@ -5,7 +5,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
     build_action_change,
     build_change,

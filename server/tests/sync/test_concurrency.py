@@ -7,7 +7,7 @@ from sqlalchemy import text, update
 from formlane.core.database import db
 from formlane.security.models import Permission
 from formlane.workspaces.change_counter import lock_change_counter
-from tests.support.records import (
+from tests.support.api.records import (
     build_action_change,
     build_create_change,
     get_feed,

@@ -10,8 +10,8 @@ from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.models import FormVersion
 from formlane.processes.models import ProcessStatus
 from formlane.workflows.definitions import StepField
+from tests.support.api.records import build_create_change, get_record, send_change, send_changes, submit_record
 from tests.support.factory import EXPENSE_FIELDS, build_expense_steps
-from tests.support.records import build_create_change, get_record, send_change, send_changes, submit_record
 
 
 def replace_form_version(factory, process, day_count):

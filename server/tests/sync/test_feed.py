@@ -8,8 +8,8 @@ from formlane.access.rules import Scope
 from formlane.core.cursors import encode_cursor
 from formlane.core.database import db
 from formlane.workspaces.models import ChangeCounter
+from tests.support.api.records import act_on_record, delete_record, get_feed, get_ids, submit_record, update_record
 from tests.support.clock import advance_clock
-from tests.support.records import act_on_record, delete_record, get_feed, get_ids, submit_record, update_record
 
 
 def test_feed_carries_a_submitted_record_with_its_history(team):

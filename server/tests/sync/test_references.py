@@ -8,8 +8,7 @@ from formlane.attachments.models import Attachment
 from formlane.core.database import db
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.members.models import MembershipStatus
-from tests.support.factory import EXPENSE_FIELDS
-from tests.support.records import (
+from tests.support.api.records import (
     build_create_change,
     build_update_change,
     query_records,
@@ -18,6 +17,7 @@ from tests.support.records import (
     submit_record,
     update_record,
 )
+from tests.support.factory import EXPENSE_FIELDS
 from tests.support.statements import capture_statements
 
 

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
     build_update_change,
     get_record,

@@ -6,9 +6,9 @@ import pytest
 from formlane.core.languages import Language
 from formlane.processes.schemas import PROCESS_ICONS
 from formlane.templates.catalog import TEMPLATE_PATHS_BY_ID, load_template
-from tests.support.images import upload_attachment
-from tests.support.records import act_on_record, submit_record
-from tests.support.responses import get_snapshot
+from tests.support.api.images import upload_attachment
+from tests.support.api.records import act_on_record, submit_record
+from tests.support.api.responses import get_snapshot
 
 # The steps that a record with the largest numbers and the last option of every choice passes.
 EXPECTED_STEP_IDS = {

@@ -1,8 +1,8 @@
 import pytest
 
 from formlane.access.rules import Scope
-from tests.support.responses import get_error
-from tests.support.workflow_requests import build_workflow_body, get_workflow, save_condition, save_workflow
+from tests.support.api.responses import get_error
+from tests.support.api.workflows import build_workflow_body, get_workflow, save_condition, save_workflow
 
 
 def test_save_stores_the_draft_at_the_next_revision(owner, process):

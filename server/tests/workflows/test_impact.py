@@ -1,7 +1,7 @@
 import pytest
 
 from formlane.workflows.impact import service
-from tests.support.records import (
+from tests.support.api.records import (
     act_on_record,
     build_action_change,
     get_record,
@@ -9,7 +9,7 @@ from tests.support.records import (
     send_changes,
     submit_record,
 )
-from tests.support.workflow_requests import publish_workflow, remove_step, save_condition
+from tests.support.api.workflows import publish_workflow, remove_step, save_condition
 
 
 def simulate_workflow(actor, process, actions, **values):

@@ -3,8 +3,8 @@ from uuid import uuid4
 
 from formlane.access.rules import Scope
 from formlane.processes.models import ProcessStatus
-from tests.support.responses import get_error, get_snapshot
-from tests.support.workflow_requests import build_workflow_body, publish_workflow, save_condition, save_workflow
+from tests.support.api.responses import get_error, get_snapshot
+from tests.support.api.workflows import build_workflow_body, publish_workflow, save_condition, save_workflow
 
 
 def list_published_conditions(actor):

@@ -6,7 +6,7 @@ import pytest
 
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.workflows.definitions import Action, Step, Transition, WorkflowDefinition
-from formlane.workflows.validation import validate_workflow
+from formlane.workflows.validation.graph import validate_workflow
 
 ROLE_ID = UUID(int=1)
 EMPTY_ROLE_ID = UUID(int=2)

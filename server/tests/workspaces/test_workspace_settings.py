@@ -3,9 +3,9 @@ from sqlalchemy import select
 
 from formlane.core.database import db
 from formlane.core.models import Base
-from tests.support.images import upload_attachment
-from tests.support.records import submit_record
-from tests.support.responses import get_error
+from tests.support.api.images import upload_attachment
+from tests.support.api.records import submit_record
+from tests.support.api.responses import get_error
 
 ACCOUNT_TABLE_NAMES = {"users", "auth_sessions", "avatars", "password_reset_codes", "pending_emails"}
 

@@ -9,10 +9,10 @@ from formlane.core.errors import ErrorCode, ValidationError
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process, ProcessStatus
-from formlane.workflows.condition_validation import validate_conditions
 from formlane.workflows.definitions import get_step
 from formlane.workflows.models import WorkflowVersion
-from formlane.workflows.step_validation import validate_field_references
+from formlane.workflows.validation.conditions import validate_conditions
+from formlane.workflows.validation.steps import validate_field_references
 
 
 def build_published_predicate(process: Process) -> ColumnElement[bool]:

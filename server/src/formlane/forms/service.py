@@ -14,9 +14,9 @@ from formlane.forms.validation import validate_definitions
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.lookup_tables.references import check_lookup_table_ids
 from formlane.processes.models import Process
-from formlane.security.derived_fields import update_derived_hidden_keys
-from formlane.security.grants import get_hidden_role_ids, set_hidden_fields
-from formlane.security.permissions import list_process_permissions
+from formlane.security.permissions.derived_fields import update_derived_hidden_keys
+from formlane.security.permissions.grants import get_hidden_role_ids, set_hidden_fields
+from formlane.security.permissions.service import list_process_permissions
 
 
 @dataclass(frozen=True)

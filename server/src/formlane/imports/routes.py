@@ -15,7 +15,8 @@ from formlane.exports.writers import FileFormat
 from formlane.imports import schemas, service
 from formlane.imports.definitions import ImportOptions
 from formlane.imports.models import ImportJob, ImportRow
-from formlane.imports.preview import ImportPreview, build_plan, build_preview
+from formlane.imports.planning.plan import build_plan
+from formlane.imports.planning.preview import ImportPreview, build_preview
 from formlane.imports.reading.limits import MAX_FILE_BYTE_COUNT
 from formlane.imports.staging import select_rejected_rows
 

@@ -23,7 +23,7 @@ from formlane.forms.service import save_form
 from formlane.imports import staging
 from formlane.imports.definitions import ImportOptions, RowIssueCode
 from formlane.imports.models import ImportJob, ImportStatus
-from formlane.imports.preview import ImportPlan, build_plan
+from formlane.imports.planning.plan import ImportPlan, build_plan
 from formlane.imports.reading.files import read_sheets
 from formlane.imports.reading.limits import check_row_count
 from formlane.imports.reading.tables import extract_table, suggest_header

@@ -13,8 +13,8 @@ from formlane.forms.definitions import FieldDef, FieldType
 from formlane.linked_records.rules import get_link_rules
 from formlane.security.models import Permission, Role
 from formlane.workflows.definitions import FieldCopy, LinkRule
-from formlane.workflows.issues import IssueCode
 from formlane.workflows.models import WorkflowVersion
+from formlane.workflows.validation.issues import IssueCode
 
 # An attachment belongs to one record, and a table can hold attachments.
 UNCOPYABLE_FIELD_TYPES = {FieldType.PHOTO, FieldType.SIGNATURE, FieldType.TABLE}

@@ -11,8 +11,8 @@ from formlane.linked_records.field_copies import find_copy_issues
 from formlane.linked_records.rules import get_link_rules, load_published_rules
 from formlane.processes.models import Process, ProcessStatus
 from formlane.workflows.definitions import LinkRule, WorkflowGraph
-from formlane.workflows.issues import IssueCode, IssueParameters, ValidationIssue
 from formlane.workflows.reachability import find_reachable_ids
+from formlane.workflows.validation.issues import IssueCode, IssueParameters, ValidationIssue
 
 
 def check_link_targets(member: Member, saved_draft: WorkflowGraph, new_draft: WorkflowGraph) -> None:

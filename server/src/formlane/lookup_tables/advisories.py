@@ -7,7 +7,7 @@ from formlane.core.database import db
 from formlane.forms.definitions import FieldDef
 from formlane.security.models import Permission, Role
 from formlane.workflows.definitions import WorkflowGraph
-from formlane.workflows.issues import IssueCode, ValidationIssue
+from formlane.workflows.validation.issues import IssueCode, ValidationIssue
 
 
 def find_reference_advisories(workflow: WorkflowGraph, fields: Sequence[FieldDef]) -> Iterator[ValidationIssue]:

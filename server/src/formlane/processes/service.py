@@ -17,7 +17,7 @@ from formlane.processes.models import Process, ProcessColor, ProcessStatus
 from formlane.processes.prefixes import build_unique_prefix
 from formlane.records.queries.counting import build_count_source
 from formlane.records.queries.definitions import RecordFilter
-from formlane.security.grants import copy_permissions
+from formlane.security.permissions.grants import copy_permissions
 from formlane.workflows.defaults import create_default_workflow
 from formlane.workflows.definitions import RecordStatus
 from formlane.workflows.models import Workflow

@@ -17,9 +17,9 @@ from formlane.processes.models import Process
 from formlane.processes.publication import get_published_form, list_submission_fields, load_step_only_keys
 from formlane.public_forms.models import PublicLink
 from formlane.public_forms.presets import select_valid_presets
-from formlane.security.grants import get_hidden_role_ids
 from formlane.security.log import log_security_event
 from formlane.security.models import SecurityEventType
+from formlane.security.permissions.grants import get_hidden_role_ids
 from formlane.workflows.service import get_current_fields
 
 

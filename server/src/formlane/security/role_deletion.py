@@ -18,10 +18,15 @@ from formlane.outbox.models import OutboxEvent
 from formlane.processes.models import Process
 from formlane.records.models import Record
 from formlane.security.definitions import add_assignee_access
-from formlane.security.grants import get_assignee_role_ids
 from formlane.security.log import log_security_event
 from formlane.security.models import Permission, Role, SecurityEventType
-from formlane.security.permissions import build_base_grant, find_permission, list_process_permissions, save_permission
+from formlane.security.permissions.grants import get_assignee_role_ids
+from formlane.security.permissions.service import (
+    build_base_grant,
+    find_permission,
+    list_process_permissions,
+    save_permission,
+)
 from formlane.security.roles import get_role
 from formlane.workflows.definitions import Step
 from formlane.workflows.models import Workflow, WorkflowVersion

@@ -13,10 +13,13 @@ from formlane.access.guards import (
 from formlane.access.reader import set_reader
 from formlane.core.api import Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
-from formlane.security import grants, log, permissions, preview, role_deletion, roles, schemas
+from formlane.security import log, role_deletion, roles, schemas
 from formlane.security.definitions import PermissionGrant
 from formlane.security.models import Permission, Role
-from formlane.security.preview_schemas import RolePreviewQuerySchema, RolePreviewSchema
+from formlane.security.permissions import grants
+from formlane.security.permissions import service as permission_service
+from formlane.security.role_preview.schemas import RolePreviewQuerySchema, RolePreviewSchema
+from formlane.security.role_preview.service import RolePreview, build_role_preview
 from formlane.workspaces.change_counter import lock_change_counter
 
 blueprint = Blueprint("security")
@@ -54,10 +57,10 @@ def delete_role(role_id: UUID, replacement_role_id: UUID) -> None:
 @blueprint.get("/processes/<uuid:process_id>/role-preview")
 @blueprint.arguments(RolePreviewQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, RolePreviewSchema)
-def get_role_preview(process_id: UUID, role_id: UUID) -> preview.RolePreview:
+def get_role_preview(process_id: UUID, role_id: UUID) -> RolePreview:
     """Get the current form and the latest record as a member with the role receives them."""
     _, process = require_process_admin(process_id)
-    role_preview = preview.build_role_preview(process, roles.get_role(process.workspace_id, role_id))
+    role_preview = build_role_preview(process, roles.get_role(process.workspace_id, role_id))
     # The response passes through the same schemas as that member's own requests.
     set_reader(role_preview.member)
     return role_preview
@@ -68,7 +71,7 @@ def get_role_preview(process_id: UUID, role_id: UUID) -> preview.RolePreview:
 @blueprint.response(200, schemas.PermissionSchema(many=True))
 def list_permissions(workspace_id: UUID) -> list[Permission]:
     """List every role's permissions on the processes that the caller administers."""
-    return permissions.list_administered_permissions(require_member(workspace_id))
+    return permission_service.list_administered_permissions(require_member(workspace_id))
 
 
 @blueprint.put("/permissions")
@@ -80,8 +83,8 @@ def save_permission(process_id: UUID, grant: PermissionGrant) -> Permission:
     lock_change_counter(process.workspace_id)
     # Otherwise a request that was waiting for the lock could undo the revocation of its own rights.
     member, _ = require_process_admin(process_id)
-    permissions.check_hidden_field_keys(process, [grant])
-    return permissions.save_permission(member, process, grant)
+    permission_service.check_hidden_field_keys(process, [grant])
+    return permission_service.save_permission(member, process, grant)
 
 
 @blueprint.get("/processes/<uuid:process_id>/access-review")

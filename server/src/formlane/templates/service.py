@@ -14,7 +14,7 @@ from formlane.processes.models import Process
 from formlane.processes.service import insert_process
 from formlane.security.definitions import PermissionGrant
 from formlane.security.models import Role
-from formlane.security.permissions import save_permission
+from formlane.security.permissions.service import save_permission
 from formlane.security.roles import create_role, list_roles
 from formlane.templates.catalog import get_role_names, load_template, load_templates
 from formlane.templates.definitions import Template, TemplatePermission, TemplateStep

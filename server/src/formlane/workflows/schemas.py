@@ -21,8 +21,8 @@ from formlane.workflows.definitions import (
     Transition,
     WorkflowOptions,
 )
-from formlane.workflows.issues import IssueCode, Severity
 from formlane.workflows.models import WorkflowVersion
+from formlane.workflows.validation.issues import IssueCode, Severity
 
 MAX_DUE_HOURS = 24 * 365
 MAX_ACTION_LABEL_LENGTH = 30

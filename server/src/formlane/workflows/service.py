@@ -21,14 +21,18 @@ from formlane.lookup_tables.advisories import find_reference_advisories
 from formlane.members.models import Membership, MembershipStatus
 from formlane.processes.models import Process, ProcessStatus
 from formlane.security.definitions import PermissionGrant
-from formlane.security.grants import apply_publish_permissions, get_hidden_role_ids, hide_copies_of_hidden_fields
 from formlane.security.models import Role
+from formlane.security.permissions.grants import (
+    apply_publish_permissions,
+    get_hidden_role_ids,
+    hide_copies_of_hidden_fields,
+)
 from formlane.workflows.definitions import WorkflowDefinition, get_definition
-from formlane.workflows.issues import IssueCode, ValidationIssue, get_blocking_issues
 from formlane.workflows.models import Workflow, WorkflowVersion
 from formlane.workflows.schemas import WorkflowIssueSchema
-from formlane.workflows.step_validation import find_hidden_field_advisories
-from formlane.workflows.validation import validate_workflow
+from formlane.workflows.validation.graph import validate_workflow
+from formlane.workflows.validation.issues import IssueCode, ValidationIssue, get_blocking_issues
+from formlane.workflows.validation.steps import find_hidden_field_advisories
 
 
 @dataclass(frozen=True)

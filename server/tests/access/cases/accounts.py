@@ -3,8 +3,8 @@ import re
 from werkzeug.security import generate_password_hash
 
 from tests.access.request_case import Level, RequestCase
-from tests.support.credentials import EMAIL, NEW_PASSWORD, PASSWORD
-from tests.support.images import build_photo
+from tests.support.api.credentials import EMAIL, NEW_PASSWORD, PASSWORD
+from tests.support.api.images import build_photo
 
 
 def create_credentials(scenario):

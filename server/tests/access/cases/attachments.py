@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from tests.access.request_case import Level, RequestCase
-from tests.support.images import build_photo
+from tests.support.api.images import build_photo
 
 
 def get_receipt_path(scenario):

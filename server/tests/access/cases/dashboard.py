@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from tests.access.request_case import Level, RequestCase, has_error_status
 from tests.access.scenario import HIDDEN_KEY, SENTINEL
-from tests.support.widgets import build_widget_body, save_widget
+from tests.support.api.widgets import build_widget_body, save_widget
 
 
 def build_dashboard_query(scenario):

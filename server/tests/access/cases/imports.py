@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from tests.access.request_case import Level, RequestCase
 from tests.access.scenario import HIDDEN_KEY, SENTINEL
-from tests.support.spreadsheets import build_csv, import_file, upload_file
+from tests.support.api.spreadsheets import build_csv, import_file, upload_file
 
 CONTENT = build_csv(f"{HIDDEN_KEY},amount", f"{SENTINEL} 1,12", f"{SENTINEL} 2,{SENTINEL}")
 

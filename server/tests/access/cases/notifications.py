@@ -2,8 +2,8 @@ from uuid import uuid4
 
 from tests.access.request_case import Level, RequestCase, has_error_status
 from tests.access.scenario import HIDDEN_KEY, SENTINEL
-from tests.support.notifications import build_rule_body, get_inbox, save_rule
-from tests.support.records import submit_record
+from tests.support.api.notifications import build_rule_body, get_inbox, save_rule
+from tests.support.api.records import submit_record
 
 
 def notify_participant(scenario):

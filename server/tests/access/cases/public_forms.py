@@ -2,8 +2,8 @@ from uuid import uuid4
 
 from tests.access.request_case import Level, RequestCase
 from tests.access.scenario import HIDDEN_KEY, SENTINEL
-from tests.support.images import build_photo
-from tests.support.public_forms import create_link, get_token
+from tests.support.api.images import build_photo
+from tests.support.api.public_forms import create_link, get_token
 
 
 def create_token(scenario):

@@ -1,5 +1,5 @@
 from tests.access.request_case import Level, RequestCase
-from tests.support.records import delete_record, submit_record
+from tests.support.api.records import delete_record, submit_record
 
 
 def create_deleted_record(scenario):

@@ -1,5 +1,10 @@
 from tests.access.request_case import Level, RequestCase
-from tests.support.records import build_action_change, build_comment_change, build_create_change, build_update_change
+from tests.support.api.records import (
+    build_action_change,
+    build_comment_change,
+    build_create_change,
+    build_update_change,
+)
 
 
 def build_sync_case(build_change, reference=None):

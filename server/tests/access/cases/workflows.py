@@ -1,5 +1,5 @@
 from tests.access.request_case import Level, RequestCase
-from tests.support.workflow_requests import build_workflow_body
+from tests.support.api.workflows import build_workflow_body
 
 
 def build_draft_body(scenario):

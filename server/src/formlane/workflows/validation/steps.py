@@ -5,7 +5,7 @@ from uuid import UUID
 
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.workflows.definitions import Action, AssigneeType, Step
-from formlane.workflows.issues import IssueCode, ValidationIssue
+from formlane.workflows.validation.issues import IssueCode, ValidationIssue
 
 
 def validate_field_references(step: Step, fields: Sequence[FieldDef]) -> Iterator[ValidationIssue]:

@@ -3,7 +3,7 @@
 from uuid import uuid4
 
 from formlane.forms.schemas import FieldDefSchema
-from tests.support.expense_team import create_expense_team
+from tests.support.scenarios.expense_team import create_expense_team
 
 
 def build_field(key, field_type="number", **attributes):

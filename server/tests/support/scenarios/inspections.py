@@ -6,9 +6,9 @@ from formlane.access.rules import Scope
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.processes.models import Process
 from formlane.workflows.definitions import Action, FieldCopy, LinkRule, Step, Transition
+from tests.support.api.lookup_tables import create_lookup_table
+from tests.support.api.records import query_records, submit_record
 from tests.support.factory import Actor
-from tests.support.lookup_tables import create_lookup_table
-from tests.support.records import query_records, submit_record
 
 
 @dataclass

@@ -3,11 +3,11 @@ from collections.abc import Iterator, Mapping, Sequence
 from uuid import UUID
 
 from formlane.forms.definitions import FieldDef
-from formlane.workflows.condition_validation import find_condition_advisories, validate_conditions
 from formlane.workflows.definitions import Step, WorkflowGraph
-from formlane.workflows.issues import IssueCode, ValidationIssue
 from formlane.workflows.reachability import find_reachable_ids
-from formlane.workflows.step_validation import validate_field_references, validate_step_options
+from formlane.workflows.validation.conditions import find_condition_advisories, validate_conditions
+from formlane.workflows.validation.issues import IssueCode, ValidationIssue
+from formlane.workflows.validation.steps import validate_field_references, validate_step_options
 
 MAX_STEP_COUNT = 50
 

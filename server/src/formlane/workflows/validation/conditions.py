@@ -8,7 +8,7 @@ from formlane.expressions.type_checking import validate_expression
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.rules.dependencies import add_calculated_keys
 from formlane.workflows.definitions import Action, WorkflowGraph
-from formlane.workflows.issues import IssueCode, ValidationIssue
+from formlane.workflows.validation.issues import IssueCode, ValidationIssue
 
 # The conditions of one step and action by transition index, in listed order. A default transition has None.
 ConditionGroup = dict[int, Expression | None]

@@ -15,7 +15,7 @@ from formlane.records.definitions import RecordData
 from formlane.records.models import Record
 from formlane.records.queries.loading import load_records_by_id
 from formlane.security.models import Role
-from formlane.security.permissions import find_permission, list_process_permissions
+from formlane.security.permissions.service import find_permission, list_process_permissions
 
 
 @dataclass(frozen=True)

@@ -7,8 +7,8 @@ from formlane.access.rules import Scope
 from formlane.core.clock import get_current_time
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.workflows.definitions import WorkflowOptions
+from tests.support.api.records import build_action_change, get_ids, query_records, send_change, submit_record
 from tests.support.factory import EXPENSE_FIELDS, EXPENSE_TRANSITIONS, build_expense_steps
-from tests.support.records import build_action_change, get_ids, query_records, send_change, submit_record
 
 FIELDS = [
     *EXPENSE_FIELDS,

@@ -14,9 +14,9 @@ from formlane.forms.models import FormVersion
 from formlane.linked_records.field_copies import load_target_keys
 from formlane.processes.models import Process
 from formlane.security.definitions import PermissionGrant
-from formlane.security.derived_fields import update_derived_hidden_keys
 from formlane.security.log import log_security_event
 from formlane.security.models import Permission, Role, SecurityEventType
+from formlane.security.permissions.derived_fields import update_derived_hidden_keys
 from formlane.security.roles import get_role
 
 

@@ -12,7 +12,7 @@ from formlane.access.rules import Member, Scope
 from formlane.core.database import db
 from formlane.processes.models import Process
 from formlane.security.definitions import PermissionGrant, add_assignee_access, add_submitter_access
-from formlane.security.permissions import (
+from formlane.security.permissions.service import (
     build_base_grant,
     check_hidden_field_keys,
     convert_to_grant,

@@ -1,0 +1,1 @@
+"""Shows an admin a process as a member of another role receives it."""

@@ -1,0 +1,1 @@
+"""Finds the issues of a workflow draft: those that block Publish, and advisories."""
