@@ -22,7 +22,7 @@ import { useCanvasViewport } from '@/hooks/designer/use-canvas-viewport';
 import { useFormEditor } from '@/hooks/designer/use-form-editor';
 import { useFormSave } from '@/hooks/designer/use-form-save';
 import { usePaletteDrag } from '@/hooks/designer/use-palette-drag';
-import { useFormDraftStorage } from '@/hooks/designer/use-stored-form-draft';
+import type { StoredDraft } from '@/hooks/designer/use-stored-draft';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import type { FormDesign, Process } from '@/lib/api/generated';
@@ -34,8 +34,7 @@ export type FormDesignerProps = {
   ref: Ref<FormDesignerHandle>;
   process: Process;
   design: FormDesign;
-  /** Read on the first render only. */
-  storedDraft: FormDraft | null;
+  storedDraft: StoredDraft<FormDraft>;
   onUnsavedChange: (hasUnsavedChanges: boolean) => void;
 };
 
@@ -45,7 +44,6 @@ export function FormDesigner({ ref, process, design, storedDraft, onUnsavedChang
   const isOnline = useIsOnline();
   const isWideLayout = useIsWideLayout();
   const editor = useFormEditor(design, storedDraft);
-  const deleteStoredDraft = useFormDraftStorage(process.id, editor);
   const { checkDraft, saveDraft, isSaving, saveError, clearSaveError } = useFormSave(process, editor);
   const viewport = useCanvasViewport(editor.draft.fields);
   const drag = usePaletteDrag(viewport, editor.addField);
@@ -79,7 +77,7 @@ export function FormDesigner({ ref, process, design, storedDraft, onUnsavedChang
       <DesignerScreen
         process={process}
         hasUnsavedChanges={editor.hasChanges}
-        onDiscard={deleteStoredDraft}
+        onDiscard={() => storedDraft.storeDraft(null)}
         isScrollable={false}
         maxWidth="wide"
         actions={

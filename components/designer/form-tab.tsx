@@ -5,16 +5,17 @@ import { DesignerScreen } from '@/components/designer/designer-screen';
 import { FormDesigner, type FormDesignerProps } from '@/components/designer/form-designer';
 import { QueryContent } from '@/components/ui/feedback/query-content';
 import { createFormDesignQuery } from '@/hooks/designer/form-design-query';
-import { useStoredFormDraft } from '@/hooks/designer/use-stored-form-draft';
+import { useStoredDraft } from '@/hooks/designer/use-stored-draft';
+import { formDraftStorage } from '@/lib/designer/draft-storage';
 
 export function FormTab(props: Omit<FormDesignerProps, 'design' | 'storedDraft'>) {
   const designQuery = useQuery(createFormDesignQuery(props.process));
-  const storedDraft = useStoredFormDraft(props.process.id);
+  const storedDraft = useStoredDraft(formDraftStorage, props.process.id);
   // The designer holds the draft, so neither a failed refetch nor a reset of the query cache may unmount it.
   const [design, setDesign] = useState(designQuery.data);
   if (designQuery.data && designQuery.data !== design) setDesign(designQuery.data);
 
-  if (design && storedDraft !== undefined) return <FormDesigner design={design} storedDraft={storedDraft} {...props} />;
+  if (design && storedDraft) return <FormDesigner design={design} storedDraft={storedDraft} {...props} />;
 
   return (
     <DesignerScreen process={props.process} maxWidth="wide">

@@ -67,6 +67,7 @@ export function WorkflowEditor() {
       process={process}
       isScrollable={false}
       hasUnsavedChanges={workflow.hasUnsavedChanges}
+      onDiscard={workflow.discardChanges}
       floatingButton={<FloatingButton label={t('steps.add')} onPress={openNewStepSheet} />}
       actions={
         <>

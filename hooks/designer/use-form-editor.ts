@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { reportDependents } from '@/hooks/designer/report-dependents';
@@ -28,18 +28,22 @@ import type { FieldType } from '@/lib/fields/field-handler';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { showToast } from '@/stores/toast-store';
 
+import type { StoredDraft } from './use-stored-draft';
+
 export type FormEditor = ReturnType<typeof useFormEditor>;
 
 /** The draft of a form, its selected field and the edits that the designer offers. */
-export function useFormEditor(design: FormDesign, storedDraft: FormDraft | null) {
+export function useFormEditor(design: FormDesign, { initialDraft, storeDraft }: StoredDraft<FormDraft>) {
   const { t } = useTranslation('designer');
-  const [draft, setDraft] = useState(() => storedDraft ?? createFormDraft(design.formVersion));
+  const [draft, setDraft] = useState(() => initialDraft ?? createFormDraft(design.formVersion));
   const [selectedFieldId, selectField] = useState<string | null>(null);
   const hasChanges = useMemo(() => hasDraftChanges(draft, design), [draft, design]);
   const errorsByFieldId = useMemo(() => validateDraft(draft, design), [draft, design]);
 
   const isOutdated = (design.formVersion?.version ?? 0) > (draft.baseVersion?.version ?? 0);
   if (isOutdated && !hasChanges) setDraft(createFormDraft(design.formVersion));
+
+  useEffect(() => storeDraft(hasChanges ? draft : null), [draft, hasChanges, storeDraft]);
 
   /** Returns false if the form is full. */
   function insertAndSelectField(field: DraftField, index: number): boolean {

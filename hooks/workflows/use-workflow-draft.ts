@@ -2,10 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import type { StoredDraft } from '@/hooks/designer/use-stored-draft';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
 import { useDebouncedValue } from '@/hooks/ui/time/use-debounced-value';
 import { getWorkflow, saveWorkflow, type Process, type WorkflowDraft } from '@/lib/api/generated';
-import { getDefinition, type WorkflowDefinition } from '@/lib/workflows/definition';
+import { getDefinition, type UnsavedWorkflow, type WorkflowDefinition } from '@/lib/workflows/definition';
 import { dismissToast, showToast } from '@/stores/toast-store';
 import { createWorkflowDraftStore } from '@/stores/workflow-draft-store';
 
@@ -18,11 +19,13 @@ export type WorkflowDraftController = ReturnType<typeof useWorkflowDraft>;
  * Loads a workflow draft, saves its edits and follows other Builders' saves. While `isFrozen`, their saves are not
  * adopted, so that an edit or a Publish which started on the older revision is a conflict.
  */
-export function useWorkflowDraft(process: Process, isFrozen: boolean) {
+export function useWorkflowDraft(process: Process, storedDraft: StoredDraft<UnsavedWorkflow>, isFrozen: boolean) {
   const path = { processId: process.id };
   const isOnline = useIsOnline();
-  const [store] = useState(() => createWorkflowDraftStore(async (body) => (await saveWorkflow({ path, body })).data));
-  const { draft, unsavedDefinition, saveError, receiveDraft, saveChanges } = useStore(store);
+  const [store] = useState(() =>
+    createWorkflowDraftStore({ ...storedDraft, sendDraft: async (body) => (await saveWorkflow({ path, body })).data }),
+  );
+  const { draft, unsavedDefinition, saveError, receiveDraft, saveChanges, discardChanges } = useStore(store);
   const definition = useMemo(() => unsavedDefinition ?? (draft && getDefinition(draft)), [draft, unsavedDefinition]);
 
   const isSaveSlow = useDebouncedValue(unsavedDefinition !== null, SLOW_SAVE_THRESHOLD_MS);
@@ -73,6 +76,7 @@ export function useWorkflowDraft(process: Process, isFrozen: boolean) {
     saveError,
     editDefinition,
     saveChanges,
+    discardChanges,
     revalidateDraft,
     resolveConflict,
   };

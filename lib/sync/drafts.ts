@@ -6,7 +6,12 @@ import type { WorkspaceSnapshot } from '@/lib/api/generated';
 import type { KeyValueStorage, StorageEntry } from '@/lib/platform/storage/key-value-storage';
 import { defineStorageFormat } from '@/lib/platform/storage/storage-format';
 import { getFormFields } from '@/lib/snapshots/lookups';
-import { getDraftPrefix, getFormDraftPrefix, type WorkspaceOwner } from '@/lib/sync/storage-keys';
+import {
+  getDraftPrefix,
+  getFormDraftPrefix,
+  getWorkflowDraftPrefix,
+  type WorkspaceOwner,
+} from '@/lib/sync/storage-keys';
 
 const valuesSchema = z.record(z.string(), z.unknown());
 
@@ -22,17 +27,18 @@ export type Draft = z.infer<typeof draftSchema>;
 
 export const draftFormat = defineStorageFormat(1, draftSchema);
 
-/** A designer's draft holds the whole form, which only an admin of the process may see. */
-async function deleteForbiddenFormDrafts(
+/** A designer's draft holds the whole form or workflow, which only an admin of the process may see. */
+async function deleteForbiddenDesignerDrafts(
   storage: KeyValueStorage,
   owner: WorkspaceOwner,
   snapshot: WorkspaceSnapshot | null,
 ): Promise<void> {
-  const prefix = getFormDraftPrefix(owner);
-  const keys = await storage.listKeys(prefix);
-  await storage.removeKeys(
-    keys.filter((key) => !snapshot || !getProcessAccess(snapshot, key.slice(prefix.length)).admin),
-  );
+  for (const prefix of [getFormDraftPrefix(owner), getWorkflowDraftPrefix(owner)]) {
+    const keys = await storage.listKeys(prefix);
+    await storage.removeKeys(
+      keys.filter((key) => !snapshot || !getProcessAccess(snapshot, key.slice(prefix.length)).admin),
+    );
+  }
 }
 
 /** Removes the base values of fields that `snapshot` does not have. Null means that no field is visible. */
@@ -50,5 +56,5 @@ export async function redactDrafts(
     redactedEntries.push([key, draftFormat.serialize({ ...draft, baseValues: pick(draft.baseValues, visibleKeys) })]);
   }
   await storage.writeEntries(redactedEntries);
-  await deleteForbiddenFormDrafts(storage, owner, snapshot);
+  await deleteForbiddenDesignerDrafts(storage, owner, snapshot);
 }

@@ -24,3 +24,4 @@ export const getAccountDraftPrefix = (userId: string) => `${DRAFT_PREFIX}${userI
 export const getDraftPrefix = ({ userId, workspaceId }: WorkspaceOwner) =>
   `${getAccountDraftPrefix(userId)}${workspaceId}/`;
 export const getFormDraftPrefix = (owner: WorkspaceOwner) => `${getDraftPrefix(owner)}forms/`;
+export const getWorkflowDraftPrefix = (owner: WorkspaceOwner) => `${getDraftPrefix(owner)}workflows/`;

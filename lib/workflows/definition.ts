@@ -16,6 +16,14 @@ export type WorkflowDefinition = {
   options?: WorkflowOptions;
 };
 
+export type UnsavedWorkflow = {
+  /** The server's draft, on which `unsavedDefinition` is based. */
+  draft: WorkflowDraft;
+  unsavedDefinition: WorkflowDefinition;
+  /** The server may have stored this. It is sent again before a later edit, which would otherwise conflict with it. */
+  unacknowledgedDefinition: WorkflowDefinition | null;
+};
+
 export function attachExpression(draft: WorkflowDraft, transition: Transition): EditableTransition {
   const { condition } = transition;
   const isParsed = condition && Object.hasOwn(draft.expressionsByCondition, condition);

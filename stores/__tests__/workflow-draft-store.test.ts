@@ -1,6 +1,7 @@
 import { AxiosError, type AxiosResponse } from 'axios';
 
 import type { SaveWorkflow } from '@/lib/api/generated';
+import type { UnsavedWorkflow } from '@/lib/workflows/definition';
 import { createWorkflowDraftStore } from '@/stores/workflow-draft-store';
 import { buildWorkflowDraft } from '@/tests/factories';
 
@@ -8,11 +9,12 @@ const CONFLICT_ERROR = new AxiosError('Conflict', undefined, undefined, undefine
 
 const buildDefinition = (startStepId: string) => ({ startStepId, steps: [], transitions: [] });
 
-function createStore() {
+function createStore(initialDraft: UnsavedWorkflow | null = null) {
+  const storeDraft = jest.fn();
   const sendDraft = jest.fn(async ({ baseRevision, ...definition }: SaveWorkflow) =>
     buildWorkflowDraft({ ...definition, revision: baseRevision + 1 }),
   );
-  const { getState } = createWorkflowDraftStore(sendDraft);
+  const { getState } = createWorkflowDraftStore({ sendDraft, initialDraft, storeDraft });
   getState().receiveDraft(buildWorkflowDraft({ revision: 1 }));
   const listRequests = () => sendDraft.mock.calls.map(([body]) => [body.startStepId, body.baseRevision]);
 
@@ -21,7 +23,7 @@ function createStore() {
     return getState().saveChanges();
   }
 
-  return { getState, sendDraft, listRequests, saveEdit };
+  return { getState, sendDraft, storeDraft, listRequests, saveEdit };
 }
 
 async function createConflictedStore() {
@@ -87,4 +89,27 @@ it('discards the changes with the resolution remote', async () => {
   getState().resolveConflict('remote', buildWorkflowDraft({ revision: 5 }));
 
   expect(getState()).toMatchObject({ draft: { revision: 5 }, unsavedDefinition: null, saveError: null });
+});
+
+it('repeats a request that a kill interrupted before it sends a later edit', async () => {
+  const killedStore = createStore();
+  killedStore.sendDraft.mockReturnValueOnce(new Promise(() => {}));
+  void killedStore.saveEdit('a');
+  void killedStore.saveEdit('b');
+
+  const { getState, listRequests } = createStore(killedStore.storeDraft.mock.lastCall[0]);
+  await getState().saveChanges();
+
+  expect(listRequests()).toEqual([
+    ['a', 1],
+    ['b', 2],
+  ]);
+});
+
+it('deletes the stored changes once they are saved', async () => {
+  const { saveEdit, storeDraft } = createStore();
+
+  await saveEdit('a');
+
+  expect(storeDraft).toHaveBeenLastCalledWith(null);
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { startTransition, Suspense, use, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
@@ -211,5 +212,28 @@ describe('VirtualList', () => {
     renderWithProviders(<VirtualList data={['Amount', 'Type']} renderItem={({ item }) => <Text>{item}</Text>} />);
 
     expect(await screen.findByText('Type')).toBeOnTheScreen();
+  });
+
+  it('gives FlashList no data from a render that React does not commit', async () => {
+    const getKey = jest.fn((item: string) => item);
+    const rows = ['Amount', 'Type'];
+    const pendingPromise = new Promise<null>(() => {});
+    const SuspendedSibling = () => use(pendingPromise);
+
+    function GrowingList() {
+      const [data, setData] = useState(rows);
+      return (
+        <Suspense>
+          <Button label="Grow" onPress={() => startTransition(() => setData([...rows, 'Date']))} />
+          <VirtualList data={data} keyExtractor={getKey} renderItem={({ item }) => <Text>{item}</Text>} />
+          {data !== rows && <SuspendedSibling />}
+        </Suspense>
+      );
+    }
+    renderWithProviders(<GrowingList />);
+
+    await act(async () => fireEvent.press(screen.getByText('Grow')));
+
+    expect(new Set(getKey.mock.calls.map(([item]) => item))).toEqual(new Set(rows));
   });
 });

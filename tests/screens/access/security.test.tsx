@@ -1,12 +1,15 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import SecurityRoute from '@/app/(workspace)/security/index';
 import RoleRoute from '@/app/(workspace)/security/roles/[roleId]/index';
 import RolePreviewRoute from '@/app/(workspace)/security/roles/[roleId]/preview';
 import { AcceptInviteSheet } from '@/components/members/accept-invite-sheet';
 import { AccessReviewSheet } from '@/components/security/access-review-sheet';
+import { Button } from '@/components/ui/button';
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { FakeApiError } from '@/dev/fake-api/fake-http-server';
+import { refreshSecurityData } from '@/hooks/security/use-security-mutation';
 import { NO_ACCESS } from '@/lib/access/process-access';
 import type { SavePermission } from '@/lib/api/generated';
 import { pressButton, pressControl } from '@/tests/controls';
@@ -117,22 +120,57 @@ describe('permissions', () => {
     expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Amount')).toBeNull();
   });
+});
 
-  it('confirms the access review with an edit to the proposal', async () => {
-    const server = createServer();
-    const onConfirm = jest.fn();
-    const entry = { permission: VIEWER_PERMISSION, isProposed: true, isAssignee: false };
-    server.addRoute('GET', '/api/processes/{processId}/access-review', () => [entry]);
-    await renderInWorkspace(
-      <AccessReviewSheet
-        processId={PROCESS_ID}
-        isOpen
-        isPublishing={false}
-        onClose={jest.fn()}
-        onConfirm={onConfirm}
-      />,
-      { server },
+describe('access review', () => {
+  const REVIEW_PATH = '/api/processes/{processId}/access-review';
+  const onConfirm = jest.fn();
+
+  function ReviewButton() {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+      <>
+        <Button label="Publish" onPress={() => setIsOpen(true)} />
+        <AccessReviewSheet
+          processId={PROCESS_ID}
+          isOpen={isOpen}
+          isPublishing={false}
+          onClose={() => setIsOpen(false)}
+          onConfirm={onConfirm}
+        />
+      </>
     );
+  }
+
+  /** Later requests for the review never get a response. */
+  async function openReview() {
+    const server = createServer();
+    server.addRoute('GET', REVIEW_PATH, () => [{ permission: VIEWER_PERMISSION, isProposed: true, isAssignee: false }]);
+    await renderInWorkspace(<ReviewButton />, { server });
+    await screen.findByText('Viewer');
+    server.addRoute('GET', REVIEW_PATH, () => new Promise(() => {}));
+  }
+
+  it('can be confirmed during a background refetch', async () => {
+    await openReview();
+
+    void refreshSecurityData();
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(screen.getByRole('button', { name: 'Confirm and publish' })).toBeEnabled();
+  });
+
+  it('cannot be confirmed with the data of an earlier opening', async () => {
+    await openReview();
+    await pressButton('Close');
+
+    await pressButton('Publish');
+
+    expect(await screen.findByRole('button', { name: 'Confirm and publish' })).toBeDisabled();
+  });
+
+  it('confirms an edit to the proposal', async () => {
+    await openReview();
 
     await pressButton(/Viewer/);
     await pressControl('Create records', 'switch');

@@ -5,12 +5,12 @@ import { BackHandler, Platform } from 'react-native';
 
 import ProcessDesignerRoute from '@/app/(workspace)/processes/[processId]';
 import NewRecordRoute from '@/app/(workspace)/records/new';
-import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import { FakeApiError, FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { useInterruptedForm } from '@/hooks/attachments/use-camera-recovery';
 import type { FieldDef } from '@/lib/api/generated';
 import { localImages } from '@/lib/attachments/device-images';
+import { formDraftStorage, workflowDraftStorage } from '@/lib/designer/draft-storage';
 import { loadDraft } from '@/stores/draft-store';
-import { loadFormDraft } from '@/stores/form-draft-store';
 import { syncNow } from '@/stores/sync/sync-client';
 import { pressButton } from '@/tests/controls';
 import {
@@ -18,11 +18,17 @@ import {
   buildFormVersion,
   buildParticipantSnapshot,
   buildSnapshot,
+  buildWorkflowDraft,
+  OTHER_USER_ID,
   PROCESS_ID,
+  USER_ID,
+  WORKSPACE_ID,
 } from '@/tests/factories';
 import { renderRoutesInWorkspace } from '@/tests/render-in-workspace';
 
 const DESIGNER_URL = `/processes/${PROCESS_ID}`;
+const WORKFLOW_URL = `${DESIGNER_URL}?tab=workflow`;
+const OWNER = { userId: USER_ID, workspaceId: WORKSPACE_ID };
 const FORM_URL = `/records/new?processId=${PROCESS_ID}`;
 const PHOTO_FIELD: FieldDef = { key: 'receipt', label: 'Receipt', type: 'photo' };
 
@@ -66,7 +72,7 @@ describe("the form designer's unsaved changes", () => {
     await pressButton('Discard');
 
     await waitFor(() => expect(screen).toHavePathname('/'));
-    expect(await loadFormDraft(PROCESS_ID)).toBeNull();
+    expect(await formDraftStorage.loadDraft(OWNER, PROCESS_ID)).toBeNull();
   });
 
   it('are deleted when the Builder becomes a Participant', async () => {
@@ -75,7 +81,70 @@ describe("the form designer's unsaved changes", () => {
 
     await act(syncNow);
 
-    expect(await loadFormDraft(PROCESS_ID)).toBeNull();
+    expect(await formDraftStorage.loadDraft(OWNER, PROCESS_ID)).toBeNull();
+  });
+});
+
+describe('a workflow edit whose save has failed', () => {
+  const WORKFLOW_PATH = `/api/workflows/${PROCESS_ID}`;
+
+  async function renameStep() {
+    const server = new FakeApiServer({ snapshot: buildSnapshot() });
+    server.addRoute('GET', WORKFLOW_PATH, () => buildWorkflowDraft());
+    server.addRoute('PUT', WORKFLOW_PATH, () => Promise.reject(new FakeApiError(500, 'internal_error')));
+    await launchApp(server, '/');
+    act(() => router.push(WORKFLOW_URL));
+    await pressButton(/^Edit Review/);
+    fireEvent.changeText(await screen.findByLabelText('Step name'), 'Triage');
+    await pressButton('Save step');
+    await screen.findByText(/^Not saved/);
+    return server;
+  }
+
+  it('is restored after a kill', async () => {
+    const server = await renameStep();
+
+    await launchApp(server, WORKFLOW_URL);
+
+    expect(await screen.findByText('Triage')).toBeOnTheScreen();
+  });
+
+  it('keeps its base revision, so that it cannot overwrite a newer draft', async () => {
+    const server = await renameStep();
+    server.addRoute('GET', WORKFLOW_PATH, () => buildWorkflowDraft({ revision: 5 }));
+
+    await launchApp(server, WORKFLOW_URL);
+    await pressButton('Retry');
+
+    expect(server.findRequests('PUT', WORKFLOW_PATH).at(-1)?.body).toMatchObject({ baseRevision: 1 });
+  });
+
+  it('is hidden from another account', async () => {
+    const server = await renameStep();
+    server.snapshot.currentMember.userId = OTHER_USER_ID;
+
+    await launchApp(server, WORKFLOW_URL);
+
+    expect(await screen.findByText('Review')).toBeOnTheScreen();
+  });
+
+  it('is deleted when the Builder discards it', async () => {
+    await renameStep();
+
+    await pressButton('Processes');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(screen).toHavePathname('/'));
+    expect(await workflowDraftStorage.loadDraft(OWNER, PROCESS_ID)).toBeNull();
+  });
+
+  it('is deleted when the Builder becomes a Participant', async () => {
+    const server = await renameStep();
+
+    server.snapshot = buildParticipantSnapshot({});
+    await act(syncNow);
+
+    expect(await workflowDraftStorage.loadDraft(OWNER, PROCESS_ID)).toBeNull();
   });
 });
 
