@@ -46,7 +46,7 @@ export function StatusBanners({ issues }: { issues: DescribedIssue[] }) {
       {process.status === 'archived' && (
         <Banner tone="neutral" icon="archive" message={t('archived')} className="mb-3" />
       )}
-      {publishedVersion && draft.hasUnpublishedChanges && (
+      {publishedVersion && draft.hasUnpublishedChanges && !workflow.saveError && (
         <Banner
           message={t('unpublishedChanges')}
           action={{ label: t('common:actions.discard'), onPress: revertDraft }}
