@@ -1,8 +1,10 @@
 import pytest
+from babel import Locale
 
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.field_types import HANDLERS_BY_TYPE, format_value, get_search_text, merge_value
 from formlane.forms.field_types.base import MergeResult
+from formlane.forms.format_context import FormatContext
 
 
 def build_field(field_type, **attributes):
@@ -14,21 +16,31 @@ def test_every_type_has_a_handler():
 
 
 @pytest.mark.parametrize(
-    ("field", "value", "language", "expected"),
+    ("field", "value", "locale", "expected"),
     [
         (build_field(FieldType.NUMBER), 800.0, "en", "800"),
         (build_field(FieldType.NUMBER, unit="kg"), 1250.5, "en", "1,250.5 kg"),
-        (build_field(FieldType.NUMBER, decimal_count=2, currency="EUR"), 1250.5, "de", "1.250,50 EUR"),
-        (build_field(FieldType.DATE), "2022-06-07", "en", "7 Jun 2022"),
-        (build_field(FieldType.DATE), "2022-06-07", "de", "07.06.2022"),
+        (build_field(FieldType.NUMBER), 0.123456, "en", "0.123456"),
+        (build_field(FieldType.NUMBER, decimal_count=2), 1250.5, "de", "1.250,50"),
+        (build_field(FieldType.NUMBER), 12500.5, "es_MX", "12,500.5"),
+        (build_field(FieldType.NUMBER, currency="EUR"), 276, "en", "€276.00"),
+        (build_field(FieldType.NUMBER, currency="EUR"), 1.799, "en", "€1.799"),
+        (build_field(FieldType.NUMBER, currency="JPY"), -276, "en", "-¥276"),
+        (build_field(FieldType.NUMBER, decimal_count=0, currency="EUR"), 54000.0, "en", "€54,000"),
+        (build_field(FieldType.NUMBER, decimal_count=2, currency="EUR"), 1250.5, "de", "1.250,50\u00a0€"),
+        (build_field(FieldType.DATE), "2022-06-07", "en", "Jun 7, 2022"),
+        (build_field(FieldType.DATE), "2022-06-07", "en_GB", "7 Jun 2022"),
+        (build_field(FieldType.DATE), "2022-06-07", "de", "7. Juni 2022"),
         (build_field(FieldType.CHOICE, multiple=True), ["Good", "Worn"], "en", "Good, Worn"),
         (build_field(FieldType.CHECKBOX), True, "es", "Sí"),
         (build_field(FieldType.USER), "user-1", "en", "Tom Weber"),
         (build_field(FieldType.TEXT), None, "en", ""),
     ],
 )
-def test_value_is_formatted_for_the_language(field, value, language, expected):
-    assert format_value(field, value, language, {"user-1": "Tom Weber"}) == expected
+def test_value_is_formatted_for_the_locale(field, value, locale, expected):
+    context = FormatContext(Locale.parse(locale), {"user-1": "Tom Weber"})
+
+    assert format_value(field, value, context) == expected
 
 
 def test_search_covers_only_text_and_qr_values():

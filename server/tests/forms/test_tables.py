@@ -1,7 +1,9 @@
 import pytest
 
+from formlane.core.languages import DEFAULT_LOCALE
 from formlane.forms.field_types import format_value, merge_value
 from formlane.forms.field_types.base import MergeResult
+from formlane.forms.format_context import FormatContext
 from formlane.forms.schemas import FieldDefSchema
 from formlane.forms.validation import validate_value
 from tests.support.api.images import get_attachment, upload_attachment
@@ -90,7 +92,10 @@ def test_invalid_row_is_refused(rows, expected_message):
 
 
 def test_table_is_formatted_as_one_line_for_each_row():
-    assert format_value(TABLE, [TAXI, HOTEL], "en", {}) == "name: Taxi, cost: 20\nname: Hotel, cost: 90"
+    assert (
+        format_value(TABLE, [TAXI, HOTEL], FormatContext(DEFAULT_LOCALE))
+        == "name: Taxi, cost: 20\nname: Hotel, cost: 90"
+    )
 
 
 def test_search_matches_a_text_cell(team):

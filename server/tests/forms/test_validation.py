@@ -7,8 +7,10 @@ import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
+from formlane.core.languages import DEFAULT_LOCALE
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.field_types import format_value
+from formlane.forms.format_context import FormatContext
 from formlane.forms.issues import ValueIssue, ValueIssueCode
 from formlane.forms.schemas import FieldDefSchema
 from formlane.forms.validation import validate_definitions, validate_value, validate_values
@@ -37,7 +39,7 @@ def test_value_vector(vector):
 def test_any_json_value_is_either_refused_or_formattable(field_type, multiple, value):
     field = replace(FIELD, type=field_type, multiple=multiple, options=["0"])
 
-    assert validate_value(field, value) or isinstance(format_value(field, value, "en", {}), str)
+    assert validate_value(field, value) or isinstance(format_value(field, value, FormatContext(DEFAULT_LOCALE)), str)
 
 
 def test_value_without_a_field_is_refused():

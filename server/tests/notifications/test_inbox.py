@@ -1,7 +1,9 @@
 import pytest
 
+from formlane.forms.definitions import FieldDef, FieldType
 from tests.support.api.notifications import get_inbox, list_inbox_texts, save_rule
 from tests.support.api.records import act_on_record, delete_record, submit_record
+from tests.support.scenarios.claim_form import build_row, create_claim_team
 
 
 @pytest.fixture
@@ -33,6 +35,46 @@ def test_template_is_rendered(owner, team, template, expected_text):
     submit_record(team.submitter, team.process, title="Taxi {amount}", amount=1200)
 
     assert list_inbox_texts(team.manager) == [expected_text]
+
+
+@pytest.mark.parametrize(
+    ("accept_language", "expected_text"),
+    [
+        ("en", "€1,276.00, Jan 8, 2027"),
+        ("en-GB", "€1,276.00, 8 Jan 2027"),
+        ("de-DE,en;q=0.8", "1.276,00\u00a0€, 8. Jan. 2027"),
+        ("de-JP", "1.276,00\u00a0€, 8. Jan. 2027"),
+        ("fr-FR", "€1,276.00, Jan 8, 2027"),
+        ("*", "€1,276.00, Jan 8, 2027"),
+    ],
+)
+def test_values_are_formatted_in_the_locale_of_the_reader(factory, workspace, owner, accept_language, expected_text):
+    fields = [FieldDef("amount", "Amount", FieldType.NUMBER, currency="EUR"), FieldDef("day", "Day", FieldType.DATE)]
+    process = factory.create_process(workspace, fields)
+    save_rule(owner, process, recipients=["submitter"], template="{amount}, {day}")
+    submit_record(owner, process, amount=1276, day="2027-01-08")
+
+    inbox = owner.client.get("/api/notifications", headers={"Accept-Language": accept_language}).json
+
+    assert [notification["text"] for notification in inbox["notifications"]] == [expected_text]
+
+
+@pytest.mark.parametrize(("length", "expected_text"), [(300, "x" * 300), (301, "x" * 300 + "…")], ids=["300", "301"])
+def test_text_is_truncated_after_300_characters(owner, team, length, expected_text):
+    save_rule(owner, team.process)
+
+    submit_record(team.submitter, team.process, title="x" * length)
+
+    assert list_inbox_texts(team.manager) == [expected_text]
+
+
+def test_table_is_truncated_like_a_text(factory, workspace, owner):
+    team = create_claim_team(factory, workspace)
+    save_rule(owner, team.process, template="{items}")
+
+    submit_record(team.submitter, team.process, items=[build_row(cost=100) for _ in range(200)])
+
+    assert list_inbox_texts(team.manager) == ["cost: 100\n" * 30 + "…"]
 
 
 def test_deleted_account_is_named_in_the_language_of_the_reader(owner, team):

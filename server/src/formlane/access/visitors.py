@@ -4,34 +4,20 @@ from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from formlane.access.rules import Member, ProcessAccess, Scope
-from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.definitions import FieldDef
+from formlane.forms.field_types import list_input_handlers
 from formlane.forms.rules.dependencies import add_calculated_keys
 
 # The submitter of every record from a public form. No account or role has this id.
 VISITOR_USER_ID = UUID(int=0)
 VISITOR_NAME_BY_LANGUAGE = {"en": "Visitor", "de": "Gast", "es": "Visitante"}
 
-# The types whose input needs no data of the workspace. A new type is private until it is listed here.
-PUBLIC_FIELD_TYPES = {
-    FieldType.TEXT,
-    FieldType.NUMBER,
-    FieldType.DATE,
-    FieldType.CHOICE,
-    FieldType.CHECKBOX,
-    FieldType.PHOTO,
-    FieldType.QR_VALUE,
-    FieldType.SIGNATURE,
-    FieldType.TABLE,
-}
-
-
-def list_input_types(field: FieldDef) -> list[FieldType]:
-    return [field.type, *(column.type for column in field.columns or [])]
-
 
 def get_private_field_keys(fields: Sequence[FieldDef], restricted_keys: Collection[str]) -> frozenset[str]:
     """`restricted_keys` are the fields that are hidden from at least one role."""
-    picker_keys = [field.key for field in fields if not PUBLIC_FIELD_TYPES.issuperset(list_input_types(field))]
+    picker_keys = [
+        field.key for field in fields if not all(handler.is_public for handler in list_input_handlers(field))
+    ]
     return frozenset(add_calculated_keys(fields, [*restricted_keys, *picker_keys]))
 
 

@@ -6,7 +6,7 @@ from flask import Response
 from formlane.access.guards import require_member
 from formlane.core.api import Blueprint
 from formlane.core.database import begin_repeatable_read
-from formlane.core.languages import get_request_language
+from formlane.core.languages import get_request_locale
 from formlane.exports.schemas import RecordExportSchema
 from formlane.exports.service import RecordTable
 from formlane.exports.transfer import TABLE_RESPONSES, send_table
@@ -25,5 +25,5 @@ def export_records(
     """Download the readable records that match a filter as a CSV or XLSX file."""
     # A record of a new form version must not appear after the columns have been chosen.
     begin_repeatable_read()
-    table = RecordTable(require_member(workspace_id), record_filter, get_request_language(), ZoneInfo(time_zone))
+    table = RecordTable(require_member(workspace_id), record_filter, get_request_locale(), ZoneInfo(time_zone))
     return send_table(table.build_headers(), table.stream_rows(sort), file_format)

@@ -1,12 +1,11 @@
 """Streams the records of a filter as table rows."""
 
 from collections.abc import Iterator
-from datetime import date
 from functools import cache, partial
-from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from babel import Locale
 from sqlalchemy import Executable, func, select
 
 from formlane.access.rules import Member
@@ -16,8 +15,8 @@ from formlane.core.languages import Language
 from formlane.exports.columns import FieldColumn, list_field_columns
 from formlane.exports.labels import LABELS_BY_LANGUAGE
 from formlane.exports.writers import ExportCell
-from formlane.forms.definitions import FieldDef, FieldType
-from formlane.forms.field_types import format_value
+from formlane.forms.field_types import HANDLERS_BY_TYPE
+from formlane.forms.format_context import FormatContext
 from formlane.forms.models import FormVersion
 from formlane.lookup_tables.titles import load_reference_titles
 from formlane.members.names import load_user_names
@@ -61,17 +60,24 @@ def list_approver_ids(record: RecordData) -> list[UUID]:
     return user_ids
 
 
+def build_field_cell(column: FieldColumn, record: RecordData, context: FormatContext) -> ExportCell:
+    field = column.field_by_form_version_id.get(record.form_version_id)
+    if field is None or field.key not in record.values:
+        return None
+    return HANDLERS_BY_TYPE[field.type].export_value(field, record.values[field.key], context)
+
+
 class RecordTable:
     """Holds the definitions and names that rows need. Its memory does not depend on the number of records."""
 
-    def __init__(self, member: Member, record_filter: RecordFilter, language: Language, time_zone: ZoneInfo) -> None:
+    def __init__(self, member: Member, record_filter: RecordFilter, locale: Locale, time_zone: ZoneInfo) -> None:
         self.member = member
         self.record_filter = record_filter
-        self.language = language
+        self.locale = locale
         self.time_zone = time_zone
-        self.labels = LABELS_BY_LANGUAGE[language]
+        self.labels = LABELS_BY_LANGUAGE[Language(locale.language)]
         self.columns = load_columns(member, record_filter)
-        self.names_by_user_id = load_user_names([member.workspace_id], language)
+        self.names_by_user_id = load_user_names([member.workspace_id], locale.language)
         self.get_process = cache(partial(db.session.get_one, Process))
         self.get_form_version = cache(partial(db.session.get_one, FormVersion))
         self.get_workflow_version = cache(partial(db.session.get_one, WorkflowVersion))
@@ -89,24 +95,11 @@ class RecordTable:
         for rows in db.session.execute(statement).partitions():
             records = [RecordData(*row) for row in rows]
             forms = [(self.get_form_version(record.form_version_id).fields, record.values) for record in records]
-            names_by_id = self.names_by_user_id | load_reference_titles(self.member, forms, self.language)
+            names_by_id = self.names_by_user_id | load_reference_titles(self.member, forms, self.locale)
+            context = FormatContext(self.locale, names_by_id)
             for record in records:
-                field_cells = [self.build_field_cell(column, record, names_by_id) for column in self.columns]
+                field_cells = [build_field_cell(column, record, context) for column in self.columns]
                 yield [record.record_number, *field_cells, *self.build_summary_cells(record)]
-
-    def build_field_cell(self, column: FieldColumn, record: RecordData, names_by_id: dict[str, str]) -> ExportCell:
-        field = column.field_by_form_version_id.get(record.form_version_id)
-        if field is None or field.key not in record.values:
-            return None
-        return self.convert_value(field, record.values[field.key], names_by_id)
-
-    def convert_value(self, field: FieldDef, value: Any, names_by_id: dict[str, str]) -> ExportCell:
-        """Numbers and dates keep their type, so that a spreadsheet can sum and sort them."""
-        if isinstance(value, int | float) and not isinstance(value, bool):
-            return value
-        if field.type == FieldType.DATE:
-            return date.fromisoformat(value)
-        return format_value(field, value, self.language, names_by_id)
 
     def build_summary_cells(self, record: RecordData) -> list[ExportCell]:
         return [

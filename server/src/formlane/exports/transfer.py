@@ -4,11 +4,11 @@ import tempfile
 from collections.abc import Sequence
 from contextlib import ExitStack
 
+from babel.numbers import get_decimal_symbol
 from flask import Response, send_file
 
-from formlane.core.languages import get_request_language
+from formlane.core.languages import get_request_locale
 from formlane.exports.writers import ExportRows, FileFormat, write_csv, write_xlsx
-from formlane.forms.format_context import CONVENTIONS_BY_LANGUAGE
 
 MIME_TYPE_BY_FORMAT = {
     FileFormat.CSV: "text/csv",
@@ -23,7 +23,7 @@ def send_table(headers: Sequence[str], rows: ExportRows, file_format: FileFormat
     with ExitStack() as stack:
         file = stack.enter_context(tempfile.TemporaryFile())
         if file_format == FileFormat.CSV:
-            write_csv(file, headers, rows, CONVENTIONS_BY_LANGUAGE[get_request_language()])
+            write_csv(file, headers, rows, get_decimal_symbol(get_request_locale()))
         else:
             write_xlsx(file, headers, rows)
         # From here on, the response closes the file.

@@ -10,8 +10,6 @@ from typing import IO
 
 import xlsxwriter
 
-from formlane.forms.format_context import LocaleConventions
-
 ExportCell = str | float | date | datetime | None
 ExportRows = Iterable[Sequence[ExportCell]]
 
@@ -27,7 +25,7 @@ class FileFormat(StrEnum):
     XLSX = "xlsx"
 
 
-def format_csv_cell(cell: ExportCell, conventions: LocaleConventions) -> str:
+def format_csv_cell(cell: ExportCell, decimal_separator: str) -> str:
     match cell:
         case None:
             return ""
@@ -37,15 +35,15 @@ def format_csv_cell(cell: ExportCell, conventions: LocaleConventions) -> str:
             return f"{cell:%Y-%m-%d %H:%M:%S}"
         case date():
             return cell.isoformat()
-    return f"{Decimal(str(cell)):f}".replace(".", conventions.decimal_separator)
+    return f"{Decimal(str(cell)):f}".replace(".", decimal_separator)
 
 
-def write_csv(file: IO[bytes], headers: Sequence[str], rows: ExportRows, conventions: LocaleConventions) -> None:
+def write_csv(file: IO[bytes], headers: Sequence[str], rows: ExportRows, decimal_separator: str) -> None:
     """Excel needs the byte order mark to read UTF-8, and a semicolon where the comma is the decimal separator."""
     text_file = TextIOWrapper(file, encoding="utf-8-sig", newline="")
-    writer = csv.writer(text_file, delimiter=";" if conventions.decimal_separator == "," else ",")
-    writer.writerow(format_csv_cell(header, conventions) for header in headers)
-    writer.writerows([format_csv_cell(cell, conventions) for cell in row] for row in rows)
+    writer = csv.writer(text_file, delimiter=";" if decimal_separator == "," else ",")
+    writer.writerow(format_csv_cell(header, decimal_separator) for header in headers)
+    writer.writerows([format_csv_cell(cell, decimal_separator) for cell in row] for row in rows)
     text_file.detach()
 
 

@@ -1,12 +1,12 @@
 """Conservative proofs about well-typed expressions: a result of False means "not proven"."""
 
 from collections.abc import Sequence
-from itertools import pairwise
 from typing import Any
 
 from formlane.expressions.definitions import Comparison, Expression, LogicalExpression, Operator, list_comparisons
 from formlane.expressions.evaluation import evaluate_comparison, evaluate_expression
-from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.definitions import FieldDef
+from formlane.forms.field_types import HANDLERS_BY_TYPE
 
 # The proofs take quadratic time, so they are not attempted above these sizes.
 MAX_IMPLICATION_COMPARISON_COUNT = 8
@@ -69,11 +69,5 @@ def is_exhaustive(expressions: Sequence[Expression], fields: Sequence[FieldDef])
 def list_representative_values(field: FieldDef, comparisons: Sequence[Comparison]) -> list[Any]:
     """Return a non-empty value from each class that `comparisons` can distinguish, or [] if they are unknown."""
     literals = {comparison.value for comparison in comparisons if comparison.value is not None}
-    if field.type == FieldType.CHECKBOX or not literals:
-        return [True, False]
-    if field.type == FieldType.CHOICE and not field.multiple:
-        return list(field.options or [])
-    if field.type == FieldType.NUMBER:
-        bounds = sorted(map(float, literals))
-        return [bounds[0] - 1, *bounds, *((lower + upper) / 2 for lower, upper in pairwise(bounds)), bounds[-1] + 1]
-    return []
+    # Tests for emptiness treat every non-empty value alike.
+    return HANDLERS_BY_TYPE[field.type].list_representative_values(field, literals) if literals else [True]

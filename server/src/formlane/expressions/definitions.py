@@ -21,6 +21,10 @@ class Operator(StrEnum):
     IS_NOT_EMPTY = "isNotEmpty"
 
 
+EQUALITY_OPERATORS = frozenset({Operator.EQUAL, Operator.NOT_EQUAL})
+ORDER_OPERATORS = frozenset({Operator.GREATER, Operator.GREATER_OR_EQUAL, Operator.LESS, Operator.LESS_OR_EQUAL})
+
+
 @dataclass(frozen=True)
 class Comparison:
     """`value` is None exactly if `operator` is IS_EMPTY or IS_NOT_EMPTY."""

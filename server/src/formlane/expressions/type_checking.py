@@ -1,27 +1,11 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date
 from enum import StrEnum
-from uuid import UUID
 
-from formlane.expressions.definitions import Comparison, LiteralValue, Operator, list_comparisons
-from formlane.expressions.evaluation import fold_text, is_empty
+from formlane.expressions.definitions import Comparison, list_comparisons
 from formlane.expressions.parser import ExpressionSyntaxError, SyntaxErrorReason, parse_expression
-from formlane.forms.definitions import FieldDef, FieldType
-
-EQUALITY_OPERATORS = {Operator.EQUAL, Operator.NOT_EQUAL}
-ORDER_OPERATORS = {Operator.GREATER, Operator.GREATER_OR_EQUAL, Operator.LESS, Operator.LESS_OR_EQUAL}
-
-# Every field type, listed or not, also supports IS EMPTY and IS NOT EMPTY.
-OPERATORS_BY_FIELD_TYPE = {
-    FieldType.TEXT: EQUALITY_OPERATORS | {Operator.CONTAINS},
-    FieldType.QR_VALUE: EQUALITY_OPERATORS | {Operator.CONTAINS},
-    FieldType.NUMBER: EQUALITY_OPERATORS | ORDER_OPERATORS,
-    FieldType.DATE: EQUALITY_OPERATORS | ORDER_OPERATORS,
-    FieldType.CHOICE: EQUALITY_OPERATORS,
-    FieldType.CHECKBOX: EQUALITY_OPERATORS,
-    FieldType.USER: EQUALITY_OPERATORS,
-}
+from formlane.forms.definitions import FieldDef
+from formlane.forms.field_types import HANDLERS_BY_TYPE
 
 
 class ExpressionIssueCode(StrEnum):
@@ -63,34 +47,11 @@ def validate_comparison(comparison: Comparison, field: FieldDef | None) -> Expre
     literal = comparison.value
     if literal is None:
         return None
-    if comparison.operator not in get_supported_operators(field):
+    handler = HANDLERS_BY_TYPE[field.type]
+    if comparison.operator not in handler.get_operators(field):
         return ExpressionIssue(ExpressionIssueCode.OPERATOR_MISMATCH, field.key)
-    if not is_literal_of_type(literal, field.type):
+    if not handler.is_literal_of_type(literal):
         return ExpressionIssue(ExpressionIssueCode.TYPE_MISMATCH, field.key)
-    if field.type == FieldType.CHOICE and fold_text(str(literal)) not in map(fold_text, field.options or []):
+    if handler.is_unknown_option(field, literal):
         return ExpressionIssue(ExpressionIssueCode.UNKNOWN_OPTION, field.key, option=str(literal))
     return None
-
-
-def get_supported_operators(field: FieldDef) -> set[Operator]:
-    if field.type == FieldType.CHOICE and field.multiple:
-        return {Operator.CONTAINS}
-    return OPERATORS_BY_FIELD_TYPE.get(field.type, set())
-
-
-def is_literal_of_type(literal: LiteralValue, field_type: FieldType) -> bool:
-    if field_type == FieldType.NUMBER:
-        return isinstance(literal, float)
-    if field_type == FieldType.CHECKBOX:
-        return isinstance(literal, bool)
-    if not isinstance(literal, str) or is_empty(literal):
-        return False
-    # Dates and user ids are compared as text, so only their canonical spelling can match.
-    try:
-        if field_type == FieldType.DATE:
-            return date.fromisoformat(literal).isoformat() == literal
-        if field_type == FieldType.USER:
-            return str(UUID(literal)) == literal.lower()
-    except ValueError:
-        return False
-    return True

@@ -4,10 +4,9 @@ from marshmallow import ValidationError, fields, post_load, pre_dump, pre_load, 
 
 from formlane.access.reader import get_hidden_field_keys
 from formlane.core.schemas import BaseSchema, CounterField, NameField, ResponseSchema
-from formlane.expressions.definitions import Operator
+from formlane.expressions.definitions import EQUALITY_OPERATORS, ORDER_OPERATORS, Operator
 from formlane.expressions.parser import MAX_EXPRESSION_LENGTH
 from formlane.expressions.schemas import ExpressionSchema
-from formlane.expressions.type_checking import EQUALITY_OPERATORS, ORDER_OPERATORS
 from formlane.forms.definitions import (
     MAX_FIELD_COUNT,
     MAX_OPTION_COUNT,

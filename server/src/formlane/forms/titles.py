@@ -1,8 +1,10 @@
 """Selects a record's title. lib/records/record-title.ts follows the same order."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 
-from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.definitions import FieldDef, FieldType, FieldValues
+from formlane.forms.field_types import format_value
+from formlane.forms.format_context import FormatContext
 
 DEFAULT_TITLE_TYPES = (FieldType.TEXT, FieldType.REFERENCE)
 
@@ -13,9 +15,11 @@ def list_title_keys(fields: Sequence[FieldDef], title_field_key: str | None) -> 
     return [title_field_key, *default_keys] if title_field_key else default_keys
 
 
-def find_title(fields: Sequence[FieldDef], title_field_key: str | None, text_by_key: Mapping[str, str]) -> str | None:
-    """`text_by_key` has the formatted values that the reader may see."""
-    for key in list_title_keys(fields, title_field_key):
-        if text := text_by_key.get(key, "").strip():
+def find_title(
+    visible_fields: Sequence[FieldDef], title_field_key: str | None, values: FieldValues, context: FormatContext
+) -> str | None:
+    field_by_key = {field.key: field for field in visible_fields}
+    for key in list_title_keys(visible_fields, title_field_key):
+        if key in field_by_key and (text := format_value(field_by_key[key], values.get(key), context).strip()):
             return text.splitlines()[0]
     return None

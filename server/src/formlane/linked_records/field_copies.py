@@ -9,22 +9,21 @@ from sqlalchemy import select
 from formlane.access.members import build_process_access
 from formlane.access.rules import NO_ACCESS, ProcessAccess, Scope
 from formlane.core.database import db
-from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.definitions import FieldDef
+from formlane.forms.field_types import HANDLERS_BY_TYPE
 from formlane.linked_records.rules import get_link_rules
 from formlane.security.models import Permission, Role
 from formlane.workflows.definitions import FieldCopy, LinkRule
 from formlane.workflows.models import WorkflowVersion
 from formlane.workflows.validation.issues import IssueCode
 
-# An attachment belongs to one record, and a table can hold attachments.
-UNCOPYABLE_FIELD_TYPES = {FieldType.PHOTO, FieldType.SIGNATURE, FieldType.TABLE}
 MATCHING_ATTRIBUTE_NAMES = ("type", "multiple", "unit", "currency", "lookup_table_id")
 
 
 def can_copy_field(source: FieldDef, target: FieldDef) -> bool:
     """lib/linked-records/ repeats this rule for the editor, checked by the same test vectors."""
     return (
-        source.type not in UNCOPYABLE_FIELD_TYPES
+        HANDLERS_BY_TYPE[source.type].is_copyable
         and target.calculation is None
         and all(getattr(source, name) == getattr(target, name) for name in MATCHING_ATTRIBUTE_NAMES)
         and set(source.options or []) <= set(target.options or [])

@@ -8,13 +8,12 @@ from sqlalchemy import select
 from formlane.access.visitors import VISITOR_NAME_BY_LANGUAGE, VISITOR_USER_ID
 from formlane.accounts.models import User
 from formlane.core.database import db
-from formlane.core.languages import Language
 from formlane.members.models import Membership
 
 DELETED_USER_NAME_BY_LANGUAGE = {"en": "Deleted user", "de": "Gelöschtes Konto", "es": "Usuario eliminado"}
 
 
-def load_user_names(workspace_ids: Sequence[UUID], language: Language) -> dict[str, str]:
+def load_user_names(workspace_ids: Sequence[UUID], language: str) -> dict[str, str]:
     """Return the name of each current and former member, and of a visitor, by user id."""
     statement = (
         select(User.id, User.display_name, User.deleted_at)

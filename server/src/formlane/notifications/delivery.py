@@ -15,7 +15,6 @@ from formlane.access.rules import Member, can_read_record, get_represented_ids
 from formlane.core.database import db
 from formlane.core.models import get_table
 from formlane.forms.models import FormVersion
-from formlane.forms.titles import list_title_keys
 from formlane.live.events import LiveEvent, publish_user_event
 from formlane.notifications.definitions import Recipient
 from formlane.notifications.models import Notification, NotificationRule
@@ -62,7 +61,6 @@ def build_notification_row(
     event: OutboxEvent, rule: NotificationRule, form: FormVersion, workflow: WorkflowVersion
 ) -> dict[str, Any]:
     """Return the columns that the recipients have in common."""
-    title_keys = list_title_keys(form.fields, form.title_field_key)
     return {
         "workspace_id": event.workspace_id,
         "process_id": event.process_id,
@@ -76,7 +74,7 @@ def build_notification_row(
         "step_name": next((step.name for step in workflow.steps if step.id == event.step_id), ""),
         "template": rule.template,
         "language": rule.language,
-        "values": select_template_values(rule.template, event.values, title_keys),
+        "values": select_template_values(rule.template, form.fields, form.title_field_key, event.values),
         "created_at": event.created_at,
     }
 

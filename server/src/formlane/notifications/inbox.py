@@ -1,18 +1,19 @@
 """Reads a user's notifications under the permissions that the user has now."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from babel import Locale
 from sqlalchemy import Row, and_, false, func, literal, or_, select, tuple_, update
 
 from formlane.access.predicates import Predicate, build_readable_predicate
 from formlane.access.rules import Member
 from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import db
-from formlane.core.languages import Language
+from formlane.forms.format_context import FormatContext
 from formlane.forms.models import FormVersion
 from formlane.live.events import LiveEvent, publish_user_event
 from formlane.lookup_tables.titles import load_reference_titles
@@ -56,9 +57,7 @@ def build_recipient_predicate(member: Member) -> Predicate:
     return and_(Notification.user_id == member.user_id, Notification.workspace_id == member.workspace_id)
 
 
-def render_item(
-    row: Row[*tuple[Any, ...]], member: Member, language: Language, names_by_id: Mapping[str, str]
-) -> InboxItem:
+def render_item(row: Row[*tuple[Any, ...]], member: Member, format_context: FormatContext) -> InboxItem:
     notification, form = row.Notification, row.FormVersion
     hidden_keys = member.get_access(notification.process_id).hidden_field_keys
     context = TemplateContext(
@@ -71,15 +70,14 @@ def render_item(
         submitter_id=row.submitter_id,
         actor_id=notification.actor_id,
         action=notification.action,
-        names_by_id=names_by_id,
         template_language=notification.language,
-        reader_language=language,
+        format_context=format_context,
     )
     return InboxItem(notification, row.record_number, render_template(notification.template, context))
 
 
 def load_inbox_page(
-    members: Sequence[Member], language: Language, unread_only: bool, limit: int, cursor: str | None
+    members: Sequence[Member], locale: Locale, unread_only: bool, limit: int, cursor: str | None
 ) -> InboxPage:
     """`members` are memberships of one user."""
     is_visible = or_(
@@ -94,13 +92,13 @@ def load_inbox_page(
     rows = db.session.execute(statement).all()
 
     member_by_workspace_id = {member.workspace_id: member for member in members}
-    names_by_id = load_user_names(list(member_by_workspace_id), language) if rows else {}
+    names_by_id = load_user_names(list(member_by_workspace_id), locale.language) if rows else {}
     for member in members:
         member_rows = [row for row in rows if row.Notification.workspace_id == member.workspace_id]
         forms = [(row.FormVersion.fields, row.Notification.values) for row in member_rows]
-        names_by_id |= load_reference_titles(member, forms, language)
+        names_by_id |= load_reference_titles(member, forms, locale)
     items = [
-        render_item(row, member_by_workspace_id[row.Notification.workspace_id], language, names_by_id)
+        render_item(row, member_by_workspace_id[row.Notification.workspace_id], FormatContext(locale, names_by_id))
         for row in rows[:limit]
     ]
     next_cursor = None

@@ -1,18 +1,19 @@
 """Fills a rule's template. `{amount}` is a field; a built-in placeholder has a dot, which no field key has."""
 
 import re
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
 from formlane.forms.definitions import FieldDef, FieldValues
-from formlane.forms.field_types import format_value
-from formlane.forms.titles import find_title
+from formlane.forms.field_types import HANDLERS_BY_TYPE, format_value
+from formlane.forms.format_context import FormatContext
+from formlane.forms.titles import find_title, list_title_keys
 from formlane.records.definitions import HistoryAction
 
 PLACEHOLDER_PATTERN = re.compile(r"\{([a-z0-9_.]+)\}")
 TITLE_PLACEHOLDER = "record.title"
-MAX_STORED_TEXT_LENGTH = 300
+MAX_VALUE_LENGTH = 300
 
 ACTION_VERBS_BY_LANGUAGE = {
     "en": {
@@ -51,33 +52,37 @@ class TemplateContext:
     submitter_id: UUID
     actor_id: UUID | None
     action: HistoryAction | None
-    names_by_id: Mapping[str, str]
     template_language: str
-    reader_language: str
+    format_context: FormatContext
 
 
-def truncate_value(value: object) -> object:
-    if isinstance(value, str) and len(value) > MAX_STORED_TEXT_LENGTH:
-        return f"{value[:MAX_STORED_TEXT_LENGTH]}…"
-    return value
-
-
-def select_template_values(template: str, values: FieldValues, title_keys: Sequence[str]) -> FieldValues:
+def select_template_values(
+    template: str, fields: Sequence[FieldDef], title_field_key: str | None, values: FieldValues
+) -> FieldValues:
     """Return the values that `template` can show to any reader."""
     keys = set(PLACEHOLDER_PATTERN.findall(template))
     if TITLE_PLACEHOLDER in keys:
-        keys.update(title_keys)
-    return {key: truncate_value(value) for key, value in values.items() if key in keys}
+        keys.update(list_title_keys(fields, title_field_key))
+    # The extra character tells `truncate_text` that the text continues.
+    return {
+        field.key: HANDLERS_BY_TYPE[field.type].truncate_value(values[field.key], MAX_VALUE_LENGTH + 1)
+        for field in fields
+        if field.key in keys and field.key in values
+    }
+
+
+def truncate_text(text: str) -> str:
+    return f"{text[:MAX_VALUE_LENGTH]}…" if len(text) > MAX_VALUE_LENGTH else text
 
 
 def render_template(template: str, context: TemplateContext) -> str:
     """An unknown, blank or hidden placeholder renders as empty."""
-    names = context.names_by_id
+    names = context.format_context.names_by_id
     text_by_key = {
-        field.key: format_value(field, context.values.get(field.key), context.reader_language, names)
+        field.key: format_value(field, context.values.get(field.key), context.format_context)
         for field in context.visible_fields
     }
-    title = find_title(context.visible_fields, context.title_field_key, text_by_key)
+    title = find_title(context.visible_fields, context.title_field_key, context.values, context.format_context)
     text_by_placeholder = text_by_key | {
         TITLE_PLACEHOLDER: title or context.process_name,
         "record.number": context.record_number,
@@ -87,4 +92,4 @@ def render_template(template: str, context: TemplateContext) -> str:
         "event.person": names.get(str(context.actor_id), ""),
         "event.action": ACTION_VERBS_BY_LANGUAGE[context.template_language][context.action] if context.action else "",
     }
-    return PLACEHOLDER_PATTERN.sub(lambda match: text_by_placeholder.get(match[1], ""), template)
+    return PLACEHOLDER_PATTERN.sub(lambda match: truncate_text(text_by_placeholder.get(match[1], "")), template)

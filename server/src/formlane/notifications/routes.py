@@ -10,7 +10,7 @@ from formlane.access.guards import (
     require_process_admin,
 )
 from formlane.core.api import Blueprint
-from formlane.core.languages import get_request_language
+from formlane.core.languages import get_request_language, get_request_locale
 from formlane.notifications import inbox, rules
 from formlane.notifications.definitions import RuleDefinition
 from formlane.notifications.models import NotificationRule
@@ -64,7 +64,7 @@ def list_notifications(
 ) -> inbox.InboxPage:
     """Get one page of the caller's notifications about readable records, newest first."""
     members = [require_member(workspace_id)] if workspace_id else require_memberships()
-    return inbox.load_inbox_page(members, get_request_language(), unread_only, limit, cursor)
+    return inbox.load_inbox_page(members, get_request_locale(), unread_only, limit, cursor)
 
 
 @blueprint.post("/notifications/<uuid:notification_id>/read")

@@ -6,11 +6,12 @@ from uuid import UUID, uuid5
 from sqlalchemy import select
 
 from formlane.access.reader import set_reader
-from formlane.access.visitors import build_visitor, list_input_types
+from formlane.access.visitors import build_visitor
 from formlane.attachments.service import store_attachment
 from formlane.core.database import db
 from formlane.core.errors import ConflictError, ErrorCode, ForbiddenError, ValidationError
-from formlane.forms.definitions import FieldDef, FieldType, FieldValues
+from formlane.forms.definitions import FieldDef, FieldValues
+from formlane.forms.field_types import list_input_handlers
 from formlane.forms.models import FormVersion
 from formlane.lookup_tables.references import add_lookup_access
 from formlane.processes.models import Process, ProcessStatus
@@ -64,12 +65,12 @@ def require_public_form(token: UUID, form_version_id: UUID | None = None) -> Pub
     return PublicForm(link, workspace, process, form_version, private_keys, preset_values)
 
 
-def accepts_images(field: FieldDef) -> bool:
-    return not {FieldType.PHOTO, FieldType.SIGNATURE}.isdisjoint(list_input_types(field))
+def accepts_uploads(field: FieldDef) -> bool:
+    return any(handler.accepts_uploads for handler in list_input_handlers(field))
 
 
 def store_visitor_attachment(form: PublicForm, attachment_id: UUID, content: bytes) -> None:
-    if not any(accepts_images(field) for field in form.form_version.fields if field.key not in form.private_keys):
+    if not any(accepts_uploads(field) for field in form.form_version.fields if field.key not in form.private_keys):
         raise ForbiddenError("The public form has no field that takes an image")
     store_attachment(build_visitor(form.workspace.id, form.process.id, form.private_keys), attachment_id, content)
 

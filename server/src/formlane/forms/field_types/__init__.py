@@ -17,7 +17,7 @@ from formlane.forms.field_types.signature import SignatureHandler
 from formlane.forms.field_types.table import TableHandler
 from formlane.forms.field_types.text import TextHandler
 from formlane.forms.field_types.user import UserHandler
-from formlane.forms.format_context import CONVENTIONS_BY_LANGUAGE, FormatContext
+from formlane.forms.format_context import FormatContext
 
 # The types that a column of a table field can have.
 COLUMN_HANDLERS_BY_TYPE: Mapping[FieldType, FieldHandler] = {
@@ -38,6 +38,11 @@ HANDLERS_BY_TYPE: Mapping[FieldType, FieldHandler] = {
 }
 
 
+def list_input_handlers(field: FieldDef) -> list[FieldHandler]:
+    """Return the handler of `field` and those of its columns."""
+    return [HANDLERS_BY_TYPE[definition.type] for definition in [field, *(field.columns or [])]]
+
+
 def is_blank(field: FieldDef, value: Any) -> bool:
     """None, whitespace and an empty list are blank. Zero and `false` are not."""
     return HANDLERS_BY_TYPE[field.type].is_blank(value)
@@ -52,8 +57,7 @@ def merge_value(field: FieldDef, base: Any, local: Any, remote: Any) -> MergeRes
     return HANDLERS_BY_TYPE[field.type].merge_value(field, base, local, remote)
 
 
-def format_value(field: FieldDef, value: Any, language: str, names_by_id: Mapping[str, str]) -> str:
-    context = FormatContext(CONVENTIONS_BY_LANGUAGE[language], names_by_id)
+def format_value(field: FieldDef, value: Any, context: FormatContext) -> str:
     return "" if is_blank(field, value) else HANDLERS_BY_TYPE[field.type].format_value(field, value, context)
 
 

@@ -1,10 +1,12 @@
 import re
 from abc import ABC, abstractmethod
-from collections.abc import Iterator
+from collections.abc import Iterator, Set
 from dataclasses import dataclass
+from datetime import date
 from typing import Any, ClassVar
 from uuid import UUID
 
+from formlane.expressions.definitions import LiteralValue, Operator
 from formlane.forms.definitions import FieldDef
 from formlane.forms.format_context import FormatContext
 from formlane.forms.issues import DefinitionIssue, ValueIssue, ValueIssueCode
@@ -38,6 +40,11 @@ class FieldHandler(ABC):
     # A default value that the app resolves when a form opens, such as "today".
     dynamic_default: ClassVar[str | None] = None
     supports_default: ClassVar[bool] = True
+    # A link rule may copy the value into another record.
+    is_copyable: ClassVar[bool] = True
+    # The input needs no data of the workspace, so a public form may show it.
+    is_public: ClassVar[bool] = False
+    accepts_uploads: ClassVar[bool] = False
 
     @abstractmethod
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None: ...
@@ -67,6 +74,28 @@ class FieldHandler(ABC):
 
     def format_value(self, field: FieldDef, value: Any, context: FormatContext) -> str:
         return str(value)
+
+    def export_value(self, field: FieldDef, value: Any, context: FormatContext) -> str | float | date:
+        """Return a spreadsheet cell. A number or a date keeps its type, so that it can be summed and sorted."""
+        return self.format_value(field, value, context)
+
+    def truncate_value(self, value: Any, max_length: int) -> Any:
+        """Return a value whose formatted text has the same first `max_length` characters, and which may be smaller."""
+        return value
+
+    def get_operators(self, field: FieldDef) -> Set[Operator]:
+        """Return what a condition may use besides IS EMPTY and IS NOT EMPTY."""
+        return frozenset()
+
+    def is_literal_of_type(self, literal: LiteralValue) -> bool:
+        return isinstance(literal, str) and not self.is_blank(literal)
+
+    def is_unknown_option(self, field: FieldDef, literal: LiteralValue) -> bool:
+        return False
+
+    def list_representative_values(self, field: FieldDef, literals: Set[LiteralValue]) -> list[Any]:
+        """Return a value from each class that comparisons with `literals` distinguish, or [] if they are unknown."""
+        return []
 
     def get_search_text(self, field: FieldDef, value: Any) -> str | None:
         return None

@@ -1,5 +1,7 @@
+from collections.abc import Set
 from typing import Any
 
+from formlane.expressions.definitions import EQUALITY_OPERATORS, LiteralValue, Operator
 from formlane.forms.definitions import FieldDef
 from formlane.forms.field_types.base import FieldHandler
 from formlane.forms.format_context import FormatContext
@@ -7,6 +9,8 @@ from formlane.forms.issues import ValueIssue, ValueIssueCode
 
 
 class CheckboxHandler(FieldHandler):
+    is_public = True
+
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         return None if isinstance(value, bool) else ValueIssue(field.key, ValueIssueCode.INVALID_TYPE)
 
@@ -18,4 +22,13 @@ class CheckboxHandler(FieldHandler):
         return (left is True) == (right is True)
 
     def format_value(self, field: FieldDef, value: bool, context: FormatContext) -> str:
-        return context.conventions.yes if value else context.conventions.no
+        return context.format_boolean(value)
+
+    def get_operators(self, field: FieldDef) -> Set[Operator]:
+        return EQUALITY_OPERATORS
+
+    def is_literal_of_type(self, literal: LiteralValue) -> bool:
+        return isinstance(literal, bool)
+
+    def list_representative_values(self, field: FieldDef, literals: Set[LiteralValue]) -> list[Any]:
+        return [True, False]

@@ -1,6 +1,8 @@
-from collections.abc import Iterator
+from collections.abc import Iterator, Set
 from typing import Any
 
+from formlane.expressions.definitions import EQUALITY_OPERATORS, LiteralValue, Operator
+from formlane.expressions.evaluation import fold_text
 from formlane.forms.definitions import FieldDef
 from formlane.forms.field_types.base import FieldHandler, is_unique_string_list
 from formlane.forms.format_context import FormatContext
@@ -9,6 +11,8 @@ from formlane.forms.issues import DefinitionIssue, ValueIssue, ValueIssueCode
 
 class ChoiceHandler(FieldHandler):
     """One of `options`, or with `multiple` a list of them in any order."""
+
+    is_public = True
 
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         selected_options = value if field.multiple else [value]
@@ -32,3 +36,12 @@ class ChoiceHandler(FieldHandler):
 
     def format_value(self, field: FieldDef, value: str | list[str], context: FormatContext) -> str:
         return value if isinstance(value, str) else ", ".join(value)
+
+    def get_operators(self, field: FieldDef) -> Set[Operator]:
+        return {Operator.CONTAINS} if field.multiple else EQUALITY_OPERATORS
+
+    def is_unknown_option(self, field: FieldDef, literal: LiteralValue) -> bool:
+        return fold_text(str(literal)) not in map(fold_text, field.options or [])
+
+    def list_representative_values(self, field: FieldDef, literals: Set[LiteralValue]) -> list[Any]:
+        return [] if field.multiple else list(field.options or [])

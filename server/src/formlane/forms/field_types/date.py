@@ -1,6 +1,10 @@
+from collections.abc import Set
 from datetime import date
 from typing import Any
 
+from babel.dates import format_skeleton
+
+from formlane.expressions.definitions import EQUALITY_OPERATORS, ORDER_OPERATORS, LiteralValue, Operator
 from formlane.forms.definitions import FieldDef
 from formlane.forms.field_types.base import FieldHandler
 from formlane.forms.format_context import FormatContext
@@ -19,9 +23,19 @@ class DateHandler(FieldHandler):
     """A calendar date as YYYY-MM-DD. It has no time zone."""
 
     dynamic_default = "today"
+    is_public = True
 
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         return None if is_calendar_date(value) else ValueIssue(field.key, ValueIssueCode.INVALID_DATE)
 
     def format_value(self, field: FieldDef, value: str, context: FormatContext) -> str:
-        return context.conventions.date_template.format(date.fromisoformat(value))
+        return format_skeleton("yMMMd", date.fromisoformat(value), locale=context.locale)
+
+    def export_value(self, field: FieldDef, value: str, context: FormatContext) -> date:
+        return date.fromisoformat(value)
+
+    def get_operators(self, field: FieldDef) -> Set[Operator]:
+        return EQUALITY_OPERATORS | ORDER_OPERATORS
+
+    def is_literal_of_type(self, literal: LiteralValue) -> bool:
+        return is_calendar_date(literal)

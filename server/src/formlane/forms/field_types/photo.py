@@ -13,6 +13,10 @@ class PhotoHandler(FieldHandler):
     """A list of attachment ids."""
 
     supports_default = False
+    # An attachment belongs to one record.
+    is_copyable = False
+    is_public = True
+    accepts_uploads = True
 
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         if not (is_unique_string_list(value) and all(map(is_canonical_uuid, value))):

@@ -28,6 +28,9 @@ class TableHandler(FieldHandler):
     """A list of rows `{id, values}`. A cell follows the rules of its column's type."""
 
     supports_default = False
+    # A row can hold attachments.
+    is_copyable = False
+    is_public = True
 
     def __init__(self, column_handlers: Mapping[FieldType, FieldHandler]) -> None:
         self.column_handlers = column_handlers

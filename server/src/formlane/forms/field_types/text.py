@@ -1,6 +1,7 @@
-from collections.abc import Iterator
+from collections.abc import Iterator, Set
 from typing import Any
 
+from formlane.expressions.definitions import EQUALITY_OPERATORS, Operator
 from formlane.forms.definitions import FieldDef
 from formlane.forms.field_types.base import FieldHandler
 from formlane.forms.issues import DefinitionIssue, ValueIssue, ValueIssueCode
@@ -10,6 +11,8 @@ MAX_TEXT_LENGTH = 10_000
 
 class TextHandler(FieldHandler):
     """A string. `min` and `max` bound its length in code points."""
+
+    is_public = True
 
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         if not isinstance(value, str):
@@ -29,3 +32,9 @@ class TextHandler(FieldHandler):
 
     def get_search_text(self, field: FieldDef, value: str) -> str:
         return value
+
+    def truncate_value(self, value: str, max_length: int) -> str:
+        return value[:max_length]
+
+    def get_operators(self, field: FieldDef) -> Set[Operator]:
+        return EQUALITY_OPERATORS | {Operator.CONTAINS}

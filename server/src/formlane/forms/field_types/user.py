@@ -1,6 +1,8 @@
+from collections.abc import Set
 from typing import Any
 from uuid import UUID
 
+from formlane.expressions.definitions import EQUALITY_OPERATORS, LiteralValue, Operator
 from formlane.forms.definitions import FieldDef
 from formlane.forms.field_types.base import FieldHandler, is_canonical_uuid
 from formlane.forms.format_context import FormatContext
@@ -20,3 +22,9 @@ class UserHandler(FieldHandler):
 
     def get_user_ids(self, value: str) -> list[UUID]:
         return [UUID(value)]
+
+    def get_operators(self, field: FieldDef) -> Set[Operator]:
+        return EQUALITY_OPERATORS
+
+    def is_literal_of_type(self, literal: LiteralValue) -> bool:
+        return is_canonical_uuid(str(literal).lower())
