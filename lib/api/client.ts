@@ -1,7 +1,9 @@
 import axios, { isAxiosError, type AxiosAdapter, type AxiosInstance } from 'axios';
+import { getLocales } from 'expo-localization';
 
 import { client } from '@/lib/api/generated/client.gen';
 import { i18n } from '@/lib/i18n/i18n';
+import { resolveLocale } from '@/lib/i18n/languages';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -30,7 +32,8 @@ export function createApiClient({ origin, getToken, onUnauthorized, adapter }: A
   const instance = axios.create({ baseURL: origin, timeout: REQUEST_TIMEOUT_MS, adapter });
 
   instance.interceptors.request.use((request) => {
-    request.headers.set({ 'Accept-Language': i18n.language, ...buildAuthorizationHeaders(getToken()) }, false);
+    const locale = resolveLocale(i18n.language, getLocales());
+    request.headers.set({ 'Accept-Language': locale, ...buildAuthorizationHeaders(getToken()) }, false);
     return request;
   });
   instance.interceptors.response.use(undefined, (error: unknown) => {

@@ -13,7 +13,7 @@ function createTestClient(token: string | null) {
 
 const catchRequestError = () => checkHealth().catch((error: unknown) => error);
 
-it('a request has the origin, the token, the language and a timeout of 15 seconds', async () => {
+it('a request has the origin, the token, the locale and a timeout of 15 seconds', async () => {
   createTestClient('token');
 
   const { config } = await checkHealth();
@@ -21,7 +21,7 @@ it('a request has the origin, the token, the language and a timeout of 15 second
   expect(config).toMatchObject({
     url: 'https://formlane.example.com/api/health',
     timeout: 15_000,
-    headers: { Authorization: 'Bearer token', 'Accept-Language': 'en' },
+    headers: { Authorization: 'Bearer token', 'Accept-Language': 'en-GB' },
   });
 });
 
