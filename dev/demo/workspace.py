@@ -7,7 +7,7 @@ from typing import Any
 from flask import Flask
 
 from dev.demo.account import DemoAccount
-from dev.demo.logins import MEMBER_LOGINS, OWNER_LOGIN, Login
+from dev.demo.logins import MEMBER_LOGINS, OWNER_LOGIN
 
 PUBLISHED_TEMPLATE_IDS = ["expense_claim", "maintenance_request", "safety_inspection", "leave_request", "onboarding"]
 VIEWER_HIDDEN_KEYS_BY_TEMPLATE_ID = {"expense_claim": ["items", "bank_account"], "maintenance_request": []}
@@ -56,8 +56,8 @@ def grant_viewer_permissions(workspace: DemoWorkspace) -> None:
         workspace.owner.send_request("PUT", "/permissions", permission)
 
 
-def add_members(app: Flask, workspace: DemoWorkspace, logins: list[Login]) -> None:
-    for login in logins:
+def add_members(app: Flask, workspace: DemoWorkspace) -> None:
+    for login in MEMBER_LOGINS:
         account = DemoAccount(app, login)
         account.role_id = workspace.get_role_id(login.role_name)
         invite = workspace.owner.send_request(
@@ -86,10 +86,9 @@ def create_workspace(app: Flask) -> DemoWorkspace:
     owner = DemoAccount(app, OWNER_LOGIN)
     workspace_id = owner.send_request("POST", "/workspaces", {"name": "Harbour Works"})["id"]
     workspace = DemoWorkspace(workspace_id, {OWNER_LOGIN.username: owner}, {})
-    # Templates prevent self-approval only in a workspace with two members, and they create the other roles.
-    add_members(app, workspace, MEMBER_LOGINS[:1])
+    # The templates create the roles of the members.
     publish_templates(workspace)
     grant_viewer_permissions(workspace)
-    add_members(app, workspace, MEMBER_LOGINS[1:])
+    add_members(app, workspace)
     set_managers(workspace)
     return workspace

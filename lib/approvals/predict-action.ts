@@ -36,6 +36,10 @@ function deferToServer(record: LocalRecord): Prediction {
   return { record: { ...record, ...UNASSIGNED_STATE, isNextStepUnknown: true } };
 }
 
+function hasSeveralMembers({ members }: WorkspaceSnapshot): boolean {
+  return members.filter(({ status }) => status === 'active').length > 1;
+}
+
 export function advanceRecord(
   record: LocalRecord,
   stepId: string,
@@ -52,7 +56,7 @@ export function advanceRecord(
     dueAt: step.dueHours && !step.terminal ? addHours(at, step.dueHours).toISOString() : null,
     assigneeRoleId: step.assigneeRoleId ?? null,
     pendingRoleIds: step.parallelRoleIds?.length ? getRequiredRoleIds(step) : [],
-    preventSelfApproval: step.preventSelfApproval ?? false,
+    preventSelfApproval: Boolean(step.preventSelfApproval) && hasSeveralMembers(snapshot),
     lockedFieldKeys: union(record.lockedFieldKeys, readFieldKeys),
   };
   const assigneeIds = getStepAssigneeIds(snapshot, movedRecord, step);

@@ -101,3 +101,13 @@ it.each<[string, Partial<Step>]>([
 ])('excludes an approval that requires %s from a batch', (_, step) => {
   expect(canApproveInBatch(buildApprovalSnapshot(step), buildRecord())).toBe(false);
 });
+
+it.each([
+  ['active', true],
+  ['removed', false],
+] as const)('while the only other member is %s, a step has preventSelfApproval=%s', (status, expected) => {
+  const snapshot = { ...buildApprovalSnapshot(), members: [buildMember({ userId: USER_ID }), buildMember({ status })] };
+  snapshot.workflowVersions[0].steps[0].preventSelfApproval = true;
+
+  expect(predictRecord(returnedRecord, { action: 'resubmit' }, snapshot)?.preventSelfApproval).toBe(expected);
+});

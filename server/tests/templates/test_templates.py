@@ -9,6 +9,7 @@ from formlane.templates.catalog import TEMPLATE_PATHS_BY_ID, load_template
 from tests.support.api.images import upload_attachment
 from tests.support.api.records import act_on_record, submit_record
 from tests.support.api.responses import get_snapshot
+from tests.support.scenarios.approvals import get_action_error
 
 # The steps that a record with the largest numbers and the last option of every choice passes.
 EXPECTED_STEP_IDS = {
@@ -131,6 +132,15 @@ def test_only_member_of_a_workspace_finishes_their_own_record(owner, template_id
 
 def test_approval_template_prevents_self_approval_in_a_workspace_with_two_members(owner, participant):
     assert submit_filled_record(participant, publish_template(owner))["preventSelfApproval"]
+
+
+def test_template_that_was_published_alone_prevents_self_approval_once_a_member_joins(factory, workspace, owner):
+    process = publish_template(owner)
+    factory.create_member(workspace)
+
+    record = submit_filled_record(owner, process)
+
+    assert get_action_error(owner, record) == "action_not_allowed"
 
 
 def test_template_creates_a_draft_in_the_request_language(owner):

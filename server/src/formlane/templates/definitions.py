@@ -21,7 +21,6 @@ class TemplateStep:
     assignee_type: AssigneeType = AssigneeType.ROLE
     parallel_role_keys: list[str] = field(default_factory=list)
     escalation_role_key: str | None = None
-    # Applies only if the workspace has a second member, since its only member could otherwise finish no record.
     prevent_self_approval: bool = False
     action_options: list[ActionOptions] = field(default_factory=list)
     step_fields: list[StepField] = field(default_factory=list)

@@ -8,7 +8,6 @@ from formlane.core.database import db
 from formlane.core.languages import Language
 from formlane.dashboard.service import save_widget
 from formlane.forms.service import create_form_version
-from formlane.members.service import list_memberships
 from formlane.notifications.rules import create_initial_rules
 from formlane.processes.models import Process
 from formlane.processes.service import insert_process
@@ -61,7 +60,7 @@ def omit_role_key(permission: TemplatePermission) -> dict[str, Any]:
     return {name: value for name, value in asdict(permission).items() if name != "role_key"}
 
 
-def build_step(step: TemplateStep, role_ids_by_key: Mapping[str, UUID], member_count: int) -> Step:
+def build_step(step: TemplateStep, role_ids_by_key: Mapping[str, UUID]) -> Step:
     return Step(
         id=step.id,
         name=step.name,
@@ -71,7 +70,7 @@ def build_step(step: TemplateStep, role_ids_by_key: Mapping[str, UUID], member_c
         terminal=step.terminal,
         assignee_type=step.assignee_type,
         parallel_role_ids=[role_ids_by_key[role_key] for role_key in step.parallel_role_keys],
-        prevent_self_approval=step.prevent_self_approval and member_count > 1,
+        prevent_self_approval=step.prevent_self_approval,
         escalation_role_id=role_ids_by_key[step.escalation_role_key] if step.escalation_role_key else None,
         action_options=step.action_options,
         step_fields=step.step_fields,
@@ -86,8 +85,7 @@ def create_process_from_template(member: Member, template_id: str, language: Lan
     }
     process = insert_process(member, uuid4(), template.name, template.icon, template.color)
     create_form_version(member, process, template.fields, template.title_field_key)
-    member_count = len(list_memberships(member.workspace_id))
-    steps = [build_step(step, role_ids_by_key, member_count) for step in template.steps]
+    steps = [build_step(step, role_ids_by_key) for step in template.steps]
     db.session.add(
         Workflow(
             process_id=process.id,

@@ -71,6 +71,7 @@ class Step:
     assignee_field_key: str | None = None
     # Each of these must act, as must `assignee_role_id`.
     parallel_role_ids: list[UUID] = field(default_factory=list)
+    # Applies to the records that enter the step while the workspace has more than one member.
     prevent_self_approval: bool = False
     # Becomes a further assignee when the step is overdue.
     escalation_role_id: UUID | None = None

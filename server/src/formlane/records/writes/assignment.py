@@ -50,5 +50,7 @@ def advance_record(
     transitions = route_record(record, workflow, step_id, entry.at, action)
     entry.automatic_step_ids = [transition.from_step_id for transition in transitions]
     entry.to_step_id = record.current_step_id
+    # The only member of a workspace could otherwise finish no record.
+    record.prevent_self_approval = record.prevent_self_approval and len(batch.active_user_ids) > 1
     assign_step_user(batch, record, get_step(workflow, record.current_step_id))
     return transitions
