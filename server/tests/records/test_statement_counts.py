@@ -31,17 +31,17 @@ def count_statements(send_request, *arguments):
 
 
 def test_create_statement_count(team, records):
-    assert count_statements(send_changes, team.submitter, *(build_create_change(team.process) for _ in records)) == 8
+    assert count_statements(send_changes, team.submitter, *(build_create_change(team.process) for _ in records)) == 5
 
 
 def test_update_statement_count(team, records):
     changes = [build_update_change(record, amount=1) for record in records]
 
-    assert count_statements(send_changes, team.submitter, *changes) == 8
+    assert count_statements(send_changes, team.submitter, *changes) == 5
 
 
 def test_action_statement_count(team, records):
-    assert count_statements(send_changes, team.manager, *map(build_action_change, records)) == 8
+    assert count_statements(send_changes, team.manager, *map(build_action_change, records)) == 5
 
 
 def test_list_statement_count(team, records):

@@ -10,26 +10,19 @@ from formlane.access.reader import set_reader
 from formlane.access.rules import Member, can_read_record
 from formlane.accounts.authentication import get_current_user_id
 from formlane.attachments.models import Attachment
-from formlane.core.database import db
+from formlane.core.database import db, fetch_rows
 from formlane.core.errors import ForbiddenError
 from formlane.members.models import Membership, MembershipStatus
 from formlane.notifications.models import Notification
 from formlane.processes.models import Process
 from formlane.records.models import Record
+from formlane.workspaces.change_counter import LOCK_COUNTER_STATEMENT, LockedCounter
 from formlane.workspaces.models import ChangeCounter
 
 # Because of the join, a caller outside the workspace cannot block its writers.
-MEMBER_COUNTER_LOCK_STATEMENT = (
-    select(ChangeCounter)
-    .join(Membership, Membership.workspace_id == ChangeCounter.workspace_id)
-    .where(
-        Membership.workspace_id == bindparam("workspace_id"),
-        Membership.user_id == bindparam("user_id"),
-        Membership.status == MembershipStatus.ACTIVE,
-    )
-    .with_for_update(of=ChangeCounter)
-    .execution_options(populate_existing=True)
-)
+MEMBER_COUNTER_LOCK_STATEMENT = LOCK_COUNTER_STATEMENT.join(
+    Membership, Membership.workspace_id == ChangeCounter.workspace_id
+).where(Membership.user_id == bindparam("user_id"), Membership.status == MembershipStatus.ACTIVE)
 
 
 class WorkspaceEntity(Protocol):
@@ -59,13 +52,13 @@ def require_memberships() -> list[Member]:
     return [member for workspace_id in workspace_ids if (member := find_member(workspace_id, user_id))]
 
 
-def require_locked_counter(workspace_id: UUID) -> ChangeCounter:
+def require_locked_counter(workspace_id: UUID) -> LockedCounter:
     """Lock the change counter if the caller is a member of the workspace."""
-    parameters = {"workspace_id": workspace_id, "user_id": get_current_user_id()}
-    counter = db.session.scalar(MEMBER_COUNTER_LOCK_STATEMENT, parameters)
-    if counter is None:
+    parameters = {"counter_workspace_id": workspace_id, "user_id": get_current_user_id()}
+    rows = fetch_rows(MEMBER_COUNTER_LOCK_STATEMENT, parameters)
+    if not rows:
         raise build_unavailable_error("Workspace", workspace_id)
-    return counter
+    return LockedCounter(*rows[0])
 
 
 def require_locked_member(workspace_id: UUID) -> Member:

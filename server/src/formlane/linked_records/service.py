@@ -11,19 +11,18 @@ from formlane.access.rules import Member, ProcessAccess
 from formlane.core.database import db
 from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import get_record_ids, get_user_ids
-from formlane.forms.models import FormVersion
 from formlane.forms.rules.redaction import redact_form
 from formlane.forms.validation import validate_values
 from formlane.linked_records.field_copies import find_copy_issues
 from formlane.lookup_tables.references import add_lookup_access, can_reference_record
-from formlane.processes.models import Process, ProcessStatus
+from formlane.processes.models import ProcessStatus
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record
 from formlane.records.writes.batch import Author, RecordBatch
-from formlane.records.writes.storage import Definitions
+from formlane.records.writes.definitions import FormVersionData
+from formlane.records.writes.loading import load_current_definitions
 from formlane.records.writes.submission import Submission
 from formlane.workflows.definitions import LinkRule
-from formlane.workflows.models import WorkflowVersion
 
 
 def has_linked_record(batch: RecordBatch, source_id: UUID, process_id: UUID) -> bool:
@@ -35,27 +34,22 @@ def has_linked_record(batch: RecordBatch, source_id: UUID, process_id: UUID) -> 
     return bool(db.session.scalar(select(is_stored)))
 
 
-def load_target_form(definitions: Definitions, process_id: UUID) -> FormVersion | None:
-    """Add the process and its current versions to `definitions`. Return None if it takes no new records."""
-    # Reloading a process that the batch holds would discard the record numbers that the batch has issued.
-    process = definitions.process_by_id.get(process_id) or db.session.get_one(
-        Process, process_id, populate_existing=True
-    )
-    if process.status != ProcessStatus.PUBLISHED:
+def load_target_form(batch: RecordBatch, process_id: UUID) -> FormVersionData | None:
+    """Add the process and its current versions to `batch`. Return None if it takes no new records."""
+    process = batch.process_by_id.get(process_id)
+    if process is None or process.current_form_version_id not in batch.form_version_by_id:
+        batch.add_definitions(load_current_definitions(batch.counter.workspace_id, process_id))
+        process = batch.process_by_id.get(process_id)
+    if process is None or process.status != ProcessStatus.PUBLISHED:
         return None
-    form_version = db.session.get_one(FormVersion, process.current_form_version_id)
-    workflow_version = db.session.get_one(WorkflowVersion, process.current_workflow_version_id)
-    definitions.process_by_id[process.id] = process
-    definitions.form_version_by_id[form_version.id] = form_version
-    definitions.workflow_version_by_id[workflow_version.id] = workflow_version
-    return form_version
+    return batch.form_version_by_id[process.current_form_version_id]
 
 
 def get_unfilled_keys(fields: Sequence[FieldDef], values: FieldValues) -> frozenset[str]:
     return frozenset(field.key for field in fields if field.key not in values)
 
 
-def build_writer(actor: Member, form: FormVersion, values: FieldValues) -> Member:
+def build_writer(actor: Member, form: FormVersionData, values: FieldValues) -> Member:
     """The rule authorizes the write, not the actor's role. The other fields are hidden, so none is required."""
     access = ProcessAccess(create=True, hidden_field_keys=get_unfilled_keys(form.fields, values))
     writer = replace(actor, is_admin=False, access_by_process_id={form.process_id: access})
@@ -68,7 +62,7 @@ def has_stale_id(batch: RecordBatch, writer: Member, field: FieldDef, value: Any
     return has_stale_record or any(user_id not in batch.active_user_ids for user_id in get_user_ids(field, value))
 
 
-def omit_invalid_values(batch: RecordBatch, actor: Member, form: FormVersion, values: FieldValues) -> FieldValues:
+def omit_invalid_values(batch: RecordBatch, actor: Member, form: FormVersionData, values: FieldValues) -> FieldValues:
     writer = build_writer(actor, form, values)
     fields = redact_form(form.fields, get_unfilled_keys(form.fields, values))
     invalid_keys = {issue.key for issue in validate_values(fields, values)}
@@ -82,7 +76,7 @@ def build_linked_submission(
     batch: RecordBatch, actor: Member, source: RecordData, rule: LinkRule
 ) -> tuple[Author, Submission] | None:
     """Return None if the target takes no new records, or already has one for `source`."""
-    form = load_target_form(batch.definitions, rule.process_id)
+    form = load_target_form(batch, rule.process_id)
     if form is None or has_linked_record(batch, source.id, rule.process_id):
         return None
     # Forms and permissions can change after Publish.

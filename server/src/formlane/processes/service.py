@@ -21,7 +21,7 @@ from formlane.security.permissions.grants import copy_permissions
 from formlane.workflows.defaults import create_default_workflow
 from formlane.workflows.definitions import RecordStatus
 from formlane.workflows.models import Workflow
-from formlane.workspaces.change_counter import lock_change_counter
+from formlane.workspaces.change_counter import replace_epoch
 
 
 def list_processes(member: Member) -> Sequence[Process]:
@@ -95,7 +95,7 @@ def update_process(process: Process, name: str, icon: str | None = None, color: 
 def set_offline_availability(process: Process, is_available_offline: bool) -> None:
     # Existing records enter or leave the sync scope without a new revision, so the access version must change.
     if is_available_offline != process.is_available_offline and process.record_counter > 0:
-        lock_change_counter(process.workspace_id).epoch = uuid4()
+        replace_epoch(process.workspace_id)
     process.is_available_offline = is_available_offline
 
 

@@ -30,7 +30,7 @@ from formlane.security.permissions.service import (
 from formlane.security.roles import get_role
 from formlane.workflows.definitions import Step
 from formlane.workflows.models import Workflow, WorkflowVersion
-from formlane.workspaces.change_counter import lock_change_counter
+from formlane.workspaces.change_counter import advance_counter, lock_change_counter
 
 
 def replace_step_assignees(steps: Sequence[Step], role: Role, replacement: Role) -> list[Step]:
@@ -97,7 +97,7 @@ def reassign_records(role: Role, replacement: Role) -> None:
         .returning(Record.id)
         .execution_options(synchronize_session=False)
     )
-    counter.sequence_number += len(db.session.scalars(statement).all())
+    advance_counter(counter, change_count=len(db.session.scalars(statement).all()))
     publish_workspace_event(role.workspace_id, LiveEvent.RECORDS_CHANGED)
 
 

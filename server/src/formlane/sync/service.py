@@ -4,33 +4,21 @@ from collections.abc import Sequence
 from typing import NotRequired, TypedDict
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
-
 from formlane.access.rules import Member
-from formlane.core.bulk_statements import build_bulk_insert
-from formlane.core.clock import get_current_time
-from formlane.core.database import db, fetch_rows
 from formlane.core.errors import ApiError
 from formlane.records.definitions import RecordData
 from formlane.records.writes.actions import ActionRequest, act_on_record
 from formlane.records.writes.batch import Author, RecordBatch, open_record_batch
 from formlane.records.writes.conflicts import ChangeConflict, ChangeConflictError
 from formlane.records.writes.creation import create_record
+from formlane.records.writes.loading import IdempotencyKeys
 from formlane.records.writes.operations import comment_on_record, delete_record, update_record
 from formlane.records.writes.submission import Submission
 from formlane.records.writes.task_actions import take_task_action
 from formlane.sync.definitions import ChangeOperation, ChangeStatus, PendingChange
-from formlane.sync.models import AppliedChange
 from formlane.sync.parsing import MalformedChange
 from formlane.workflows.definitions import TaskAction
-from formlane.workspaces.models import ChangeCounter
-
-APPLIED_STATUSES_STATEMENT = select(AppliedChange.change_id, AppliedChange.status).where(
-    AppliedChange.workspace_id == bindparam("workspace_id"),
-    AppliedChange.user_id == bindparam("user_id"),
-    AppliedChange.change_id == any_(bindparam("change_ids")),
-)
-INSERT_APPLIED_CHANGES_STATEMENT = build_bulk_insert(AppliedChange, "rows")
+from formlane.workspaces.change_counter import LockedCounter
 
 
 class ChangeResult(TypedDict):
@@ -39,18 +27,6 @@ class ChangeResult(TypedDict):
     record: NotRequired[RecordData]
     conflict: NotRequired[ChangeConflict]
     error: NotRequired[ApiError]
-
-
-def load_applied_statuses(member: Member, change_ids: list[UUID]) -> dict[UUID, ChangeStatus]:
-    parameters = {"workspace_id": member.workspace_id, "user_id": member.user_id, "change_ids": change_ids}
-    return {row.change_id: row.status for row in fetch_rows(APPLIED_STATUSES_STATEMENT, parameters)}
-
-
-def save_applied_statuses(member: Member, status_by_change_id: dict[UUID, ChangeStatus]) -> None:
-    columns = {"workspace_id": member.workspace_id, "user_id": member.user_id, "created_at": get_current_time()}
-    rows = [{**columns, "change_id": change_id, "status": status} for change_id, status in status_by_change_id.items()]
-    if rows:
-        db.session.execute(INSERT_APPLIED_CHANGES_STATEMENT, {"rows": rows})
 
 
 def run_operation(batch: RecordBatch, member: Member, change: PendingChange) -> RecordData:
@@ -72,29 +48,24 @@ def run_operation(batch: RecordBatch, member: Member, change: PendingChange) -> 
 
 
 class ChangeProcessor:
-    """Tracks, over one request, which changes have been applied and which records have a refused change."""
+    """Tracks, over one request, which records have a refused change."""
 
-    def __init__(self, batch: RecordBatch, member: Member, replayed_statuses: dict[UUID, ChangeStatus]) -> None:
+    def __init__(self, batch: RecordBatch, member: Member) -> None:
         self.batch = batch
         self.member = member
-        self.replayed_statuses = replayed_statuses
-        self.new_statuses: dict[UUID, ChangeStatus] = {}
         self.blocked_record_ids: set[UUID] = set()
-
-    def find_applied_status(self, change_id: UUID | None) -> ChangeStatus | None:
-        return self.new_statuses.get(change_id, self.replayed_statuses.get(change_id)) if change_id else None
 
     def has_concurrent_edit(self, change: PendingChange) -> bool:
         """Whether values changed after the base revision other than through the changes of this request."""
         record = self.batch.record_by_id.get(change.entity_id)
         return record is not None and any(
-            entry.value_changes and not self.find_applied_status(entry.change_id)
+            entry.value_changes and entry.change_id not in self.batch.status_by_change_id
             for entry in record.history
             if entry.revision > change.base_revision
         )
 
     def apply_change(self, change: PendingChange | MalformedChange) -> ChangeStatus:
-        if change.id and (first_status := self.find_applied_status(change.id)):
+        if change.id and (first_status := self.batch.status_by_change_id.get(change.id)):
             return first_status
         if change.entity_id in self.blocked_record_ids:
             return ChangeStatus.BLOCKED
@@ -102,8 +73,9 @@ class ChangeProcessor:
             raise change.error
         is_merge = change.op == ChangeOperation.UPDATE and self.has_concurrent_edit(change)
         run_operation(self.batch, self.member, change)
-        self.new_statuses[change.id] = ChangeStatus.MERGED if is_merge else ChangeStatus.APPLIED
-        return self.new_statuses[change.id]
+        status = ChangeStatus.MERGED if is_merge else ChangeStatus.APPLIED
+        self.batch.add_applied_change(self.member, change.id, status)
+        return status
 
     def process_change(self, change: PendingChange | MalformedChange) -> ChangeResult:
         change_id = str(change.id or "")
@@ -123,15 +95,13 @@ class ChangeProcessor:
 
 
 def sync_changes(
-    counter: ChangeCounter, member: Member, changes: Sequence[PendingChange | MalformedChange]
+    counter: LockedCounter, member: Member, changes: Sequence[PendingChange | MalformedChange]
 ) -> list[ChangeResult]:
     """`member` must have been loaded after `counter` was locked."""
-    replayed_statuses = load_applied_statuses(member, [change.id for change in changes if change.id])
+    idempotency_keys = IdempotencyKeys(member.user_id, [change.id for change in changes if change.id])
     record_ids = {change.entity_id for change in changes if change.entity_id}
     payloads = [change.payload for change in changes if isinstance(change, PendingChange)]
     form_version_ids = {payload["form_version_id"] for payload in payloads if "form_version_id" in payload}
-    with open_record_batch(counter, record_ids, form_version_ids) as batch:
-        processor = ChangeProcessor(batch, member, replayed_statuses)
-        results = [processor.process_change(change) for change in changes]
-    save_applied_statuses(member, processor.new_statuses)
-    return results
+    with open_record_batch(counter, record_ids, form_version_ids, idempotency_keys) as batch:
+        processor = ChangeProcessor(batch, member)
+        return [processor.process_change(change) for change in changes]

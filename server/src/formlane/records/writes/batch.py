@@ -22,11 +22,14 @@ from formlane.notifications.tasks import drain_outbox
 from formlane.outbox.service import EVENT_TYPES_BY_HISTORY_ACTION, build_event_row
 from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
 from formlane.records.models import Record
-from formlane.records.queries.loading import load_records_by_id
-from formlane.records.writes import storage
+from formlane.records.writes import loading
 from formlane.records.writes.counts import CountChanges
-from formlane.workflows.models import WorkflowVersion
-from formlane.workspaces.models import ChangeCounter
+from formlane.records.writes.definitions import FormVersionData, ProcessData, WorkflowVersionData
+from formlane.records.writes.member_forms import MemberForm, build_member_form
+from formlane.records.writes.saving import BatchRows, build_record_row, save_rows
+from formlane.sync.definitions import ChangeStatus
+from formlane.workflows.definitions import get_step_only_keys
+from formlane.workspaces.change_counter import LockedCounter
 
 
 @dataclass(frozen=True)
@@ -50,21 +53,26 @@ class Author:
 class RecordBatch:
     """An operation edits a copy of a record and calls `add_revision` last, so one that raises leaves no trace."""
 
-    def __init__(self, counter: ChangeCounter, records: list[RecordData], definitions: storage.Definitions) -> None:
+    def __init__(self, counter: LockedCounter, state: loading.BatchState) -> None:
         self.counter = counter
-        self.definitions = definitions
         # An import turns this off, so that it sends no notification for each row.
         self.emits_events = True
-        self.record_by_id = {record.id: record for record in records}
+        self.process_by_id: dict[UUID, ProcessData] = {}
+        self.form_version_by_id: dict[UUID, FormVersionData] = {}
+        self.workflow_version_by_id: dict[UUID, WorkflowVersionData] = {}
+        self.add_definitions(state)
+        self.record_by_id = {record.id: record for record in state.records}
+        self.status_by_change_id = {change.change_id: change.status for change in state.applied_changes}
         self._stored_record_by_id = dict(self.record_by_id)
         self._changed_record_by_id: dict[UUID, RecordData] = {}
-        self._outbox_events: list[storage.TableRow] = []
+        self._rows = BatchRows()
+        self._member_forms: dict[tuple[UUID, UUID, frozenset[str]], MemberForm] = {}
         self._referenced_record_by_id: dict[UUID, Record | None] = {}
         self._uploads_by_user_id: dict[UUID, Collection[Attachment]] = {}
 
     @cached_property
     def active_user_ids(self) -> Collection[UUID | None]:
-        return storage.load_active_user_ids(self.counter.workspace_id)
+        return loading.load_active_user_ids(self.counter.workspace_id)
 
     @cached_property
     def member_by_user_id(self) -> dict[UUID, Member]:
@@ -77,21 +85,39 @@ class RecordBatch:
 
     @cached_property
     def manager_id_by_user_id(self) -> dict[UUID | None, UUID | None]:
-        return storage.load_manager_ids(self.counter.workspace_id)
+        return loading.load_manager_ids(self.counter.workspace_id)
 
     @cached_property
     def restricted_fields(self) -> set[tuple[UUID, str]]:
-        return storage.load_restricted_fields(self.counter.workspace_id)
+        return loading.load_restricted_fields(self.counter.workspace_id)
 
-    def get_workflow(self, record: RecordData) -> WorkflowVersion:
-        return self.definitions.workflow_version_by_id[record.workflow_version_id]
+    def add_definitions(self, state: loading.BatchState) -> None:
+        for process in state.processes:
+            # Replacing a process would discard the record numbers that the batch has issued.
+            self.process_by_id.setdefault(process.id, process)
+        self.form_version_by_id.update((version.id, version) for version in state.form_versions)
+        self.workflow_version_by_id.update((version.id, version) for version in state.workflow_versions)
+
+    def get_workflow(self, record: RecordData) -> WorkflowVersionData:
+        return self.workflow_version_by_id[record.workflow_version_id]
 
     def lock_uploads(self, member: Member) -> None:
         if member.user_id not in self._uploads_by_user_id:
             self._uploads_by_user_id[member.user_id] = lock_unlinked_attachments(member)
 
     def get_fields(self, record: RecordData) -> list[FieldDef]:
-        return self.definitions.form_version_by_id[record.form_version_id].fields
+        return self.form_version_by_id[record.form_version_id].fields
+
+    def get_member_form(self, member: Member, record: RecordData) -> MemberForm:
+        hidden_keys = member.get_access(record.process_id).hidden_field_keys
+        cache_key = (record.form_version_id, record.workflow_version_id, hidden_keys)
+        form = self._member_forms.get(cache_key)
+        if form is None:
+            form = build_member_form(
+                self.get_fields(record), hidden_keys, get_step_only_keys(self.get_workflow(record))
+            )
+            self._member_forms[cache_key] = form
+        return form
 
     def find_referenced_record(self, record_id: UUID) -> RecordData | Record | None:
         """Checks no access and no workspace."""
@@ -116,7 +142,7 @@ class RecordBatch:
         # An edit of a locked field's inputs would change its value, so they are locked with it.
         record.locked_field_keys = sorted(add_input_keys(self.get_fields(record), record.locked_field_keys))
         record.all_assignee_ids = list(dict.fromkeys(record.all_assignee_ids + record.assignee_ids))
-        storage.increment_counter(self.counter, "sequence_number")
+        self.counter.sequence_number += 1
         record.sequence_number = self.counter.sequence_number
         record.revision = entry.revision
         record.updated_at = entry.at
@@ -124,54 +150,55 @@ class RecordBatch:
         self.record_by_id[record.id] = record
         self._changed_record_by_id[record.id] = record
         if self.emits_events and entry.action in EVENT_TYPES_BY_HISTORY_ACTION:
-            self._outbox_events.append(build_event_row(record, entry))
+            self._rows.outbox_events.append(build_event_row(record, entry))
         return record
 
-    def build_count_changes(self) -> list[storage.TableRow]:
-        count_changes = CountChanges()
-        for record in self._changed_record_by_id.values():
-            count_changes.add_record(record, self.get_fields(record))
-            if stored_record := self._stored_record_by_id.get(record.id):
-                count_changes.remove_record(stored_record, self.get_fields(stored_record))
-        return count_changes.build_rows()
+    def add_applied_change(self, member: Member, change_id: UUID, status: ChangeStatus) -> None:
+        self.status_by_change_id[change_id] = status
+        key_columns = {"workspace_id": member.workspace_id, "user_id": member.user_id, "change_id": change_id}
+        self._rows.applied_changes.append({**key_columns, "status": status, "created_at": get_current_time()})
 
-    def save_revisions(self) -> None:
-        records = self._changed_record_by_id.values()
-        if not records:
-            return
-        rows = [storage.build_record_row(record, self.get_fields(record)) for record in records]
-        new_rows = [row for row in rows if row["id"] not in self._stored_record_by_id]
-        storage.save_rows(
-            self.counter,
-            processes={self.definitions.process_by_id[row["process_id"]] for row in new_rows},
-            new_records=new_rows,
-            changed_records=[row for row in rows if row["id"] in self._stored_record_by_id],
-            count_changes=self.build_count_changes(),
-            outbox_events=self._outbox_events,
-        )
-        db.session.flush()
-        publish_workspace_event(self.counter.workspace_id, LiveEvent.RECORDS_CHANGED)
-        if self._outbox_events:
+    def add_record_rows(self) -> None:
+        rows, count_changes = self._rows, CountChanges()
+        for record in self._changed_record_by_id.values():
+            fields = self.get_fields(record)
+            count_changes.add_record(record, fields)
+            if stored_record := self._stored_record_by_id.get(record.id):
+                count_changes.remove_record(stored_record, fields)
+                rows.changed_records.append(build_record_row(record, fields))
+            else:
+                rows.new_records.append(build_record_row(record, fields))
+        rows.count_changes = count_changes.build_rows()
+        rows.record_counters = [
+            {"id": process_id, "record_counter": self.process_by_id[process_id].record_counter}
+            for process_id in {row["process_id"] for row in rows.new_records}
+        ]
+
+    def save_changes(self) -> None:
+        if self._changed_record_by_id or self._rows.applied_changes:
+            self.add_record_rows()
+            save_rows(self.counter, self._rows)
+        if self._changed_record_by_id:
+            publish_workspace_event(self.counter.workspace_id, LiveEvent.RECORDS_CHANGED)
+        if self._rows.outbox_events:
             enqueue_after_commit(drain_outbox)
 
 
 @contextmanager
 def open_record_batch(
-    counter: ChangeCounter, record_ids: Collection[UUID], form_version_ids: Collection[UUID] = ()
+    counter: LockedCounter,
+    record_ids: Collection[UUID],
+    form_version_ids: Collection[UUID] = (),
+    idempotency_keys: loading.IdempotencyKeys = loading.NO_IDEMPOTENCY_KEYS,
 ) -> Iterator[RecordBatch]:
     """Load a batch, and save it when the block ends without an exception. The caller commits.
 
-    This transaction has locked `counter`. `record_ids` names every record that the block changes or creates,
-    and `form_version_ids` the form versions of the new ones.
+    `record_ids` names every record that the block changes or creates, and `form_version_ids` the form versions of
+    the new ones. Those of `idempotency_keys` that were applied before appear in `status_by_change_id`.
     """
-    records = load_records_by_id(record_ids)
-    definitions = storage.load_definitions(
-        counter.workspace_id,
-        form_version_ids={record.form_version_id for record in records}.union(form_version_ids),
-        workflow_version_ids={record.workflow_version_id for record in records},
-    )
-    batch = RecordBatch(counter, records, definitions)
+    state = loading.load_batch_state(counter.workspace_id, record_ids, form_version_ids, idempotency_keys)
+    batch = RecordBatch(counter, state)
     # A query inside the block would otherwise write the attachment links of each record separately.
     with db.session.no_autoflush:
         yield batch
-    batch.save_revisions()
+    batch.save_changes()

@@ -6,26 +6,23 @@ from formlane.access.guards import build_unavailable_error
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.errors import ErrorCode, ValidationError
-from formlane.forms.definitions import FieldDef, FieldValues
-from formlane.forms.field_types import are_values_equal, get_fixed_default
-from formlane.forms.models import FormVersion
+from formlane.forms.definitions import FieldDef
+from formlane.forms.field_types import are_values_equal
 from formlane.linked_records.service import build_linked_submission
-from formlane.processes.models import Process, ProcessStatus
+from formlane.processes.models import ProcessStatus
 from formlane.records.definitions import HistoryAction, RecordData
 from formlane.records.writes.assignment import advance_record
 from formlane.records.writes.batch import Author, RecordBatch
+from formlane.records.writes.definitions import FormVersionData, ProcessData, WorkflowVersionData
+from formlane.records.writes.member_forms import MemberForm
 from formlane.records.writes.operations import update_record
-from formlane.records.writes.storage import increment_counter
 from formlane.records.writes.submission import Submission
 from formlane.records.writes.values import (
     check_values,
     check_values_size,
-    evaluate_record_form,
-    get_visible_fields,
     resolve_references,
 )
-from formlane.workflows.definitions import RecordStatus, Transition, get_step_only_keys
-from formlane.workflows.models import WorkflowVersion
+from formlane.workflows.definitions import RecordStatus, Transition
 from formlane.workflows.routing import get_used_field_keys
 
 REPLACED_FORM_VERSION_LIFETIME = timedelta(days=30)
@@ -33,27 +30,26 @@ REPLACED_FORM_VERSION_LIFETIME = timedelta(days=30)
 
 def get_definitions(
     batch: RecordBatch, member: Member, submission: Submission
-) -> tuple[Process, FormVersion, WorkflowVersion]:
-    process = batch.definitions.process_by_id.get(submission.process_id)
-    form_version = batch.definitions.form_version_by_id.get(submission.form_version_id)
+) -> tuple[ProcessData, FormVersionData, WorkflowVersionData]:
+    process = batch.process_by_id.get(submission.process_id)
+    form_version = batch.form_version_by_id.get(submission.form_version_id)
     if (
         process is None
-        or process.current_workflow_version_id is None
         or form_version is None
         or form_version.process_id != process.id
         or not member.get_access(process.id).create
     ):
         raise build_unavailable_error("Process", submission.process_id)
-    return process, form_version, batch.definitions.workflow_version_by_id[process.current_workflow_version_id]
+    return process, form_version, batch.workflow_version_by_id[process.current_workflow_version_id]
 
 
-def check_process_status(process: Process, queued_at: datetime | None) -> None:
+def check_process_status(process: ProcessData, queued_at: datetime | None) -> None:
     was_queued_before_archiving = queued_at and process.archived_at and queued_at <= process.archived_at
     if process.status == ProcessStatus.ARCHIVED and not was_queued_before_archiving:
         raise ValidationError(f"process_id={process.id} is archived", ErrorCode.PROCESS_ARCHIVED)
 
 
-def check_form_version(form_version: FormVersion, workflow_version: WorkflowVersion) -> None:
+def check_form_version(form_version: FormVersionData, workflow_version: WorkflowVersionData) -> None:
     if form_version.replaced_at is None:
         return
     is_expired = form_version.replaced_at + REPLACED_FORM_VERSION_LIFETIME < get_current_time()
@@ -64,16 +60,9 @@ def check_form_version(form_version: FormVersion, workflow_version: WorkflowVers
         )
 
 
-def get_submission_fields(batch: RecordBatch, member: Member, record: RecordData) -> list[FieldDef]:
+def get_submission_fields(form: MemberForm, record: RecordData) -> list[FieldDef]:
     """The rule of a linked record may also fill in the fields that the submission form omits."""
-    step_only_keys = set() if record.source_record_id else get_step_only_keys(batch.get_workflow(record))
-    return [field for field in get_visible_fields(batch, member, record) if field.key not in step_only_keys]
-
-
-def get_hidden_defaults(batch: RecordBatch, member: Member, record: RecordData) -> FieldValues:
-    """The app fills in the defaults of the fields that `member` sees, and a step those of its own fields."""
-    keys = member.get_access(record.process_id).hidden_field_keys - get_step_only_keys(batch.get_workflow(record))
-    return {field.key: get_fixed_default(field) for field in batch.get_fields(record) if field.key in keys}
+    return form.visible_fields if record.source_record_id else form.submission_fields
 
 
 def create_linked_records(
@@ -90,7 +79,7 @@ def repeat_submission(batch: RecordBatch, author: Author, record: RecordData, su
     origin = (record.workspace_id, record.process_id, record.submitter_id)
     if origin != (member.workspace_id, submission.process_id, member.user_id):
         raise build_unavailable_error("Record", record.id)
-    fields = get_submission_fields(batch, member, record)
+    fields = get_submission_fields(batch.get_member_form(member, record), record)
     check_values(fields, submission.values)
     first_values = record.values | {
         change.key: change.old_value for entry in reversed(record.history) for change in entry.value_changes
@@ -127,13 +116,13 @@ def create_record(batch: RecordBatch, author: Author, submission: Submission) ->
         created_at=created_at,
         updated_at=created_at,
     )
-    check_values(get_submission_fields(batch, author.member, record), submission.values)
-    values = submission.values | get_hidden_defaults(batch, author.member, record) | submission.hidden_values
-    record.values = evaluate_record_form(batch, author.member, record, values).values
+    form = batch.get_member_form(author.member, record)
+    check_values(get_submission_fields(form, record), submission.values)
+    record.values = form.evaluate_values(submission.values | form.hidden_defaults | submission.hidden_values).values
     check_values_size(record.values)
     resolve_references(batch, author.member, record, record.values)
 
-    increment_counter(process, "record_counter")
+    process.record_counter += 1
     entry = author.build_entry(record, HistoryAction.CREATE)
     entry.at = created_at
     transitions = advance_record(batch, record, workflow_version, workflow_version.start_step_id, entry)

@@ -6,7 +6,7 @@ from formlane.access.rules import Member
 from formlane.forms.validation import validate_state
 from formlane.records.definitions import RecordData
 from formlane.records.writes.batch import RecordBatch
-from formlane.records.writes.values import evaluate_record_form, get_visible_fields, raise_for_issues
+from formlane.records.writes.values import raise_for_issues
 from formlane.workflows.definitions import Step
 
 
@@ -21,5 +21,6 @@ def check_required_step_fields(batch: RecordBatch, member: Member, record: Recor
     keys = {field.key for field in step.step_fields if field.required} & get_writable_step_keys(member, record, step)
     if not keys:
         return
-    fields = [replace(field, required=True) for field in get_visible_fields(batch, member, record) if field.key in keys]
-    raise_for_issues(validate_state(fields, evaluate_record_form(batch, member, record, record.values), keys))
+    form = batch.get_member_form(member, record)
+    fields = [replace(field, required=True) for field in form.visible_fields if field.key in keys]
+    raise_for_issues(validate_state(fields, form.evaluate_values(record.values), keys))

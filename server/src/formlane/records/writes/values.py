@@ -1,7 +1,6 @@
 """The checks that apply to every write of field values."""
 
 from collections.abc import Iterable, Sequence, Set
-from dataclasses import replace
 
 import msgspec
 
@@ -12,33 +11,14 @@ from formlane.core.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import get_attachment_ids, get_record_ids, get_user_ids
 from formlane.forms.issues import ValueIssue
-from formlane.forms.rules.evaluation import FormState, evaluate_form
-from formlane.forms.rules.redaction import redact_field, redact_form
 from formlane.forms.validation import validate_entered_values, validate_state, validate_values
 from formlane.lookup_tables.references import can_reference_record
 from formlane.records.definitions import RecordData, ValueChange
 from formlane.records.writes.batch import RecordBatch
 from formlane.records.writes.conflicts import ChangeConflictError, build_edit_conflict
 from formlane.records.writes.merging import apply_value_changes, merge_values
-from formlane.workflows.definitions import get_step_only_keys
 
 MAX_VALUES_BYTE_COUNT = 1024 * 1024
-
-
-def get_visible_fields(batch: RecordBatch, member: Member, record: RecordData) -> list[FieldDef]:
-    """A field that the submission form omits can be required only by its step."""
-    fields = redact_form(batch.get_fields(record), member.get_access(record.process_id).hidden_field_keys)
-    step_only_keys = get_step_only_keys(batch.get_workflow(record))
-    return [replace(field, required=False) if field.key in step_only_keys else field for field in fields]
-
-
-def evaluate_record_form(batch: RecordBatch, member: Member, record: RecordData, values: FieldValues) -> FormState:
-    """Hidden fields follow all of their rules. Visible fields follow those that `member` receives."""
-    hidden_keys = member.get_access(record.process_id).hidden_field_keys
-    fields = [
-        field if field.key in hidden_keys else redact_field(field, hidden_keys) for field in batch.get_fields(record)
-    ]
-    return evaluate_form(fields, values)
 
 
 def raise_for_issues(issues: Iterable[ValueIssue]) -> None:
@@ -88,8 +68,9 @@ def apply_form_rules(
     """Return the valid `changes` with their effects on other fields. Only what they affect is validated."""
     if not changes:
         return []
-    old_state = evaluate_record_form(batch, member, record, record.values)
-    state = evaluate_record_form(batch, member, record, apply_value_changes(record.values, changes))
+    form = batch.get_member_form(member, record)
+    old_state = form.evaluate_values(record.values)
+    state = form.evaluate_values(apply_value_changes(record.values, changes))
     all_changes = [
         ValueChange(field.key, record.values.get(field.key), state.values.get(field.key))
         for field in batch.get_fields(record)
@@ -98,7 +79,7 @@ def apply_form_rules(
     # A newly active field is required only of a member who may fill it in.
     activated_keys = (old_state.inactive_keys - state.inactive_keys) & editable_keys
     affected_keys = {change.key for change in all_changes} | activated_keys
-    raise_for_issues(validate_state(get_visible_fields(batch, member, record), state, affected_keys))
+    raise_for_issues(validate_state(form.visible_fields, state, affected_keys))
     return [change for change in all_changes if change.old_value != change.new_value]
 
 
@@ -117,14 +98,14 @@ def edit_values(
     if not (can_edit_record(member, record) or (step_keys and values.keys() <= step_keys)):
         message = f"role_id={member.role_id} lacks permission 'edit' on record_id={record.id} in its current state"
         raise ForbiddenError(message, ErrorCode.RECORD_NOT_EDITABLE)
-    fields = [field for field in get_visible_fields(batch, member, record) if field.key in values]
+    form = batch.get_member_form(member, record)
+    fields = [field for field in form.visible_fields if field.key in values]
     raise_for_issues(validate_entered_values(fields, values))
 
     merge = merge_values(fields, base_values, values, record.values)
     written_keys = {change.key for change in merge.changes}.union(merge.conflicting_keys)
-    step_only_keys = get_step_only_keys(batch.get_workflow(record))
     form_keys = [field.key for field in batch.get_fields(record)]
-    editable_keys = get_editable_field_keys(member, record, form_keys, step_only_keys) | step_keys
+    editable_keys = get_editable_field_keys(member, record, form_keys, form.step_only_keys) | step_keys
     if locked_keys := sorted(written_keys - editable_keys):
         message = f"The fields {locked_keys} of record_id={record.id} were read by a condition or belong to a step"
         raise ForbiddenError(message, ErrorCode.FIELD_LOCKED, {"fieldKeys": locked_keys})
@@ -136,6 +117,6 @@ def edit_values(
     record.values = apply_value_changes(record.values, changes)
     check_values_size(record.values)
     if record.has_approval:
-        changed_keys = {change.key for change in changes} - (step_only_keys & step_keys)
+        changed_keys = {change.key for change in changes} - (form.step_only_keys & step_keys)
         record.changed_after_approval_keys = sorted(changed_keys.union(record.changed_after_approval_keys))
     return changes

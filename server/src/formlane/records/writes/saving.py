@@ -1,0 +1,65 @@
+"""Writes everything that a RecordBatch has changed, in one statement."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field, fields
+from operator import attrgetter
+from typing import Any
+
+from sqlalchemy import select
+
+from formlane.core.bulk_statements import build_bulk_insert, build_bulk_update
+from formlane.core.database import fetch_rows
+from formlane.core.models import get_table
+from formlane.forms.definitions import FieldDef
+from formlane.outbox.models import OutboxEvent
+from formlane.processes.models import Process
+from formlane.records.definitions import RecordData
+from formlane.records.models import Record, RecordCount
+from formlane.search.documents import LINE_SEPARATOR, build_search_document
+from formlane.sync.models import AppliedChange
+from formlane.workspaces.change_counter import SAVE_SEQUENCE_NUMBER_STATEMENT, LockedCounter, build_counter_parameters
+
+TableRow = dict[str, Any]
+
+RECORD_ATTRIBUTE_NAMES = [attribute.name for attribute in fields(RecordData)]
+get_record_attributes = attrgetter(*RECORD_ATTRIBUTE_NAMES)
+
+INSERT_COUNTS_STATEMENT = build_bulk_insert(RecordCount, "count_changes")
+ADD_COUNTS_STATEMENT = INSERT_COUNTS_STATEMENT.on_conflict_do_update(
+    constraint=get_table(RecordCount).primary_key,
+    set_={"record_count": RecordCount.record_count + INSERT_COUNTS_STATEMENT.excluded.record_count},
+)
+SAVE_STATEMENT = select(1).add_cte(
+    build_bulk_insert(Record, "new_records").cte(),
+    build_bulk_update(Record, "changed_records").cte(),
+    ADD_COUNTS_STATEMENT.cte(),
+    build_bulk_insert(OutboxEvent, "outbox_events").cte(),
+    build_bulk_insert(AppliedChange, "applied_changes").cte(),
+    build_bulk_update(Process, "record_counters", "record_counter").cte(),
+    SAVE_SEQUENCE_NUMBER_STATEMENT.cte(),
+)
+
+
+@dataclass
+class BatchRows:
+    """The attributes are the parameters of SAVE_STATEMENT."""
+
+    new_records: list[TableRow] = field(default_factory=list)
+    changed_records: list[TableRow] = field(default_factory=list)
+    count_changes: list[TableRow] = field(default_factory=list)
+    outbox_events: list[TableRow] = field(default_factory=list)
+    applied_changes: list[TableRow] = field(default_factory=list)
+    record_counters: list[TableRow] = field(default_factory=list)
+
+
+def build_record_row(record: RecordData, form_fields: Sequence[FieldDef]) -> TableRow:
+    document = build_search_document(record, form_fields)
+    return dict(
+        zip(RECORD_ATTRIBUTE_NAMES, get_record_attributes(record), strict=True),
+        search_keys=list(document),
+        search_text=LINE_SEPARATOR.join(document.values()),
+    )
+
+
+def save_rows(counter: LockedCounter, rows: BatchRows) -> None:
+    fetch_rows(SAVE_STATEMENT, vars(rows) | build_counter_parameters(counter))
