@@ -5,8 +5,13 @@ import { ConditionValueInput } from '@/components/conditions/condition-value-inp
 import { IconButton } from '@/components/ui/icon-button';
 import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import type { FieldDef } from '@/lib/api/generated';
-import { getComparatorNames } from '@/lib/expressions/comparators';
-import { createRow, isRowComplete, requiresValue, type ConditionRow } from '@/lib/expressions/condition-rows';
+import {
+  createRow,
+  getComparatorNames,
+  isRowComplete,
+  requiresValue,
+  type ConditionRow,
+} from '@/lib/expressions/condition-rows';
 
 const MIN_INPUT_WIDTH = 84;
 

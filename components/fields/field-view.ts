@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import type { IconName } from '@/components/ui/icon';
 import type { FieldProps } from '@/components/ui/inputs/field-frame';
 import type { FieldFormController } from '@/hooks/fields/use-field-form';
-import type { FieldDef } from '@/lib/api/generated';
+import type { Expression, FieldDef } from '@/lib/api/generated';
 import type { DefinitionErrors } from '@/lib/fields/field-handler';
 
 export type SubformProps = { form: FieldFormController; fields: readonly FieldDef[] };
@@ -24,6 +24,15 @@ export type FieldInputProps<Value> = {
 
 export type FieldDisplayProps<Value> = { field: FieldDef; value: Value };
 
+export type LiteralInputProps = {
+  field: FieldDef;
+  label: string;
+  minWidth: number;
+  value: Expression['value'];
+  error: string | undefined;
+  onChange: (value: Expression['value']) => void;
+};
+
 export type FieldPropertiesProps = {
   field: FieldDef;
   errors: DefinitionErrors;
@@ -42,6 +51,8 @@ export interface FieldView<Value = unknown> {
   Display?(props: FieldDisplayProps<Value>): ReactNode;
   /** Edits the attributes that depend on the type. */
   Properties?(props: FieldPropertiesProps): ReactNode;
+  /** Edits the literal that a condition compares the field with. Defaults to a text input. */
+  LiteralInput?(props: LiteralInputProps): ReactNode;
 }
 
 export function getFrameProps(field: FieldDef, error: string | undefined): FieldProps {

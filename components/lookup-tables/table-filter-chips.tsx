@@ -18,7 +18,7 @@ export function TableFilterChips({ table, ...props }: FilterProps & { table: Pro
   const { unreferencedBy, fieldValue } = filter;
   // A filter holds one field value.
   const choiceFields = getFormFields(snapshot, table.currentFormVersionId).filter(
-    ({ type, key }) => type === 'choice' && (!fieldValue || fieldValue.key === key),
+    ({ key, options }) => options && (!fieldValue || fieldValue.key === key),
   );
 
   return (

@@ -11,12 +11,11 @@ import { useFormatContext } from '@/hooks/fields/use-format-context';
 import { useLinkCreation } from '@/hooks/public-forms/use-public-links';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { FieldDef, PublicLink } from '@/lib/api/generated';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { formatFieldValue, type FieldValues } from '@/lib/fields/values';
 import { createId } from '@/lib/platform/ids';
 
 const MAX_LABEL_LENGTH = 60;
-/** The types that can name a place or a thing. */
-const PRESET_FIELD_TYPES: FieldDef['type'][] = ['text', 'choice', 'qrValue', 'reference'];
 
 type NewLinkFormProps = { processId: string; fields: FieldDef[]; onCreated: (link: PublicLink) => void };
 
@@ -59,7 +58,7 @@ function LinkInputs({ processId, fields, onCreated }: NewLinkFormProps) {
 function NewLinkForm({ fields, ...props }: NewLinkFormProps) {
   const { t } = useTranslation('publicForms');
   const [presetKey, setPresetKey] = useState<string>();
-  const candidateFields = fields.filter(({ type }) => PRESET_FIELD_TYPES.includes(type));
+  const candidateFields = fields.filter(({ type }) => FIELD_HANDLERS[type].isIdentifier);
   const presetFields = candidateFields
     .filter(({ key }) => key === presetKey)
     .map((field) => ({ ...field, required: true }));

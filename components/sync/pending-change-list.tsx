@@ -11,6 +11,7 @@ import { useEntryContext } from '@/hooks/sync/use-entry-context';
 import { useRetryLabel } from '@/hooks/sync/use-retry-label';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import type { PendingChange } from '@/lib/api/generated';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { selectUnblockedEntries } from '@/lib/sync/queue/batches';
 import { getChangeName } from '@/lib/sync/queue/entry-texts';
 import type { QueueEntry } from '@/lib/sync/queue/queue-entry';
@@ -43,8 +44,8 @@ function UploadRow({ entry }: { entry: QueueEntry }) {
   const { t } = useTranslation('sync');
   const { formatPercent } = useFormatter();
   const ratio = useSyncStatusStore(({ upload }) => (upload?.entryId === entry.id ? upload.ratio : 0));
-  const hasSignature = entry.labels.fields.some(({ type }) => type === 'signature');
-  const label = t(hasSignature ? 'pending.images' : 'pending.photos', { count: entry.attachmentIds.length });
+  const hasDrawing = entry.labels.fields.some(({ type }) => FIELD_HANDLERS[type].isDrawing);
+  const label = t(hasDrawing ? 'pending.images' : 'pending.photos', { count: entry.attachmentIds.length });
 
   return (
     <View className="flex-row items-center gap-3 px-3.5 py-3">

@@ -1,6 +1,7 @@
 import { isEqual, omit, pick } from 'es-toolkit';
 
 import type { FieldDef, RecordFilter, Widget } from '@/lib/api/generated';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 
 export type WidgetType = Widget['type'];
 
@@ -22,16 +23,6 @@ export type FilterPreset = keyof typeof FILTERS_BY_PRESET;
 export const FILTER_PRESETS = Object.keys(FILTERS_BY_PRESET) as FilterPreset[];
 
 const PRESET_PROPERTIES = ['statuses', 'overdue', 'submittedByMe', 'unassigned'] as const;
-const GROUPABLE_FIELD_TYPES: FieldDef['type'][] = [
-  'choice',
-  'checkbox',
-  'user',
-  'reference',
-  'text',
-  'qrValue',
-  'number',
-  'date',
-];
 
 export function createWidgetDraft(id: string, workspaceId: string, type: WidgetType): WidgetDraft {
   return {
@@ -67,5 +58,5 @@ export function changeWidgetProcess(draft: WidgetDraft, processId: string | null
 }
 
 export function isGroupableField(field: FieldDef): boolean {
-  return GROUPABLE_FIELD_TYPES.includes(field.type) && !field.multiline;
+  return Boolean(FIELD_HANDLERS[field.type].isGroupable) && !field.multiline;
 }

@@ -3,10 +3,11 @@ import { compact, uniq } from 'es-toolkit';
 import type { FieldDef, HistoryEntry, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 import { RECORD_PAGE_STYLESHEET } from '@/lib/exports/record-page-styles';
 import { isBlank } from '@/lib/fields/blank-values';
-import type { FormatContext } from '@/lib/fields/field-handler';
+import type { PrintContext } from '@/lib/fields/field-handler';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
+import { renderFieldValue, renderText } from '@/lib/fields/printed-values';
 import { listRecordSections } from '@/lib/fields/sections';
-import type { TableRow } from '@/lib/fields/table-rows';
-import { formatFieldValue, getAttachmentIds, type FieldValues } from '@/lib/fields/values';
+import { formatFieldValue } from '@/lib/fields/values';
 import { i18n } from '@/lib/i18n/i18n';
 import { buildDocument, html, Markup } from '@/lib/printing/html';
 import { formatQrLink } from '@/lib/qr/links';
@@ -16,58 +17,25 @@ import { getRecordTitle } from '@/lib/records/record-title';
 import { findProcess, findStep, getFormFields } from '@/lib/snapshots/lookups';
 import { getMemberName } from '@/lib/snapshots/names';
 
-type PageContext = FormatContext & {
+type PageContext = PrintContext & {
   record: ProcessRecord;
   /** Its forms have no hidden fields, and the page shows only the fields of the form. */
   snapshot: WorkspaceSnapshot;
-  /** Data URLs. An image that is not on the device has none. */
-  imageUrlById: Partial<Record<string, string>>;
 };
-
-function renderText(text: string): Markup {
-  return html`<bdi class="text">${text}</bdi>`;
-}
-
-function renderValue(field: FieldDef, value: unknown, context: PageContext): Markup {
-  return renderText(formatFieldValue(field, value, context) || '–');
-}
-
-function renderImage(url: string | undefined): Markup {
-  return url ? html`<img alt="" src="${url}" />` : html`<p class="muted">${i18n.t('exports:record.missingImage')}</p>`;
-}
-
-function renderCell(field: FieldDef, values: FieldValues, context: PageContext): Markup {
-  const images = getAttachmentIds([field], values).map((id) => renderImage(context.imageUrlById[id]));
-  return html`<td class="${field.type === 'signature' && 'signature'}">
-    ${images.length > 0 ? images : renderValue(field, values[field.key], context)}
-  </td>`;
-}
-
-function renderRows(columns: FieldDef[], rows: TableRow[], context: PageContext): Markup {
-  const headerCells = columns.map(({ label }) => html`<th>${label}</th>`);
-  const cellRows = rows.map(({ values }) => columns.map((column) => renderCell(column, values, context)));
-  return html`<table class="rows">
-    ${[headerCells, ...cellRows].map(
-      (cells) =>
-        html`<tr>
-          ${cells}
-        </tr>`,
-    )}
-  </table>`;
-}
 
 function renderField(field: FieldDef, context: PageContext): Markup {
   const { values, changedAfterApprovalKeys } = context.record;
   const isChanged = changedAfterApprovalKeys.includes(field.key);
   const label = isChanged ? `${field.label} (${i18n.t('fields:values.changed')})` : field.label;
-  if (field.columns && !isBlank(values[field.key])) {
+  const handler = FIELD_HANDLERS[field.type];
+  const content = renderFieldValue(handler, field, values[field.key], context);
+  if (handler.isPrintedAsBlock && !isBlank(values[field.key]))
     return html`<h2>${label}</h2>
-      ${renderRows(field.columns, values[field.key] as TableRow[], context)}`;
-  }
+      ${content}`;
   return html`<table>
     <tr>
       <th>${label}</th>
-      ${renderCell(field, values, context)}
+      <td>${content}</td>
     </tr>
   </table>`;
 }
@@ -86,7 +54,9 @@ function renderValueChanges(entry: HistoryEntry, context: PageContext): Markup[]
   return getFormFields(context.snapshot, context.record.formVersionId).flatMap((field) => {
     const change = entry.valueChanges.find(({ key }) => key === field.key);
     if (!change || entry.action === 'create') return [];
-    const [oldValue, newValue] = [change.oldValue, change.newValue].map((value) => renderValue(field, value, context));
+    const [oldValue, newValue] = [change.oldValue, change.newValue].map((value) =>
+      renderText(formatFieldValue(field, value, context)),
+    );
     return html`<p class="muted">${field.label}: <s>${oldValue}</s> → ${newValue}</p>`;
   });
 }

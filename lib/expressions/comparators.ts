@@ -1,4 +1,4 @@
-import type { Expression, FieldDef } from '@/lib/api/generated';
+import type { Expression } from '@/lib/api/generated';
 
 type Comparator = {
   operator: Expression['operator'];
@@ -29,28 +29,11 @@ const COMPARATORS = {
 } satisfies Record<string, Comparator>;
 
 export type ComparatorName = keyof typeof COMPARATORS;
-type ComparatorNames = [ComparatorName, ...ComparatorName[]];
+export type ComparatorNames = [ComparatorName, ...ComparatorName[]];
 
-const EMPTINESS_NAMES: ComparatorNames = ['isNotEmpty', 'isEmpty'];
-const EQUALITY_NAMES: ComparatorNames = ['is', 'isNot', ...EMPTINESS_NAMES];
-const TEXT_NAMES: ComparatorNames = ['contains', 'doesNotContain', ...EQUALITY_NAMES];
-
-const NAMES_BY_FIELD_TYPE: Partial<Record<FieldDef['type'], ComparatorNames>> = {
-  text: TEXT_NAMES,
-  qrValue: TEXT_NAMES,
-  number: ['isGreater', 'isGreaterOrEqual', 'isLess', 'isLessOrEqual', ...EQUALITY_NAMES],
-  date: ['isAfter', 'isOnOrAfter', 'isBefore', 'isOnOrBefore', ...EQUALITY_NAMES],
-  choice: EQUALITY_NAMES,
-  checkbox: ['isChecked', 'isUnchecked'],
-  user: EQUALITY_NAMES,
-};
+export const EMPTINESS_NAMES: ComparatorNames = ['isNotEmpty', 'isEmpty'];
+export const EQUALITY_NAMES: ComparatorNames = ['is', 'isNot', ...EMPTINESS_NAMES];
 
 export function getComparator(name: ComparatorName): Comparator {
   return COMPARATORS[name];
-}
-
-/** The first name is the default. */
-export function getComparatorNames(field: FieldDef): ComparatorNames {
-  if (field.type === 'choice' && field.multiple) return ['contains', 'doesNotContain', ...EMPTINESS_NAMES];
-  return NAMES_BY_FIELD_TYPE[field.type] ?? EMPTINESS_NAMES;
 }

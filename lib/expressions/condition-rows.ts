@@ -1,15 +1,25 @@
-import { isNotNil } from 'es-toolkit';
+import { isNotNil, maxBy } from 'es-toolkit';
 
 import type { Expression, FieldDef } from '@/lib/api/generated';
-import { getComparator, getComparatorNames, type ComparatorName } from '@/lib/expressions/comparators';
+import {
+  EMPTINESS_NAMES,
+  getComparator,
+  type ComparatorName,
+  type ComparatorNames,
+} from '@/lib/expressions/comparators';
 import { foldText } from '@/lib/expressions/evaluate-expression';
 import { isBlank } from '@/lib/fields/blank-values';
-import { isCalendarDate } from '@/lib/formatting/calendar-dates';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 
 export type ConditionRow = { field: FieldDef; comparatorName: ComparatorName; value: Expression['value'] };
 
 /** The expressions that the picker can show: comparisons joined by one logical operator. */
 export type ConditionRows = { operator: 'and' | 'or'; rows: ConditionRow[] };
+
+/** The first name is the default. */
+export function getComparatorNames(field: FieldDef): ComparatorNames {
+  return FIELD_HANDLERS[field.type].conditionRules?.getComparatorNames(field) ?? EMPTINESS_NAMES;
+}
 
 export function createRow(field: FieldDef): ConditionRow {
   return { field, comparatorName: getComparatorNames(field)[0], value: null };
@@ -18,8 +28,7 @@ export function createRow(field: FieldDef): ConditionRow {
 /** Prefers a field that `rows` do not use, of a type that commonly decides a transition. */
 export function suggestField(fields: readonly FieldDef[], rows: readonly ConditionRow[]): FieldDef | undefined {
   const unusedFields = fields.filter((field) => !rows.some((row) => row.field.key === field.key));
-  const findByType = (type: FieldDef['type']) => unusedFields.find((field) => field.type === type);
-  return findByType('number') ?? findByType('choice') ?? findByType('checkbox') ?? unusedFields[0] ?? fields[0];
+  return maxBy(unusedFields, ({ type }) => FIELD_HANDLERS[type].conditionRules?.priority ?? 0) ?? fields[0];
 }
 
 export function requiresValue(row: ConditionRow): boolean {
@@ -29,10 +38,8 @@ export function requiresValue(row: ConditionRow): boolean {
 export function isRowComplete(row: ConditionRow): boolean {
   const { field, value } = row;
   if (!requiresValue(row)) return true;
-  if (field.type === 'number') return Number.isFinite(value);
-  if (typeof value !== 'string' || isBlank(value)) return false;
-  if (field.type === 'choice') return Boolean(field.options?.includes(value));
-  return field.type !== 'date' || isCalendarDate(value);
+  if (isBlank(value)) return false;
+  return FIELD_HANDLERS[field.type].conditionRules?.isValidLiteral?.(value, field) ?? typeof value === 'string';
 }
 
 function convertRowToExpression({ field, comparatorName, value }: ConditionRow): Expression {

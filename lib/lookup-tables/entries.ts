@@ -1,5 +1,6 @@
 import type { Process, ProcessRecord, RecordFilter, RecordSort, WorkspaceSnapshot } from '@/lib/api/generated';
 import { isBlank } from '@/lib/fields/blank-values';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { getSearchText } from '@/lib/fields/values';
 import { DEFAULT_RECORD_SORT } from '@/lib/records/sort-records';
 import { normalizeText } from '@/lib/search/normalize-text';
@@ -19,7 +20,7 @@ export function findFilteredTable(snapshot: WorkspaceSnapshot, { processIds }: R
 
 function findTitleKey(snapshot: WorkspaceSnapshot, formVersionId: string | null | undefined): string | undefined {
   const formVersion = findFormVersion(snapshot, formVersionId);
-  return formVersion?.titleFieldKey ?? formVersion?.fields.find(({ type }) => type === 'text')?.key;
+  return formVersion?.titleFieldKey ?? formVersion?.fields.find(({ type }) => FIELD_HANDLERS[type].isDefaultTitle)?.key;
 }
 
 /** A lookup table is sorted by title. */
@@ -32,7 +33,7 @@ export function getDefaultSort(snapshot: WorkspaceSnapshot, filter: RecordFilter
 export function listSummaryTexts(snapshot: WorkspaceSnapshot, { formVersionId, values }: ProcessRecord): string[] {
   const titleKey = findTitleKey(snapshot, formVersionId);
   return getFormFields(snapshot, formVersionId)
-    .filter(({ type, multiline }) => type === 'choice' || (type === 'text' && !multiline))
+    .filter(({ type, options, multiline }) => options || (FIELD_HANDLERS[type].isDefaultTitle && !multiline))
     .filter(({ key }) => key !== titleKey && !isBlank(values[key]))
     .slice(0, SUMMARY_VALUE_COUNT)
     .map(({ key }) => [values[key]].flat().join(', '));

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import { canStartProcess } from '@/lib/access/process-access';
 import type { FieldDef, Process, ProcessRecord, ReferrerFilter, WorkspaceSnapshot } from '@/lib/api/generated';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import type { FieldValues } from '@/lib/fields/values';
 import { getFormFields } from '@/lib/snapshots/lookups';
 
@@ -9,7 +10,9 @@ import { getFormFields } from '@/lib/snapshots/lookups';
 export type Referrer = { process: Process; fieldKey: string };
 
 export function getReferencedIds(fields: readonly FieldDef[], values: FieldValues): string[] {
-  const referenceValues = fields.filter((field) => field.type === 'reference').map((field) => values[field.key]);
+  const referenceValues = fields
+    .filter((field) => FIELD_HANDLERS[field.type].isReference)
+    .map((field) => values[field.key]);
   return uniq(referenceValues.filter((value) => typeof value === 'string'));
 }
 

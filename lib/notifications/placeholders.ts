@@ -1,6 +1,6 @@
-import type { FieldDef, NotificationRule, ProcessRecord, Step, WorkspaceSnapshot } from '@/lib/api/generated';
+import type { NotificationRule, ProcessRecord, Step, WorkspaceSnapshot } from '@/lib/api/generated';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { formatFieldValue } from '@/lib/fields/values';
-import { getCurrentCalendarDate } from '@/lib/formatting/calendar-dates';
 import type { Formatter } from '@/lib/formatting/formatter';
 import { i18n } from '@/lib/i18n/i18n';
 import { getRecordTitle } from '@/lib/records/record-title';
@@ -17,29 +17,15 @@ type PlaceholderContext = {
   record: ProcessRecord | undefined;
 };
 
-function getExampleValue(field: FieldDef, userId: string): unknown {
-  const valuesByType: Partial<Record<FieldDef['type'], unknown>> = {
-    text: field.label,
-    qrValue: 'B-14',
-    number: 120,
-    date: getCurrentCalendarDate(),
-    choice: field.multiple ? field.options?.slice(0, 1) : field.options?.[0],
-    checkbox: true,
-    user: userId,
-  };
-  return valuesByType[field.type];
-}
-
 /** A field without a text form, such as a signature, is left out. */
 function listFieldPlaceholders(rule: NotificationRule, context: PlaceholderContext): Placeholder[] {
   const { snapshot, record } = context;
   return getFormFields(snapshot, findProcess(snapshot, rule.processId)?.currentFormVersionId).flatMap((field) => {
+    const { getExampleText, isReference } = FIELD_HANDLERS[field.type];
+    if (!getExampleText) return [];
     // A reference reads as a title, which the server resolves for each recipient.
-    if (field.lookupTableId) return { name: field.key, label: field.label, example: field.label };
-    const exampleValue = getExampleValue(field, snapshot.currentMember.userId);
-    if (exampleValue === undefined) return [];
-    const example =
-      formatFieldValue(field, record?.values[field.key], context) || formatFieldValue(field, exampleValue, context);
+    const recordText = isReference ? '' : formatFieldValue(field, record?.values[field.key], context);
+    const example = recordText || getExampleText(field, context, snapshot.currentMember.userId);
     return { name: field.key, label: field.label, example };
   });
 }

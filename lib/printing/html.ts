@@ -19,7 +19,10 @@ function renderContent(content: Content): string {
   return content instanceof Markup ? content.source : content.map(renderContent).join('');
 }
 
-/** A template tag that escapes every string, so that text from users cannot become markup. */
+/**
+ * A template tag that escapes every string, so that text from users cannot become markup.
+ * Prettier formats a template as HTML only if its tag has this name.
+ */
 export function html(template: TemplateStringsArray, ...contents: Content[]): Markup {
   return new Markup(template.map((source, index) => source + renderContent(contents[index])).join(''));
 }

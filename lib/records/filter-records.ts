@@ -4,6 +4,7 @@ import { canReadRecord, hasTask } from '@/lib/access/record-access';
 import type { FieldValueFilter, ProcessRecord, RecordFilter, WorkspaceSnapshot } from '@/lib/api/generated';
 import { hasActors } from '@/lib/approvals/assignment';
 import { isBlank } from '@/lib/fields/blank-values';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { isRelatedRecord } from '@/lib/lookup-tables/references';
 import { findSearchMatch } from '@/lib/search/match-record';
 import { normalizeText } from '@/lib/search/normalize-text';
@@ -20,7 +21,7 @@ function isUnassigned(snapshot: WorkspaceSnapshot, record: ProcessRecord): boole
 
 function hasQrValue(snapshot: WorkspaceSnapshot, record: ProcessRecord, qrValue: string): boolean {
   const fields = getFormFields(snapshot, record.formVersionId);
-  return fields.some((field) => field.type === 'qrValue' && record.values[field.key] === qrValue);
+  return fields.some((field) => FIELD_HANDLERS[field.type].isScannable && record.values[field.key] === qrValue);
 }
 
 function hasFieldValue(record: ProcessRecord, { key, value }: FieldValueFilter): boolean {

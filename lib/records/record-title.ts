@@ -1,5 +1,6 @@
 import type { FormVersion, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 import { isBlank } from '@/lib/fields/blank-values';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { formatFieldValue, type FieldValues } from '@/lib/fields/values';
 import { createFormatter } from '@/lib/formatting/formatter';
 import { i18n } from '@/lib/i18n/i18n';
@@ -16,12 +17,12 @@ export function findTitleText(
   titlesByRecordId: Record<string, string> = {},
 ): string | undefined {
   const filledFields = fields.filter(({ key, type }) =>
-    type === 'reference' ? titlesByRecordId[String(values[key])] : !isBlank(values[key]),
+    FIELD_HANDLERS[type].isReference ? titlesByRecordId[String(values[key])] : !isBlank(values[key]),
   );
   const field =
     filledFields.find(({ key }) => key === titleFieldKey) ??
-    filledFields.find(({ type }) => type === 'text') ??
-    filledFields.find(({ type }) => type === 'reference');
+    filledFields.find(({ type }) => FIELD_HANDLERS[type].isDefaultTitle) ??
+    filledFields.find(({ type }) => FIELD_HANDLERS[type].isReference);
   if (!field) return undefined;
   const context = { formatter: createFormatter(i18n.language), snapshot, titlesByRecordId };
   return formatFieldValue(field, values[field.key], context).trim().split('\n')[0];

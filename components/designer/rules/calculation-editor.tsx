@@ -7,6 +7,7 @@ import { SelectField } from '@/components/ui/inputs/pickers/select-field';
 import type { Calculation } from '@/lib/api/generated';
 import { CALCULATION_OPERATORS, changeOperator } from '@/lib/designer/rules/calculations';
 import { listInputCandidates } from '@/lib/designer/rules/references';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 
 export function CalculationEditor({
   field,
@@ -16,7 +17,7 @@ export function CalculationEditor({
   isColumn,
 }: RuleEditorProps & { isColumn?: boolean }) {
   const { t } = useTranslation('designer', { keyPrefix: 'calculation' });
-  if (field.type !== 'number') return null;
+  if (FIELD_HANDLERS[field.type].operandKind !== 'number') return null;
 
   const candidates = listInputCandidates(fields, field.key);
   const operators = CALCULATION_OPERATORS.filter((operator) => !isColumn || operator !== 'sum');

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  getFrameProps,
   type FieldInputProps,
   type FieldPropertiesProps,
   type FieldView,
-  getFrameProps,
+  type LiteralInputProps,
 } from '@/components/fields/field-view';
+import { OptionLiteralInput } from '@/components/fields/literal-inputs';
 import { DefaultInput } from '@/components/fields/property-inputs';
 import { Icon } from '@/components/ui/icon';
 import { Chip, ChipRow } from '@/components/ui/inputs/chip';
@@ -158,4 +160,13 @@ function ChoiceProperties(props: FieldPropertiesProps) {
   );
 }
 
-export const choiceView: FieldView<ChoiceValue> = { icon: 'list', Input: ChoiceInput, Properties: ChoiceProperties };
+function ChoiceLiteralInput(props: LiteralInputProps) {
+  return <OptionLiteralInput options={getSelectOptions(props.field)} {...props} />;
+}
+
+export const choiceView: FieldView<ChoiceValue> = {
+  icon: 'list',
+  Input: ChoiceInput,
+  Properties: ChoiceProperties,
+  LiteralInput: ChoiceLiteralInput,
+};

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { FieldInputProps, FieldPropertiesProps, FieldView } from '@/components/fields/field-view';
+import { DateLiteralInput } from '@/components/fields/literal-inputs';
 import { DynamicDefaultInput } from '@/components/fields/property-inputs';
 import { RowFrame } from '@/components/fields/row-frame';
 import { DateRow } from '@/components/ui/inputs/pickers/date-field';
@@ -32,4 +33,10 @@ function DateProperties(props: FieldPropertiesProps) {
   );
 }
 
-export const dateView: FieldView<string> = { icon: 'event', isRow: true, Input: DateInput, Properties: DateProperties };
+export const dateView: FieldView<string> = {
+  icon: 'event',
+  isRow: true,
+  Input: DateInput,
+  Properties: DateProperties,
+  LiteralInput: DateLiteralInput,
+};

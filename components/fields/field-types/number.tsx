@@ -10,6 +10,7 @@ import {
   getFrameProps,
 } from '@/components/fields/field-view';
 import { FormattedValue } from '@/components/fields/formatted-value';
+import { NumberLiteralInput } from '@/components/fields/literal-inputs';
 import { NumberField, type NumberInputValue } from '@/components/fields/number-field';
 import { DefaultInput, RangeInputs } from '@/components/fields/property-inputs';
 import { SelectRow } from '@/components/ui/inputs/pickers/select-field';
@@ -87,4 +88,5 @@ export const numberView: FieldView<NumberInputValue> = {
   Input: NumberInput,
   Display: NumberDisplay,
   Properties: NumberProperties,
+  LiteralInput: NumberLiteralInput,
 };

@@ -7,14 +7,17 @@ import type {
   FieldInputProps,
   FieldPropertiesProps,
   FieldView,
+  LiteralInputProps,
 } from '@/components/fields/field-view';
 import { FormattedValue } from '@/components/fields/formatted-value';
+import { OptionLiteralInput } from '@/components/fields/literal-inputs';
 import { DynamicDefaultInput } from '@/components/fields/property-inputs';
 import { RowFrame } from '@/components/fields/row-frame';
 import { MemberSelectRow } from '@/components/members/member-select-row';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { CURRENT_USER_DEFAULT } from '@/lib/fields/field-types/user';
 import { findMember } from '@/lib/snapshots/lookups';
+import { getMemberName } from '@/lib/snapshots/names';
 
 function UserInput({ field, value, onChange, error }: FieldInputProps<string>) {
   return (
@@ -52,10 +55,19 @@ function UserProperties(props: FieldPropertiesProps) {
   );
 }
 
+function UserLiteralInput(props: LiteralInputProps) {
+  const snapshot = useSnapshot();
+  const options = snapshot.members
+    .filter(({ status, userId }) => status === 'active' || userId === props.value)
+    .map(({ userId }) => ({ value: userId, label: getMemberName(snapshot, userId) }));
+  return <OptionLiteralInput options={options} {...props} />;
+}
+
 export const userView: FieldView<string> = {
   icon: 'person',
   isRow: true,
   Input: UserInput,
   Display: UserDisplay,
   Properties: UserProperties,
+  LiteralInput: UserLiteralInput,
 };

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useFormatContext } from '@/hooks/fields/use-format-context';
 import { useCountOptions } from '@/hooks/imports/use-count-options';
 import type { ImportPreview } from '@/lib/api/generated';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { formatFieldValue } from '@/lib/fields/values';
 
 const CHARACTER_WIDTH = 9;
@@ -28,7 +29,8 @@ function SampleTable({ preview: { columns, sampleRows } }: { preview: ImportPrev
     const texts = sampleRows.map(({ values }) => formatFieldValue(field, values[field.key], context) || '–');
     const textWidth = Math.max(field.label.length, ...texts.map((text) => text.length)) * CHARACTER_WIDTH;
     const width = clamp(textWidth + CELL_PADDING, MAX_COLUMN_WIDTH) * fontScale;
-    const style = { width, flexGrow: 1, textAlign: field.type === 'number' ? 'right' : 'left' } as const;
+    const isNumeric = FIELD_HANDLERS[field.type].operandKind === 'number';
+    const style = { width, flexGrow: 1, textAlign: isNumeric ? 'right' : 'left' } as const;
     return { field, texts, style };
   });
 

@@ -9,6 +9,7 @@ import { SwitchRow } from '@/components/ui/lists/list-row';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import type { StepOptionProps } from '@/components/workflows/options/option-props';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { buildSelectOption } from '@/lib/ui/select-options';
 import type { StepOptions } from '@/lib/workflows/step-form';
 
@@ -21,7 +22,7 @@ function getAssigneeKey({ assigneeType, assigneeFieldKey }: Assignee): string {
 export function AssignmentOptions({ options, onChange, roleId }: StepOptionProps & { roleId: string | null }) {
   const { t } = useTranslation('approvals', { keyPrefix: 'step' });
   const { roles } = useSnapshot();
-  const userFields = useEditorContext().fields.filter(({ type }) => type === 'user');
+  const userFields = useEditorContext().fields.filter(({ type }) => FIELD_HANDLERS[type].isAssignable);
   const assignees: (Assignee & { field?: string })[] = [
     ...(['role', 'manager', 'submitter'] as const).map((assigneeType) => ({ assigneeType, assigneeFieldKey: null })),
     ...userFields.map(({ key, label }) => ({

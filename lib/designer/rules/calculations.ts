@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import type { Calculation, FieldDef } from '@/lib/api/generated';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { isDateOperator, type CalculationOperator } from '@/lib/fields/rules/calculation';
 
 /** In the order of the designer's menu. */
@@ -16,7 +17,9 @@ export const CALCULATION_OPERATORS: CalculationOperator[] = [
 ];
 
 export function listOperandFields(operator: CalculationOperator, fields: readonly FieldDef[]): FieldDef[] {
-  return fields.filter(({ type }) => type === (isDateOperator(operator) ? 'date' : 'number'));
+  return fields.filter(
+    ({ type }) => FIELD_HANDLERS[type].operandKind === (isDateOperator(operator) ? 'date' : 'number'),
+  );
 }
 
 export function listSummableColumns(fields: readonly FieldDef[]) {

@@ -1,10 +1,12 @@
 import type { FieldCheck, FieldDef } from '@/lib/api/generated';
 import { zFieldCheck } from '@/lib/api/generated/zod.gen';
-import { getComparator, getComparatorNames } from '@/lib/expressions/comparators';
+import { getComparator } from '@/lib/expressions/comparators';
+import { getComparatorNames } from '@/lib/expressions/condition-rows';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 
 /** Lists the fields that a check of `field` can compare it with. */
 export function listComparableFields(fields: readonly FieldDef[], field: FieldDef): FieldDef[] {
-  if (field.type !== 'number' && field.type !== 'date') return [];
+  if (!FIELD_HANDLERS[field.type].operandKind) return [];
   return fields.filter(({ key, type }) => key !== field.key && type === field.type);
 }
 
@@ -18,7 +20,7 @@ export function listCheckComparators(field: FieldDef) {
 
 export function buildCheck(otherField: FieldDef): FieldCheck {
   return {
-    operator: otherField.type === 'date' ? 'greaterOrEqual' : 'lessOrEqual',
+    operator: FIELD_HANDLERS[otherField.type].operandKind === 'date' ? 'greaterOrEqual' : 'lessOrEqual',
     fieldKey: otherField.key,
     message: '',
   };

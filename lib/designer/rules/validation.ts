@@ -22,8 +22,7 @@ function findVisibilityError(field: FieldDef, fields: readonly FieldDef[]): stri
   for (const comparison of listComparisons(field.visibilityExpression)) {
     const input = findDefinition(fields, comparison.fieldKey ?? null);
     if (!input) return t('missingInput');
-    if (input.type === 'choice' && !convertToRow(comparison, fields))
-      return t('changedOptions', { label: input.label });
+    if (input.options && !convertToRow(comparison, fields)) return t('changedOptions', { label: input.label });
   }
   if (!zFieldDef.shape.visibilityCondition.safeParse(field.visibilityCondition).success) return t('conditionTooLong');
   return addInputKeys(fields, getVisibilityKeys(field)).includes(field.key) ? t('cycle') : undefined;

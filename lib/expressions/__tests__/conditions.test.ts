@@ -1,6 +1,10 @@
 import type { Expression, FieldDef } from '@/lib/api/generated';
-import { getComparatorNames } from '@/lib/expressions/comparators';
-import { convertToExpression, convertToRows, isRowComplete } from '@/lib/expressions/condition-rows';
+import {
+  convertToExpression,
+  convertToRows,
+  getComparatorNames,
+  isRowComplete,
+} from '@/lib/expressions/condition-rows';
 import { describeExpression, describeExpressionIssue } from '@/lib/expressions/describe-expression';
 import { createFormatter } from '@/lib/formatting/formatter';
 import { buildSnapshot, OTHER_USER_ID } from '@/tests/factories';

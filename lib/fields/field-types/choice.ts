@@ -1,6 +1,7 @@
 import { compact, uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { EMPTINESS_NAMES, EQUALITY_NAMES } from '@/lib/expressions/comparators';
 import type { FieldHandler } from '@/lib/fields/field-handler';
 import { reportIssue } from '@/lib/fields/value-issues';
 import { i18n } from '@/lib/i18n/i18n';
@@ -27,6 +28,9 @@ function findOptionsError(options: string[]): string | undefined {
 }
 
 export const choiceHandler: FieldHandler<string | string[]> = {
+  isIdentifier: true,
+  isGroupable: true,
+  isCopyable: true,
   createSchema(field) {
     const optionSchema = z
       .string(reportIssue('invalidType'))
@@ -46,4 +50,11 @@ export const choiceHandler: FieldHandler<string | string[]> = {
     return message ? { options: message } : {};
   },
   summarizeProperties: (field) => [i18n.t('fields:summary.optionCount', { count: field.options?.length ?? 0 })],
+  conditionRules: {
+    getComparatorNames: ({ multiple }) =>
+      multiple ? ['contains', 'doesNotContain', ...EMPTINESS_NAMES] : EQUALITY_NAMES,
+    isValidLiteral: (literal, { options }) => Boolean(options?.some((option) => option === literal)),
+    priority: 2,
+  },
+  getExampleText: (field) => field.options?.[0] ?? '',
 };

@@ -2,7 +2,8 @@ import { compact, isNil } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { FieldDef } from '@/lib/api/generated';
-import type { FieldHandler } from '@/lib/fields/field-handler';
+import { EQUALITY_NAMES } from '@/lib/expressions/comparators';
+import type { FieldHandler, FormatContext } from '@/lib/fields/field-handler';
 import { reportIssue } from '@/lib/fields/value-issues';
 import type { Formatter } from '@/lib/formatting/formatter';
 import { i18n } from '@/lib/i18n/i18n';
@@ -17,7 +18,22 @@ function summarizeRange(field: FieldDef, { formatNumber }: Formatter): string | 
   return max && i18n.t('fields:summary.max', { max });
 }
 
+function formatNumberValue(
+  { currency, unit, decimalCount }: FieldDef,
+  value: number | string,
+  { formatter }: FormatContext,
+): string {
+  // A draft holds the typed text while that is not a valid number.
+  if (typeof value === 'string') return value;
+  if (currency) return formatter.formatCurrency(value, currency, decimalCount ?? undefined);
+  const digits = formatter.formatNumber(value, decimalCount ?? undefined);
+  return unit ? `${digits} ${unit}` : digits;
+}
+
 export const numberHandler: FieldHandler<number | string> = {
+  operandKind: 'number',
+  isGroupable: true,
+  isCopyable: true,
   createSchema({ min, max, decimalCount }) {
     const minimum = Math.max(min ?? -Infinity, -MAX_MAGNITUDE);
     const maximum = Math.min(max ?? Infinity, MAX_MAGNITUDE);
@@ -31,12 +47,13 @@ export const numberHandler: FieldHandler<number | string> = {
       reportIssue('tooManyDecimals', decimalCount),
     );
   },
-  formatValue({ currency, unit, decimalCount }, value, { formatter }) {
-    // A draft holds the typed text while that is not a valid number.
-    if (typeof value === 'string') return value;
-    if (currency) return formatter.formatCurrency(value, currency, decimalCount ?? undefined);
-    const digits = formatter.formatNumber(value, decimalCount ?? undefined);
-    return unit ? `${digits} ${unit}` : digits;
-  },
+  formatValue: formatNumberValue,
+  summarizeCell: (column, value, context) => `${column.label}: ${formatNumberValue(column, value, context)}`,
   summarizeProperties: (field, formatter) => compact([field.currency ?? field.unit, summarizeRange(field, formatter)]),
+  conditionRules: {
+    getComparatorNames: () => ['isGreater', 'isGreaterOrEqual', 'isLess', 'isLessOrEqual', ...EQUALITY_NAMES],
+    isValidLiteral: Number.isFinite,
+    priority: 3,
+  },
+  getExampleText: (field, context) => formatNumberValue(field, 120, context),
 };

@@ -3,12 +3,14 @@ import { z } from 'zod';
 
 import type { FieldDef } from '@/lib/api/generated';
 import { isBlank } from '@/lib/fields/blank-values';
-import type { FieldHandler, FieldType, FormatContext } from '@/lib/fields/field-handler';
+import type { FieldHandler, FieldType, FormatContext, PrintContext } from '@/lib/fields/field-handler';
 import { idSchema } from '@/lib/fields/id-schema';
+import { renderFieldValue } from '@/lib/fields/printed-values';
 import { MAX_ROW_COUNT, type TableRow } from '@/lib/fields/table-rows';
 import { validateInput } from '@/lib/fields/validate-input';
 import { reportIssue } from '@/lib/fields/value-issues';
 import { i18n } from '@/lib/i18n/i18n';
+import { html, type Markup } from '@/lib/printing/html';
 
 const INVALID_TYPE = reportIssue('invalidType');
 
@@ -43,6 +45,15 @@ export function createTableHandler(columnHandlers: Partial<Record<FieldType, Fie
       .join(' · ');
   }
 
+  function renderRow(field: FieldDef, row: TableRow, context: PrintContext): Markup {
+    const cells = listCells(field, row).map(
+      ({ handler, column, cell }) => html`<td>${renderFieldValue(handler, column, cell, context)}</td>`,
+    );
+    return html`<tr>
+      ${cells}
+    </tr>`;
+  }
+
   return {
     createSchema: (field) =>
       rowsSchema.superRefine((rows, context) => {
@@ -55,6 +66,14 @@ export function createTableHandler(columnHandlers: Partial<Record<FieldType, Fie
         }
       }),
     formatValue: (field, rows, context) => rows.map((row) => formatRow(field, row, context)).join('\n'),
+    isPrintedAsBlock: true,
+    renderValue: (field, rows, context) =>
+      html`<table class="rows">
+        <tr>
+          ${field.columns?.map(({ label }) => html`<th>${label}</th>`)}
+        </tr>
+        ${rows.map((row) => renderRow(field, row, context))}
+      </table>`,
     getSearchText: (rows, field) =>
       listFilledCells(field, rows)
         .flatMap(({ handler, column, cell }) => handler.getSearchText?.(cell, column) ?? [])

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
+import { EQUALITY_NAMES } from '@/lib/expressions/comparators';
 import type { DefinitionErrors, FieldHandler } from '@/lib/fields/field-handler';
 import { reportIssue } from '@/lib/fields/value-issues';
 import { i18n } from '@/lib/i18n/i18n';
@@ -17,6 +18,10 @@ function isValidLength(length: number, lowerBound: number): boolean {
 }
 
 export const textHandler: FieldHandler<string> = {
+  isDefaultTitle: true,
+  isIdentifier: true,
+  isGroupable: true,
+  isCopyable: true,
   createSchema(field) {
     const minLength = field.min ?? 0;
     const maxLength = field.max ?? MAX_TEXT_LENGTH;
@@ -34,4 +39,6 @@ export const textHandler: FieldHandler<string> = {
     return errors;
   },
   summarizeProperties: (field) => compact([field.multiline && i18n.t('fields:properties.multiline')]),
+  conditionRules: { getComparatorNames: () => ['contains', 'doesNotContain', ...EQUALITY_NAMES] },
+  getExampleText: (field) => field.label,
 };

@@ -1,5 +1,6 @@
 import type { FieldCheck, FieldDef } from '@/lib/api/generated';
 import { evaluateExpression } from '@/lib/expressions/evaluate-expression';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { calculateValue } from '@/lib/fields/rules/calculation';
 import { addInputFields } from '@/lib/fields/rules/dependencies';
 import { listRows } from '@/lib/fields/table-rows';
@@ -45,7 +46,7 @@ export function recalculateValues(fields: readonly FieldDef[], values: FieldValu
 /** `values` are those of a FormState. A check passes while either side is blank or is text that is not a number. */
 export function findFailedCheck(field: FieldDef, values: FieldValues): FieldCheck | undefined {
   const isComparable = (value: unknown): value is number | string =>
-    typeof value === (field.type === 'number' ? 'number' : 'string');
+    typeof value === (FIELD_HANDLERS[field.type].operandKind === 'number' ? 'number' : 'string');
   if (!isComparable(values[field.key])) return undefined;
 
   return field.checks?.find(({ operator, fieldKey }) => {

@@ -1,7 +1,8 @@
 import { groupBy, uniq } from 'es-toolkit';
 
 import { listAdministeredProcesses } from '@/lib/access/process-access';
-import type { FieldDef, RecordFilter, RecordSort, WorkspaceSnapshot } from '@/lib/api/generated';
+import type { RecordFilter, RecordSort, WorkspaceSnapshot } from '@/lib/api/generated';
+import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { i18n } from '@/lib/i18n/i18n';
 import { findFilteredTable, getDefaultSort } from '@/lib/lookup-tables/entries';
 import { findProcess, getFormFields } from '@/lib/snapshots/lookups';
@@ -9,8 +10,6 @@ import { findProcess, getFormFields } from '@/lib/snapshots/lookups';
 /** One choice of a picker, and the properties of the filter or the sort that it stands for. */
 export type ListOption<Selection> = { label: string; selection: Selection };
 type FilterOption = ListOption<RecordFilter>;
-
-const SORTABLE_FIELD_TYPES: FieldDef['type'][] = ['number', 'date'];
 
 export function listStatusOptions(): FilterOption[] {
   return (['open', 'done', 'rejected', 'withdrawn'] as const).map((status) => ({
@@ -50,7 +49,7 @@ export function listAssigneeOptions(snapshot: WorkspaceSnapshot): FilterOption[]
 export function listSortOptions(snapshot: WorkspaceSnapshot, { processIds }: RecordFilter): ListOption<RecordSort>[] {
   const process = processIds?.length === 1 ? findProcess(snapshot, processIds[0]) : undefined;
   const fieldOptions = getFormFields(snapshot, process?.currentFormVersionId)
-    .filter((field) => SORTABLE_FIELD_TYPES.includes(field.type))
+    .filter((field) => FIELD_HANDLERS[field.type].operandKind)
     .flatMap(({ key: fieldKey, label }) =>
       (['desc', 'asc'] as const).map((direction) => ({
         label: i18n.t(`records:sorts.field.${direction}`, { label }),

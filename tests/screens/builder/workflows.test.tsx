@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { WorkflowTab } from '@/components/workflows/workflow-tab';
 import { FakeApiError, FakeApiServer } from '@/dev/fake-api/fake-api-server';
@@ -63,6 +64,16 @@ it('keeps the previous target as the default when a transition gains a condition
     { fromStepId: 'review', action: 'approve', toStepId: 'rejected', condition: 'amount > 9000' },
     { fromStepId: 'review', action: 'approve', toStepId: 'approved' },
   ]);
+});
+
+it('offers a keyboard with a minus key for a number without a minimum', async () => {
+  await renderEditor();
+
+  await pressButton(/^Approve\b/);
+  await pressButton('Add a condition');
+
+  const { inputMode, keyboardType } = screen.getByLabelText('Value of condition 1').props;
+  expect(inputMode ?? keyboardType).toBe(Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric');
 });
 
 it('does not save a condition without a value', async () => {
