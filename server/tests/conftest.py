@@ -8,6 +8,7 @@ from formlane.core.database import db
 from formlane.core.models import Base
 from formlane.core.rate_limits import limiter
 from tests.support.factory import Factory
+from tests.support.immediate_throttle import ImmediateThrottle
 from tests.support.recording_mailer import RecordingMailer
 from tests.support.scenarios.expense_team import create_expense_team
 from tests.support.scenarios.inspections import create_inspection_site
@@ -23,6 +24,7 @@ def migrated_app(settings):
     reset_storage(settings)
     app = create_app(settings, RecordingMailer())
     app.testing = True
+    app.extensions["throttle"] = ImmediateThrottle()
     app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
     with app.app_context():
         upgrade()

@@ -12,6 +12,7 @@ from formlane.core.rate_limits import init_rate_limits
 from formlane.core.response_headers import init_response_headers
 from formlane.core.settings import Settings
 from formlane.core.task_queue import init_task_queue
+from formlane.core.throttling import init_throttling
 from formlane.dashboard import routes as dashboard_routes
 from formlane.exports import routes as export_routes
 from formlane.forms import routes as form_routes
@@ -83,5 +84,6 @@ def create_app(settings: Settings, mailer: Mailer, async_mode: AsyncMode = "thre
     init_response_headers(app, settings)
     init_api(app, BLUEPRINTS)
     init_task_queue(app, settings, INTERVAL_SECONDS_BY_TASK_NAME)
+    init_throttling(app)
     init_sockets(app, settings, async_mode)
     return app

@@ -10,19 +10,20 @@ from formlane.access.reader import set_reader
 from formlane.access.rules import Member, can_read_record
 from formlane.accounts.authentication import get_current_user_id
 from formlane.attachments.models import Attachment
-from formlane.core.database import db, fetch_rows
+from formlane.core.database import db
 from formlane.core.errors import ForbiddenError
+from formlane.core.models import get_table
 from formlane.members.models import Membership, MembershipStatus
 from formlane.notifications.models import Notification
 from formlane.processes.models import Process
 from formlane.records.models import Record
-from formlane.workspaces.change_counter import LOCK_COUNTER_STATEMENT, LockedCounter
-from formlane.workspaces.models import ChangeCounter
+from formlane.workspaces.change_counter import COUNTERS, LOCK_COUNTER_STATEMENT, LockedCounter
 
+MEMBERSHIPS = get_table(Membership)
 # Because of the join, a caller outside the workspace cannot block its writers.
 MEMBER_COUNTER_LOCK_STATEMENT = LOCK_COUNTER_STATEMENT.join(
-    Membership, Membership.workspace_id == ChangeCounter.workspace_id
-).where(Membership.user_id == bindparam("user_id"), Membership.status == MembershipStatus.ACTIVE)
+    MEMBERSHIPS, MEMBERSHIPS.c.workspace_id == COUNTERS.c.workspace_id
+).where(MEMBERSHIPS.c.user_id == bindparam("user_id"), MEMBERSHIPS.c.status == MembershipStatus.ACTIVE)
 
 
 class WorkspaceEntity(Protocol):
@@ -55,10 +56,10 @@ def require_memberships() -> list[Member]:
 def require_locked_counter(workspace_id: UUID) -> LockedCounter:
     """Lock the change counter if the caller is a member of the workspace."""
     parameters = {"counter_workspace_id": workspace_id, "user_id": get_current_user_id()}
-    rows = fetch_rows(MEMBER_COUNTER_LOCK_STATEMENT, parameters)
-    if not rows:
+    row = db.session.execute(MEMBER_COUNTER_LOCK_STATEMENT, parameters).first()
+    if row is None:
         raise build_unavailable_error("Workspace", workspace_id)
-    return LockedCounter(*rows[0])
+    return LockedCounter(*row)
 
 
 def require_locked_member(workspace_id: UUID) -> Member:

@@ -10,9 +10,9 @@ from kombu.exceptions import OperationalError
 
 from formlane.core.database import commit_transaction, run_after_commit
 from formlane.core.settings import Settings
+from formlane.core.throttling import run_throttled_after_commit
 
-# Without timeouts, an unresponsive Redis blocks a request for more than 40 seconds. A record write can time out
-# three times: once for its task and twice for its live event.
+# Without timeouts, an unresponsive Redis blocks the sender of a message for more than 40 seconds.
 REDIS_TIMEOUT_OPTIONS = {"socket_timeout": 0.3, "socket_connect_timeout": 0.3}
 
 logger = logging.getLogger(__name__)
@@ -62,3 +62,8 @@ def enqueue_after_commit(task: "Task[..., None]", *arguments: Hashable) -> None:
     Work that must not be lost is stored in a table first, and `task` is also scheduled periodically.
     """
     run_after_commit(publish_task, task, *arguments)
+
+
+def enqueue_throttled_after_commit(task: "Task[[], None]") -> None:
+    """For a `task` that handles all stored work of its kind, so that one run serves many transactions."""
+    run_throttled_after_commit(publish_task, task)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from flask import current_app
 
-from formlane.core.database import run_after_commit
+from formlane.core.throttling import run_throttled_after_commit
 
 
 class LiveEvent(StrEnum):
@@ -29,9 +29,9 @@ def emit_event(room: str, event: LiveEvent) -> None:
 
 def publish_workspace_event(workspace_id: UUID, event: LiveEvent) -> None:
     """Send `event` to the workspace's connected members if the current transaction commits."""
-    run_after_commit(emit_event, get_workspace_room(workspace_id), event)
+    run_throttled_after_commit(emit_event, get_workspace_room(workspace_id), event)
 
 
 def publish_user_event(user_id: UUID, event: LiveEvent) -> None:
     """Send `event` to the user's connected devices if the current transaction commits."""
-    run_after_commit(emit_event, get_user_room(user_id), event)
+    run_throttled_after_commit(emit_event, get_user_room(user_id), event)

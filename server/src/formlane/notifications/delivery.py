@@ -2,43 +2,39 @@
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from functools import cache
+from functools import cache, partial
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import defer
 
 from formlane.access.members import list_members
 from formlane.access.rules import Member, can_read_record, get_represented_ids
+from formlane.core.bulk_statements import build_bulk_insert
 from formlane.core.database import db
-from formlane.core.models import get_table
 from formlane.forms.models import FormVersion
 from formlane.live.events import LiveEvent, publish_user_event
 from formlane.notifications.definitions import Recipient
 from formlane.notifications.models import Notification, NotificationRule
 from formlane.notifications.rendering import select_template_values
-from formlane.outbox.models import EventType, OutboxEvent
-from formlane.records.models import Record
+from formlane.outbox.models import EventType
+from formlane.outbox.service import EventData
+from formlane.records.definitions import RecordData
+from formlane.records.queries.loading import load_records_by_id
 from formlane.workflows.models import WorkflowVersion
 
-RECORDS_STATEMENT = (
-    select(Record, FormVersion, WorkflowVersion)
-    .join(FormVersion, FormVersion.id == Record.form_version_id)
-    .join(WorkflowVersion, WorkflowVersion.id == Record.workflow_version_id)
-    .options(defer(Record.values), defer(Record.search_text))
-    .execution_options(populate_existing=True)
-)
+INSERT_NOTIFICATIONS_STATEMENT = build_bulk_insert(Notification, "rows").on_conflict_do_nothing()
+# Bounds the size of the statement's parameter when the events have many recipients.
+MAX_INSERT_ROW_COUNT = 200
 
 
-def matches_event(rule: NotificationRule, event: OutboxEvent) -> bool:
+def matches_event(rule: NotificationRule, event: EventData) -> bool:
     step_id = event.from_step_id if rule.trigger == EventType.ACTION_TAKEN else event.step_id
     has_action = rule.action is None or str(rule.action) == event.action
     return rule.trigger in event.event_types and rule.step_id in (None, step_id) and has_action
 
 
-def match_rules(events: Sequence[OutboxEvent]) -> Iterator[tuple[OutboxEvent, NotificationRule]]:
+def match_rules(events: Sequence[EventData]) -> Iterator[tuple[EventData, NotificationRule]]:
     process_ids = {event.process_id for event in events}
     statement = select(NotificationRule).where(NotificationRule.process_id.in_(process_ids), NotificationRule.enabled)
     rules_by_process_id: dict[UUID, list[NotificationRule]] = defaultdict(list)
@@ -48,7 +44,17 @@ def match_rules(events: Sequence[OutboxEvent]) -> Iterator[tuple[OutboxEvent, No
         yield from ((event, rule) for rule in rules_by_process_id[event.process_id] if matches_event(rule, event))
 
 
-def is_recipient(member: Member, rule: NotificationRule, event: OutboxEvent, record: Record) -> bool:
+def load_member_index(workspace_id: UUID) -> dict[UUID, list[Member]]:
+    """Map each user id and role id to the members whom it can address, in person or as a delegate."""
+    members_by_id = defaultdict(list)
+    for member in list_members(workspace_id):
+        delegated_ids = [item for delegator in member.delegators for item in (delegator.user_id, delegator.role_id)]
+        for addressee_id in [*member.assignee_ids, *delegated_ids]:
+            members_by_id[addressee_id].append(member)
+    return members_by_id
+
+
+def is_recipient(member: Member, rule: NotificationRule, event: EventData, record: RecordData) -> bool:
     is_match_by_recipient = {
         Recipient.ROLE: member.role_id in rule.recipient_role_ids and not event.is_reassignment,
         Recipient.ASSIGNEE: not get_represented_ids(member, record).keys().isdisjoint(event.assignee_ids),
@@ -57,8 +63,19 @@ def is_recipient(member: Member, rule: NotificationRule, event: OutboxEvent, rec
     return any(is_match_by_recipient[recipient] for recipient in rule.recipients) and can_read_record(member, record)
 
 
+def list_recipient_ids(
+    member_index: dict[UUID, list[Member]], rule: NotificationRule, event: EventData, record: RecordData
+) -> set[UUID]:
+    return {
+        member.user_id
+        for addressee_id in [*rule.recipient_role_ids, *event.assignee_ids, record.submitter_id]
+        for member in member_index.get(addressee_id, [])
+        if is_recipient(member, rule, event, record)
+    }
+
+
 def build_notification_row(
-    event: OutboxEvent, rule: NotificationRule, form: FormVersion, workflow: WorkflowVersion
+    event: EventData, rule: NotificationRule, form: FormVersion, workflow: WorkflowVersion
 ) -> dict[str, Any]:
     """Return the columns that the recipients have in common."""
     return {
@@ -75,25 +92,31 @@ def build_notification_row(
         "template": rule.template,
         "language": rule.language,
         "values": select_template_values(rule.template, form.fields, form.title_field_key, event.values),
+        "read": False,
         "created_at": event.created_at,
     }
 
 
-def create_notifications(events: Sequence[OutboxEvent]) -> None:
+def create_notifications(events: Sequence[EventData]) -> None:
     matches = list(match_rules(events))
     if not matches:
         return
-    statement = RECORDS_STATEMENT.where(Record.id.in_({event.record_id for event, _ in matches}))
-    row_by_record_id = {row.Record.id: row for row in db.session.execute(statement)}
-    list_cached_members = cache(list_members)
+    record_by_id = {record.id: record for record in load_records_by_id({event.record_id for event, _ in matches})}
+    get_member_index = cache(load_member_index)
+    get_form = cache(partial(db.session.get_one, FormVersion))
+    get_workflow = cache(partial(db.session.get_one, WorkflowVersion))
 
-    notification_rows = []
+    rows = []
     for event, rule in matches:
-        record, form, workflow = row_by_record_id[event.record_id]
-        notification_row = build_notification_row(event, rule, form, workflow)
-        for member in list_cached_members(event.workspace_id):
-            if is_recipient(member, rule, event, record):
-                notification_rows.append(notification_row | {"user_id": member.user_id})
-                publish_user_event(member.user_id, LiveEvent.NOTIFICATIONS_CHANGED)
-    if notification_rows:
-        db.session.execute(insert(get_table(Notification)).on_conflict_do_nothing(), notification_rows)
+        record = record_by_id[event.record_id]
+        row = build_notification_row(
+            event, rule, get_form(record.form_version_id), get_workflow(record.workflow_version_id)
+        )
+        recipient_ids = list_recipient_ids(get_member_index(event.workspace_id), rule, event, record)
+        rows += [row | {"id": uuid4(), "user_id": user_id} for user_id in recipient_ids]
+    for start_index in range(0, len(rows), MAX_INSERT_ROW_COUNT):
+        db.session.execute(
+            INSERT_NOTIFICATIONS_STATEMENT, {"rows": rows[start_index : start_index + MAX_INSERT_ROW_COUNT]}
+        )
+    for user_id in {row["user_id"] for row in rows}:
+        publish_user_event(user_id, LiveEvent.NOTIFICATIONS_CHANGED)

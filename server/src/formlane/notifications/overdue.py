@@ -1,5 +1,4 @@
 from collections.abc import Sequence
-from uuid import uuid4
 
 from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
@@ -7,26 +6,12 @@ from sqlalchemy.dialects.postgresql import insert
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.notifications.models import OverdueStepEntry
-from formlane.outbox.models import EventType, OutboxEvent
+from formlane.outbox.models import EventType
+from formlane.outbox.service import EventData, build_record_event
 from formlane.records.models import Record
 
 
-def build_overdue_event(record: Record) -> OutboxEvent:
-    return OutboxEvent(
-        id=uuid4(),
-        workspace_id=record.workspace_id,
-        process_id=record.process_id,
-        record_id=record.id,
-        event_types=[EventType.DUE_DATE_PASSED],
-        step_id=record.current_step_id,
-        step_entry_number=record.step_entry_number,
-        assignee_ids=record.assignee_ids,
-        values=record.values,
-        created_at=get_current_time(),
-    )
-
-
-def claim_overdue_events(limit: int) -> Sequence[OutboxEvent]:
+def claim_overdue_events(limit: int) -> Sequence[EventData]:
     """Return an unsaved event for each step entry that has become overdue. A rollback releases the claims."""
     is_claimed = exists().where(
         OverdueStepEntry.record_id == Record.id, OverdueStepEntry.step_entry_number == Record.step_entry_number
@@ -42,4 +27,8 @@ def claim_overdue_events(limit: int) -> Sequence[OutboxEvent]:
     ]
     claim = insert(OverdueStepEntry).values(entries).on_conflict_do_nothing().returning(OverdueStepEntry.record_id)
     claimed_record_ids = set(db.session.scalars(claim))
-    return [build_overdue_event(record) for record in records if record.id in claimed_record_ids]
+    return [
+        build_record_event(record, [EventType.DUE_DATE_PASSED], get_current_time())
+        for record in records
+        if record.id in claimed_record_ids
+    ]

@@ -15,6 +15,9 @@ def drain_outbox() -> None:
     while events := claim_events(BATCH_SIZE):
         create_notifications(events)
         commit_transaction()
+        # Later events have a task of their own. Polling for them would keep the worker busy with batches of one.
+        if len(events) < BATCH_SIZE:
+            break
 
 
 @shared_task

@@ -3,18 +3,17 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select, update
 
-from formlane.core.database import db, fetch_rows
+from formlane.core.database import db
 from formlane.core.errors import ForbiddenError
 from formlane.core.models import get_table
 from formlane.workspaces.models import ChangeCounter
 
-IS_WORKSPACE_COUNTER = ChangeCounter.workspace_id == bindparam("counter_workspace_id")
+COUNTERS = get_table(ChangeCounter)
+IS_WORKSPACE_COUNTER = COUNTERS.c.workspace_id == bindparam("counter_workspace_id")
 LOCK_COUNTER_STATEMENT = (
-    select(ChangeCounter.workspace_id, ChangeCounter.sequence_number)
-    .where(IS_WORKSPACE_COUNTER)
-    .with_for_update(of=ChangeCounter)
+    select(COUNTERS.c.workspace_id, COUNTERS.c.sequence_number).where(IS_WORKSPACE_COUNTER).with_for_update(of=COUNTERS)
 )
-UPDATE_COUNTER_STATEMENT = update(get_table(ChangeCounter)).where(IS_WORKSPACE_COUNTER)
+UPDATE_COUNTER_STATEMENT = update(COUNTERS).where(IS_WORKSPACE_COUNTER)
 SAVE_SEQUENCE_NUMBER_STATEMENT = UPDATE_COUNTER_STATEMENT.values(sequence_number=bindparam("last_sequence_number"))
 
 
@@ -28,10 +27,10 @@ class LockedCounter:
 
 def lock_change_counter(workspace_id: UUID) -> LockedCounter:
     """Block the workspace's other writers until this transaction ends. Take this lock before any other."""
-    rows = fetch_rows(LOCK_COUNTER_STATEMENT, {"counter_workspace_id": workspace_id})
-    if not rows:
+    row = db.session.execute(LOCK_COUNTER_STATEMENT, {"counter_workspace_id": workspace_id}).first()
+    if row is None:
         raise ForbiddenError(f"Workspace id={workspace_id} was deleted while the request waited for its lock")
-    return LockedCounter(*rows[0])
+    return LockedCounter(*row)
 
 
 def build_counter_parameters(counter: LockedCounter) -> dict[str, UUID | int]:

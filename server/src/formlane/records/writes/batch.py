@@ -14,12 +14,12 @@ from formlane.attachments.models import Attachment
 from formlane.attachments.service import lock_unlinked_attachments
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
-from formlane.core.task_queue import enqueue_after_commit
+from formlane.core.task_queue import enqueue_throttled_after_commit
 from formlane.forms.definitions import FieldDef
 from formlane.forms.rules.dependencies import add_input_keys
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.notifications.tasks import drain_outbox
-from formlane.outbox.service import EVENT_TYPES_BY_HISTORY_ACTION, build_event_row
+from formlane.outbox.service import EVENT_TYPES_BY_HISTORY_ACTION, build_history_event
 from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
 from formlane.records.models import Record
 from formlane.records.writes import loading
@@ -150,7 +150,7 @@ class RecordBatch:
         self.record_by_id[record.id] = record
         self._changed_record_by_id[record.id] = record
         if self.emits_events and entry.action in EVENT_TYPES_BY_HISTORY_ACTION:
-            self._rows.outbox_events.append(build_event_row(record, entry))
+            self._rows.outbox_events.append(build_history_event(record, entry))
         return record
 
     def add_applied_change(self, member: Member, change_id: UUID, status: ChangeStatus) -> None:
@@ -181,7 +181,7 @@ class RecordBatch:
         if self._changed_record_by_id:
             publish_workspace_event(self.counter.workspace_id, LiveEvent.RECORDS_CHANGED)
         if self._rows.outbox_events:
-            enqueue_after_commit(drain_outbox)
+            enqueue_throttled_after_commit(drain_outbox)
 
 
 @contextmanager

@@ -8,10 +8,11 @@ from typing import Any
 from sqlalchemy import select
 
 from formlane.core.bulk_statements import build_bulk_insert, build_bulk_update
-from formlane.core.database import fetch_rows
+from formlane.core.database import db
 from formlane.core.models import get_table
 from formlane.forms.definitions import FieldDef
 from formlane.outbox.models import OutboxEvent
+from formlane.outbox.service import EventData
 from formlane.processes.models import Process
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record, RecordCount
@@ -47,7 +48,7 @@ class BatchRows:
     new_records: list[TableRow] = field(default_factory=list)
     changed_records: list[TableRow] = field(default_factory=list)
     count_changes: list[TableRow] = field(default_factory=list)
-    outbox_events: list[TableRow] = field(default_factory=list)
+    outbox_events: list[EventData] = field(default_factory=list)
     applied_changes: list[TableRow] = field(default_factory=list)
     record_counters: list[TableRow] = field(default_factory=list)
 
@@ -62,4 +63,4 @@ def build_record_row(record: RecordData, form_fields: Sequence[FieldDef]) -> Tab
 
 
 def save_rows(counter: LockedCounter, rows: BatchRows) -> None:
-    fetch_rows(SAVE_STATEMENT, vars(rows) | build_counter_parameters(counter))
+    db.session.execute(SAVE_STATEMENT, vars(rows) | build_counter_parameters(counter))
