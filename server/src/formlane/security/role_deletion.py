@@ -4,19 +4,18 @@ from collections.abc import Sequence
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import case, func, or_, select, update
+from sqlalchemy import func, select, update
 
 from formlane.access.members import build_process_access
 from formlane.access.rules import Member
 from formlane.core.database import db
 from formlane.core.request_parsing import build_field_error
 from formlane.dashboard.models import Widget
-from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.members.models import Membership
 from formlane.notifications.models import NotificationRule
 from formlane.outbox.models import OutboxEvent
 from formlane.processes.models import Process
-from formlane.records.models import Record
+from formlane.records.writes.role_replacement import replace_assignee_role
 from formlane.security.definitions import add_assignee_access
 from formlane.security.log import log_security_event
 from formlane.security.models import Permission, Role, SecurityEventType
@@ -30,7 +29,7 @@ from formlane.security.permissions.service import (
 from formlane.security.roles import get_role
 from formlane.workflows.definitions import Step
 from formlane.workflows.models import Workflow, WorkflowVersion
-from formlane.workspaces.change_counter import advance_counter, lock_change_counter
+from formlane.workspaces.change_counter import lock_change_counter
 
 
 def replace_step_assignees(steps: Sequence[Step], role: Role, replacement: Role) -> list[Step]:
@@ -75,32 +74,6 @@ def transfer_act_permission(member: Member, process: Process, role: Role, replac
         save_permission(member, process, add_assignee_access(build_base_grant(permissions, replacement.id)))
 
 
-def reassign_records(role: Role, replacement: Role) -> None:
-    """Move the records that wait for `role`. The replacement gains no access to those that `role` has finished."""
-    counter = lock_change_counter(role.workspace_id)
-    is_step_role = Record.assignee_role_id == role.id
-    assigned_records = (
-        select(Record.id, func.row_number().over(order_by=Record.sequence_number).label("row_number"))
-        .where(Record.workspace_id == role.workspace_id, or_(is_step_role, Record.assignee_ids.contains([role.id])))
-        .subquery()
-    )
-    statement = (
-        update(Record)
-        .where(Record.id == assigned_records.c.id)
-        .values(
-            assignee_role_id=case((is_step_role, replacement.id), else_=Record.assignee_role_id),
-            pending_role_ids=func.array_replace(Record.pending_role_ids, role.id, replacement.id),
-            assignee_ids=func.array_replace(Record.assignee_ids, role.id, replacement.id),
-            all_assignee_ids=func.array_replace(Record.all_assignee_ids, role.id, replacement.id),
-            sequence_number=assigned_records.c.row_number + counter.sequence_number,
-        )
-        .returning(Record.id)
-        .execution_options(synchronize_session=False)
-    )
-    advance_counter(counter, change_count=len(db.session.scalars(statement).all()))
-    publish_workspace_event(role.workspace_id, LiveEvent.RECORDS_CHANGED)
-
-
 def replace_role_id(role_ids: Sequence[UUID], role: Role, replacement: Role) -> list[UUID]:
     return list(dict.fromkeys(replacement.id if role_id == role.id else role_id for role_id in role_ids))
 
@@ -133,7 +106,7 @@ def delete_role(member: Member, role_id: UUID, replacement_role_id: UUID) -> Non
     reassign_draft_steps(role, replacement)
     for process_id in reassign_published_steps(role, replacement):
         transfer_act_permission(member, db.session.get_one(Process, process_id), role, replacement)
-    reassign_records(role, replacement)
+    replace_assignee_role(lock_change_counter(role.workspace_id), role.id, replacement.id)
     reassign_notifications(role, replacement)
     reassign_widget_filters(role, replacement)
     if role.is_default_submitter:
