@@ -62,12 +62,6 @@ def require_locked_counter(workspace_id: UUID) -> LockedCounter:
     return LockedCounter(*row)
 
 
-def require_locked_member(workspace_id: UUID) -> Member:
-    """Lock the change counter and then load the caller, whose rights may have been revoked during the wait."""
-    require_locked_counter(workspace_id)
-    return require_member(workspace_id)
-
-
 def check_workspace_admin(member: Member) -> None:
     if not member.is_admin:
         raise ForbiddenError(f"role_id={member.role_id} is not an admin role of workspace_id={member.workspace_id}")
@@ -76,14 +70,6 @@ def check_workspace_admin(member: Member) -> None:
 def require_workspace_admin(workspace_id: UUID) -> Member:
     member = require_member(workspace_id)
     check_workspace_admin(member)
-    return member
-
-
-def require_self_or_admin(workspace_id: UUID, user_id: UUID) -> Member:
-    """Lock the change counter for a write that concerns the member `user_id`."""
-    member = require_locked_member(workspace_id)
-    if member.user_id != user_id:
-        check_workspace_admin(member)
     return member
 
 
@@ -106,12 +92,6 @@ def require_entity(model: type[Entity], entity_id: UUID) -> tuple[Member, Entity
         raise build_unavailable_error(model.__name__, entity_id)
     set_reader(member)
     return member, entity
-
-
-def require_locked_entity_member(model: type[Entity], entity_id: UUID) -> Member:
-    """Like `require_locked_member`, for the workspace that a row of `model` belongs to."""
-    _, entity = require_entity(model, entity_id)
-    return require_locked_member(entity.workspace_id)
 
 
 def require_process(process_id: UUID) -> tuple[Member, Process]:

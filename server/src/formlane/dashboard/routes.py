@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from formlane.access.guards import check_workspace_admin, require_entity, require_member, require_workspace_admin
+from formlane.access.guards import require_entity, require_member
+from formlane.access.write_guards import require_locked_admin
 from formlane.core.api import Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.dashboard import service
@@ -13,7 +14,6 @@ from formlane.dashboard.schemas import (
     WidgetResultSchema,
     WidgetSchema,
 )
-from formlane.workspaces.change_counter import lock_change_counter
 
 blueprint = Blueprint("dashboard")
 
@@ -39,8 +39,7 @@ def preview_widget(workspace_id: UUID, definition: WidgetDefinition, **_position
 @blueprint.response(200, WidgetSchema(many=True))
 def reorder_widgets(workspace_id: UUID, widget_ids: list[UUID]) -> list[Widget]:
     """Put the widgets in the order of `widgetIds`."""
-    require_workspace_admin(workspace_id)
-    lock_change_counter(workspace_id)
+    require_locked_admin(workspace_id)
     return service.reorder_widgets(workspace_id, widget_ids)
 
 
@@ -49,8 +48,7 @@ def reorder_widgets(workspace_id: UUID, widget_ids: list[UUID]) -> list[Widget]:
 @blueprint.response(200, WidgetSchema)
 def save_widget(widget_id: UUID, workspace_id: UUID, definition: WidgetDefinition, order: int | None) -> Widget:
     """Create or replace a widget."""
-    member = require_workspace_admin(workspace_id)
-    lock_change_counter(workspace_id)
+    member = require_locked_admin(workspace_id)
     return service.save_widget(member, widget_id, definition, order)
 
 
@@ -58,7 +56,6 @@ def save_widget(widget_id: UUID, workspace_id: UUID, definition: WidgetDefinitio
 @blueprint.response(204)
 def delete_widget(widget_id: UUID) -> None:
     """Remove a widget from the dashboard."""
-    member, widget = require_entity(Widget, widget_id)
-    check_workspace_admin(member)
-    lock_change_counter(member.workspace_id)
+    _, widget = require_entity(Widget, widget_id)
+    require_locked_admin(widget.workspace_id)
     service.delete_widget(widget)

@@ -4,11 +4,11 @@ from uuid import UUID
 from werkzeug.exceptions import NotFound
 
 from formlane.access.guards import require_process, require_process_admin
+from formlane.access.write_guards import require_locked_process_admin
 from formlane.core.api import Blueprint
 from formlane.forms import service
 from formlane.forms.models import FormVersion
 from formlane.forms.schemas import FormDesignSchema, FormInputSchema, FormVersionSchema
-from formlane.processes.locks import lock_process
 
 blueprint = Blueprint("forms")
 
@@ -37,7 +37,6 @@ def get_form_design(process_id: UUID) -> service.FormDesign:
 @blueprint.response(200, FormVersionSchema)
 def save_form(process_id: UUID, base_version: int, **form: Any) -> FormVersion:
     """Create the next form version. On a published process, it applies to new records at once."""
-    member, process = require_process_admin(process_id)
-    lock_process(process)
+    member, process = require_locked_process_admin(process_id)
     service.check_base_version(process, base_version)
     return service.save_form(member, process, **form)

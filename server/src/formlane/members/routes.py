@@ -3,13 +3,15 @@ from typing import Any
 from uuid import UUID
 
 from formlane.access.guards import (
-    check_workspace_admin,
-    check_workspace_owner,
-    require_locked_entity_member,
-    require_locked_member,
-    require_self_or_admin,
+    require_entity,
     require_workspace_admin,
     require_workspace_owner,
+)
+from formlane.access.write_guards import (
+    require_locked_entity_admin,
+    require_locked_member,
+    require_locked_owner,
+    require_locked_self_or_admin,
 )
 from formlane.accounts.authentication import get_current_user_id
 from formlane.accounts.rate_limits import get_user_key
@@ -39,8 +41,7 @@ def list_members(workspace_id: UUID) -> Sequence[service.MembershipRow]:
 @blueprint.response(204)
 def change_member_role(membership_id: UUID, role_id: UUID) -> None:
     """Give a member another role."""
-    member = require_locked_entity_member(Membership, membership_id)
-    check_workspace_admin(member)
+    member = require_locked_entity_admin(Membership, membership_id)
     service.change_member_role(member, membership_id, role_id)
 
 
@@ -49,8 +50,7 @@ def change_member_role(membership_id: UUID, role_id: UUID) -> None:
 @blueprint.response(204)
 def change_member_manager(membership_id: UUID, manager_id: UUID | None) -> None:
     """Set or clear a member's manager. Tasks that are already assigned keep their assignee."""
-    member = require_locked_entity_member(Membership, membership_id)
-    check_workspace_admin(member)
+    member = require_locked_entity_admin(Membership, membership_id)
     service.change_member_manager(member, membership_id, manager_id)
 
 
@@ -59,7 +59,7 @@ def change_member_manager(membership_id: UUID, manager_id: UUID | None) -> None:
 @blueprint.response(204)
 def save_delegation_period(body: dict[str, Any], workspace_id: UUID, user_id: UUID) -> None:
     """Set the days on which a delegate receives a member's tasks. It replaces the member's earlier period."""
-    member = require_self_or_admin(workspace_id, user_id)
+    member = require_locked_self_or_admin(workspace_id, user_id)
     delegation.save_delegation_period(member, user_id, delegation.DelegationRequest(**body))
 
 
@@ -67,15 +67,14 @@ def save_delegation_period(body: dict[str, Any], workspace_id: UUID, user_id: UU
 @blueprint.response(204)
 def delete_delegation_period(workspace_id: UUID, user_id: UUID) -> None:
     """End or cancel a member's delegation period."""
-    delegation.delete_delegation_period(require_self_or_admin(workspace_id, user_id), user_id)
+    delegation.delete_delegation_period(require_locked_self_or_admin(workspace_id, user_id), user_id)
 
 
 @blueprint.delete("/members/<uuid:membership_id>")
 @blueprint.response(204)
 def remove_member(membership_id: UUID) -> None:
     """Remove a member other than the owner. Their records stay."""
-    member = require_locked_entity_member(Membership, membership_id)
-    check_workspace_admin(member)
+    member = require_locked_entity_admin(Membership, membership_id)
     service.remove_member(member, membership_id)
 
 
@@ -101,8 +100,7 @@ def list_invites(workspace_id: UUID) -> Sequence[Membership]:
 @blueprint.response(201, schemas.InviteSchema)
 def create_invite(workspace_id: UUID, role_id: UUID, email: str | None = None) -> Membership:
     """Create a single-use invite code, and send it to `email` if that is given."""
-    member = require_locked_member(workspace_id)
-    check_workspace_owner(member)
+    member = require_locked_owner(workspace_id)
     return invites.create_invite(member, role_id, email, get_request_language())
 
 
@@ -110,8 +108,8 @@ def create_invite(workspace_id: UUID, role_id: UUID, email: str | None = None) -
 @blueprint.response(204)
 def revoke_invite(invite_id: UUID) -> None:
     """Make an invite code unusable."""
-    member = require_locked_entity_member(Membership, invite_id)
-    check_workspace_owner(member)
+    _, invite = require_entity(Membership, invite_id)
+    member = require_locked_owner(invite.workspace_id)
     invites.revoke_invite(member, invite_id)
 
 

@@ -9,6 +9,7 @@ from formlane.access.guards import (
     require_notification,
     require_process_admin,
 )
+from formlane.access.write_guards import require_locked_process_admin
 from formlane.core.api import Blueprint
 from formlane.core.languages import get_request_language, get_request_locale
 from formlane.notifications import inbox, rules
@@ -22,7 +23,6 @@ from formlane.notifications.schemas import (
     NotificationRuleQuerySchema,
     NotificationRuleSchema,
 )
-from formlane.processes.locks import lock_process
 
 blueprint = Blueprint("notifications")
 
@@ -41,8 +41,7 @@ def list_notification_rules(process_id: UUID) -> Sequence[NotificationRule]:
 @blueprint.response(200, NotificationRuleSchema)
 def save_notification_rule(rule_id: UUID, process_id: UUID, definition: RuleDefinition) -> NotificationRule:
     """Create or replace a rule. It applies to the next event, without publishing."""
-    _, process = require_process_admin(process_id)
-    lock_process(process)
+    _, process = require_locked_process_admin(process_id)
     return rules.save_rule(process, rule_id, definition, get_request_language())
 
 
@@ -51,8 +50,7 @@ def save_notification_rule(rule_id: UUID, process_id: UUID, definition: RuleDefi
 def delete_notification_rule(rule_id: UUID) -> None:
     """Delete a rule. The notifications that it has sent remain."""
     _, rule = require_entity(NotificationRule, rule_id)
-    _, process = require_process_admin(rule.process_id)
-    lock_process(process)
+    require_locked_process_admin(rule.process_id)
     rules.delete_rule(rule)
 
 

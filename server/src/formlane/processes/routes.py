@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from formlane.access.guards import check_workspace_admin, require_member, require_process_admin
+from formlane.access.write_guards import require_locked_member, require_locked_process_admin
 from formlane.core.api import Blueprint
 from formlane.core.database import db
 from formlane.core.languages import get_request_language
@@ -10,10 +11,8 @@ from formlane.core.request_parsing import build_field_error
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.lookup_tables.service import create_draft_lookup_table
 from formlane.processes import service
-from formlane.processes.locks import lock_process
 from formlane.processes.models import Process
 from formlane.processes.schemas import OpenRecordCountsSchema, ProcessCopyInputSchema, ProcessInputSchema, ProcessSchema
-from formlane.workspaces.change_counter import lock_change_counter
 
 blueprint = Blueprint("processes")
 
@@ -45,8 +44,7 @@ def save_process(
     **attributes: Any,
 ) -> Process:
     """Create a draft process or lookup table, or change its name, icon, colour and offline availability."""
-    member = require_member(workspace_id)
-    lock_change_counter(workspace_id)
+    member = require_locked_member(workspace_id)
     if db.session.get(Process, process_id) is None:
         check_workspace_admin(member)
         create_draft = create_draft_lookup_table if is_lookup_table else service.create_process
@@ -66,9 +64,8 @@ def save_process(
 @blueprint.response(201, ProcessSchema)
 def duplicate_process(process_id: UUID, name: str) -> Process:
     """Copy a process, without its records, into a new draft."""
-    member, process = require_process_admin(process_id)
+    member, process = require_locked_process_admin(process_id)
     check_workspace_admin(member)
-    lock_process(process)
     return service.duplicate_process(member, process, name)
 
 
@@ -76,8 +73,7 @@ def duplicate_process(process_id: UUID, name: str) -> Process:
 @blueprint.response(200, ProcessSchema)
 def archive_process(process_id: UUID) -> Process:
     """Stop new records. Open records continue."""
-    _, process = require_process_admin(process_id)
-    lock_process(process)
+    _, process = require_locked_process_admin(process_id)
     return service.archive_process(process)
 
 
@@ -85,6 +81,5 @@ def archive_process(process_id: UUID) -> Process:
 @blueprint.response(200, ProcessSchema)
 def restore_process(process_id: UUID) -> Process:
     """Return an archived process to its previous status."""
-    _, process = require_process_admin(process_id)
-    lock_process(process)
+    _, process = require_locked_process_admin(process_id)
     return service.restore_process(process)

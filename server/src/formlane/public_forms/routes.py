@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from formlane.access.guards import require_process_admin
+from formlane.access.write_guards import require_locked_process_admin
 from formlane.accounts.authentication import allow_anonymous
 from formlane.attachments.transfer import IMAGE_REQUEST_BODY, read_image_body
 from formlane.core.api import Blueprint
@@ -24,7 +25,7 @@ def get_public_access(process_id: UUID) -> service.PublicAccess:
 @blueprint.response(200, schemas.PublicLinkSchema)
 def create_public_link(process_id: UUID, link_id: UUID, label: str | None, preset_values: FieldValues) -> PublicLink:
     """Let anyone who has the returned URL submit records to a published process."""
-    member, process = require_process_admin(process_id)
+    member, process = require_locked_process_admin(process_id)
     return service.create_link(member, process, link_id, label, preset_values)
 
 
@@ -32,7 +33,7 @@ def create_public_link(process_id: UUID, link_id: UUID, label: str | None, prese
 @blueprint.response(204)
 def revoke_public_link(process_id: UUID, link_id: UUID) -> None:
     """Make the link and its posters stop working. Its records stay."""
-    member, process = require_process_admin(process_id)
+    member, process = require_locked_process_admin(process_id)
     service.revoke_link(member, process, link_id)
 
 

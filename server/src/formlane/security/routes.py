@@ -3,14 +3,12 @@ from typing import Any
 from uuid import UUID
 
 from formlane.access.guards import (
-    check_workspace_admin,
-    require_locked_entity_member,
-    require_locked_member,
     require_member,
     require_process_admin,
     require_workspace_admin,
 )
 from formlane.access.reader import set_reader
+from formlane.access.write_guards import require_locked_admin, require_locked_entity_admin, require_locked_process_admin
 from formlane.core.api import Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.security import log, role_deletion, roles, schemas
@@ -20,7 +18,6 @@ from formlane.security.permissions import grants
 from formlane.security.permissions import service as permission_service
 from formlane.security.role_preview.schemas import RolePreviewQuerySchema, RolePreviewSchema
 from formlane.security.role_preview.service import RolePreview, build_role_preview
-from formlane.workspaces.change_counter import lock_change_counter
 
 blueprint = Blueprint("security")
 
@@ -39,8 +36,7 @@ def list_roles(workspace_id: UUID) -> Sequence[Role]:
 @blueprint.response(200, schemas.RoleSchema)
 def save_role(body: dict[str, Any], role_id: UUID) -> Role:
     """Create a role, rename it or switch its admin rights."""
-    member = require_locked_member(body["workspace_id"])
-    check_workspace_admin(member)
+    member = require_locked_admin(body["workspace_id"])
     return roles.save_role(member, role_id, body["name"], body.get("is_admin"))
 
 
@@ -49,8 +45,7 @@ def save_role(body: dict[str, Any], role_id: UUID) -> Role:
 @blueprint.response(204)
 def delete_role(role_id: UUID, replacement_role_id: UUID) -> None:
     """Delete a role. Its members, invites, workflow steps and open records move to the replacement role."""
-    member = require_locked_entity_member(Role, role_id)
-    check_workspace_admin(member)
+    member = require_locked_entity_admin(Role, role_id)
     role_deletion.delete_role(member, role_id, replacement_role_id)
 
 
@@ -79,10 +74,7 @@ def list_permissions(workspace_id: UUID) -> list[Permission]:
 @blueprint.response(200, schemas.PermissionSchema)
 def save_permission(process_id: UUID, grant: PermissionGrant) -> Permission:
     """Replace one role's permission on one process."""
-    _, process = require_process_admin(process_id)
-    lock_change_counter(process.workspace_id)
-    # Otherwise a request that was waiting for the lock could undo the revocation of its own rights.
-    member, _ = require_process_admin(process_id)
+    member, process = require_locked_process_admin(process_id)
     permission_service.check_hidden_field_keys(process, [grant])
     return permission_service.save_permission(member, process, grant)
 

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from formlane.access.guards import require_workspace_admin
+from formlane.access.write_guards import require_locked_admin
 from formlane.core.api import Blueprint
 from formlane.core.languages import get_request_language
 from formlane.core.schemas import WorkspaceQuerySchema
@@ -8,7 +9,6 @@ from formlane.processes.models import Process
 from formlane.processes.schemas import ProcessSchema
 from formlane.templates import service
 from formlane.templates.schemas import TemplateGallerySchema, TemplateInputSchema
-from formlane.workspaces.change_counter import lock_change_counter
 
 blueprint = Blueprint("templates")
 
@@ -26,6 +26,5 @@ def list_templates(workspace_id: UUID) -> service.TemplateGallery:
 @blueprint.response(201, ProcessSchema)
 def create_process_from_template(workspace_id: UUID, template_id: str, add_widgets: bool) -> Process:
     """Create a draft process in the request's language, and the roles that the workspace lacks for it."""
-    member = require_workspace_admin(workspace_id)
-    lock_change_counter(workspace_id)
+    member = require_locked_admin(workspace_id)
     return service.create_process_from_template(member, template_id, get_request_language(), add_widgets)

@@ -3,12 +3,12 @@ from typing import Any
 from uuid import UUID
 
 from formlane.access.guards import require_process_admin
+from formlane.access.write_guards import require_locked_process_admin
 from formlane.core.api import Blueprint
 from formlane.expressions.parser import try_parse_expression
 from formlane.expressions.schemas import CheckConditionSchema, ConditionCheckSchema
 from formlane.expressions.type_checking import validate_expression
 from formlane.linked_records.validation import check_link_targets
-from formlane.processes.locks import lock_process
 from formlane.workflows import service
 from formlane.workflows.draft_schemas import PublishWorkflowSchema, SaveWorkflowSchema, WorkflowDraftSchema
 from formlane.workflows.impact import service as impact_service
@@ -40,8 +40,7 @@ def get_workflow(process_id: UUID) -> service.DraftReport:
 @blueprint.response(200, WorkflowDraftSchema)
 def save_workflow(body: dict[str, Any], process_id: UUID) -> service.DraftReport:
     """Save the draft, which may be invalid, and get its validation issues."""
-    member, process = require_process_admin(process_id)
-    lock_process(process)
+    member, process = require_locked_process_admin(process_id)
     check_link_targets(member, service.get_draft(process), body["definition"])
     service.save_draft(process, body["base_revision"], body["definition"])
     return service.build_draft_report(process)
@@ -52,8 +51,7 @@ def save_workflow(body: dict[str, Any], process_id: UUID) -> service.DraftReport
 @blueprint.response(200, WorkflowVersionSchema)
 def publish_workflow(body: dict[str, Any], process_id: UUID) -> WorkflowVersion:
     """Publish the draft and save `permissions`, or the proposed permissions if they are omitted."""
-    member, process = require_process_admin(process_id)
-    lock_process(process)
+    member, process = require_locked_process_admin(process_id)
     if "form_version_id" in body:
         service.check_form_version(process, body["form_version_id"])
     if "definition" in body:
@@ -105,6 +103,5 @@ def count_outdated_records(process_id: UUID) -> Sequence[Any]:
 @blueprint.response(200, MoveResultSchema)
 def move_outdated_records(body: dict[str, Any], process_id: UUID) -> impact_service.MoveResult:
     """Move open records at the mapped steps to the current version. Repeat the request while `hasMore` is true."""
-    member, process = require_process_admin(process_id)
-    lock_process(process)
+    member, process = require_locked_process_admin(process_id)
     return impact_service.move_outdated_records(member, process, body["step_mapping"])

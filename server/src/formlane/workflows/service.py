@@ -1,4 +1,4 @@
-"""Reads, saves and publishes a workflow draft. Writers hold `lock_process`."""
+"""Reads, saves and publishes a workflow draft. Writers hold the workspace's change counter lock."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

@@ -4,14 +4,12 @@ from uuid import UUID
 
 from sqlalchemy import Row
 
-from formlane.access.guards import require_workspace_admin, require_workspace_owner
-from formlane.access.rules import Member
+from formlane.access.write_guards import require_locked_admin, require_locked_owner
 from formlane.accounts.authentication import get_current_user_id
 from formlane.accounts.service import lock_user
 from formlane.core.api import Blueprint
 from formlane.core.languages import get_request_language
 from formlane.workspaces import service
-from formlane.workspaces.change_counter import lock_change_counter
 from formlane.workspaces.models import Workspace
 from formlane.workspaces.schemas import (
     OwnershipTransferSchema,
@@ -21,13 +19,6 @@ from formlane.workspaces.schemas import (
 )
 
 blueprint = Blueprint("workspaces")
-
-
-def lock_owned_workspace(workspace_id: UUID) -> Member:
-    require_workspace_owner(workspace_id)
-    lock_change_counter(workspace_id)
-    # A transfer may have committed while this request waited for the lock.
-    return require_workspace_owner(workspace_id)
 
 
 @blueprint.get("/workspaces")
@@ -51,8 +42,7 @@ def create_workspace(name: str) -> Workspace:
 @blueprint.response(200, WorkspaceSchema)
 def rename_workspace(workspace_id: UUID, name: str) -> Workspace:
     """Change the name of a workspace."""
-    require_workspace_admin(workspace_id)
-    lock_change_counter(workspace_id)
+    require_locked_admin(workspace_id)
     return service.rename_workspace(workspace_id, name)
 
 
@@ -61,7 +51,7 @@ def rename_workspace(workspace_id: UUID, name: str) -> Workspace:
 @blueprint.response(200, WorkspaceSchema)
 def transfer_ownership(workspace_id: UUID, user_id: UUID) -> Workspace:
     """Make another active member the owner."""
-    return service.transfer_ownership(lock_owned_workspace(workspace_id), user_id)
+    return service.transfer_ownership(require_locked_owner(workspace_id), user_id)
 
 
 @blueprint.delete("/workspaces/<uuid:workspace_id>")
@@ -69,5 +59,5 @@ def transfer_ownership(workspace_id: UUID, user_id: UUID) -> Workspace:
 @blueprint.response(204)
 def delete_workspace(workspace_id: UUID, name: str) -> None:
     """Permanently delete a workspace with all of its data. `name` must repeat its name."""
-    lock_owned_workspace(workspace_id)
+    require_locked_owner(workspace_id)
     service.delete_workspace(workspace_id, name)
