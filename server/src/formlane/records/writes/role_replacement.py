@@ -7,11 +7,10 @@ from sqlalchemy import case, func, or_, select, update
 from formlane.core.database import db
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.records.models import Record
-from formlane.workspaces.change_counter import advance_counter
-from formlane.workspaces.models import ChangeCounter
+from formlane.workspaces.change_counter import LockedCounter, advance_counter
 
 
-def replace_assignee_role(counter: ChangeCounter, role_id: UUID, replacement_id: UUID) -> None:
+def replace_assignee_role(counter: LockedCounter, role_id: UUID, replacement_id: UUID) -> None:
     """Move the records that wait for `role_id`. The replacement gains no access to those that the role has finished."""
     is_step_role = Record.assignee_role_id == role_id
     assigned_records = (
