@@ -24,7 +24,7 @@ def migrated_app(settings):
     reset_storage(settings)
     app = create_app(settings, RecordingMailer())
     app.testing = True
-    app.extensions["throttle"] = ImmediateThrottle()
+    app.extensions["get_throttle"] = ImmediateThrottle
     app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
     with app.app_context():
         upgrade()

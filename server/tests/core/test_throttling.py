@@ -9,52 +9,56 @@ from formlane.core.throttling import Throttle
 TIMEOUT_SECONDS = 10
 
 
+class BlockingSender:
+    """Each call records its message and then waits until `may_continue` is set."""
+
+    def __init__(self):
+        self.messages = Queue()
+        self.may_continue = Event()
+
+    def send_message(self, message):
+        if message == "invalid":
+            raise ValueError(message)
+        self.messages.put(message)
+        self.may_continue.wait(TIMEOUT_SECONDS)
+
+    def wait_for_messages(self, message_count):
+        return [self.messages.get(timeout=TIMEOUT_SECONDS) for _ in range(message_count)]
+
+
 @pytest.fixture
-def throttle():
-    return Throttle(Flask(__name__))
+def sender():
+    return BlockingSender()
 
 
-def block_throttle(throttle):
-    """Return once a call is running. It ends when the returned event is set."""
-    has_started, may_end = Event(), Event()
-
-    def wait_for_release():
-        has_started.set()
-        may_end.wait(TIMEOUT_SECONDS)
-
-    throttle.schedule_call(wait_for_release)
-    assert has_started.wait(TIMEOUT_SECONDS)
-    return may_end
+@pytest.fixture
+def busy_throttle(sender):
+    """A throttle whose call with the message "running" has started."""
+    throttle = Throttle(Flask(__name__), sender.send_message)
+    throttle.schedule_call("running")
+    sender.wait_for_messages(1)
+    return throttle
 
 
-def test_equal_calls_that_wait_together_run_once(throttle):
-    messages = Queue()
-    may_end = block_throttle(throttle)
-
+def test_equal_calls_that_wait_together_run_once(busy_throttle, sender):
     for message in ["first", "first", "first", "second"]:
-        throttle.schedule_call(messages.put, message)
-    may_end.set()
+        busy_throttle.schedule_call(message)
+    sender.may_continue.set()
 
-    assert [messages.get(timeout=TIMEOUT_SECONDS) for _ in range(2)] == ["first", "second"]
-
-
-def test_call_runs_again_when_scheduled_after_its_start(throttle):
-    messages = Queue()
-    throttle.schedule_call(messages.put, "changed")
-    messages.get(timeout=TIMEOUT_SECONDS)
-
-    throttle.schedule_call(messages.put, "changed")
-
-    assert messages.get(timeout=TIMEOUT_SECONDS) == "changed"
+    assert sender.wait_for_messages(2) == ["first", "second"]
 
 
-def test_failed_call_is_logged_and_the_next_one_runs(throttle, caplog):
-    messages = Queue()
-    may_end = block_throttle(throttle)
+def test_call_that_equals_the_running_one_runs_again(busy_throttle, sender):
+    busy_throttle.schedule_call("running")
+    sender.may_continue.set()
 
-    throttle.schedule_call(int, "not a number")
-    throttle.schedule_call(messages.put, "changed")
-    may_end.set()
+    assert sender.wait_for_messages(1) == ["running"]
 
-    assert messages.get(timeout=TIMEOUT_SECONDS) == "changed"
-    assert "The throttled call of int failed" in caplog.text
+
+def test_failed_call_is_logged_and_the_next_one_runs(busy_throttle, sender, caplog):
+    busy_throttle.schedule_call("invalid")
+    busy_throttle.schedule_call("valid")
+    sender.may_continue.set()
+
+    assert sender.wait_for_messages(1) == ["valid"]
+    assert "The throttled call of send_message failed" in caplog.text

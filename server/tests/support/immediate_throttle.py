@@ -1,5 +1,5 @@
 class ImmediateThrottle:
     """Runs each call in the caller's thread, so that its effects are complete when the request returns."""
 
-    def schedule_call(self, callback, *arguments):
-        callback(*arguments)
+    def __init__(self, callback):
+        self.schedule_call = callback

@@ -17,7 +17,7 @@ MAX_JSON_BYTE_COUNT = 5 * 1024 * 1024
 MAX_JSON_DEPTH = 32
 # Marshmallow loads every item of a list before it checks the length, which takes minutes for 5 MB of `{}`.
 MAX_JSON_VALUE_COUNT = 50_000
-UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
+SURROGATE_PATTERN = re.compile(r"[\ud800-\udfff]")
 
 
 class MsgspecJsonProvider(JSONProvider):
@@ -51,7 +51,7 @@ def check_storable_value(value: Any, path: tuple[str | int, ...] = ()) -> int:
     """Return the number of values in `value`. Raise ValidationError if jsonb cannot hold it or it exceeds a limit."""
     value_count = 1
     if isinstance(value, str):
-        if UNSTORABLE_CHARACTER_PATTERN.search(value):
+        if "\x00" in value or (not value.isascii() and SURROGATE_PATTERN.search(value)):
             raise build_field_error({".".join(map(str, path)): ["Must not contain NUL or a lone surrogate."]})
     elif isinstance(value, float):
         if not math.isfinite(value):
@@ -59,8 +59,9 @@ def check_storable_value(value: Any, path: tuple[str | int, ...] = ()) -> int:
     elif isinstance(value, dict | list):
         if len(path) >= MAX_JSON_DEPTH:
             raise build_field_error({".".join(map(str, path)): [f"Exceeds the nesting depth of {MAX_JSON_DEPTH}."]})
+        if isinstance(value, dict):
+            check_storable_value("".join(value.keys()), path)
         for key, item in value.items() if isinstance(value, dict) else enumerate(value):
-            check_storable_value(key, path)
             value_count += check_storable_value(item, (*path, key))
             if value_count > MAX_JSON_VALUE_COUNT:
                 raise build_field_error({".".join(map(str, path)): [f"Exceeds {MAX_JSON_VALUE_COUNT} values."]})

@@ -1,9 +1,10 @@
-"""Sends the messages that only say "there is something new" from a background thread, and merges their repeats."""
+"""Runs the follow-up work of commits in background threads, and merges its repeats. A crash may lose such work."""
 
 import logging
 import time
 from collections.abc import Callable, Hashable
 from concurrent.futures import ThreadPoolExecutor
+from functools import cache, partial
 from threading import Lock
 
 from flask import Flask, current_app
@@ -16,37 +17,38 @@ logger = logging.getLogger(__name__)
 
 
 class Throttle:
-    """Starts a call at once when idle. Otherwise it waits for the next interval, in which equal calls run once."""
+    """Calls `callback` at once when idle. Otherwise a call waits for the next interval, where equal calls run once."""
 
-    def __init__(self, app: Flask) -> None:
+    def __init__(self, app: Flask, callback: Callable[..., object]) -> None:
         self._app = app
-        # The thread starts with the first call, and therefore after gunicorn or Celery has forked.
-        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="throttle")
+        self._callback = callback
+        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix=callback.__name__)
         self._lock = Lock()
-        self._pending_calls: dict[tuple[Callable[..., None], tuple[Hashable, ...]], None] = {}
+        self._pending_arguments: dict[tuple[Hashable, ...], None] = {}
 
-    def schedule_call(self, callback: Callable[..., None], *arguments: Hashable) -> None:
+    def schedule_call(self, *arguments: Hashable) -> None:
         with self._lock:
-            if not self._pending_calls:
+            if not self._pending_arguments:
                 self._executor.submit(self._run_pending_calls)
-            self._pending_calls[callback, arguments] = None
+            self._pending_arguments[arguments] = None
 
     def _run_pending_calls(self) -> None:
         with self._lock:
-            calls, self._pending_calls = self._pending_calls, {}
+            pending_arguments, self._pending_arguments = self._pending_arguments, {}
         with self._app.app_context():
-            for callback, arguments in calls:
+            for arguments in pending_arguments:
                 try:
-                    callback(*arguments)
+                    self._callback(*arguments)
                 except Exception:
-                    logger.exception("The throttled call of %s failed", callback.__name__)
+                    logger.exception("The throttled call of %s failed", self._callback.__name__)
         time.sleep(INTERVAL_SECONDS)
 
 
 def init_throttling(app: Flask) -> None:
-    app.extensions["throttle"] = Throttle(app)
+    # Each callback's thread starts with its first call, and therefore after gunicorn or Celery has forked.
+    app.extensions["get_throttle"] = cache(partial(Throttle, app))
 
 
 def run_throttled_after_commit(callback: Callable[..., None], *arguments: Hashable) -> None:
-    """Like `run_after_commit`, but the caller does not wait, and one call can stand for several transactions."""
-    run_after_commit(current_app.extensions["throttle"].schedule_call, callback, *arguments)
+    """Like `run_after_commit`, but nobody waits for the module-level `callback`, and one call serves many commits."""
+    run_after_commit(current_app.extensions["get_throttle"](callback).schedule_call, *arguments)

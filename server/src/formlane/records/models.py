@@ -42,8 +42,8 @@ class Record(Base):
         build_gin_index("assignee_ids"),
         build_gin_index("all_assignee_ids"),
         build_gin_index("values", "jsonb_path_ops"),
-        # A record has hundreds of trigrams. Merging a short pending list took most of the time of a bulk write.
-        build_gin_index("search_text", "gin_trgm_ops", pending_list_kb=2048),
+        # A record has hundreds of trigrams. `merge_pending_lists` usually empties this list when it is half full.
+        build_gin_index("search_text", "gin_trgm_ops", pending_list_kb=4096),
     )
 
     id: Mapped[PrimaryKey]

@@ -59,7 +59,7 @@ class FieldHandler(ABC):
         yield from ()
 
     def is_blank(self, value: Any) -> bool:
-        return value is None or value == [] or (isinstance(value, str) and not value.strip())
+        return not value.strip() if isinstance(value, str) else value is None or value == []
 
     def satisfies_required(self, value: Any) -> bool:
         return not self.is_blank(value)

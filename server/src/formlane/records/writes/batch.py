@@ -25,6 +25,7 @@ from formlane.records.models import Record
 from formlane.records.writes import loading
 from formlane.records.writes.counts import CountChanges
 from formlane.records.writes.definitions import FormVersionData, ProcessData, WorkflowVersionData
+from formlane.records.writes.index_merging import schedule_index_merge
 from formlane.records.writes.member_forms import MemberForm, build_member_form
 from formlane.records.writes.saving import BatchRows, build_record_row, save_rows
 from formlane.sync.definitions import ChangeStatus
@@ -144,6 +145,7 @@ class RecordBatch:
         record.all_assignee_ids = list(dict.fromkeys(record.all_assignee_ids + record.assignee_ids))
         self.counter.sequence_number += 1
         record.sequence_number = self.counter.sequence_number
+        schedule_index_merge(record.sequence_number)
         record.revision = entry.revision
         record.updated_at = entry.at
         record.history = [*record.history, entry]
