@@ -1,6 +1,10 @@
 const { mapKeys, mapValues } = require('es-toolkit');
+const defaultTheme = require('tailwindcss/defaultTheme');
 
 const colors = require('./constants/colors.json');
+
+const PIXELS_PER_REM = 16;
+const IS_NATIVE = (process.env.NATIVEWIND_OS ?? 'web') !== 'web';
 
 /** Converts `#RRGGBB` to `R G B`, the format that Tailwind's opacity modifier (`bg-card/50`) requires. */
 function convertToRgbChannels(hexColor) {
@@ -14,6 +18,18 @@ function createCssVariables(palette) {
 /** The browser needs a fallback for the scripts that Inter lacks. iOS and Android use only the first family. */
 function createFontStack(fontFamily) {
   return [fontFamily, 'system-ui', 'sans-serif'];
+}
+
+function convertRemToPixels(length) {
+  return length.endsWith('rem') ? `${parseFloat(length) * PIXELS_PER_REM}px` : length;
+}
+
+/**
+ * Returns a font size or line height that follows the user's text size. iOS and Android scale pixels themselves.
+ * A browser scales rem, here up to the limit that `Text` sets in `--max-font-scale`.
+ */
+function createTextLength(pixels) {
+  return IS_NATIVE ? `${pixels}px` : `min(${pixels / PIXELS_PER_REM}rem, ${pixels}px * var(--max-font-scale, 2))`;
 }
 
 /** @type {import('tailwindcss').Config} */
@@ -34,19 +50,21 @@ module.exports = {
       transparent: 'transparent',
       ...mapValues(colors.light, (_, name) => `rgb(var(--color-${name}) / <alpha-value>)`),
     },
+    // In rem, padding and widths would grow with the browser's font size and leave the text no room.
+    spacing: mapValues(defaultTheme.spacing, convertRemToPixels),
     fontSize: {
-      figure: ['32px', { lineHeight: '38px', letterSpacing: '-0.6px' }],
-      title: ['26px', { lineHeight: '32px', letterSpacing: '-0.5px' }],
-      heading: ['22px', { lineHeight: '28px', letterSpacing: '-0.4px' }],
-      subheading: ['20px', { lineHeight: '26px', letterSpacing: '-0.2px' }],
-      body: ['16px', '22px'],
+      figure: [createTextLength(32), { lineHeight: createTextLength(38), letterSpacing: '-0.6px' }],
+      title: [createTextLength(26), { lineHeight: createTextLength(32), letterSpacing: '-0.5px' }],
+      heading: [createTextLength(22), { lineHeight: createTextLength(28), letterSpacing: '-0.4px' }],
+      subheading: [createTextLength(20), { lineHeight: createTextLength(26), letterSpacing: '-0.2px' }],
+      body: [createTextLength(16), createTextLength(22)],
       // A line height misaligns the text of a single-line input on iOS.
-      input: '16px',
-      secondary: ['15px', '21px'],
-      label: ['14px', '19px'],
-      meta: ['13px', '18px'],
-      caption: ['12px', '16px'],
-      micro: ['11px', '14px'],
+      input: createTextLength(16),
+      secondary: [createTextLength(15), createTextLength(21)],
+      label: [createTextLength(14), createTextLength(19)],
+      meta: [createTextLength(13), createTextLength(18)],
+      caption: [createTextLength(12), createTextLength(16)],
+      micro: [createTextLength(11), createTextLength(14)],
     },
     extend: {
       fontFamily: {

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ConditionValueInput } from '@/components/conditions/condition-value-input';
 import { IconButton } from '@/components/ui/icon-button';
 import { SelectField } from '@/components/ui/inputs/pickers/select-field';
+import { useFontScale } from '@/hooks/ui/use-font-scale';
 import type { FieldDef } from '@/lib/api/generated';
 import {
   createRow,
@@ -27,7 +28,7 @@ type ConditionRowInputProps = {
 /** A field, a comparison and a value, which wrap onto further lines when their texts do not fit. */
 export function ConditionRowInput({ fields, row, rowNumber, showsError, onChange, onRemove }: ConditionRowInputProps) {
   const { t } = useTranslation('workflows', { keyPrefix: 'conditions' });
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   function selectField(fieldKey: string) {
     const field = fields.find(({ key }) => key === fieldKey);

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
+import { useFontScale } from '@/hooks/ui/use-font-scale';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getProcessAccess } from '@/lib/access/process-access';
@@ -26,7 +27,8 @@ export function ProcessRow({ process, openCount, onOpenMenu }: ProcessRowProps) 
   const { t } = useTranslation(['processes', 'lists']);
   const formatter = useFormatter();
   const snapshot = useSnapshot();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { openProcess, startRecord } = useProcessNavigation();
   const access = getProcessAccess(snapshot, process.id);
   const isSingleLine = width / fontScale >= SINGLE_LINE_MIN_WIDTH + (access.admin ? MENU_BUTTON_WIDTH : 0);

@@ -36,7 +36,7 @@ export function Avatar({ name, source, size = 'medium' }: AvatarProps) {
         backgroundClassName,
       )}
     >
-      <Text variant={SIZES[size].textVariant} tone={color} allowFontScaling={false} className="font-semibold">
+      <Text variant={SIZES[size].textVariant} tone={color} maxFontSizeMultiplier={1} className="font-semibold">
         {getInitials(name)}
       </Text>
       {source ? (

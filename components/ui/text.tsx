@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { getFontScaleLimitProps } from '@/lib/platform/font-scale-limit';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
 const VARIANT_CLASS_NAMES = {
@@ -35,10 +36,19 @@ export type TextProps = NativeTextProps & { variant?: TextVariant; tone?: TextTo
 /** These scale less with the system text size, so that a long word still fits on one line. */
 const DISPLAY_VARIANTS: TextVariant[] = ['figure', 'title', 'heading'];
 
-export function Text({ variant = 'body', tone = 'foreground', className, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  tone = 'foreground',
+  maxFontSizeMultiplier,
+  className,
+  style,
+  ...props
+}: TextProps) {
+  const maxFontScale = maxFontSizeMultiplier ?? (DISPLAY_VARIANTS.includes(variant) ? 1.5 : 2);
+
   return (
     <NativeText
-      maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? 1.5 : 2}
+      {...getFontScaleLimitProps(maxFontScale, style)}
       className={mergeClassNames(VARIANT_CLASS_NAMES[variant], TONE_CLASS_NAMES[tone], className)}
       {...props}
     />

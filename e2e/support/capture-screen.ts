@@ -7,11 +7,23 @@ import { IS_SCREENSHOT_AUDIT } from './environment';
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 const WIDE_VIEWPORT = { width: 1280, height: 800 };
 
-/** Writes screenshots/<name>-light.png and screenshots/<name>-dark.png. */
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  // Legacy mode analyses in place. The default opens a second page, which only cross-origin frames require.
+  const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await builder.analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}
+
+/** Writes screenshots/<name>-light.png and screenshots/<name>-dark.png. With SCREENSHOT_AUDIT, also runs axe on both. */
 export async function captureThemes(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await setColorScheme(page, colorScheme);
     await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
+    if (IS_SCREENSHOT_AUDIT) {
+      expect.soft(await findSeriousViolations(page), `axe violations on ${name}-${colorScheme}`).toEqual([]);
+    }
   }
 }
 
@@ -39,19 +51,8 @@ async function captureLayouts(page: Page, name: string) {
   await waitForStableDom(page);
 }
 
-async function findSeriousViolations(page: Page): Promise<string[]> {
-  // Legacy mode analyses in place. The default opens a second page, which only cross-origin frames require.
-  const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const { violations } = await builder.analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
-}
-
-/** Captures both themes. With SCREENSHOT_AUDIT, also runs axe and captures large text, 320 in German, and 1280. */
+/** Captures both themes. With SCREENSHOT_AUDIT, also captures large text, 320 in German, and 1280. */
 export async function captureScreen(page: Page, name: string) {
   await captureThemes(page, name);
-  if (!IS_SCREENSHOT_AUDIT) return;
-  expect.soft(await findSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
-  await captureLayouts(page, name);
+  if (IS_SCREENSHOT_AUDIT) await captureLayouts(page, name);
 }

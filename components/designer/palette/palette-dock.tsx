@@ -11,6 +11,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { ROW_GAP } from '@/constants/layout';
 import { SHADOWS } from '@/constants/theme';
+import { useFontScale } from '@/hooks/ui/use-font-scale';
 import { getFieldTypeName } from '@/lib/fields/definitions';
 
 const COLUMN_COUNT = 3;
@@ -22,7 +23,8 @@ const NON_LABEL_WIDTH = 56;
 export function PaletteDock({ onOpenMenu, ...props }: PaletteProps) {
   const { t } = useTranslation(['designer', 'common']);
   const insets = useSafeAreaInsets();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isExpanded, setIsExpanded] = useState(height > width);
 
   const maxLabelLength = Math.max(...FIELD_TYPES.map((type) => getFieldTypeName(type).length));

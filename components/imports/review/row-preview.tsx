@@ -1,6 +1,6 @@
 import { clamp, compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { RejectedRowCard } from '@/components/imports/rejected-row-card';
 import { Card } from '@/components/ui/card';
@@ -8,6 +8,7 @@ import { SectionCaption } from '@/components/ui/section-caption';
 import { Text } from '@/components/ui/text';
 import { useFormatContext } from '@/hooks/fields/use-format-context';
 import { useCountOptions } from '@/hooks/imports/use-count-options';
+import { useFontScale } from '@/hooks/ui/use-font-scale';
 import type { ImportPreview } from '@/lib/api/generated';
 import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { formatFieldValue } from '@/lib/fields/values';
@@ -18,7 +19,7 @@ const MAX_COLUMN_WIDTH = 220;
 
 function SampleTable({ preview: { columns, sampleRows } }: { preview: ImportPreview }) {
   const { t } = useTranslation('imports');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const fields = compact(columns.map(({ field }) => field));
   const context = useFormatContext(
     fields,

@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Text } from '@/components/ui/text';
+import { useFontScale } from '@/hooks/ui/use-font-scale';
 
 /** Below this height, at the default text size, a full header and the keyboard leave no room for the body. */
 const MIN_WINDOW_HEIGHT = 640;
@@ -9,7 +10,8 @@ const MIN_WINDOW_HEIGHT = 640;
 export type SheetHeaderProps = { title?: string; subtitle?: string; isTitleCentered?: boolean };
 
 export function SheetHeader({ title, subtitle, isTitleCentered }: SheetHeaderProps) {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isCompact = useKeyboardState((state) => state.isVisible) && height / fontScale < MIN_WINDOW_HEIGHT;
   if (!title) return null;
   const alignmentClassName = isTitleCentered ? 'text-center' : undefined;

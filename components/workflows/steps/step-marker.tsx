@@ -30,7 +30,7 @@ export function StepMarker({ stepNumber, tone, hasLineBefore, hasLineAfter }: St
         {text === null ? (
           <Icon name="flag" size={15} tone="background" />
         ) : (
-          <Text variant="meta" allowFontScaling={false} className="font-bold text-background">
+          <Text variant="meta" maxFontSizeMultiplier={1} className="font-bold text-background">
             {text}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+const DEFAULT_FONT_SIZE = 16;
 const IDLE_DURATION_MS = 250;
 /** A skeleton animates for as long as it is shown. */
 const IDLE_TIMEOUT_MS = 3000;
@@ -36,22 +37,15 @@ export function setLanguage(page: Page, languageTag: string) {
   }, languageTag);
 }
 
-/**
- * Scales the `text-*` classes as `Text` does at a system text size of 200%, and returns a function that reverts it.
- * The result is harsher than a phone's: a browser reports `fontScale` 1 and ignores `maxFontSizeMultiplier`.
- */
+/** Sets the browser's font size setting to 200%, and returns a function that reverts it. */
 export async function enlargeText(page: Page) {
-  const content = await page.evaluate(() =>
-    [...document.styleSheets]
-      .flatMap((sheet) => [...sheet.cssRules])
-      .filter((rule) => rule instanceof CSSStyleRule)
-      .filter(({ selectorText, style }) => selectorText.startsWith('.text-') && style.fontSize)
-      .map(({ selectorText, style }) => {
-        const scale = /figure|title|-heading/.test(selectorText) ? 1.5 : 2;
-        return `${selectorText} { font-size: calc(${style.fontSize} * ${scale}); line-height: 1.35 }`;
-      })
-      .join('\n'),
-  );
-  const styleTag = await page.addStyleTag({ content });
-  return () => styleTag.evaluate((element: Element) => element.remove());
+  const session = await page.context().newCDPSession(page);
+
+  async function setFontSize(fontSize: number) {
+    await session.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+    await expect(page.locator('html')).toHaveCSS('font-size', `${fontSize}px`);
+  }
+
+  await setFontSize(2 * DEFAULT_FONT_SIZE);
+  return () => setFontSize(DEFAULT_FONT_SIZE);
 }
