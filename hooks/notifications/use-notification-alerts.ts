@@ -11,13 +11,13 @@ import { showToast, useToastStore } from '@/stores/toast-store';
 
 const getCreationTime = (notification: Notification) => Date.parse(notification.createdAt);
 
-/** Shows a toast when a notification arrives, and returns the number for the Inbox tab's badge. */
-export function useNotificationAlerts(): number | undefined {
+/** Shows a toast when a notification arrives. */
+export function useNotificationAlerts(): void {
   const { t } = useTranslation('notifications');
   const { userId } = useSnapshot().currentMember;
   const areAlertsEnabled = usePreferencesStore((state) => state.areAlertsEnabled);
   const isInboxOpen = usePathname() === '/inbox';
-  const { query, unreadCount } = useInbox();
+  const { query } = useInbox();
   const { openNotification } = useInboxCommands();
   const latestNotifications = query.data?.pages[0]?.notifications;
   const latestTimeRef = useRef<number>(undefined);
@@ -41,6 +41,4 @@ export function useNotificationAlerts(): number | undefined {
     if (previousTime === undefined) return;
     showAlert(latestNotifications.filter((notification) => getCreationTime(notification) > previousTime));
   }, [latestNotifications]);
-
-  return areAlertsEnabled && unreadCount > 0 ? unreadCount : undefined;
 }

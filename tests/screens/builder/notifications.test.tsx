@@ -4,6 +4,7 @@ import { InboxScreen } from '@/components/notifications/inbox/inbox-screen';
 import { NotificationsTab } from '@/components/notifications/rules/notifications-tab';
 import { Text } from '@/components/ui/text';
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import { useInboxBadge } from '@/hooks/notifications/use-inbox-badge';
 import { useNotificationAlerts } from '@/hooks/notifications/use-notification-alerts';
 import type { Notification, NotificationRule } from '@/lib/api/generated';
 import { createRuleDraft } from '@/lib/notifications/rules';
@@ -41,7 +42,8 @@ function buildNotification(overrides: Partial<Notification> = {}): Notification 
 }
 
 function InboxWithAlerts() {
-  const badge = useNotificationAlerts();
+  useNotificationAlerts();
+  const badge = useInboxBadge();
   return (
     <>
       <Text>{`Badge: ${badge ?? 'none'}`}</Text>

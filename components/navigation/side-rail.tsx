@@ -1,0 +1,61 @@
+import { useRouter, useSegments } from 'expo-router';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TabButton } from '@/components/navigation/tab-button';
+import { Logo } from '@/components/ui/logo';
+import { TABS } from '@/constants/tabs';
+import { useInboxBadge } from '@/hooks/notifications/use-inbox-badge';
+import { SnapshotContext } from '@/hooks/workspaces/use-snapshot';
+import { useWorkspaceStore } from '@/stores/workspace-store';
+
+/** The routes of the root stack that show the rail while a workspace is open. */
+const ROOT_SEGMENTS_WITH_RAIL = ['(workspace)', 'settings', 'sync-status'];
+
+/** Returns the `routeName` of the tab to which a screen belongs. Home has the screens that its header opens. */
+function getSelectedRouteName(segments: string[]): string {
+  const firstPathSegment = segments.find((segment) => !segment.startsWith('('));
+  if (firstPathSegment === 'imports' || firstPathSegment === 'public-links') return 'processes';
+  return TABS.find((tab) => tab.routeName === firstPathSegment)?.routeName ?? 'index';
+}
+
+function RailTabs({ segments }: { segments: string[] }) {
+  const router = useRouter();
+  const inboxBadge = useInboxBadge();
+  const selectedRouteName = getSelectedRouteName(segments);
+  const openTab = segments.includes('(tabs)') ? router.navigate : router.dismissTo;
+
+  return (
+    <View role="tablist" aria-orientation="vertical" className="w-[88px] px-1">
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.routeName}
+          tab={tab}
+          inboxBadge={inboxBadge}
+          isSelected={tab.routeName === selectedRouteName}
+          onPress={() => openTab(tab.href)}
+          className="py-2.5"
+        />
+      ))}
+    </View>
+  );
+}
+
+/** The tabs of the wide layout. It is rendered outside the navigators, so that it stays while screens are pushed. */
+export function SideRail() {
+  const insets = useSafeAreaInsets();
+  const segments = useSegments();
+  const snapshot = useWorkspaceStore((state) => state.snapshot);
+  if (!snapshot || !ROOT_SEGMENTS_WITH_RAIL.includes(segments[0])) return null;
+
+  return (
+    <View style={{ paddingTop: insets.top, paddingLeft: insets.left }} className="bg-tab-bar">
+      <View className="items-center py-6">
+        <Logo hasWordmark={false} />
+      </View>
+      <SnapshotContext value={snapshot}>
+        <RailTabs segments={segments} />
+      </SnapshotContext>
+    </View>
+  );
+}

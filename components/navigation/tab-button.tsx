@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import type { Tab } from '@/constants/tabs';
+import { mergeClassNames } from '@/lib/ui/class-names';
+
+const MAX_BADGE_COUNT = 99;
+
+type TabButtonProps = {
+  tab: Tab;
+  /** Shown on the Inbox tab only. */
+  inboxBadge: number | undefined;
+  isSelected: boolean;
+  onPress: () => void;
+  className: string;
+};
+
+export function TabButton({ tab, inboxBadge, isSelected, onPress, className }: TabButtonProps) {
+  const { t } = useTranslation();
+  const label = t(tab.labelKey);
+  const badge = tab.routeName === 'inbox' ? inboxBadge : undefined;
+
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={badge ? t('tabs.labelWithBadge', { label, badge }) : label}
+      onPress={onPress}
+      className={mergeClassNames('items-center gap-1 rounded-field', className)}
+    >
+      <View
+        className={mergeClassNames(
+          'h-[30px] w-14 items-center justify-center rounded-full',
+          isSelected ? 'bg-brand' : 'bg-tab-bar',
+        )}
+      >
+        <Icon name={tab.icon} tone={isSelected ? 'white' : 'on-dark-muted'} />
+        {badge ? (
+          <View className="absolute -top-0.5 left-8 h-4 min-w-4 items-center justify-center rounded-full bg-white px-1">
+            <Text variant="micro" maxFontSizeMultiplier={1} className="font-bold text-primary">
+              {badge > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badge}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+      <Text
+        variant="micro"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        className={isSelected ? 'font-semibold text-white' : 'text-on-dark-muted'}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
