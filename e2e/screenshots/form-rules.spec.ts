@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { FieldDef } from '@/lib/api/generated';
 
-import { captureScreen, captureThemes } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { dismissSheet, getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
 import { createProcess } from '../support/processes';
@@ -108,8 +108,7 @@ test('rules in the designer', async ({ page }) => {
   await page.getByRole('dialog', { name: 'Add a column' }).getByText('Number').click();
   await page.getByLabel('Calculation', { exact: true }).selectOption({ label: 'Multiply' });
   await page.getByLabel('Fixed number 2').fill('0.19');
-  // The wide layout replaces the properties sheet, which would close the column's sheet above it.
-  await captureThemes(page, 'rules-calculated-column');
+  await captureScreen(page, 'rules-calculated-column');
   await page.getByRole('dialog', { name: 'Number' }).getByRole('button', { name: 'Done' }).click();
 
   await getButton(page, 'Edit column Amount').click();

@@ -32,11 +32,12 @@ import type { StoredDraft } from './use-stored-draft';
 
 export type FormEditor = ReturnType<typeof useFormEditor>;
 
-/** The draft of a form, its selected field and the edits that the designer offers. */
+/** The draft of a form, its selected field and table column, and the edits that the designer offers. */
 export function useFormEditor(design: FormDesign, { initialDraft, storeDraft }: StoredDraft<FormDraft>) {
   const { t } = useTranslation('designer');
   const [draft, setDraft] = useState(() => initialDraft ?? createFormDraft(design.formVersion));
-  const [selectedFieldId, selectField] = useState<string | null>(null);
+  const [selectedFieldId, setSelectedFieldId] = useState<string | null>(null);
+  const [selectedColumnKey, selectColumn] = useState<string | null>(null);
   const hasChanges = useMemo(() => hasDraftChanges(draft, design), [draft, design]);
   const errorsByFieldId = useMemo(() => validateDraft(draft, design), [draft, design]);
 
@@ -44,6 +45,11 @@ export function useFormEditor(design: FormDesign, { initialDraft, storeDraft }: 
   if (isOutdated && !hasChanges) setDraft(createFormDraft(design.formVersion));
 
   useEffect(() => storeDraft(hasChanges ? draft : null), [draft, hasChanges, storeDraft]);
+
+  function selectField(fieldId: string | null) {
+    setSelectedFieldId(fieldId);
+    selectColumn(null);
+  }
 
   /** Returns false if the form is full. */
   function insertAndSelectField(field: DraftField, index: number): boolean {
@@ -66,6 +72,8 @@ export function useFormEditor(design: FormDesign, { initialDraft, storeDraft }: 
     errorsByFieldId,
     selectedField: draft.fields.find((field) => field.id === selectedFieldId),
     selectField,
+    selectedColumnKey,
+    selectColumn,
     addField(type: FieldType, index = draft.fields.length) {
       insertAndSelectField(buildNewField(type, draft, design), index);
     },

@@ -9,6 +9,7 @@ import { FieldFrame } from '@/components/ui/inputs/field-frame';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
 import { MenuSheet } from '@/components/ui/sheets/menu-sheet';
+import type { FormEditor } from '@/hooks/designer/use-form-editor';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { findDefinition } from '@/lib/designer/field-comparison';
 import { suggestFieldKey } from '@/lib/designer/field-keys';
@@ -18,11 +19,10 @@ import { COLUMN_TYPES } from '@/lib/fields/field-types';
 
 const MAX_COLUMN_COUNT = 10;
 
-export function ColumnsEditor({ field, fields, error, onChange }: RuleEditorProps) {
+export function ColumnsEditor({ editor, field, fields, error, onChange }: RuleEditorProps & { editor: FormEditor }) {
   const { t } = useTranslation('designer');
   const formatter = useFormatter();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [openKey, setOpenKey] = useState<string | null>(null);
   const columns = field.columns ?? [];
 
   /** A column's key is never shown and never changes, so the rules that read it need no update. */
@@ -30,7 +30,7 @@ export function ColumnsEditor({ field, fields, error, onChange }: RuleEditorProp
     const label = getFieldTypeName(type);
     const key = suggestFieldKey({ label, type }, (candidate) => !findDefinition(columns, candidate));
     onChange({ columns: [...columns, { ...getInitialProperties(type), key, label, type }] });
-    setOpenKey(key);
+    editor.selectColumn(key);
   }
 
   return (
@@ -47,7 +47,7 @@ export function ColumnsEditor({ field, fields, error, onChange }: RuleEditorProp
               title={label}
               subtitle={summarizeField(column, formatter)}
               leading={<IconTile icon={getFieldIcon(column.type)} tone="neutral" />}
-              onPress={() => setOpenKey(column.key)}
+              onPress={() => editor.selectColumn(column.key)}
             />
           );
         })}
@@ -74,9 +74,9 @@ export function ColumnsEditor({ field, fields, error, onChange }: RuleEditorProp
       <ColumnSheet
         table={field}
         fields={fields}
-        column={findDefinition(columns, openKey)}
+        column={findDefinition(columns, editor.selectedColumnKey)}
         onChange={(nextColumns) => onChange({ columns: nextColumns })}
-        onClose={() => setOpenKey(null)}
+        onClose={() => editor.selectColumn(null)}
       />
     </FieldFrame>
   );

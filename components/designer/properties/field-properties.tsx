@@ -88,7 +88,7 @@ export function FieldProperties({ process, editor, field }: FieldEditorProps & {
         onChange={updateDefinition}
       />
       {wasCalculated && calculationEditor}
-      {definition.columns && <ColumnsEditor {...ruleProps} error={errors?.columns} />}
+      {definition.columns && <ColumnsEditor {...ruleProps} editor={editor} error={errors?.columns} />}
       <ListGroup>
         {!definition.calculation && (
           <SwitchRow

@@ -1,0 +1,78 @@
+import { expect } from '@playwright/test';
+
+import { publishTemplate } from './support/approvals';
+import { enlargeText } from './support/browser/page-appearance';
+import { getButton } from './support/controls';
+import { enterWorkspace, test } from './support/devices';
+import { createDraftProcess } from './support/processes';
+import { addWidgets } from './support/widgets';
+import { createWorkspace } from './support/workspaces';
+
+const WIDE_VIEWPORT = { width: 1280, height: 800 };
+
+test.describe('side rail', () => {
+  test.use({ viewport: WIDE_VIEWPORT, isMobile: false, hasTouch: false });
+
+  for (const screenName of ['Security', 'Settings']) {
+    test(`opens a tab from ${screenName}`, async ({ page }) => {
+      const workspace = await createWorkspace();
+      await enterWorkspace(page, workspace.owner, workspace);
+      await getButton(page, 'Account menu').click();
+      await page.getByRole('dialog').getByText(screenName, { exact: true }).click();
+      await page.getByRole('heading', { name: screenName, exact: true }).waitFor();
+
+      await page.getByRole('tab', { name: 'Inbox' }).click();
+
+      await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+    });
+  }
+
+  test('asks before it leaves unsaved changes', async ({ page }) => {
+    const workspace = await createWorkspace();
+    const process = await createDraftProcess(workspace);
+    await enterWorkspace(page, workspace.owner, workspace);
+    await page.goto(`/processes/${process.id}`);
+    await getButton(page, 'Add Date field').click();
+
+    await page.getByRole('tab', { name: 'Records' }).click();
+    await getButton(page, 'Discard').click();
+
+    await expect(page.getByRole('heading', { name: 'Records', exact: true })).toBeVisible();
+  });
+});
+
+test('a column sheet stays open when the layout becomes wide', async ({ page }) => {
+  const workspace = await createWorkspace();
+  const process = await publishTemplate(workspace, 'expense_claim');
+  await enterWorkspace(page, workspace.owner, workspace);
+  await page.goto(`/processes/${process.id}`);
+  await getButton(page, 'Edit Expenses').click();
+  await getButton(page, 'Edit column Amount').click();
+
+  await page.setViewportSize(WIDE_VIEWPORT);
+
+  await page.getByRole('region', { name: 'Properties' }).waitFor();
+  await expect(page.getByRole('dialog', { name: 'Number' }).getByLabel('Label')).toHaveValue('Amount');
+});
+
+test.describe("the browser's font size at 200%", () => {
+  test.beforeEach(async ({ page }) => {
+    const workspace = await createWorkspace();
+    await addWidgets(workspace, [
+      { type: 'count', title: 'First' },
+      { type: 'count', title: 'Second' },
+    ]);
+    await enterWorkspace(page, workspace.owner, workspace);
+    await enlargeText(page);
+  });
+
+  test('scales a title by 150%', async ({ page }) => {
+    await expect(page.getByRole('heading', { name: 'Dashboard' })).toHaveCSS('font-size', '39px');
+  });
+
+  test('stacks the count widgets', async ({ page }) => {
+    const getLeftEdge = async (title: string) => (await page.getByText(title, { exact: true }).boundingBox())!.x;
+
+    await expect.poll(async () => (await getLeftEdge('Second')) - (await getLeftEdge('First'))).toBe(0);
+  });
+});
