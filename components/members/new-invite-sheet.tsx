@@ -23,12 +23,12 @@ const inviteSchema = z.object({
     .pipe(z.email().nullable()),
 });
 
-function NewInviteForm({ onCreated }: { onCreated: (invite: Invite) => void }) {
+function NewInviteForm({ initialRoleId, onCreated }: { initialRoleId: string; onCreated: (invite: Invite) => void }) {
   const { t } = useTranslation('security');
   const workspaceId = useSnapshot().workspace.id;
   const form = useRequestForm({
     schema: inviteSchema,
-    defaultValues: { roleId: '', email: null },
+    defaultValues: { roleId: initialRoleId, email: null },
     sendRequest: async (values) => {
       const { data: invite } = await createInvite({ body: { workspaceId, ...values } });
       await refreshSecurityData();
@@ -64,8 +64,10 @@ function NewInviteForm({ onCreated }: { onCreated: (invite: Invite) => void }) {
   );
 }
 
+type NewInviteSheetProps = { initialRoleId?: string; isOpen: boolean; onClose: () => void };
+
 /** Creates an invite, and then shows its code. */
-export function NewInviteSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
+export function NewInviteSheet({ initialRoleId = '', isOpen, onClose }: NewInviteSheetProps) {
   const { t } = useTranslation('security');
   const [codeSheet, setCodeSheet] = useState<{ invite: Invite; isOpen: boolean }>();
 
@@ -77,7 +79,7 @@ export function NewInviteSheet({ isOpen, onClose }: { isOpen: boolean; onClose: 
   return (
     <>
       <Sheet isOpen={isOpen} onClose={onClose} title={t('invites.new')}>
-        <NewInviteForm onCreated={showCode} />
+        <NewInviteForm initialRoleId={initialRoleId} onCreated={showCode} />
       </Sheet>
       {codeSheet && <InviteSheet {...codeSheet} onClose={() => setCodeSheet({ ...codeSheet, isOpen: false })} />}
     </>

@@ -9,6 +9,7 @@ export type SheetRequest =
   | { type: 'step'; step?: Step }
   | { type: 'transition'; step: Step; transition?: EditableTransition }
   | { type: 'transitionOrder'; step: Step }
+  | { type: 'invite'; roleId?: string }
   | { type: 'simulation' | 'unsavedForm' | 'replay' | 'accessReview' | 'moveRecords' };
 
 /** `request` outlives `isOpen` for the closing animation. `key` changes with each request and resets the sheet. */

@@ -1,3 +1,4 @@
+import { NewInviteSheet } from '@/components/members/new-invite-sheet';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import { MoveRecordsSheet } from '@/components/workflows/publishing/move-records-sheet';
 import { SimulationSheet } from '@/components/workflows/simulation/simulation-sheet';
@@ -7,7 +8,8 @@ import { TransitionSheet } from '@/components/workflows/transitions/transition-s
 
 /** Renders the requested sheet, except for those of PublishSheets. */
 export function EditorSheet() {
-  const { request } = useEditorContext().sheet;
+  const { sheet, closeSheet } = useEditorContext();
+  const { request } = sheet;
 
   switch (request?.type) {
     case 'step':
@@ -16,6 +18,8 @@ export function EditorSheet() {
       return <TransitionSheet step={request.step} transition={request.transition} />;
     case 'transitionOrder':
       return <TransitionOrderSheet step={request.step} />;
+    case 'invite':
+      return <NewInviteSheet initialRoleId={request.roleId} isOpen={sheet.isOpen} onClose={closeSheet} />;
     case 'simulation':
       return <SimulationSheet />;
     case 'moveRecords':

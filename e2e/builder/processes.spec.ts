@@ -137,21 +137,6 @@ test('a record of version 1 keeps its fields after version 2 removes one', async
   await expect(getValueRow(page, 'Type')).toContainText('Travel');
 });
 
-test('a template is published in five taps from Home', async ({ page }) => {
-  const workspace = await createWorkspace();
-  await enterWorkspace(page, workspace.owner, workspace);
-
-  await page.getByRole('tab', { name: 'Processes' }).tap();
-  for (const name of ['Template: Leave request', 'Use this template', 'Publish', 'Confirm and publish']) {
-    await getButton(page, name).tap();
-  }
-
-  const request = { client: workspace.owner.client, query: { workspaceId: workspace.id } };
-  await expect
-    .poll(async () => (await api.listProcesses(request)).data)
-    .toMatchObject([{ name: 'Leave request', status: 'published' }]);
-});
-
 test('a drag that rests at the bottom edge scrolls to the end of a long form', async ({ page }) => {
   await openDesigner(page, await createDraftProcess(await createWorkspace(), { fields: LONG_FORM_FIELDS }));
 

@@ -94,14 +94,20 @@ test('workflow options', async ({ page }) => {
   await openWorkflowEditor(page, await publishTemplate(workspace, 'expense_claim'));
   await captureScreen(page, 'approvals-editor');
 
+  const stepOptionsButton = page.getByRole('dialog').getByRole('button', { name: 'More options' });
   await page.getByRole('button', { name: 'Edit Manager approval' }).click();
+  await captureScreen(page, 'approvals-step');
+  await stepOptionsButton.click();
   await page.getByLabel('When overdue, also give it to').scrollIntoViewIfNeeded();
   await captureScreen(page, 'approvals-step-assignment');
   await page.keyboard.press('Escape');
   await page.getByRole('button', { name: 'Edit Payment' }).click();
+  await stepOptionsButton.click();
   await page.getByRole('switch', { name: 'Complete needs a comment' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'approvals-step-inputs');
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await getButton(page, 'More options').click();
   await page.getByRole('switch', { name: 'Allow Withdraw' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'approvals-workflow-options');
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
-import { captureThemes } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { signIn, test } from '../support/devices';
 import { pressButton } from '../support/controls';
 import { takeAction } from '../support/screens/records';
@@ -17,17 +17,17 @@ test('first day of a manager and a field worker', async ({ page, openDevice }) =
   await pressButton(page, 'Template: Maintenance request');
   await pressButton(page, 'Use this template');
   await expect(page.getByRole('button', { name: 'Test run' })).toBeVisible();
-  await captureThemes(page, 'first-day-1-template');
+  await captureScreen(page, 'first-day-1-template');
   await pressButton(page, 'Publish');
   await expect(page.getByText('The owner and admin roles always see everything')).toBeVisible();
-  await captureThemes(page, 'first-day-2-access');
+  await captureScreen(page, 'first-day-2-access');
   await pressButton(page, 'Confirm and publish');
   await expect(page.getByText('Published', { exact: true })).toBeVisible();
-  await captureThemes(page, 'first-day-3-published');
+  await captureScreen(page, 'first-day-3-published');
 
   await pressButton(page, 'Processes');
   await page.getByRole('tab', { name: 'Home' }).click();
-  await captureThemes(page, 'first-day-4-dashboard');
+  await captureScreen(page, 'first-day-4-dashboard');
   await page.getByText('Invite your team').click();
   await pressButton(page, 'Invite someone');
   await page.getByLabel('Role', { exact: true }).selectOption({ label: 'Participant' });
@@ -45,22 +45,22 @@ test('first day of a manager and a field worker', async ({ page, openDevice }) =
   await workerPage.getByLabel('Invite code', { exact: true }).fill(inviteCode);
   await pressButton(workerPage, 'Join workspace');
   await expect(workerPage.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
-  await captureThemes(workerPage, 'first-day-5-joined');
+  await captureScreen(workerPage, 'first-day-5-joined');
 
   await pressButton(workerPage, 'Fill in a form');
   await workerPage.context().setOffline(true);
   await workerPage.getByLabel('What is broken?').fill('Leaking tap');
   await workerPage.getByLabel('Where is it?').fill('Kitchen, 2nd floor');
   await workerPage.getByRole('radio', { name: 'Urgent' }).click();
-  await captureThemes(workerPage, 'first-day-6-form');
+  await captureScreen(workerPage, 'first-day-6-form');
   await pressButton(workerPage, 'Submit');
   await expect(workerPage.getByRole('heading', { name: 'History' })).toBeVisible();
-  await captureThemes(workerPage, 'first-day-7-submitted');
+  await captureScreen(workerPage, 'first-day-7-submitted');
   await workerPage.context().setOffline(false);
 
   await page.getByRole('tab', { name: 'Records' }).click();
   await page.getByRole('button', { name: 'Leaking tap' }).click();
-  await captureThemes(page, 'first-day-8-task');
+  await captureScreen(page, 'first-day-8-task');
   await takeAction(page, 'Approve');
   await expect(workerPage.getByText('Maya Okafor approved', { exact: true })).toBeVisible();
 });

@@ -13,7 +13,7 @@ export function WorkflowOptionInputs() {
   const { options } = definition;
 
   return (
-    <MoreOptions isInitiallyExpanded={OPTION_NAMES.some((name) => options?.[name])}>
+    <MoreOptions isInUse={OPTION_NAMES.some((name) => options?.[name])}>
       <ListGroup>
         {OPTION_NAMES.map((name) => (
           <SwitchRow

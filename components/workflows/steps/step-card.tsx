@@ -1,38 +1,22 @@
-import { compact, sortBy, uniqBy, upperFirst } from 'es-toolkit';
+import { compact, sortBy, uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { DragHandle } from '@/components/ui/lists/sortable-list';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useEditorContext } from '@/components/workflows/editor-context';
+import { IssueMessage } from '@/components/workflows/steps/issue-message';
 import { TransitionSummary } from '@/components/workflows/transitions/transition-summary';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { Step } from '@/lib/api/generated';
-import { describeAssignee, describeStepRules } from '@/lib/approvals/describe-step';
+import { describeAssignee } from '@/lib/approvals/describe-step';
 import { mergeClassNames } from '@/lib/ui/class-names';
 import { listTransitions } from '@/lib/workflows/definition';
 import { describeDueTime } from '@/lib/workflows/due-time';
 import { isBlocking, type DescribedIssue } from '@/lib/workflows/issues';
-
-function IssueMessage({ issue }: { issue: DescribedIssue }) {
-  const tone = isBlocking(issue) ? 'danger' : 'warning';
-
-  return (
-    <View className="flex-row gap-1.5 pb-1.5">
-      <View className="pt-0.5">
-        <Icon name={isBlocking(issue) ? 'error' : 'info'} size={14} tone={tone} />
-      </View>
-      <Text variant="meta" tone={tone} className="flex-1 font-medium">
-        {issue.message}
-      </Text>
-    </View>
-  );
-}
 
 type StepCardProps = { step: Step; issues: DescribedIssue[]; isHighlighted: boolean };
 
@@ -48,7 +32,6 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
     describeAssignee(snapshot, step, fields),
     step.dueHours && describeDueTime(step.dueHours),
   ]).join(' · ');
-  const rules = describeStepRules(snapshot, step, fields);
 
   return (
     <Card
@@ -73,13 +56,6 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
         </Pressable>
         <DragHandle label={step.name} />
       </View>
-      {rules.length > 0 && (
-        <View className="flex-row flex-wrap gap-1 pb-2">
-          {rules.map((rule) => (
-            <Badge key={rule} label={upperFirst(rule)} />
-          ))}
-        </View>
-      )}
       {sortBy(issues, [(issue) => Number(!isBlocking(issue))]).map((issue, index) => (
         <IssueMessage key={index} issue={issue} />
       ))}

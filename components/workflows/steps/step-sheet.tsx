@@ -128,7 +128,7 @@ export function StepSheet({ step }: { step: Step | undefined }) {
         </ListGroup>
       )}
       {!terminal && (
-        <MoreOptions isInitiallyExpanded={hasStepOptions(step)}>
+        <MoreOptions isInUse={hasStepOptions(step)}>
           <StepOptionInputs control={control} />
         </MoreOptions>
       )}
