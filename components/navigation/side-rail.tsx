@@ -2,10 +2,9 @@ import { useRouter, useSegments } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TabButton } from '@/components/navigation/tab-button';
+import { TabButtons } from '@/components/navigation/tab-buttons';
 import { Logo } from '@/components/ui/logo';
-import { TABS } from '@/constants/tabs';
-import { useInboxBadge } from '@/hooks/notifications/use-inbox-badge';
+import { TABS, type Tab } from '@/constants/tabs';
 import { SnapshotContext } from '@/hooks/workspaces/use-snapshot';
 import { useWorkspaceStore } from '@/stores/workspace-store';
 
@@ -19,34 +18,18 @@ function getSelectedRouteName(segments: string[]): string {
   return TABS.find((tab) => tab.routeName === firstPathSegment)?.routeName ?? 'index';
 }
 
-function RailTabs({ segments }: { segments: string[] }) {
-  const router = useRouter();
-  const inboxBadge = useInboxBadge();
-  const selectedRouteName = getSelectedRouteName(segments);
-  const openTab = segments.includes('(tabs)') ? router.navigate : router.dismissTo;
-
-  return (
-    <View role="tablist" aria-orientation="vertical" className="w-[88px] px-1">
-      {TABS.map((tab) => (
-        <TabButton
-          key={tab.routeName}
-          tab={tab}
-          inboxBadge={inboxBadge}
-          isSelected={tab.routeName === selectedRouteName}
-          onPress={() => openTab(tab.href)}
-          className="py-2.5"
-        />
-      ))}
-    </View>
-  );
-}
-
 /** The tabs of the wide layout. It is rendered outside the navigators, so that it stays while screens are pushed. */
 export function SideRail() {
   const insets = useSafeAreaInsets();
-  const segments = useSegments();
+  const router = useRouter();
+  const segments: string[] = useSegments();
   const snapshot = useWorkspaceStore((state) => state.snapshot);
-  if (!snapshot || !ROOT_SEGMENTS_WITH_RAIL.includes(segments[0])) return null;
+  if (!snapshot || !ROOT_SEGMENTS_WITH_RAIL.includes(segments[0] ?? '')) return null;
+
+  function openTab({ href }: Tab) {
+    if (segments.includes('(tabs)')) router.navigate(href);
+    else router.dismissTo(href);
+  }
 
   return (
     <View style={{ paddingTop: insets.top, paddingLeft: insets.left }} className="bg-tab-bar">
@@ -54,7 +37,9 @@ export function SideRail() {
         <Logo hasWordmark={false} />
       </View>
       <SnapshotContext value={snapshot}>
-        <RailTabs segments={segments} />
+        <View role="tablist" aria-orientation="vertical" className="w-[88px] px-1">
+          <TabButtons selectedRouteName={getSelectedRouteName(segments)} onSelect={openTab} buttonClassName="py-2.5" />
+        </View>
       </SnapshotContext>
     </View>
   );

@@ -1,18 +1,16 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
-import { TabButton } from '@/components/navigation/tab-button';
+import { TabButtons } from '@/components/navigation/tab-buttons';
 import { ROW_GAP, TAB_BAR_OVERLAP } from '@/constants/layout';
-import { TABS } from '@/constants/tabs';
-import { useInboxBadge } from '@/hooks/notifications/use-inbox-badge';
+import type { Tab } from '@/constants/tabs';
 import { triggerHaptic } from '@/lib/platform/haptics';
 
 /** The tabs of the phone layout. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const inboxBadge = useInboxBadge();
   const selectedRouteName = state.routes[state.index]?.name;
 
-  function selectTab(routeName: string) {
+  function selectTab({ routeName }: Tab) {
     if (routeName === selectedRouteName) return;
     triggerHaptic('selection');
     navigation.navigate(routeName);
@@ -29,16 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       }}
       className="flex-row rounded-t-[28px] bg-tab-bar"
     >
-      {TABS.map((tab) => (
-        <TabButton
-          key={tab.routeName}
-          tab={tab}
-          inboxBadge={inboxBadge}
-          isSelected={tab.routeName === selectedRouteName}
-          onPress={() => selectTab(tab.routeName)}
-          className="flex-1 pt-2.5"
-        />
-      ))}
+      <TabButtons selectedRouteName={selectedRouteName} onSelect={selectTab} buttonClassName="flex-1 pt-2.5" />
     </View>
   );
 }

@@ -4,24 +4,23 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import type { Tab } from '@/constants/tabs';
+import { TABS, type Tab } from '@/constants/tabs';
+import { useInboxBadge } from '@/hooks/notifications/use-inbox-badge';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
 const MAX_BADGE_COUNT = 99;
 
 type TabButtonProps = {
   tab: Tab;
-  /** Shown on the Inbox tab only. */
-  inboxBadge: number | undefined;
+  badge: number | undefined;
   isSelected: boolean;
   onPress: () => void;
   className: string;
 };
 
-export function TabButton({ tab, inboxBadge, isSelected, onPress, className }: TabButtonProps) {
+function TabButton({ tab, badge, isSelected, onPress, className }: TabButtonProps) {
   const { t } = useTranslation();
   const label = t(tab.labelKey);
-  const badge = tab.routeName === 'inbox' ? inboxBadge : undefined;
 
   return (
     <Pressable
@@ -56,4 +55,21 @@ export function TabButton({ tab, inboxBadge, isSelected, onPress, className }: T
       </Text>
     </Pressable>
   );
+}
+
+type TabButtonsProps = { selectedRouteName: string | undefined; onSelect: (tab: Tab) => void; buttonClassName: string };
+
+export function TabButtons({ selectedRouteName, onSelect, buttonClassName }: TabButtonsProps) {
+  const inboxBadge = useInboxBadge();
+
+  return TABS.map((tab) => (
+    <TabButton
+      key={tab.routeName}
+      tab={tab}
+      badge={tab.routeName === 'inbox' ? inboxBadge : undefined}
+      isSelected={tab.routeName === selectedRouteName}
+      onPress={() => onSelect(tab)}
+      className={buttonClassName}
+    />
+  ));
 }
