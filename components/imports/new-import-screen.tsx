@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { EncodingQuestion } from '@/components/imports/encoding-question';
 import { FileChooser } from '@/components/imports/file-chooser';
 import { RecentImports } from '@/components/imports/recent-imports';
 import { ReviewScreen } from '@/components/imports/review/review-screen';
@@ -19,7 +20,7 @@ export function NewImportScreen({ processId }: { processId?: string }) {
   const snapshot = useSnapshot();
   const isOnline = useIsOnline();
   const upload = useFileUpload({ workspaceId: snapshot.workspace.id, processId });
-  const { uploadedFile, chooseFile, pendingFileName, errorMessage } = upload;
+  const { uploadedFile, chooseFile, pendingFileName, errorMessage, encodingSamples, chooseEncoding } = upload;
   const process = findProcess(snapshot, processId);
   const canImport = processId
     ? process?.status === 'published' && getProcessAccess(snapshot, processId).admin
@@ -49,7 +50,11 @@ export function NewImportScreen({ processId }: { processId?: string }) {
         </>
       }
     >
-      <FileChooser upload={upload} isNewProcess={!process} />
+      {encodingSamples.length > 0 ? (
+        <EncodingQuestion samples={encodingSamples} onChoose={chooseEncoding} />
+      ) : (
+        <FileChooser upload={upload} isNewProcess={!process} />
+      )}
       <RecentImports processId={processId} />
     </Screen>
   );

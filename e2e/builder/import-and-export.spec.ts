@@ -6,7 +6,7 @@ import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
 import { createProcess, setPermission } from '../support/processes';
 import { submitRecord, updateRecord } from '../support/records';
-import { chooseImportFile, EXTINGUISHER_FILE } from '../support/screens/imports';
+import { chooseImportFile, EXTINGUISHER_FILE, EXTINGUISHER_SPELLING } from '../support/screens/imports';
 import { chooseRecordMenuItem, openRecordFromList } from '../support/screens/records';
 import { addMember, createWorkspace } from '../support/workspaces';
 
@@ -17,6 +17,7 @@ test('a spreadsheet becomes a lookup table, which exports with clean values', as
 
   await getButton(page, 'Import a spreadsheet').click();
   await chooseImportFile(page, EXTINGUISHER_FILE);
+  await getButton(page, EXTINGUISHER_SPELLING).click();
   await page.getByRole('radio', { name: 'Day first' }).click();
   await getButton(page, 'Import 5 rows').click();
   await expect(page.getByText('5 records imported')).toBeVisible();

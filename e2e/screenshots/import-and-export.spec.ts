@@ -1,7 +1,7 @@
 import { captureScreen } from '../support/capture-screen';
 import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { chooseImportFile, EXTINGUISHER_FILE } from '../support/screens/imports';
+import { chooseImportFile, EXTINGUISHER_FILE, EXTINGUISHER_SPELLING } from '../support/screens/imports';
 import { createWorkspace } from '../support/workspaces';
 
 test('import and export', async ({ page }) => {
@@ -12,6 +12,10 @@ test('import and export', async ({ page }) => {
   await captureScreen(page, 'import-start');
 
   await chooseImportFile(page, EXTINGUISHER_FILE);
+  await getButton(page, EXTINGUISHER_SPELLING).waitFor();
+  await captureScreen(page, 'import-encoding');
+
+  await getButton(page, EXTINGUISHER_SPELLING).click();
   await page.getByRole('radio', { name: 'Day first' }).waitFor();
   await captureScreen(page, 'import-review');
 

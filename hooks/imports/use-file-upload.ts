@@ -1,8 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import type { DocumentPickerAsset } from 'expo-document-picker';
 import { useState } from 'react';
 
-import { getUploadErrorMessage, pickSpreadsheet, uploadSpreadsheet, type ImportTarget } from '@/lib/imports/upload';
+import { getEncodingSamples, type TextEncoding } from '@/lib/imports/encodings';
+import {
+  getUploadErrorMessage,
+  pickSpreadsheet,
+  uploadSpreadsheet,
+  type ImportTarget,
+  type UploadSource,
+} from '@/lib/imports/upload';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { showErrorToast } from '@/stores/toast-store';
 
@@ -11,16 +17,20 @@ export type FileUpload = ReturnType<typeof useFileUpload>;
 export function useFileUpload(target: ImportTarget) {
   const [progress, setProgress] = useState(0);
   const upload = useMutation({
-    mutationFn: (asset: DocumentPickerAsset) => uploadSpreadsheet(asset, target, setProgress),
+    mutationFn: (source: UploadSource) => uploadSpreadsheet(source, target, setProgress),
     onMutate: () => setProgress(0),
     onError: () => triggerHaptic('error'),
   });
 
+  const encodingSamples = getEncodingSamples(upload.error);
+
   return {
-    chooseFile: () => void pickSpreadsheet().then((asset) => asset && upload.mutate(asset), showErrorToast),
-    pendingFileName: upload.isPending ? upload.variables.name : undefined,
+    chooseFile: () => void pickSpreadsheet().then((asset) => asset && upload.mutate({ asset }), showErrorToast),
+    chooseEncoding: (encoding: TextEncoding) => upload.variables && upload.mutate({ ...upload.variables, encoding }),
+    encodingSamples,
+    pendingFileName: upload.isPending ? upload.variables.asset.name : undefined,
     progress,
-    errorMessage: upload.error && getUploadErrorMessage(upload.error),
+    errorMessage: upload.error && encodingSamples.length === 0 ? getUploadErrorMessage(upload.error) : undefined,
     uploadedFile: upload.data,
   };
 }

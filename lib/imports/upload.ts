@@ -4,6 +4,7 @@ import { getErrorMessage, parseApiError } from '@/lib/api/errors';
 import { uploadImport, type ImportUpload } from '@/lib/api/generated';
 import { MIME_TYPE_BY_FORMAT, SPREADSHEET_TIMEOUT_MS } from '@/lib/exports/file-formats';
 import { i18n } from '@/lib/i18n/i18n';
+import type { TextEncoding } from '@/lib/imports/encodings';
 import { readPickedFile } from '@/lib/platform/files/picked-file';
 import { createId } from '@/lib/platform/ids';
 
@@ -19,6 +20,7 @@ const ACCEPTED_MIME_TYPES = [
   'application/vnd.ms-excel',
 ];
 
+export type UploadSource = { asset: DocumentPickerAsset; encoding?: TextEncoding };
 export type UploadedFile = ImportUpload & { importId: string; name: string };
 export type ImportTarget = { workspaceId: string; processId?: string };
 
@@ -30,7 +32,7 @@ export async function pickSpreadsheet(): Promise<DocumentPickerAsset | undefined
 }
 
 export async function uploadSpreadsheet(
-  asset: DocumentPickerAsset,
+  { asset, encoding }: UploadSource,
   target: ImportTarget,
   onProgress: (ratio: number) => void,
 ): Promise<UploadedFile> {
@@ -39,7 +41,7 @@ export async function uploadSpreadsheet(
   const importId = createId();
   const { data } = await uploadImport({
     path: { importId },
-    query: { ...target, fileName: name },
+    query: { ...target, fileName: name, encoding },
     body: await readPickedFile(asset),
     timeout: SPREADSHEET_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),

@@ -22,6 +22,8 @@ export const EXTINGUISHER_FILE = {
   ),
 };
 
+export const EXTINGUISHER_SPELLING = 'Café, £1.089';
+
 /** Starts on the import screen. */
 export async function chooseImportFile(page: Page, file: { name: string; buffer: Buffer }) {
   const fileChooser = page.waitForEvent('filechooser');

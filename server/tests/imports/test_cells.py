@@ -89,6 +89,7 @@ def test_column_without_consistent_evidence_is_ambiguous(field_type, cells):
     ("cells", "expected"),
     [
         (["12", "7", "n/a"], FieldType.NUMBER),
+        (["12", "#DIV/0!", "#N/A", "#¡VALOR!"], FieldType.NUMBER),
         (["1.50", "2.50", "3.50", "4.50", "5.50", "tbc"], FieldType.NUMBER),
         (["35910", "36465", "36827", "36829", "67160", "DD"], FieldType.TEXT),
         (["007", "120"], FieldType.TEXT),

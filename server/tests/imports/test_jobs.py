@@ -178,6 +178,12 @@ def test_rejected_rows_are_listed_with_their_reasons(owner, team):
     ]
 
 
+def test_row_without_a_value_in_any_imported_column_creates_no_record(owner, team):
+    job = import_file(owner, build_csv("Title,Amount,Remark", "Taxi,12,Paid", ",n/a,See above"), team.process)
+
+    assert [(row["number"], row["issues"][0]["code"]) for row in list_rejected_rows(owner, job)] == [(3, "emptyRow")]
+
+
 def test_rejected_rows_download_under_their_header(owner, team):
     job = import_file(owner, build_csv("Title,Amount", "Taxi,12", "Hotel,a lot"), team.process)
 

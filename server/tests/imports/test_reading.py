@@ -28,7 +28,7 @@ CONTENT_BY_VARIANT = {
     "clean": build_csv(HEADER, *ROWS),
     "byte order mark": build_csv(HEADER, *ROWS, encoding="utf-8-sig"),
     "utf-16": build_csv(HEADER, *ROWS, encoding="utf-16"),
-    "windows-1252": build_csv(HEADER, *ROWS, encoding="cp1252"),
+    "utf-16 without a byte order mark": build_csv(HEADER, *ROWS, encoding="utf-16-le"),
     "decomposed accents": build_csv(HEADER, *(unicodedata.normalize("NFD", row) for row in ROWS)),
     "crlf": "\r\n".join([HEADER, *ROWS]).encode(),
     "cr": "\r".join([HEADER, *ROWS]).encode(),

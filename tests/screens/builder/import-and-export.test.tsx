@@ -117,6 +117,23 @@ describe('import', () => {
     expect(await screen.findByText(/quotation mark.*line 7/)).toBeOnTheScreen();
   });
 
+  it('uploads the file again in the encoding of the chosen spelling', async () => {
+    const server = createServer();
+    const samples = [
+      { encoding: 'windows-1252', text: 'Dvoøák' },
+      { encoding: 'windows-1250', text: 'Dvořák' },
+    ];
+    server.addRoute('PUT', '/api/imports/{importId}', ({ query }) => {
+      if (query.encoding !== 'windows-1250') throw new FakeApiError(422, 'import_encoding_ambiguous', { samples });
+      return { previouslyImportedAt: null };
+    });
+    await chooseFile(server);
+
+    await pressButton('Dvořák');
+
+    expect(await screen.findByText('Check the import')).toBeOnTheScreen();
+  });
+
   it('cannot start while a column is ambiguous', async () => {
     await chooseFile(createServer());
 

@@ -45,6 +45,7 @@ class ErrorCode(StrEnum):
     # Import and export
     EXPORT_TOO_LARGE = auto()
     IMPORT_CONTENT_TOO_LARGE = auto()
+    IMPORT_ENCODING_AMBIGUOUS = auto()
     IMPORT_FILE_EMPTY = auto()
     IMPORT_FILE_UNREADABLE = auto()
     IMPORT_QUOTES_UNBALANCED = auto()

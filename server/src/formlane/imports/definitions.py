@@ -87,6 +87,7 @@ class ImportColumn:
 class RowIssueCode(StrEnum):
     """The reasons for rejecting a row, in addition to those of ValueIssueCode."""
 
+    EMPTY_ROW = "emptyRow"
     EXTRA_CELLS = "extraCells"
     FOOTER_ROW = "footerRow"
     INVALID_CHECKBOX = "invalidCheckbox"

@@ -17,6 +17,7 @@ from formlane.imports.definitions import ImportOptions
 from formlane.imports.models import ImportJob, ImportRow
 from formlane.imports.planning.plan import build_plan
 from formlane.imports.planning.preview import ImportPreview, build_preview
+from formlane.imports.reading.encodings import LegacyEncoding
 from formlane.imports.reading.limits import MAX_FILE_BYTE_COUNT
 from formlane.imports.staging import select_rejected_rows
 
@@ -37,13 +38,15 @@ def list_imports(workspace_id: UUID) -> list[ImportJob]:
 @blueprint.doc(requestBody={"required": True, "content": {"application/octet-stream": FILE_CONTENT}})
 @blueprint.arguments(schemas.ImportUploadQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, schemas.ImportUploadSchema)
-def upload_import(import_id: UUID, workspace_id: UUID, process_id: UUID | None, file_name: str) -> dict[str, Any]:
+def upload_import(
+    import_id: UUID, workspace_id: UUID, process_id: UUID | None, file_name: str, encoding: LegacyEncoding | None = None
+) -> dict[str, Any]:
     """Upload a CSV or XLSX file under an id that the client chooses. No record is written yet."""
     member = require_process_admin(process_id)[0] if process_id else require_workspace_admin(workspace_id)
     if member.workspace_id != workspace_id:
         raise build_field_error({"workspaceId": ["Must be the workspace of the process."]})
     request.max_content_length = MAX_FILE_BYTE_COUNT
-    service.store_upload(member, import_id, process_id, file_name, request.get_data())
+    service.store_upload(member, import_id, process_id, file_name, request.get_data(), encoding)
     _, job = service.require_import(import_id)
     return {"previously_imported_at": service.find_previous_import_time(job)}
 

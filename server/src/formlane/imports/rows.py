@@ -59,6 +59,8 @@ class RowParser:
             else:
                 if value is not None:
                     values[key] = value
+        if not values and not issues:
+            issues.append(build_row_issue(row, RowIssueCode.EMPTY_ROW))
         return ParsedRow(row.number, values, issues)
 
     def validate_row(self, row: SheetRow, values: FieldValues) -> list[RowIssue]:

@@ -17,6 +17,7 @@ from formlane.forms.schemas import FieldDefSchema, FieldKeyField
 from formlane.imports.cells.suggestions import NEW_FIELD_TYPES
 from formlane.imports.definitions import ColumnOverride, ImportOptions, Notation, RowIssueCode
 from formlane.imports.models import ImportStatus
+from formlane.imports.reading.encodings import LegacyEncoding
 from formlane.imports.reading.limits import MAX_COLUMN_COUNT
 from formlane.imports.service import NewProcess
 
@@ -24,6 +25,9 @@ from formlane.imports.service import NewProcess
 class ImportUploadQuerySchema(WorkspaceQuerySchema):
     file_name = NameField(max_length=255, required=True)
     process_id = fields.UUID(load_default=None, metadata={"description": "Absent if the import creates its process."})
+    encoding = fields.Enum(
+        LegacyEncoding, by_value=fields.String, metadata={"description": "For a CSV file that is not Unicode."}
+    )
 
 
 class ColumnOverrideSchema(BaseSchema):

@@ -24,6 +24,7 @@ from formlane.imports import staging
 from formlane.imports.definitions import ImportOptions, RowIssueCode
 from formlane.imports.models import ImportJob, ImportStatus
 from formlane.imports.planning.plan import ImportPlan, build_plan
+from formlane.imports.reading.encodings import LegacyEncoding
 from formlane.imports.reading.files import read_sheets
 from formlane.imports.reading.limits import check_row_count
 from formlane.imports.reading.tables import extract_table, suggest_header
@@ -74,9 +75,16 @@ def find_target_form(job: ImportJob) -> FormVersion | None:
     return get_published_form(db.session.get_one(Process, job.process_id)) if job.process_id else None
 
 
-def store_upload(member: Member, import_id: UUID, process_id: UUID | None, file_name: str, content: bytes) -> None:
+def store_upload(
+    member: Member,
+    import_id: UUID,
+    process_id: UUID | None,
+    file_name: str,
+    content: bytes,
+    encoding: LegacyEncoding | None,
+) -> None:
     """A repeated upload succeeds and leaves the first file in place."""
-    sheets = read_sheets(content)
+    sheets = read_sheets(content, encoding)
     for sheet in sheets:
         check_row_count(len(extract_table(sheet, suggest_header(sheet)).rows))
     statement = insert(ImportJob).values(

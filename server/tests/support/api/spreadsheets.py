@@ -28,8 +28,8 @@ def read_worksheet(response):
     return openpyxl.load_workbook(BytesIO(response.data)).active
 
 
-def put_import(actor, content, process=None, import_id=None):
-    query = {"workspaceId": actor.membership.workspace_id, "fileName": "assets", "processId": process and process.id}
+def put_import(actor, content, process=None, import_id=None, **query):
+    query |= {"workspaceId": actor.membership.workspace_id, "fileName": "assets", "processId": process and process.id}
     return actor.client.put(f"/api/imports/{import_id or uuid4()}", query_string=query, data=content)
 
 

@@ -34,6 +34,8 @@ MIN_ROW_COUNT_PER_OPTION = 5
 UNIT_SAMPLE_SIZE = 1000
 # Leading zeros, a phone number, more digits than a double holds, or a code such as "12E4".
 IDENTIFIER_PATTERN = re.compile(r"0\d.*|\+[\d ]{7,}|\d{16,}|\d+[eE]\d+")
+# What a failed formula leaves, such as "#DIV/0!", "#N/A", "#NV", "#WERT!" or "#¡VALOR!".
+FORMULA_ERROR_PATTERN = re.compile(r"#(N/?[ADV]|[¡¿]?[A-Z/0]+[!?])")
 FRACTION_PATTERN = re.compile(r"\d[.,]\d")
 
 
@@ -67,8 +69,12 @@ def is_number_column(cell_counts: CellCounts) -> bool:
     return is_numeric and not any(IDENTIFIER_PATTERN.fullmatch(str(cell)) for cell in cell_counts)
 
 
+def is_value(cell: Cell) -> bool:
+    return not is_blank_marker(cell) and not FORMULA_ERROR_PATTERN.fullmatch(str(cell))
+
+
 def suggest_field_type(cell_counts: CellCounts) -> FieldType:
-    value_counts = Counter({cell: count for cell, count in cell_counts.items() if not is_blank_marker(cell)})
+    value_counts = Counter({cell: count for cell, count in cell_counts.items() if is_value(cell)})
     if is_mostly_valid(value_counts, NOTATION_PAIR_BY_FIELD_TYPE[FieldType.DATE].can_parse, MAX_INVALID_RATIO):
         return FieldType.DATE
     if is_number_column(value_counts):

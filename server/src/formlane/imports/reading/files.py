@@ -8,16 +8,14 @@ from io import BytesIO, StringIO
 from typing import Any
 from zipfile import ZipFile, is_zipfile
 
-import chardet
 import clevercsv
 import openpyxl
 
 from formlane.core.errors import ApiError, ErrorCode, ValidationError
 from formlane.imports.definitions import Cell, Sheet
+from formlane.imports.reading.encodings import LegacyEncoding, decode_text
 from formlane.imports.reading.limits import RowCollector, check_expanded_size
 
-# What spreadsheet programs write. Each further single-byte encoding makes a short file, such as "£5", ambiguous.
-ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp1252", "cp1251", "cp932", "cp949", "gb18030"]
 DELIMITERS = [",", ";", "\t", "|"]
 DIALECT_SAMPLE_LENGTH = 16_000
 # Deletes control characters other than tab and line feed, and turns no-break spaces into spaces.
@@ -29,11 +27,8 @@ def clean_text(text: str) -> str:
     return unicodedata.normalize("NFC", text).translate(CHARACTER_REPLACEMENTS).strip()
 
 
-def read_csv(content: bytes) -> list[Sheet]:
-    encoding = chardet.detect(content, max_bytes=len(content) + 1, include_encodings=ENCODINGS)["encoding"]
-    if encoding is None:
-        raise ValidationError("The file is neither text nor an XLSX workbook", ErrorCode.IMPORT_FILE_UNREADABLE)
-    text = StringIO(content.decode(encoding), newline=None)
+def read_csv(content: bytes, encoding: LegacyEncoding | None) -> list[Sheet]:
+    text = StringIO(decode_text(content, encoding), newline=None)
     dialect = clevercsv.Sniffer().sniff(text.read(DIALECT_SAMPLE_LENGTH), delimiters=DELIMITERS)
     text.seek(0)
     # A file with one column has no delimiter. Without `strict`, an unclosed quote would swallow the remaining rows.
@@ -85,10 +80,10 @@ def read_workbook(content: bytes) -> list[Sheet]:
     return sheets
 
 
-def read_sheets(content: bytes) -> list[Sheet]:
+def read_sheets(content: bytes, encoding: LegacyEncoding | None = None) -> list[Sheet]:
     """Return the visible sheets that have at least a header and a data row."""
     try:
-        sheets = read_workbook(content) if is_zipfile(BytesIO(content)) else read_csv(content)
+        sheets = read_workbook(content) if is_zipfile(BytesIO(content)) else read_csv(content, encoding)
     except ApiError:
         raise
     # The libraries report a damaged file with many unrelated exception classes.
