@@ -1,10 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AccountField } from '@/components/accounts/account-field';
 import { AccountFormScreen } from '@/components/accounts/account-form-screen';
-import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS, NEXT_KEY_PROPS } from '@/components/accounts/input-props';
 import { FormSubmit } from '@/components/ui/inputs/form-submit';
-import { FormTextField } from '@/components/ui/inputs/form-text-field';
 import { useRequestForm } from '@/hooks/ui/use-request-form';
 import { accountSchema } from '@/lib/accounts/form-schemas';
 import { createAccount } from '@/lib/api/generated';
@@ -30,32 +29,9 @@ export function CreateAccountScreen() {
         onPress: () => router.replace('/sign-in/email'),
       }}
     >
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label={t('fields.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmitEditing={() => form.setFocus('email')}
-        {...NEXT_KEY_PROPS}
-      />
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('fields.email')}
-        onSubmitEditing={() => form.setFocus('password')}
-        {...EMAIL_INPUT_PROPS}
-        {...NEXT_KEY_PROPS}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t('fields.password')}
-        placeholder={t('fields.passwordHint')}
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
-        {...NEW_PASSWORD_INPUT_PROPS}
-      />
+      <AccountField form={form} name="displayName" kind="name" nextName="email" />
+      <AccountField form={form} name="email" kind="email" nextName="password" />
+      <AccountField form={form} name="password" kind="newPassword" label={t('fields.password')} />
       <FormSubmit form={form} label={t('createAccount.submit')} />
     </AccountFormScreen>
   );

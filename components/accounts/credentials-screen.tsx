@@ -2,11 +2,10 @@ import { useRouter } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AccountField } from '@/components/accounts/account-field';
 import { AccountFormScreen } from '@/components/accounts/account-form-screen';
-import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS, NEXT_KEY_PROPS } from '@/components/accounts/input-props';
 import { Button } from '@/components/ui/button';
 import { FormSubmit } from '@/components/ui/inputs/form-submit';
-import { FormTextField } from '@/components/ui/inputs/form-text-field';
 import { useRequestForm } from '@/hooks/ui/use-request-form';
 import { credentialsSchema } from '@/lib/accounts/form-schemas';
 import { createSession } from '@/lib/api/generated';
@@ -32,22 +31,8 @@ export function CredentialsScreen() {
         onPress: () => router.replace('/create-account'),
       }}
     >
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('fields.email')}
-        onSubmitEditing={() => form.setFocus('password')}
-        {...EMAIL_INPUT_PROPS}
-        {...NEXT_KEY_PROPS}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t('fields.password')}
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
-        {...CURRENT_PASSWORD_INPUT_PROPS}
-      />
+      <AccountField form={form} name="email" kind="email" nextName="password" />
+      <AccountField form={form} name="password" kind="password" />
       <Button
         variant="plain"
         size="compact"

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { AccountField } from '@/components/accounts/account-field';
 import { AccountFormScreen } from '@/components/accounts/account-form-screen';
-import { NEW_PASSWORD_INPUT_PROPS, NEXT_KEY_PROPS } from '@/components/accounts/input-props';
 import { FormSubmit } from '@/components/ui/inputs/form-submit';
-import { FormTextField } from '@/components/ui/inputs/form-text-field';
 import { useRequestForm } from '@/hooks/ui/use-request-form';
 import { resetConfirmationSchema } from '@/lib/accounts/form-schemas';
 import { requestPasswordReset, resetPassword } from '@/lib/api/generated';
@@ -41,24 +40,8 @@ export function ResetCodeScreen({ email, onBack }: { email: string; onBack: () =
         onPress: resendMutation.mutate,
       }}
     >
-      <FormTextField
-        control={form.control}
-        name="code"
-        label={t('fields.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        onSubmitEditing={() => form.setFocus('newPassword')}
-        {...NEXT_KEY_PROPS}
-      />
-      <FormTextField
-        control={form.control}
-        name="newPassword"
-        label={t('fields.newPassword')}
-        placeholder={t('fields.passwordHint')}
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
-        {...NEW_PASSWORD_INPUT_PROPS}
-      />
+      <AccountField form={form} name="code" kind="code" nextName="newPassword" />
+      <AccountField form={form} name="newPassword" kind="newPassword" />
       <FormSubmit form={form} label={t('resetCode.submit')} />
     </AccountFormScreen>
   );

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { AccountField } from '@/components/accounts/account-field';
 import { AccountFormScreen } from '@/components/accounts/account-form-screen';
-import { EMAIL_INPUT_PROPS } from '@/components/accounts/input-props';
 import { FormSubmit } from '@/components/ui/inputs/form-submit';
-import { FormTextField } from '@/components/ui/inputs/form-text-field';
 import { useRequestForm } from '@/hooks/ui/use-request-form';
 import { resetRequestSchema } from '@/lib/accounts/form-schemas';
 import { requestPasswordReset } from '@/lib/api/generated';
@@ -23,14 +22,7 @@ export function ResetRequestScreen({ initialEmail, onCodeSent }: ResetRequestScr
 
   return (
     <AccountFormScreen title={t('resetRequest.title')} description={t('resetRequest.description')}>
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('fields.email')}
-        enterKeyHint="send"
-        onSubmitEditing={form.submitForm}
-        {...EMAIL_INPUT_PROPS}
-      />
+      <AccountField form={form} name="email" kind="email" />
       <FormSubmit form={form} label={t('resetRequest.submit')} />
     </AccountFormScreen>
   );

@@ -1,12 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  CURRENT_PASSWORD_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
-  NEXT_KEY_PROPS,
-} from '@/components/accounts/input-props';
+import { AccountField } from '@/components/accounts/account-field';
 import { FormSubmit } from '@/components/ui/inputs/form-submit';
-import { FormTextField } from '@/components/ui/inputs/form-text-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useRequestForm } from '@/hooks/ui/use-request-form';
 import { changePassword } from '@/lib/api/generated';
@@ -28,23 +23,14 @@ function ChangePasswordForm({ onChanged }: { onChanged: () => void }) {
 
   return (
     <>
-      <FormTextField
-        control={form.control}
+      <AccountField
+        form={form}
         name="currentPassword"
+        kind="password"
         label={t('fields.currentPassword')}
-        onSubmitEditing={() => form.setFocus('newPassword')}
-        {...CURRENT_PASSWORD_INPUT_PROPS}
-        {...NEXT_KEY_PROPS}
+        nextName="newPassword"
       />
-      <FormTextField
-        control={form.control}
-        name="newPassword"
-        label={t('fields.newPassword')}
-        placeholder={t('fields.passwordHint')}
-        enterKeyHint="done"
-        onSubmitEditing={form.submitForm}
-        {...NEW_PASSWORD_INPUT_PROPS}
-      />
+      <AccountField form={form} name="newPassword" kind="newPassword" />
       <FormSubmit form={form} label={t('common:actions.save')} />
     </>
   );
