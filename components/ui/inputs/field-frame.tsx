@@ -15,6 +15,21 @@ export type FieldProps = {
   className?: string;
 };
 
+export type BoxedFieldProps = FieldProps & {
+  /** A filled box without a visible label. */
+  isCompact?: boolean;
+};
+
+/** Separates the props of an input into those of its FieldFrame, those of its FieldBox, and the rest. */
+export function splitFieldProps<Props extends BoxedFieldProps>(props: Props) {
+  const { label, isCompact, isLabelHidden = isCompact, isRequired, help, error, className, ...controlProps } = props;
+  return {
+    frameProps: { label, isLabelHidden, isRequired, help, error, className },
+    boxProps: { isCompact, hasError: Boolean(error) },
+    controlProps,
+  };
+}
+
 /** The label, help text and error message around any input. */
 export function FieldFrame({
   label,
@@ -63,7 +78,7 @@ export function FieldError({ message }: { message: string }) {
   );
 }
 
-type FieldBoxProps = {
+export type FieldBoxProps = {
   children: ReactNode;
   hasError?: boolean;
   isFocused?: boolean;

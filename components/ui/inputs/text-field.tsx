@@ -3,40 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { FieldBox, FieldFrame, type FieldProps } from '@/components/ui/inputs/field-frame';
+import { FieldBox, FieldFrame, splitFieldProps, type BoxedFieldProps } from '@/components/ui/inputs/field-frame';
 import { useAutoFocus } from '@/hooks/ui/use-auto-focus';
 import { useThemeColors } from '@/hooks/ui/use-theme-colors';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
-export type TextFieldProps = FieldProps &
+export type TextFieldProps = BoxedFieldProps &
   TextInputProps & {
     ref?: Ref<TextInput>;
     /** Rendered inside the box after the text, such as a unit or a plain Button. */
     trailing?: ReactNode;
     /** Masks the text and adds a button that reveals it. */
     isPassword?: boolean;
-    /** A filled box without a visible label. */
-    isCompact?: boolean;
+
     isDisabled?: boolean;
   };
 
-export function TextField({
-  ref,
-  autoFocus,
-  label,
-  isCompact,
-  isLabelHidden = isCompact,
-  isRequired,
-  help,
-  error,
-  className,
-  trailing,
-  isPassword,
-  isDisabled,
-  onFocus,
-  onBlur,
-  ...inputProps
-}: TextFieldProps) {
+export function TextField(props: TextFieldProps) {
+  const { label, isRequired, help, error } = props;
+  const { frameProps, boxProps, controlProps } = splitFieldProps(props);
+  const { ref, autoFocus, trailing, isPassword, isDisabled, onFocus, onBlur, ...inputProps } = controlProps;
   const { t } = useTranslation();
   const colors = useThemeColors();
   const focusProps = useAutoFocus(ref, autoFocus);
@@ -47,20 +33,8 @@ export function TextField({
     : {};
 
   return (
-    <FieldFrame
-      label={label}
-      isLabelHidden={isLabelHidden}
-      isRequired={isRequired}
-      help={help}
-      error={error}
-      className={className}
-    >
-      <FieldBox
-        hasError={Boolean(error)}
-        isFocused={isFocused}
-        isCompact={isCompact}
-        className={isDisabled ? 'opacity-60' : undefined}
-      >
+    <FieldFrame {...frameProps}>
+      <FieldBox {...boxProps} isFocused={isFocused} className={isDisabled ? 'opacity-60' : undefined}>
         <TextInput
           aria-label={label}
           aria-required={isRequired}
