@@ -4,9 +4,9 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
 import { DEFAULT_LANGUAGE } from '@/lib/i18n/languages';
-import { de } from '@/locales/de';
-import { en } from '@/locales/en';
-import { es } from '@/locales/es';
+import * as de from '@/locales/de';
+import * as en from '@/locales/en';
+import * as es from '@/locales/es';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,45 +1,21 @@
-import accounts from './accounts.json';
-import approvals from './approvals.json';
-import common from './common.json';
-import dashboard from './dashboard.json';
-import designer from './designer.json';
-import errors from './errors.json';
-import exportTexts from './exports.json';
-import fields from './fields.json';
-import imports from './imports.json';
-import lists from './lists.json';
-import notifications from './notifications.json';
-import processes from './processes.json';
-import publicForms from './public-forms.json';
-import qr from './qr.json';
-import records from './records.json';
-import search from './search.json';
-import security from './security.json';
-import settings from './settings.json';
-import sync from './sync.json';
-import workflows from './workflows.json';
-import workspaces from './workspaces.json';
-
-export const de = {
-  accounts,
-  approvals,
-  common,
-  dashboard,
-  designer,
-  errors,
-  exports: exportTexts,
-  fields,
-  imports,
-  lists,
-  notifications,
-  processes,
-  publicForms,
-  qr,
-  records,
-  search,
-  security,
-  settings,
-  sync,
-  workflows,
-  workspaces,
-};
+export { default as accounts } from './accounts.json';
+export { default as approvals } from './approvals.json';
+export { default as common } from './common.json';
+export { default as dashboard } from './dashboard.json';
+export { default as designer } from './designer.json';
+export { default as errors } from './errors.json';
+export { default as exports } from './exports.json';
+export { default as fields } from './fields.json';
+export { default as imports } from './imports.json';
+export { default as lists } from './lists.json';
+export { default as notifications } from './notifications.json';
+export { default as processes } from './processes.json';
+export { default as publicForms } from './public-forms.json';
+export { default as qr } from './qr.json';
+export { default as records } from './records.json';
+export { default as search } from './search.json';
+export { default as security } from './security.json';
+export { default as settings } from './settings.json';
+export { default as sync } from './sync.json';
+export { default as workflows } from './workflows.json';
+export { default as workspaces } from './workspaces.json';

@@ -1,8 +1,8 @@
 import { flattenObject, mapValues } from 'es-toolkit';
 
-import { de } from '@/locales/de';
-import { en } from '@/locales/en';
-import { es } from '@/locales/es';
+import * as de from '@/locales/de';
+import * as en from '@/locales/en';
+import * as es from '@/locales/es';
 
 function listKeys(resources: object): string[] {
   return Object.keys(flattenObject(resources)).sort();
