@@ -70,8 +70,6 @@ export interface FieldHandler<Value = unknown> extends FieldTraits {
   /** Returns a text for the preview of a notification. Without it, the editor offers no placeholder. */
   getExampleText?(field: FieldDef, context: FormatContext, userId: string): string;
   satisfiesRequired?(value: Value): boolean;
-  /** Maps values that are equivalent to one representation. */
-  toComparable?(value: Value): unknown;
   getSearchText?(value: Value, field: FieldDef): string;
   getAttachmentIds?(value: Value, field: FieldDef): string[];
   /** Returns the value that a new record starts with, where that is not simply `field.defaultValue`. */

@@ -1,5 +1,3 @@
-import { isEqual } from 'es-toolkit';
-
 import type { FieldDef } from '@/lib/api/generated';
 import { isBlank } from '@/lib/fields/blank-values';
 import type { FormatContext } from '@/lib/fields/field-handler';
@@ -21,16 +19,6 @@ export function getDefaultValue(field: FieldDef, userId: string): unknown {
 export function getDefaultValues(fields: readonly FieldDef[], userId: string): FieldValues {
   const entries = fields.map((field) => [field.key, getDefaultValue(field, userId)]);
   return pickFilledValues(fields, Object.fromEntries(entries));
-}
-
-function getComparableValue(field: FieldDef, value: unknown): unknown {
-  if (isBlank(value)) return null;
-  const { toComparable } = FIELD_HANDLERS[field.type];
-  return toComparable ? toComparable(value) : value;
-}
-
-export function areValuesEqual(field: FieldDef, left: unknown, right: unknown): boolean {
-  return isEqual(getComparableValue(field, left), getComparableValue(field, right));
 }
 
 /** Returns an empty string for a blank `value`. */

@@ -2,13 +2,7 @@ import type { FieldDef } from '@/lib/api/generated';
 import { isBlank } from '@/lib/fields/blank-values';
 import { summarizeField } from '@/lib/fields/definitions';
 import { parseOptionList } from '@/lib/fields/field-types/choice';
-import {
-  areValuesEqual,
-  formatFieldValue,
-  getAttachmentIds,
-  getDefaultValues,
-  type FieldValues,
-} from '@/lib/fields/values';
+import { formatFieldValue, getAttachmentIds, getDefaultValues, type FieldValues } from '@/lib/fields/values';
 import { createFormatter } from '@/lib/formatting/formatter';
 import { buildField, buildSnapshot, OTHER_USER_ID, USER_ID } from '@/tests/factories';
 
@@ -44,16 +38,6 @@ it.each<[Partial<FieldDef>, unknown, string]>([
   [{ type: 'text' }, null, ''],
 ])('formats a value of %j, %j, as %j', (attributes, value, expected) => {
   expect(formatFieldValue(buildField(attributes), value, { formatter, snapshot: buildSnapshot() })).toBe(expected);
-});
-
-it.each<[Partial<FieldDef>, unknown, unknown, boolean]>([
-  [{ type: 'text' }, '', undefined, true],
-  [{ type: 'checkbox' }, false, null, true],
-  [{ type: 'choice', multiple: true }, ['a', 'b'], ['b', 'a'], true],
-  [{ type: 'number' }, 0, null, false],
-  [{ type: 'qrValue' }, '012345', '12345', false],
-])('compares values of %j, %j and %j, as %j', (attributes, left, right, expected) => {
-  expect(areValuesEqual(buildField(attributes), left, right)).toBe(expected);
 });
 
 it.each(['constructor', '__proto__'])('treats the absent key %s as blank', (key) => {

@@ -10,8 +10,6 @@ export const checkboxHandler: FieldHandler<boolean> = {
   createSchema: () => z.boolean(reportIssue('invalidType')),
   formatValue: (_field, value) => i18n.t(value ? 'fields:values.yes' : 'fields:values.no'),
   satisfiesRequired: (value) => value === true,
-  // A blank checkbox and `false` both appear unchecked.
-  toComparable: (value) => value || null,
   // An untouched checkbox is stored as `false`, because every comparison with a blank value is false in a condition.
   resolveDefault: (field) => field.defaultValue ?? false,
   summarizeCell: (column, value) => (value ? column.label : ''),

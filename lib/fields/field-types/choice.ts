@@ -41,7 +41,7 @@ export const choiceHandler: FieldHandler<string | string[]> = {
       .refine((options) => uniq(options).length === options.length, reportIssue('invalidType'));
   },
   formatValue: (_field, value) => [value].flat().join(', '),
-  toComparable: (value) => [value].flat().sort(),
+
   getInitialProperties: () => ({
     options: [1, 2].map((number) => i18n.t('fields:properties.initialOption', { number })),
   }),
