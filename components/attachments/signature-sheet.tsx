@@ -7,7 +7,7 @@ import type { SignaturePadHandle } from '@/components/attachments/signature-pad-
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { Sheet } from '@/components/ui/sheets/sheet';
-import { confirmAction } from '@/stores/confirmation-store';
+import { confirmDiscardChanges } from '@/hooks/ui/use-unsaved-changes-guard';
 
 type SignatureSheetProps = {
   title: string;
@@ -29,15 +29,7 @@ export function SignatureSheet({ title, isOpen, onClose, onSave }: SignatureShee
   }
 
   async function requestClose() {
-    const canClose =
-      status === 'empty' ||
-      (await confirmAction({
-        title: t('common:unsavedChanges.title'),
-        confirmLabel: t('common:actions.discard'),
-        cancelLabel: t('common:unsavedChanges.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) closeSheet();
+    if (status === 'empty' || (await confirmDiscardChanges())) closeSheet();
   }
 
   function clearStrokes() {
