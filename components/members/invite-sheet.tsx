@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { Banner } from '@/components/ui/feedback/banner';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { Text } from '@/components/ui/text';
 import { useSecurityMutation } from '@/hooks/security/use-security-mutation';
+import { useClipboard } from '@/hooks/ui/use-clipboard';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorMessage } from '@/lib/api/errors';
@@ -23,11 +23,8 @@ function ShareableCode({ invite }: { invite: Invite }) {
   const { workspace } = useSnapshot();
   const { formatDate } = useFormatter();
   const code = formatInviteCode(invite.inviteCode);
-
-  async function copyCode() {
-    const isCopied = await setStringAsync(code);
-    showToast(isCopied ? { message: t('invites.copied') } : { tone: 'danger', message: t('invites.copyFailed') });
-  }
+  const copyText = useClipboard(t('invites.copied'));
+  const copyCode = () => copyText(code);
 
   function shareCode() {
     shareText(t('invites.shareMessage', { workspace: workspace.name, code })).catch(copyCode);

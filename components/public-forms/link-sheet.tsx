@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { ActionTile } from '@/components/ui/action-tile';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useLinkRevocation } from '@/hooks/public-forms/use-public-links';
+import { useClipboard } from '@/hooks/ui/use-clipboard';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { Process, PublicLink } from '@/lib/api/generated';
 import { printHtml } from '@/lib/platform/files/printing';
@@ -20,6 +20,7 @@ import { showErrorToast, showToast } from '@/stores/toast-store';
 function LinkActions({ process, link, onClose }: { process: Process; link: PublicLink; onClose: () => void }) {
   const { t } = useTranslation(['publicForms', 'common', 'qr']);
   const { workspace } = useSnapshot();
+  const copyText = useClipboard(t('link.copied'));
   const revocation = useLinkRevocation(process.id, link.id);
   const posterPrint = useMutation({
     async mutationFn() {
@@ -28,10 +29,6 @@ function LinkActions({ process, link, onClose }: { process: Process; link: Publi
     },
     onError: () => showToast({ tone: 'danger', message: t('qr:export.printFailed') }),
   });
-
-  function copyLink() {
-    setStringAsync(link.url).then(() => showToast({ message: t('link.copied') }), showErrorToast);
-  }
 
   function finishRevocation() {
     onClose();
@@ -58,7 +55,7 @@ function LinkActions({ process, link, onClose }: { process: Process; link: Publi
           isLoading={posterPrint.isPending}
           onPress={posterPrint.mutate}
         />
-        <ActionTile icon="link" label={t('link.copy')} onPress={copyLink} />
+        <ActionTile icon="link" label={t('link.copy')} onPress={() => copyText(link.url)} />
         {canShareText() && (
           <ActionTile
             icon="ios-share"

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,8 +14,8 @@ import { Sheet } from '@/components/ui/sheets/sheet';
 import { Text } from '@/components/ui/text';
 import { useRecordList } from '@/hooks/records/use-record-list';
 import { useRecordNavigation } from '@/hooks/records/use-record-navigation';
+import { useClipboard } from '@/hooks/ui/use-clipboard';
 import { getErrorMessage } from '@/lib/api/errors';
-import { showErrorToast, showToast } from '@/stores/toast-store';
 
 const MAX_RECORD_COUNT = 5;
 
@@ -53,10 +52,7 @@ function MatchingRecords({ value }: { value: string }) {
 export function PlainValueSheet({ value, onClose }: { value: string | null; onClose: () => void }) {
   const { t } = useTranslation(['qr', 'common']);
   const text = value ?? '';
-
-  function copyValue() {
-    setStringAsync(text).then(() => showToast({ message: t('value.copied') }), showErrorToast);
-  }
+  const copyText = useClipboard(t('value.copied'));
 
   return (
     <Sheet
@@ -70,7 +66,12 @@ export function PlainValueSheet({ value, onClose }: { value: string | null; onCl
         <Text selectable variant="bodyStrong" className="min-w-0 flex-1">
           {text}
         </Text>
-        <IconButton variant="plain" icon="content-copy" label={t('common:actions.copy')} onPress={copyValue} />
+        <IconButton
+          variant="plain"
+          icon="content-copy"
+          label={t('common:actions.copy')}
+          onPress={() => copyText(text)}
+        />
       </Card>
       <MatchingRecords value={text} />
     </Sheet>

@@ -1,19 +1,15 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
 import { EntryButtons, EntryCard } from '@/components/sync/entry-card';
+import { useClipboard } from '@/hooks/ui/use-clipboard';
 import { confirmAction } from '@/stores/confirmation-store';
 import { discardUnreadableEntry } from '@/stores/pending-change-store';
 import type { UnreadableEntry } from '@/stores/sync/create-queue-store';
-import { showErrorToast, showToast } from '@/stores/toast-store';
+import { showErrorToast } from '@/stores/toast-store';
 
 export function UnreadableChangeCard({ entry }: { entry: UnreadableEntry }) {
   const { t } = useTranslation(['sync', 'common']);
-
-  async function copyEntry(): Promise<void> {
-    await setStringAsync(entry.text);
-    showToast({ message: t('unreadable.copied') });
-  }
+  const copyText = useClipboard(t('unreadable.copied'));
 
   async function discardEntry(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -29,7 +25,7 @@ export function UnreadableChangeCard({ entry }: { entry: UnreadableEntry }) {
     <EntryCard status="failed" title={t('unreadable.title')} subtitle={t('unreadable.message')}>
       <EntryButtons
         buttons={[
-          { label: t('common:actions.copy'), onPress: () => copyEntry().catch(showErrorToast) },
+          { label: t('common:actions.copy'), onPress: () => copyText(entry.text) },
           {
             label: t('common:actions.discard'),
             variant: 'neutral',

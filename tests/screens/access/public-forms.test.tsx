@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 
 import PublicLinksRoute from '@/app/(workspace)/public-links/[processId]';
 import PublicFormRoute from '@/app/f/[token]';
@@ -140,6 +141,16 @@ describe('public links', () => {
 
     await screen.findByRole('button', { name: 'Print poster' });
     expect(links).toMatchObject([{ label: 'Kitchen', presetValues: { room: 'Kitchen' } }]);
+  });
+
+  it('reports a link that the clipboard has refused', async () => {
+    jest.mocked(setStringAsync).mockResolvedValueOnce(false);
+    await openLinks([LINK]);
+
+    await pressButton(/Lobby/);
+    await pressButton('Copy link');
+
+    expect(await screen.findByText(/could not be copied/)).toBeOnTheScreen();
   });
 
   it('is off after the last link is revoked', async () => {
