@@ -23,20 +23,30 @@ function canUserAct(snapshot: WorkspaceSnapshot, record: ProcessRecord, userId: 
   return canActInProcess(snapshot, userId, record.processId) && !isExcludedSubmitter(userId, record);
 }
 
+/** Whether the user's tasks reach someone who may act on `record`: the user, or a delegate who has no delegate. */
+function hasAvailableActor(snapshot: WorkspaceSnapshot, record: ProcessRecord, userId: string): boolean {
+  const actorId = findCurrentDelegateId(findMember(snapshot, userId)) ?? userId;
+  return canUserAct(snapshot, record, actorId) && !findCurrentDelegateId(findMember(snapshot, actorId));
+}
+
 /** Whether the user may act on `record` and, during a delegation period, their delegate too. */
 export function canAssignUser(snapshot: WorkspaceSnapshot, record: ProcessRecord, userId: string): boolean {
-  if (!canUserAct(snapshot, record, userId)) return false;
-  const delegateId = findCurrentDelegateId(findMember(snapshot, userId));
-  if (!delegateId) return true;
-  return canUserAct(snapshot, record, delegateId) && !findCurrentDelegateId(findMember(snapshot, delegateId));
+  return canUserAct(snapshot, record, userId) && hasAvailableActor(snapshot, record, userId);
 }
 
 /** Each pending role of a parallel step needs an actor of its own, or one of the escalation role. */
 export function hasActors(snapshot: WorkspaceSnapshot, record: ProcessRecord): boolean {
   const { assigneeIds, pendingRoleIds } = record;
+  const members = snapshot.members.filter(
+    ({ status, userId }) => status === 'active' && !isExcludedSubmitter(userId, record),
+  );
+  // Resubmitting needs no `act` permission and cannot be delegated.
+  if (record.isReturned)
+    return members.some((member) => member.userId === record.submitterId && !findCurrentDelegateId(member));
+
   const hasActor = (assigneeId: string) =>
-    snapshot.members.some(
-      ({ userId, roleId }) => [userId, roleId].includes(assigneeId) && canAssignUser(snapshot, record, userId),
+    members.some(
+      ({ userId, roleId }) => [userId, roleId].includes(assigneeId) && hasAvailableActor(snapshot, record, userId),
     );
   const otherIds = assigneeIds.filter((assigneeId) => !pendingRoleIds.includes(assigneeId));
   return otherIds.some(hasActor) || (pendingRoleIds.length > 0 && pendingRoleIds.every(hasActor));

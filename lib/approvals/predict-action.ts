@@ -2,16 +2,17 @@
 import { addHours } from 'date-fns/addHours';
 import { union, without } from 'es-toolkit';
 
-import type { ActionPayload, HistoryEntry, WorkflowVersion, WorkspaceSnapshot } from '@/lib/api/generated';
+import type { ActionPayload, WorkflowVersion, WorkspaceSnapshot } from '@/lib/api/generated';
 import { getRequiredRoleIds, getStepAssigneeIds } from '@/lib/approvals/assignment';
 import type { LocalRecord } from '@/lib/records/local-record';
 import type { Action } from '@/lib/workflows/actions';
+import { restartsApprovals, retainLockedKeys } from '@/lib/workflows/field-locks';
 import { getRecordStatus } from '@/lib/workflows/record-status';
 import { resolveAutomaticSteps, selectTransition } from '@/lib/workflows/select-transition';
 
 type PredictionContext = { snapshot: WorkspaceSnapshot; version: WorkflowVersion; at: string };
 /** `path` is absent if the record stays at its step, or if only the server knows the next one. */
-type Prediction = { record: LocalRecord; path?: Pick<HistoryEntry, 'toStepId' | 'automaticStepIds'> };
+type Prediction = { record: LocalRecord; path?: { toStepId: string; automaticStepIds?: string[] } };
 
 export const UNASSIGNED_STATE = {
   dueAt: null,
@@ -57,7 +58,7 @@ export function advanceRecord(
     assigneeRoleId: step.assigneeRoleId ?? null,
     pendingRoleIds: step.parallelRoleIds?.length ? getRequiredRoleIds(step) : [],
     preventSelfApproval: Boolean(step.preventSelfApproval) && hasSeveralMembers(snapshot),
-    lockedFieldKeys: union(record.lockedFieldKeys, readFieldKeys),
+    lockedFieldKeys: retainLockedKeys(version, step, union(record.lockedFieldKeys, readFieldKeys)),
   };
   const assigneeIds = getStepAssigneeIds(snapshot, movedRecord, step);
   return { record: { ...movedRecord, assigneeIds }, path: { toStepId: step.id, automaticStepIds } };
@@ -77,8 +78,11 @@ function predictTransitionAction(
   const selection = selectTransition(context.version, record.currentStepId, action, record.values);
   if (selection.status === 'none') return undefined;
   if (selection.status === 'decidedByServer') return deferToServer({ ...record, hasApproval });
-  const lockedFieldKeys = union(record.lockedFieldKeys, selection.readFieldKeys);
-  return advanceRecord({ ...record, hasApproval, lockedFieldKeys }, selection.transition.toStepId, action, context);
+  const { transition, readFieldKeys } = selection;
+  const approvalState = restartsApprovals(context.version, transition)
+    ? UNAPPROVED_STATE
+    : { hasApproval, lockedFieldKeys: union(record.lockedFieldKeys, readFieldKeys) };
+  return advanceRecord({ ...record, ...approvalState }, transition.toStepId, action, context);
 }
 
 /** Returns undefined if no transition matches. `record` already has the values that are saved with the action. */
@@ -94,12 +98,15 @@ export function predictAction(
     case 'reassignTask':
       return { record: { ...record, assigneeIds: [assigneeId] } };
     case 'withdraw':
-      return { record: { ...leaveStep(record, at), status: 'withdrawn' } };
+      return { record: { ...leaveStep(record, at), status: 'withdrawn' }, path: { toStepId: record.currentStepId } };
     case 'resubmit':
       return advanceRecord(record, version.startStepId, 'complete', context);
     case 'returnToSubmitter': {
       const returnedState = { isReturned: true, currentStepId: version.startStepId, assigneeIds: [record.submitterId] };
-      return { record: { ...leaveStep(record, at), ...UNAPPROVED_STATE, ...returnedState } };
+      return {
+        record: { ...leaveStep(record, at), ...UNAPPROVED_STATE, ...returnedState },
+        path: { toStepId: version.startStepId },
+      };
     }
     default:
       return predictTransitionAction(record, action, assigneeId, context);

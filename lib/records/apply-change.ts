@@ -1,11 +1,11 @@
 // Predicts what the server does with a change. The server's result replaces the prediction.
-import { difference, omitBy, union } from 'es-toolkit';
+import { difference, isEqual, omit, pick, union } from 'es-toolkit';
 
 import type { ActionChange, CreateChange, HistoryEntry, PendingChange, WorkspaceSnapshot } from '@/lib/api/generated';
 import { getOnBehalfOfId } from '@/lib/approvals/assignment';
 import { advanceRecord, predictAction, UNAPPROVED_STATE, UNASSIGNED_STATE } from '@/lib/approvals/predict-action';
 import { isBlank } from '@/lib/fields/blank-values';
-import { recalculateValues } from '@/lib/fields/rules/evaluation';
+import { evaluateForm } from '@/lib/fields/rules/evaluation';
 import type { FieldValues } from '@/lib/fields/values';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { findProcess, findWorkflowVersion, getFormFields, getStepOnlyKeys } from '@/lib/snapshots/lookups';
@@ -66,17 +66,21 @@ function applyCreate({ entityId, payload }: CreateChange, context: ChangeContext
   return appendHistory({ ...prediction.record, status }, { action: 'create', ...prediction.path }, context);
 }
 
+/** The changes include the effects of `values` on calculated and conditional fields. */
 function editValues(record: LocalRecord, values: FieldValues, context: ChangeContext) {
-  const valueChanges = Object.entries(values).map(([key, newValue]) => ({
-    key,
-    oldValue: record.values[key] ?? null,
-    newValue,
-  }));
   const fields = getFormFields(context.snapshot, record.formVersionId);
+  const oldValues = evaluateForm(fields, record.values).values;
+  const newValues = evaluateForm(fields, { ...record.values, ...values }).values;
+  const changedKeys = fields.map(({ key }) => key).filter((key) => !isEqual(oldValues[key], newValues[key]));
+  const valueChanges = changedKeys.map((key) => ({
+    key,
+    oldValue: isBlank(oldValues[key]) ? null : oldValues[key],
+    newValue: isBlank(newValues[key]) ? null : newValues[key],
+  }));
   const updatedRecord = {
     ...record,
-    values: omitBy(recalculateValues(fields, { ...record.values, ...values }), isBlank),
-    changedAfterApprovalKeys: union(record.changedAfterApprovalKeys, record.hasApproval ? Object.keys(values) : []),
+    values: { ...omit(record.values, changedKeys), ...pick(newValues, changedKeys) },
+    changedAfterApprovalKeys: union(record.changedAfterApprovalKeys, record.hasApproval ? changedKeys : []),
   };
   return { updatedRecord, valueChanges };
 }

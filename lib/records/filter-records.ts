@@ -8,7 +8,7 @@ import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { isRelatedRecord } from '@/lib/lookup-tables/references';
 import { findSearchMatch } from '@/lib/search/match-record';
 import { normalizeText } from '@/lib/search/normalize-text';
-import { getFormFields } from '@/lib/snapshots/lookups';
+import { findLatestField, getFormFields } from '@/lib/snapshots/lookups';
 
 /** An absent or empty list selects everything. */
 function isSelected<Value>(selectedValues: Value[] | undefined, value: Value): boolean {
@@ -24,9 +24,9 @@ function hasQrValue(snapshot: WorkspaceSnapshot, record: ProcessRecord, qrValue:
   return fields.some((field) => FIELD_HANDLERS[field.type].isScannable && record.values[field.key] === qrValue);
 }
 
-function hasFieldValue(record: ProcessRecord, { key, value }: FieldValueFilter): boolean {
+function hasFieldValue(snapshot: WorkspaceSnapshot, record: ProcessRecord, { key, value }: FieldValueFilter): boolean {
   const recordValue = record.values[key];
-  if (value === null) return isBlank(recordValue);
+  if (value === null) return isBlank(recordValue) && findLatestField(snapshot, record.processId, key) !== undefined;
   return Array.isArray(recordValue) ? recordValue.includes(value) : recordValue === value;
 }
 
@@ -60,7 +60,7 @@ export function createRecordPredicate(snapshot: WorkspaceSnapshot, filter: Recor
     (!filter.unassigned || isUnassigned(snapshot, record)) &&
     (recordNumber === undefined || record.recordNumber === recordNumber) &&
     (typeof qrValue !== 'string' || hasQrValue(snapshot, record, qrValue)) &&
-    (!fieldValue || hasFieldValue(record, fieldValue)) &&
+    (!fieldValue || hasFieldValue(snapshot, record, fieldValue)) &&
     (!filter.relatedRecordId || isRelatedRecord(snapshot, record, filter.relatedRecordId)) &&
     (!searchText || findSearchMatch(snapshot, record, searchText) !== undefined);
 }

@@ -108,12 +108,12 @@ class Factory:
         """Create a published process that starts at `steps[0]`. By default, `amount > 500` goes to "director"."""
         steps = steps or build_expense_steps(self.create_role(workspace), self.create_role(workspace))
         defaults = {
+            "id": uuid4(),
             "name": "Expense claim",
             "status": ProcessStatus.PUBLISHED,
             "record_number_prefix": f"EXP{next(self.counter)}",
         }
         process = Process(
-            id=uuid4(),
             workspace_id=workspace.id,
             current_form_version_id=uuid4(),
             current_workflow_version_id=uuid4(),
