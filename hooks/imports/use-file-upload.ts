@@ -18,6 +18,8 @@ export function useFileUpload(target: ImportTarget) {
   const [progress, setProgress] = useState(0);
   const upload = useMutation({
     mutationFn: (source: UploadSource) => uploadSpreadsheet(source, target, setProgress),
+    // The variables hold the content of the file.
+    gcTime: 0,
     onMutate: () => setProgress(0),
     onError: () => triggerHaptic('error'),
   });
@@ -25,10 +27,10 @@ export function useFileUpload(target: ImportTarget) {
   const encodingSamples = getEncodingSamples(upload.error);
 
   return {
-    chooseFile: () => void pickSpreadsheet().then((asset) => asset && upload.mutate({ asset }), showErrorToast),
+    chooseFile: () => void pickSpreadsheet().then((source) => source && upload.mutate(source), showErrorToast),
     chooseEncoding: (encoding: TextEncoding) => upload.variables && upload.mutate({ ...upload.variables, encoding }),
     encodingSamples,
-    pendingFileName: upload.isPending ? upload.variables.asset.name : undefined,
+    pendingFileName: upload.isPending ? upload.variables.name : undefined,
     progress,
     errorMessage: upload.error && encodingSamples.length === 0 ? getUploadErrorMessage(upload.error) : undefined,
     uploadedFile: upload.data,

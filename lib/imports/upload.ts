@@ -1,4 +1,5 @@
-import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import { once } from 'es-toolkit';
+import { getDocumentAsync } from 'expo-document-picker';
 
 import { getErrorMessage, parseApiError } from '@/lib/api/errors';
 import { uploadImport, type ImportUpload } from '@/lib/api/generated';
@@ -20,29 +21,35 @@ const ACCEPTED_MIME_TYPES = [
   'application/vnd.ms-excel',
 ];
 
-export type UploadSource = { asset: DocumentPickerAsset; encoding?: TextEncoding };
+export type UploadSource = {
+  name: string;
+  size: number;
+  readContent: () => Promise<ArrayBuffer>;
+  encoding?: TextEncoding;
+};
 export type UploadedFile = ImportUpload & { importId: string; name: string };
 export type ImportTarget = { workspaceId: string; processId?: string };
 
 class FileTooLargeError extends Error {}
 
 /** Returns undefined if the user cancels. */
-export async function pickSpreadsheet(): Promise<DocumentPickerAsset | undefined> {
-  return (await getDocumentAsync({ type: ACCEPTED_MIME_TYPES, base64: false })).assets?.[0];
+export async function pickSpreadsheet(): Promise<UploadSource | undefined> {
+  const asset = (await getDocumentAsync({ type: ACCEPTED_MIME_TYPES, base64: false })).assets?.[0];
+  // Reading deletes the picker's copy, and the choice of an encoding uploads the content again.
+  return asset && { name: asset.name, size: asset.size ?? 0, readContent: once(() => readPickedFile(asset)) };
 }
 
 export async function uploadSpreadsheet(
-  { asset, encoding }: UploadSource,
+  { name, size, readContent, encoding }: UploadSource,
   target: ImportTarget,
   onProgress: (ratio: number) => void,
 ): Promise<UploadedFile> {
-  const { name, size = 0 } = asset;
   if (size > MAX_FILE_BYTE_COUNT) throw new FileTooLargeError(`size=${size} exceeds ${MAX_FILE_BYTE_COUNT} bytes.`);
   const importId = createId();
   const { data } = await uploadImport({
     path: { importId },
     query: { ...target, fileName: name, encoding },
-    body: await readPickedFile(asset),
+    body: await readContent(),
     timeout: SPREADSHEET_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
