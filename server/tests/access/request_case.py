@@ -7,6 +7,8 @@ from enum import IntEnum, auto
 from importlib import import_module
 from pathlib import Path
 
+import pytest
+
 from tests.access.openapi import OPERATION_BY_ID
 
 
@@ -70,3 +72,7 @@ class RequestCase:
 def load_cases():
     module_names = sorted(path.stem for path in (Path(__file__).parent / "cases").glob("*.py"))
     return [case for name in module_names for case in import_module(f"tests.access.cases.{name}").CASES]
+
+
+def parametrize_cases(is_included):
+    return pytest.mark.parametrize("case", [case for case in load_cases() if is_included(case)], ids=str)

@@ -2,41 +2,35 @@
 
 from dataclasses import replace
 from functools import cached_property
-from uuid import uuid4
 
 from formlane.access.rules import Scope
 from formlane.expressions.definitions import Operator
-from formlane.forms.definitions import Calculation, CalculationOperator, FieldCheck, FieldDef, FieldType
+from formlane.forms.definitions import FieldCheck, FieldDef, FieldType
 from formlane.workflows.definitions import Action, AssigneeType, FieldCopy, LinkRule, Step, StepField, Transition
+from tests.access.hidden_fields import (
+    CALCULATED_KEY,
+    HIDDEN_CONDITION,
+    HIDDEN_FIELDS,
+    HIDDEN_KEY,
+    HIDDEN_KEYS,
+    HIDDEN_TEXT_FIELD,
+    SENTINEL,
+    TITLE_SENTINEL,
+    create_hidden_values,
+)
 from tests.access.request_case import Level
 from tests.support.api.images import upload_attachment
 from tests.support.api.records import submit_record, update_record
 from tests.support.factory import EXPENSE_FIELDS, EXPENSE_TRANSITIONS, build_expense_steps
 
-# The hidden field has the sentinel in its key, label, default, current value and previous value, and in a condition.
-SENTINEL = "ZEBRA"
-HIDDEN_KEY = "zebra_note"
-HIDDEN_CONDITION = f'{HIDDEN_KEY} CONTAINS "{SENTINEL}"'
 FIELDS = [
-    # As the first text field, it is also the record's title for those who see it.
-    FieldDef(HIDDEN_KEY, f"{SENTINEL} label", FieldType.TEXT, default_value=f"{SENTINEL} default"),
+    *HIDDEN_FIELDS,
     *EXPENSE_FIELDS,
-    FieldDef("receipt", "Receipt", FieldType.PHOTO, order=2),
-    FieldDef("traveller", "Traveller", FieldType.USER, order=3),
-    FieldDef("remark", "Remark", FieldType.TEXT, order=4, visibility_condition=HIDDEN_CONDITION),
-    FieldDef(
-        "zebra_total",
-        f"{SENTINEL} total",
-        FieldType.NUMBER,
-        order=5,
-        visibility_condition=HIDDEN_CONDITION,
-        calculation=Calculation(CalculationOperator.ADD, ["amount", 1]),
-    ),
-    FieldDef(
-        "advance", "Advance", FieldType.NUMBER, order=6, checks=[FieldCheck(Operator.LESS, "zebra_total", SENTINEL)]
-    ),
-    FieldDef("zebra_user", f"{SENTINEL} user", FieldType.USER, order=7),
-    FieldDef("zebra_rows", f"{SENTINEL} rows", FieldType.TABLE, order=8, section=SENTINEL, columns=EXPENSE_FIELDS),
+    FieldDef("receipt", "Receipt", FieldType.PHOTO),
+    FieldDef("traveller", "Traveller", FieldType.USER),
+    FieldDef("site", "Site", FieldType.REFERENCE),
+    FieldDef("remark", "Remark", FieldType.TEXT, visibility_condition=HIDDEN_CONDITION),
+    FieldDef("advance", "Advance", FieldType.NUMBER, checks=[FieldCheck(Operator.LESS, CALCULATED_KEY, SENTINEL)]),
 ]
 
 
@@ -58,23 +52,34 @@ class Scenario:
 
     @cached_property
     def lookup_table(self):
-        """Its title field is hidden from the participant."""
+        """Its title field is hidden from the participant and from the process admin."""
         steps = [Step("listed", "In list", terminal=True)]
-        return self.factory.create_process(self.workspace, FIELDS[:1], steps, [], name="Sites", is_lookup_table=True)
+        return self.factory.create_process(
+            self.workspace,
+            [HIDDEN_TEXT_FIELD],
+            steps,
+            [],
+            name="Sites",
+            is_lookup_table=True,
+            record_number_prefix="SIT",
+        )
 
     @cached_property
     def site_id(self):
-        return submit_record(self.owner, self.lookup_table, **{HIDDEN_KEY: f"{SENTINEL} site"})["id"]
+        return submit_record(self.owner, self.lookup_table, **{HIDDEN_KEY: TITLE_SENTINEL})["id"]
 
     @cached_property
     def process(self):
         steps = build_expense_steps(self.role, self.role)
         steps[0] = replace(steps[0], step_fields=[StepField(HIDDEN_KEY, required=True)])
         steps[1] = replace(steps[1], assignee_type=AssigneeType.USER_FIELD, assignee_field_key="zebra_user")
-        site_field = FieldDef("site", "Site", FieldType.REFERENCE, order=9, lookup_table_id=self.lookup_table.id)
+        fields = [
+            replace(field, lookup_table_id=self.lookup_table.id) if field.type == FieldType.REFERENCE else field
+            for field in FIELDS
+        ]
         rule = LinkRule(self.lookup_table.id, (FieldCopy(HIDDEN_KEY, HIDDEN_KEY),))
         transitions = [Transition("manager", Action.APPROVE, "director", HIDDEN_CONDITION, rule), *EXPENSE_TRANSITIONS]
-        return self.factory.create_process(self.workspace, [*FIELDS, site_field], steps, transitions)
+        return self.factory.create_process(self.workspace, fields, steps, transitions)
 
     @cached_property
     def owner(self):
@@ -88,15 +93,16 @@ class Scenario:
     def process_admin(self):
         member = self.factory.create_member(self.workspace)
         self.factory.create_permission(member.role, self.process, admin=True)
+        self.factory.create_permission(member.role, self.lookup_table, read=Scope.ALL, hidden_field_keys=[HIDDEN_KEY])
         return member
 
     @cached_property
     def participant(self):
         rights = {"create": True, "read": Scope.ALL, "edit": Scope.ALL, "act": True}
         self.factory.create_permission(self.role, self.lookup_table, read=Scope.ALL, hidden_field_keys=[HIDDEN_KEY])
-        hidden_keys = [HIDDEN_KEY, "zebra_user", "zebra_rows"]
+        hidden_keys = [key for key in HIDDEN_KEYS if key != CALCULATED_KEY]
         self.factory.create_permission(
-            self.role, self.process, hidden_field_keys=hidden_keys, derived_hidden_keys=["zebra_total"], **rights
+            self.role, self.process, hidden_field_keys=hidden_keys, derived_hidden_keys=[CALCULATED_KEY], **rights
         )
         return self.factory.create_member(self.workspace, self.role)
 
@@ -111,8 +117,8 @@ class Scenario:
     @cached_property
     def record(self):
         """A record that waits for the participant. Revision 2 changed its hidden field."""
-        values = {"title": "Flights", "amount": 800, "receipt": [self.attachment_id], HIDDEN_KEY: f"{SENTINEL} 1"}
-        values |= {"site": self.site_id, "zebra_rows": [{"id": str(uuid4()), "values": {"title": SENTINEL}}]}
+        values = {"title": "Flights", "amount": 800, "receipt": [self.attachment_id], "site": self.site_id}
+        values |= create_hidden_values(self.owner, self.site_id)
         record = submit_record(self.owner, self.process, traveller=str(self.participant.user.id), **values)
         return update_record(self.owner, record, amount=900, **{HIDDEN_KEY: f"{SENTINEL} 2"})
 

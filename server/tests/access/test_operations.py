@@ -1,16 +1,12 @@
 """Sends every operation of the OpenAPI file as each kind of caller, so that a new route cannot skip its guard."""
 
-import pytest
+import re
 
 from formlane.members.models import MembershipStatus
 from tests.access.openapi import OPERATION_BY_ID
-from tests.access.request_case import Level, load_cases
+from tests.access.request_case import Level, load_cases, parametrize_cases
 
 CASES = load_cases()
-
-
-def parametrize_cases(is_included):
-    return pytest.mark.parametrize("case", [case for case in CASES if is_included(case)], ids=str)
 
 
 def remove_caller(scenario, level):
@@ -22,6 +18,22 @@ def remove_caller(scenario, level):
 
 def get_outcome(response):
     return response.status_code, response.json["code"] if response.status_code >= 400 else None
+
+
+def remove_parameter_names(path):
+    return re.sub(r"<.+?>|{.+?}", "{}", path)
+
+
+def test_every_route_is_an_operation_of_the_openapi_file(app):
+    routes = {
+        (method, remove_parameter_names(rule.rule))
+        for rule in app.url_map.iter_rules()
+        for method in rule.methods - {"HEAD", "OPTIONS"}
+    }
+
+    operations = OPERATION_BY_ID.values()
+    expected_routes = {(operation.method, remove_parameter_names(operation.path_template)) for operation in operations}
+    assert routes == expected_routes, "Run `npm run generate:api`."
 
 
 def test_every_operation_has_a_request_case():

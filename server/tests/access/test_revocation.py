@@ -2,11 +2,10 @@
 
 from contextlib import contextmanager
 
-import pytest
 from sqlalchemy import Engine, event
 
 from tests.access.openapi import OPERATION_BY_ID
-from tests.access.request_case import Level, load_cases
+from tests.access.request_case import Level, parametrize_cases
 
 # These write nothing that another writer reads under the lock. An import checks its rights again for each chunk.
 LOCK_FREE_OPERATION_IDS = {
@@ -17,13 +16,11 @@ LOCK_FREE_OPERATION_IDS = {
     "startImport",
     "uploadImport",
 }
-ADMIN_WRITE_CASES = [
-    case
-    for case in load_cases()
-    if case.required_level >= Level.PROCESS_ADMIN
-    and OPERATION_BY_ID[case.operation_id].method != "GET"
-    and case.operation_id not in LOCK_FREE_OPERATION_IDS
-]
+
+
+def is_admin_write(case):
+    is_write = OPERATION_BY_ID[case.operation_id].method != "GET" and case.operation_id not in LOCK_FREE_OPERATION_IDS
+    return is_write and case.required_level >= Level.PROCESS_ADMIN
 
 
 @contextmanager
@@ -41,7 +38,7 @@ def save_before_first_lock(factory, *rows):
         event.remove(Engine, "before_cursor_execute", save_pending_rows)
 
 
-@pytest.mark.parametrize("case", ADMIN_WRITE_CASES, ids=str)
+@parametrize_cases(is_admin_write)
 def test_admin_whose_rights_end_before_the_lock_is_forbidden(factory, scenario, case):
     caller, request = scenario.get_caller(case.required_level), case.build_request(scenario)
     caller.membership.role_id = scenario.member.role.id

@@ -1,14 +1,17 @@
 from uuid import uuid4
 
+from tests.access.hidden_fields import CALCULATED_KEY, HIDDEN_KEY, SENTINEL
 from tests.access.request_case import Level, RequestCase, has_error_status
-from tests.access.scenario import HIDDEN_KEY, SENTINEL
 from tests.support.api.widgets import build_widget_body, save_widget
 
 
 def build_dashboard_query(scenario):
-    """Add widgets that list, group by and filter by the hidden field."""
+    """Add widgets that list, group by and filter by hidden fields."""
     save_widget(scenario.owner, type="list")
-    save_widget(scenario.owner, type="bar", processId=scenario.process.id, groupByField=HIDDEN_KEY)
+    save_widget(scenario.owner, type="myTasks")
+    # The chart of a choice comes from the stored counts, and the others from the records.
+    for key in [HIDDEN_KEY, CALCULATED_KEY, "zebra_choice"]:
+        save_widget(scenario.owner, type="bar", processId=scenario.process.id, groupByField=key)
     save_widget(scenario.owner, filter={"fieldValue": {"key": HIDDEN_KEY, "value": f"{SENTINEL} 2"}})
     return {"workspaceId": scenario.workspace.id}
 

@@ -1,10 +1,10 @@
 from uuid import uuid4
 
+from tests.access.hidden_fields import HIDDEN_KEY, SENTINEL
 from tests.access.request_case import Level, RequestCase
-from tests.access.scenario import HIDDEN_KEY, SENTINEL
 from tests.support.api.spreadsheets import build_csv, import_file, upload_file
 
-CONTENT = build_csv(f"{HIDDEN_KEY},amount", f"{SENTINEL} 1,12", f"{SENTINEL} 2,{SENTINEL}")
+CONTENT = build_csv(f"{HIDDEN_KEY},amount,site", f"{SENTINEL} 1,12,SIT-1", f"{SENTINEL} 2,{SENTINEL},SIT-1")
 
 
 def create_upload(scenario):

@@ -2,7 +2,7 @@ from tests.access.request_case import Level, RequestCase
 
 
 def build_invite_body(scenario):
-    return {"workspaceId": scenario.workspace.id, "roleId": scenario.referenced.role.id}
+    return {"workspaceId": scenario.workspace.id, "roleId": scenario.referenced.role.id, "email": "new@example.com"}
 
 
 def create_invite(scenario):

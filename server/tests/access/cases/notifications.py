@@ -1,16 +1,18 @@
 from uuid import uuid4
 
+from tests.access.hidden_fields import HIDDEN_KEY, HIDDEN_KEYS, create_hidden_values
 from tests.access.request_case import Level, RequestCase, has_error_status
-from tests.access.scenario import HIDDEN_KEY, SENTINEL
 from tests.support.api.notifications import build_rule_body, get_inbox, save_rule
 from tests.support.api.records import submit_record
 
 
 def notify_participant(scenario):
-    """Return a notification whose template reads the hidden field, directly, as the title and through a reference."""
-    participant = scenario.participant
-    save_rule(scenario.owner, scenario.process, template=f"{{{HIDDEN_KEY}}} {{record.title}} {{site}}")
-    submit_record(scenario.owner, scenario.process, site=scenario.site_id, **{HIDDEN_KEY: SENTINEL})
+    """Return a notification whose template reads the hidden fields, directly, as the title and through a reference."""
+    participant, owner = scenario.participant, scenario.owner
+    template = " ".join(f"{{{name}}}" for name in [*HIDDEN_KEYS, "record.title", "site"])
+    save_rule(owner, scenario.process, template=template, recipients=["assignee", "submitter"])
+    values = create_hidden_values(owner, scenario.site_id)
+    submit_record(owner, scenario.process, amount=800, site=scenario.site_id, **values)
     (notification,) = get_inbox(participant)["notifications"]
     return notification
 

@@ -1,13 +1,15 @@
 from uuid import uuid4
 
+from tests.access.hidden_fields import HIDDEN_KEY, SENTINEL
 from tests.access.request_case import Level, RequestCase
-from tests.access.scenario import HIDDEN_KEY, SENTINEL
 from tests.support.api.images import build_photo
 from tests.support.api.public_forms import create_link, get_token
 
 
 def create_token(scenario):
-    link = create_link(scenario.owner, scenario.process, presetValues={HIDDEN_KEY: f"{SENTINEL} preset"})
+    link = create_link(
+        scenario.owner, scenario.process, presetValues={HIDDEN_KEY: f"{SENTINEL} preset", "site": scenario.site_id}
+    )
     return {"token": get_token(link)}
 
 

@@ -25,8 +25,8 @@ def put_attachment(actor, content, attachment_id=None):
     return actor.client.put(path, data=content, content_type="application/octet-stream")
 
 
-def upload_attachment(actor, content=None):
-    attachment_id = str(uuid4())
+def upload_attachment(actor, content=None, attachment_id=None):
+    attachment_id = attachment_id or str(uuid4())
     response = put_attachment(actor, content or build_photo(), attachment_id)
     assert response.status_code == 204, response.json
     return attachment_id
