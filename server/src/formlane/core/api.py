@@ -6,6 +6,7 @@ from typing import Any
 
 import flask_smorest
 from flask import Flask
+from marshmallow import Schema
 
 from formlane.core.error_handlers import register_error_handlers
 from formlane.core.request_parsing import MAX_JSON_BYTE_COUNT, MsgspecJsonProvider, RequestParser
@@ -19,6 +20,10 @@ class Blueprint(flask_smorest.Blueprint):
 
     def __init__(self, name: str) -> None:
         super().__init__(name, __name__, url_prefix="/api")
+
+    def arguments(self, schema: type[Schema] | Schema, **options: Any) -> Any:
+        """webargs would instantiate a schema class, with its nested schemas, for every request."""
+        return super().arguments(schema() if isinstance(schema, type) else schema, **options)
 
     def add_url_rule(self, rule: str, endpoint: str | None, view_func: Callable[..., Any], **options: Any) -> None:
         documented_view = self.doc(operationId=convert_to_camel_case(view_func.__name__))(view_func)
