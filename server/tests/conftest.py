@@ -4,7 +4,7 @@ from flask_migrate import upgrade
 from dev.server.settings import load_dev_settings
 from dev.server.storage import reset_storage
 from formlane.app import create_app
-from formlane.core.database import db
+from formlane.core.database import close_connections, db
 from formlane.core.models import Base
 from formlane.core.rate_limits import limiter
 from tests.support.factory import Factory
@@ -30,7 +30,7 @@ def migrated_app(settings):
         upgrade()
     yield app
     with app.app_context():
-        db.engine.dispose()
+        close_connections()
 
 
 @pytest.fixture

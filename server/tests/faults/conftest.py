@@ -5,7 +5,7 @@ from pathlib import Path
 import pytest
 from flask_migrate import upgrade
 
-from formlane.core.database import db
+from formlane.core.database import close_connections
 from tests.faults.installation import Installation
 
 ROW_COUNTER = itertools.count(1)
@@ -30,7 +30,7 @@ def app(installation):
     installation.start_processes()
     yield app
     with app.app_context():
-        db.engine.dispose()
+        close_connections()
     # pytest shows this output for a failed test.
     for process in installation.processes:
         print(f"{process.log_path.name}:\n{process.log_path.read_text()[-3000:]}")

@@ -6,7 +6,7 @@ import pytest
 from flask import Flask
 
 from formlane.app import create_app
-from formlane.core.database import db
+from formlane.core.database import close_connections
 from formlane.core.rate_limits import init_rate_limits
 from formlane.core.task_queue import publish_task
 from formlane.mail.tasks import send_pending_emails
@@ -28,7 +28,7 @@ def outage_app(request, app, settings, mailer):
         outage_app = create_app(dataclasses.replace(settings, redis_url=redis_url), mailer)
         yield outage_app
     with outage_app.app_context():
-        db.engine.dispose()
+        close_connections()
     # The limiter is a module-level object that keeps the storage of the last application.
     init_rate_limits(Flask(__name__), settings)
 

@@ -5,7 +5,7 @@ from unittest.mock import patch
 import pytest
 from flask_limiter.util import get_remote_address
 
-from formlane.core.database import db
+from formlane.core.database import close_connections
 from formlane.core.rate_limits import limiter
 from formlane.core.settings import SettingsError
 from formlane.production.app import create_production_app
@@ -94,5 +94,5 @@ def test_sign_in_is_limited_while_redis_is_unavailable(environment, closed_port)
     status_codes = [sign_in(app.test_client()).status_code for _ in range(11)]
 
     with app.app_context():
-        db.engine.dispose()
+        close_connections()
     assert status_codes == [401] * 10 + [429]

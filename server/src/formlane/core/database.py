@@ -19,12 +19,24 @@ from formlane.core.settings import Settings
 MIGRATION_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # On a large table, JIT compilation takes longer than most of the statements that trigger it.
 SESSION_OPTIONS = "-c timezone=UTC -c jit=off"
+READ_ONLY_BIND_KEY = "read_only"
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
+def has_transaction() -> bool:
+    return db.session.registry.has() and db.session().in_transaction()
+
+
 def fetch_rows(statement: Executable, parameters: Mapping[str, Any] | None = None) -> Sequence[Row[*tuple[Any, ...]]]:
-    """Run a statement that selects columns, not entities. Skipping the ORM layer saves a third of a short one."""
+    """Run a statement that selects columns, not entities.
+
+    Until the session begins a transaction, it runs on a read-only connection without one. A request that only calls
+    this function therefore needs no session, BEGIN or COMMIT.
+    """
+    if not has_transaction():
+        with db.engines[READ_ONLY_BIND_KEY].connect() as connection:
+            return connection.execute(statement, parameters).all()
     if db.session.autoflush:
         db.session.flush()
     return db.session.connection().execute(statement, parameters).all()
@@ -48,7 +60,7 @@ def begin_repeatable_read() -> None:
 
 
 def commit_successful_request(response: Response) -> Response:
-    if response.status_code < 400:
+    if response.status_code < 400 and db.session.registry.has():
         commit_transaction()
     return response
 
@@ -64,16 +76,29 @@ def check_pooled_connection(connection: psycopg.Connection[Any], *_pool_entries:
         raise DisconnectionError("PostgreSQL has closed the pooled connection")
 
 
-def init_database(app: Flask, settings: Settings) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = make_url(settings.database_url).set(drivername="postgresql+psycopg")
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+def close_connections() -> None:
+    for engine in db.engines.values():
+        engine.dispose()
+
+
+def build_engine_options(settings: Settings, session_options: str) -> dict[str, Any]:
+    return {
+        "url": make_url(settings.database_url).set(drivername="postgresql+psycopg"),
         "json_serializer": msgspec.json.encode,
         "json_deserializer": msgspec.json.decode,
         # Without the timeouts (seconds and milliseconds), an unreachable host blocks a thread for minutes.
-        "connect_args": {"options": SESSION_OPTIONS, "connect_timeout": 10, "tcp_user_timeout": 30_000},
+        "connect_args": {"options": session_options, "connect_timeout": 10, "tcp_user_timeout": 30_000},
         "pool_events": [(check_pooled_connection, "checkout")],
         # Statement parameters hold field values, which must stay out of the logs.
         "hide_parameters": True,
+    }
+
+
+def init_database(app: Flask, settings: Settings) -> None:
+    read_only_options = build_engine_options(settings, f"{SESSION_OPTIONS} -c default_transaction_read_only=on")
+    app.config["SQLALCHEMY_BINDS"] = {
+        None: build_engine_options(settings, SESSION_OPTIONS),
+        READ_ONLY_BIND_KEY: read_only_options | {"isolation_level": "AUTOCOMMIT", "skip_autocommit_rollback": True},
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATION_DIRECTORY))
