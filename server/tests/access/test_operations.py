@@ -84,6 +84,14 @@ def test_request_without_a_token_is_unauthorized(app, scenario, case):
     assert get_outcome(response) == (401, "unauthorized")
 
 
+@parametrize_cases(lambda case: case.required_level > Level.ANONYMOUS)
+def test_request_with_a_revoked_token_is_unauthorized(scenario, case):
+    client, request = scenario.get_caller(case.required_level).client, case.build_request(scenario)
+    client.post("/api/auth/signout")
+
+    assert get_outcome(client.open(**request)) == (401, "unauthorized")
+
+
 @parametrize_cases(lambda case: case.required_level >= Level.MEMBER)
 def test_owner_of_another_workspace_is_forbidden(scenario, case):
     response = scenario.other.owner.client.open(**case.build_request(scenario))

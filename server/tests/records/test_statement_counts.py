@@ -1,4 +1,4 @@
-"""Each count includes one statement for the session and one for the member."""
+"""Each count includes the statement that loads the session and the member."""
 
 import pytest
 
@@ -31,41 +31,41 @@ def count_statements(send_request, *arguments):
 
 
 def test_create_statement_count(team, records):
-    assert count_statements(send_changes, team.submitter, *(build_create_change(team.process) for _ in records)) == 5
+    assert count_statements(send_changes, team.submitter, *(build_create_change(team.process) for _ in records)) == 4
 
 
 def test_update_statement_count(team, records):
     changes = [build_update_change(record, amount=1) for record in records]
 
-    assert count_statements(send_changes, team.submitter, *changes) == 5
+    assert count_statements(send_changes, team.submitter, *changes) == 4
 
 
 def test_action_statement_count(team, records):
-    assert count_statements(send_changes, team.manager, *map(build_action_change, records)) == 5
+    assert count_statements(send_changes, team.manager, *map(build_action_change, records)) == 4
 
 
 def test_list_statement_count(team, records):
-    assert count_statements(query_records, team.manager) == 3
+    assert count_statements(query_records, team.manager) == 2
 
 
 def test_task_list_statement_count(team, records):
-    assert count_statements(lambda: query_records(team.manager, myTasks=True)) == 4
+    assert count_statements(lambda: query_records(team.manager, myTasks=True)) == 3
 
 
 def test_detail_statement_count(team, records):
-    assert count_statements(get_record, team.manager, records[0]) == 4
+    assert count_statements(get_record, team.manager, records[0]) == 3
 
 
 def test_feed_statement_count(team, records):
-    assert count_statements(get_feed, team.manager) == 4
+    assert count_statements(get_feed, team.manager) == 3
 
 
 def test_search_statement_count(team, records):
-    assert count_statements(search_workspace, team.manager, "taxi") == 5
+    assert count_statements(search_workspace, team.manager, "taxi") == 4
 
 
 def test_dashboard_statement_count(owner, team, records):
     for widget in [{"type": "count"}, {"type": "list"}, {"type": "bar", "groupBy": "status"}]:
         save_widget(owner, **widget)
 
-    assert count_statements(get_dashboard, team.manager) == 7
+    assert count_statements(get_dashboard, team.manager) == 5

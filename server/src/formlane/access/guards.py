@@ -5,20 +5,29 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from formlane.access.members import find_member
+from formlane.access.members import MEMBER_STATEMENT, find_member, parse_member
 from formlane.access.reader import set_reader
 from formlane.access.rules import Member, can_read_record
-from formlane.accounts.authentication import get_current_user_id
+from formlane.accounts.authentication import (
+    SESSION_EXPIRY,
+    check_session,
+    find_session_expiry,
+    get_current_session_id,
+    get_current_user_id,
+)
 from formlane.attachments.models import Attachment
-from formlane.core.database import db
+from formlane.core.database import db, fetch_rows
 from formlane.core.errors import ForbiddenError
 from formlane.core.models import get_table
 from formlane.members.models import Membership, MembershipStatus
 from formlane.notifications.models import Notification
 from formlane.processes.models import Process
+from formlane.records.definitions import RecordData
 from formlane.records.models import Record
+from formlane.records.queries.loading import load_records_by_id
 from formlane.workspaces.change_counter import COUNTERS, LOCK_COUNTER_STATEMENT, LockedCounter
 
+CALLER_STATEMENT = MEMBER_STATEMENT.add_columns(SESSION_EXPIRY)
 MEMBERSHIPS = get_table(Membership)
 # Because of the join, a caller outside the workspace cannot block its writers.
 MEMBER_COUNTER_LOCK_STATEMENT = LOCK_COUNTER_STATEMENT.join(
@@ -39,9 +48,13 @@ def build_unavailable_error(entity_name: str, entity_id: UUID) -> ForbiddenError
 
 
 def require_member(workspace_id: UUID) -> Member:
-    member = find_member(workspace_id, get_current_user_id())
-    if member is None:
+    session_id = get_current_session_id()
+    parameters = {"workspace_id": workspace_id, "user_id": get_current_user_id(), "session_id": session_id}
+    rows = fetch_rows(CALLER_STATEMENT, parameters)
+    check_session(session_id, rows[0].expires_at if rows else find_session_expiry(session_id))
+    if not rows:
         raise build_unavailable_error("Workspace", workspace_id)
+    member = parse_member(rows[0].member_json, rows[0].processes_json)
     set_reader(member)
     return member
 
@@ -96,8 +109,7 @@ def require_entity(model: type[Entity], entity_id: UUID) -> tuple[Member, Entity
 
 def require_process(process_id: UUID) -> tuple[Member, Process]:
     member, process = require_entity(Process, process_id)
-    access = member.get_access(process_id)
-    if not (access.admin or (access.is_granted and process.current_workflow_version_id)):
+    if process_id not in member.visible_process_ids:
         raise build_unavailable_error("Process", process_id)
     return member, process
 
@@ -109,11 +121,13 @@ def require_process_admin(process_id: UUID) -> tuple[Member, Process]:
     return member, process
 
 
-def require_record(record_id: UUID) -> tuple[Member, Record]:
-    member, record = require_entity(Record, record_id)
-    if not can_read_record(member, record):
+def require_record(record_id: UUID) -> RecordData:
+    records = load_records_by_id([record_id])
+    member = find_member(records[0].workspace_id, get_current_user_id()) if records else None
+    if member is None or not can_read_record(member, records[0]):
         raise build_unavailable_error("Record", record_id)
-    return member, record
+    set_reader(member)
+    return records[0]
 
 
 def require_notification(notification_id: UUID) -> Notification:

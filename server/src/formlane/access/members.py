@@ -1,77 +1,101 @@
 """Loads members with their permissions. Every request loads them, so a revoked permission ends with the next one."""
 
-from collections import defaultdict
-from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import datetime
+from functools import lru_cache
 from hashlib import sha256
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, select, type_coerce
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+import msgspec
+from sqlalchemy import ColumnElement, Select, Text, bindparam, cast, func, select
 from sqlalchemy.orm import aliased
 
-from formlane.access.rules import ADMIN_ACCESS, Delegator, Member, ProcessAccess
-from formlane.core.clock import get_current_time
-from formlane.core.database import db, fetch_rows
-from formlane.core.models import TypedJson
+from formlane.access.rules import ADMIN_ACCESS, Delegator, Member, ProcessAccess, ProcessSummary, Scope, can_see_process
+from formlane.core.bulk_statements import select_attributes
+from formlane.core.database import fetch_rows
+from formlane.core.models import CURRENT_TIME
 from formlane.members.models import DelegationPeriod, Membership, MembershipStatus
+from formlane.processes.models import Process
 from formlane.security.models import Permission, Role
 from formlane.workspaces.models import ChangeCounter, Workspace
 
-DELEGATOR = aliased(Membership)
-DELEGATOR_JSON = func.json_build_object("user_id", DELEGATOR.user_id, "role_id", DELEGATOR.role_id)
-DELEGATORS_SUBQUERY = (
-    select(func.json_agg(aggregate_order_by(DELEGATOR_JSON, DELEGATOR.user_id)))
-    .where(
-        DelegationPeriod.workspace_id == Membership.workspace_id,
-        DelegationPeriod.delegate_id == Membership.user_id,
-        DelegationPeriod.starts_at <= bindparam("current_time"),
-        DelegationPeriod.ends_at > bindparam("current_time"),
-        DELEGATOR.workspace_id == DelegationPeriod.workspace_id,
-        DELEGATOR.user_id == DelegationPeriod.user_id,
-        DELEGATOR.status == MembershipStatus.ACTIVE,
-    )
-    .correlate(Membership)
-    .scalar_subquery()
-)
 
-# One row for each member and permission. The statements are built once because every request runs one.
-MEMBERS_STATEMENT = (
+@dataclass(frozen=True)
+class PermissionRow:
+    process_id: UUID
+    create: bool
+    read: Scope
+    edit: Scope
+    act: bool
+    admin: bool
+    hidden_field_keys: list[str]
+    derived_hidden_keys: list[str]
+    updated_at: datetime
+
+
+@dataclass(frozen=True)
+class MemberRow:
+    user_id: UUID
+    workspace_id: UUID
+    role_id: UUID
+    is_admin: bool
+    owner_id: UUID
+    delegators: list[Delegator]
+    permissions: list[PermissionRow]
+
+
+def build_json_array(statement: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
+    """The rows of a correlated `statement` as JSON objects, ordered by their first column."""
+    rows = statement.correlate(Membership).subquery()
+    return func.to_json(func.array(select(rows.table_valued()).order_by(rows.c[0]).scalar_subquery()))
+
+
+DELEGATOR = aliased(Membership)
+DELEGATORS = select(DELEGATOR.user_id, DELEGATOR.role_id).where(
+    DelegationPeriod.workspace_id == Membership.workspace_id,
+    DelegationPeriod.delegate_id == Membership.user_id,
+    DelegationPeriod.starts_at <= CURRENT_TIME,
+    DelegationPeriod.ends_at > CURRENT_TIME,
+    DELEGATOR.workspace_id == DelegationPeriod.workspace_id,
+    DELEGATOR.user_id == DelegationPeriod.user_id,
+    DELEGATOR.status == MembershipStatus.ACTIVE,
+)
+PERMISSIONS = select_attributes(Permission, PermissionRow).where(Permission.role_id == Membership.role_id)
+PROCESSES = select_attributes(Process, ProcessSummary).where(Process.workspace_id == bindparam("workspace_id"))
+
+# Every input to a member's access. The columns that MemberRow lacks are only part of the access version.
+MEMBER_ROWS = (
     select(
         Membership.user_id,
         Membership.workspace_id,
         Membership.role_id,
         Membership.updated_at,
         Role.is_admin,
-        Role.updated_at,
+        Role.updated_at.label("role_updated_at"),
         Workspace.owner_id,
         ChangeCounter.epoch,
-        type_coerce(DELEGATORS_SUBQUERY, TypedJson(list[Delegator])).label("delegators"),
-        Permission.process_id,
-        Permission.create,
-        Permission.read,
-        Permission.edit,
-        Permission.act,
-        Permission.admin,
-        Permission.hidden_field_keys,
-        Permission.derived_hidden_keys,
-        Permission.updated_at,
+        build_json_array(DELEGATORS).label("delegators"),
+        build_json_array(PERMISSIONS).label("permissions"),
     )
     .join(Role, Role.id == Membership.role_id)
     .join(Workspace, Workspace.id == Membership.workspace_id)
     .join(ChangeCounter, ChangeCounter.workspace_id == Membership.workspace_id)
-    .outerjoin(Permission, Permission.role_id == Membership.role_id)
     .where(
         Membership.workspace_id == bindparam("workspace_id"),
         Membership.status == MembershipStatus.ACTIVE,
         ~Workspace.archived,
     )
-    .order_by(Permission.process_id)
+    .subquery()
 )
-MEMBER_STATEMENT = MEMBERS_STATEMENT.where(Membership.user_id == bindparam("user_id"))
+MEMBERS_STATEMENT = select(
+    cast(func.to_json(MEMBER_ROWS.table_valued()), Text).label("member_json"),
+    cast(build_json_array(PROCESSES), Text).label("processes_json"),
+)
+MEMBER_STATEMENT = MEMBERS_STATEMENT.where(MEMBER_ROWS.c.user_id == bindparam("user_id"))
 
 
-def build_process_access(permission: Permission | Row[*tuple[Any, ...]]) -> ProcessAccess:
+def build_process_access(permission: Permission | PermissionRow) -> ProcessAccess:
     if permission.admin:
         return ADMIN_ACCESS
     return ProcessAccess(
@@ -83,32 +107,40 @@ def build_process_access(permission: Permission | Row[*tuple[Any, ...]]) -> Proc
     )
 
 
-def build_member(rows: Sequence[Row[*tuple[Any, ...]]]) -> Member:
-    membership = rows[0]
-    is_owner = membership.owner_id == membership.user_id
-    return Member(
-        user_id=membership.user_id,
-        workspace_id=membership.workspace_id,
-        role_id=membership.role_id,
+@lru_cache(maxsize=512)
+def parse_member(member_json: str, processes_json: str) -> Member:
+    """The cache key is the text that the database has just returned, so an entry cannot be outdated."""
+    row = msgspec.json.decode(member_json, type=MemberRow)
+    is_owner = row.owner_id == row.user_id
+    member = Member(
+        user_id=row.user_id,
+        workspace_id=row.workspace_id,
+        role_id=row.role_id,
         is_owner=is_owner,
-        is_admin=is_owner or membership.is_admin,
-        access_by_process_id={row.process_id: build_process_access(row) for row in rows if row.process_id},
-        # A digest of every input to the member's access, so no writer has to remember to replace it.
-        access_version=sha256(repr(rows).encode()).hexdigest()[:16],
-        delegators=membership.delegators or (),
+        is_admin=is_owner or row.is_admin,
+        access_by_process_id={item.process_id: build_process_access(item) for item in row.permissions},
+        # As a digest, it needs no writer to remember to replace it.
+        access_version=sha256(member_json.encode()).hexdigest()[:16],
+        delegators=row.delegators,
     )
+    visible_processes = [
+        process
+        for process in msgspec.json.decode(processes_json, type=list[ProcessSummary])
+        if can_see_process(member.get_access(process.id), is_published=bool(process.current_workflow_version_id))
+    ]
+    return replace(member, visible_processes=visible_processes)
 
 
 def find_member(workspace_id: UUID, user_id: UUID) -> Member | None:
-    parameters = {"workspace_id": workspace_id, "user_id": user_id, "current_time": get_current_time()}
-    rows = fetch_rows(MEMBER_STATEMENT, parameters)
-    return build_member(rows) if rows else None
+    rows = fetch_rows(MEMBER_STATEMENT, {"workspace_id": workspace_id, "user_id": user_id})
+    return parse_member(*rows[0]) if rows else None
+
+
+def reload_member(member: Member) -> Member:
+    """Return `member` with the processes and forms that the current transaction has written."""
+    (row,) = fetch_rows(MEMBER_STATEMENT, {"workspace_id": member.workspace_id, "user_id": member.user_id})
+    return parse_member(*row)
 
 
 def list_members(workspace_id: UUID) -> list[Member]:
-    rows_by_user_id = defaultdict(list)
-    for row in db.session.execute(
-        MEMBERS_STATEMENT, {"workspace_id": workspace_id, "current_time": get_current_time()}
-    ):
-        rows_by_user_id[row.user_id].append(row)
-    return [build_member(rows) for rows in rows_by_user_id.values()]
+    return [parse_member(*row) for row in fetch_rows(MEMBERS_STATEMENT, {"workspace_id": workspace_id})]

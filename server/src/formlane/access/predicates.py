@@ -15,7 +15,8 @@ Predicate = ColumnElement[bool]
 
 # For a function that builds SQL from its arguments alone, which takes longer than running that SQL. Each request
 # loads its Member anew, and members are equal only if all of their permissions are, so no entry outlives a permission.
-cache_member_sql = lru_cache(maxsize=256)
+# An argument that is itself SQL is compared by identity.
+cache_sql = lru_cache(maxsize=1024)
 
 
 def build_process_predicate(member: Member, is_included: Callable[[ProcessAccess], bool]) -> Predicate:
@@ -77,13 +78,13 @@ def build_temporary_access_predicate(member: Member) -> Predicate:
     )
 
 
-@cache_member_sql
+@cache_sql
 def build_readable_predicate(member: Member) -> Predicate:
     """Select the records that `member` may read, without deleted ones."""
     return and_(Record.workspace_id == member.workspace_id, ~Record.deleted, build_read_scope_predicate(member))
 
 
-@cache_member_sql
+@cache_sql
 def build_readable_counts_predicate(member: Member) -> Predicate:
     """Select the stored counts of the processes in which `member` reads every record."""
     in_workspace = RecordCount.workspace_id == member.workspace_id
@@ -102,7 +103,7 @@ def build_deleted_predicate(member: Member) -> Predicate:
     )
 
 
-@cache_member_sql
+@cache_sql
 def build_task_predicate(member: Member) -> Predicate:
     """Select, among readable records, those that wait for an action by `member`."""
     is_assigned = and_(Record.assignee_ids.overlap(member.assignee_ids), ~build_exclusion_predicate(member.user_id))
@@ -113,13 +114,5 @@ def build_task_predicate(member: Member) -> Predicate:
     )
 
 
-@cache_member_sql
 def build_visible_process_predicate(member: Member) -> Predicate:
-    """Select the processes that `member` administers, and the granted ones that have been published."""
-    in_workspace = Process.workspace_id == member.workspace_id
-    if member.is_admin:
-        return in_workspace
-    accesses = member.access_by_process_id.items()
-    is_administered = Process.id.in_([process_id for process_id, access in accesses if access.admin])
-    is_granted = Process.id.in_([process_id for process_id, access in accesses if access.is_granted])
-    return and_(in_workspace, or_(is_administered, and_(is_granted, Process.current_workflow_version_id.is_not(None))))
+    return Process.id.in_(member.visible_process_ids)

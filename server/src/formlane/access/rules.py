@@ -44,8 +44,16 @@ class Delegator:
 
 
 @dataclass(frozen=True)
+class ProcessSummary:
+    id: UUID
+    current_form_version_id: UUID | None
+    current_workflow_version_id: UUID | None
+    is_available_offline: bool
+
+
+@dataclass(frozen=True)
 class Member:
-    """An active member of one workspace, with the permissions of their role."""
+    """An active member of one workspace, with the permissions of their role, as of the time that it was loaded."""
 
     user_id: UUID
     workspace_id: UUID
@@ -57,6 +65,11 @@ class Member:
     access_version: str = ""
     # The members whose delegate this member is now. Delegation is not transitive.
     delegators: Sequence[Delegator] = field(default=(), hash=False)
+    visible_processes: Sequence[ProcessSummary] = field(default=(), hash=False)
+
+    @property
+    def visible_process_ids(self) -> set[UUID]:
+        return {process.id for process in self.visible_processes}
 
     @property
     def assignee_ids(self) -> list[UUID]:
@@ -93,6 +106,10 @@ class RecordState(Protocol):
     def locked_field_keys(self) -> Sequence[str]: ...
     @property
     def deleted(self) -> bool: ...
+
+
+def can_see_process(access: ProcessAccess, is_published: bool) -> bool:
+    return access.admin or (access.is_granted and is_published)
 
 
 def get_record_access(member: Member, record: RecordState) -> ProcessAccess:

@@ -16,7 +16,7 @@ from sqlalchemy import bindparam, select, update
 from formlane.accounts.models import AuthSession
 from formlane.core.api import Blueprint
 from formlane.core.clock import get_current_time
-from formlane.core.database import db, fetch_rows
+from formlane.core.database import db, fetch_rows, run_after_commit
 from formlane.core.errors import UnauthorizedError
 from formlane.core.settings import Settings, get_settings
 
@@ -24,9 +24,8 @@ from formlane.core.settings import Settings, get_settings
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
 
-SESSION_EXPIRY_STATEMENT = select(AuthSession.expires_at).where(
-    AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("current_time")
-)
+SESSION_EXPIRY = select(AuthSession.expires_at).where(AuthSession.id == bindparam("session_id")).label("expires_at")
+SESSION_EXPIRY_STATEMENT = select(SESSION_EXPIRY)
 
 View = Callable[..., Any]
 
@@ -48,40 +47,41 @@ def create_session_token(user_id: UUID) -> str:
 
 
 def find_session_expiry(session_id: UUID) -> datetime | None:
-    """Return None if the session is revoked or has expired."""
-    rows = fetch_rows(SESSION_EXPIRY_STATEMENT, {"session_id": session_id, "current_time": get_current_time()})
-    return rows[0].expires_at if rows else None
+    """Return None if the session is revoked."""
+    expires_at: datetime | None = fetch_rows(SESSION_EXPIRY_STATEMENT, {"session_id": session_id})[0].expires_at
+    return expires_at
 
 
-def renew_session(session_id: UUID) -> bool:
-    """Restart the idle timeout, at most once per SESSION_RENEWAL_INTERVAL. Return whether the session is valid."""
-    expires_at = find_session_expiry(session_id)
-    if expires_at is None:
-        return False
-    renewed_expires_at = get_current_time() + SESSION_IDLE_TIMEOUT
-    if renewed_expires_at - expires_at >= SESSION_RENEWAL_INTERVAL:
-        db.session.execute(
-            update(AuthSession).where(AuthSession.id == session_id).values(expires_at=renewed_expires_at)
-        )
-        # Releases the row lock before the view takes any other.
-        db.session.commit()
-    return True
+def renew_session(session_id: UUID) -> None:
+    expires_at = get_current_time() + SESSION_IDLE_TIMEOUT
+    db.session.execute(update(AuthSession).where(AuthSession.id == session_id).values(expires_at=expires_at))
+    db.session.commit()
+
+
+def check_session(session_id: UUID, expires_at: datetime | None) -> None:
+    """Refuse a revoked or expired session. Otherwise restart its idle timeout, once per SESSION_RENEWAL_INTERVAL."""
+    current_time = get_current_time()
+    if expires_at is None or expires_at <= current_time:
+        raise UnauthorizedError("The session of the bearer token has expired or was revoked")
+    if current_time + SESSION_IDLE_TIMEOUT - expires_at >= SESSION_RENEWAL_INTERVAL:
+        # In a transaction of its own, the update holds no other lock and cannot deadlock.
+        run_after_commit(renew_session, session_id)
 
 
 @lru_cache(maxsize=1024)
 def verify_signature(_secret_key: str, token: str) -> TokenClaims:
     """The result for one secret key never changes. Revocation and expiry are in the session's row, never cached."""
-    claims = decode_token(token)
+    try:
+        claims = decode_token(token)
+    except (jwt.PyJWTError, JWTExtendedException) as error:
+        raise UnauthorizedError("The bearer token is invalid") from error
     return TokenClaims(UUID(claims["sub"]), UUID(claims["jti"]))
 
 
-def authenticate_token(token: str) -> TokenClaims | None:
-    """Return None if `token` is invalid, expired or revoked."""
-    try:
-        claims = verify_signature(get_settings().secret_key, token)
-    except (jwt.PyJWTError, JWTExtendedException):
-        return None
-    return claims if renew_session(claims.session_id) else None
+def authenticate_token(token: str) -> TokenClaims:
+    claims = verify_signature(get_settings().secret_key, token)
+    check_session(claims.session_id, find_session_expiry(claims.session_id))
+    return claims
 
 
 def get_current_user_id() -> UUID:
@@ -98,16 +98,26 @@ def allow_anonymous(view: View) -> View:
     return cast(View, documented_view)
 
 
+def defer_session_check(view: View) -> View:
+    """Saves a statement in a frequent view that starts with `require_member`, which also checks the session."""
+    view.defers_session_check = True  # type: ignore[attr-defined]
+    return view
+
+
 def authenticate_request() -> None:
     # A CORS preflight has no Authorization header.
     if request.blueprint is None or request.endpoint is None or request.method == "OPTIONS":
         return
-    if getattr(current_app.view_functions[request.endpoint], "allows_anonymous", False):
+    view = current_app.view_functions[request.endpoint]
+    if getattr(view, "allows_anonymous", False):
         return
     scheme, _, token = request.headers.get("Authorization", "").partition(" ")
-    g.token_claims = authenticate_token(token) if scheme == "Bearer" else None
-    if g.token_claims is None:
-        raise UnauthorizedError("The bearer token is missing, invalid, expired or revoked")
+    if scheme != "Bearer":
+        raise UnauthorizedError("The Authorization header has no bearer token")
+    if getattr(view, "defers_session_check", False):
+        g.token_claims = verify_signature(get_settings().secret_key, token)
+    else:
+        g.token_claims = authenticate_token(token)
 
 
 def init_authentication(app: Flask, settings: Settings) -> None:

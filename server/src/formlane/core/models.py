@@ -16,6 +16,7 @@ from sqlalchemy import (
     Text,
     TypeDecorator,
     Uuid,
+    bindparam,
     cast,
     type_coerce,
 )
@@ -27,6 +28,8 @@ from formlane.core.clock import get_current_time
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
 UpdateTime = Annotated[datetime, mapped_column(default=get_current_time, onupdate=get_current_time)]
+# Read at each execution, so a statement that holds it can be cached.
+CURRENT_TIME = bindparam("current_time", callable_=get_current_time, type_=DateTime(timezone=True))
 
 
 class Base(DeclarativeBase):

@@ -7,6 +7,7 @@ from typing import Any
 
 from sqlalchemy import (
     DateTime,
+    Executable,
     Row,
     SQLColumnExpression,
     Text,
@@ -21,12 +22,19 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import JSONB
 
+from formlane.access.predicates import cache_sql
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.database import fetch_rows
 from formlane.dashboard.definitions import RecordGroup
-from formlane.records.models import TOTAL_KEY, Record, RecordCount
-from formlane.records.queries.counting import CountSource, build_count_source, build_stored_source, has_stored_counts
+from formlane.records.models import Record, RecordCount
+from formlane.records.queries.counting import (
+    CountSource,
+    build_count_source,
+    build_record_source,
+    build_stored_source,
+    has_stored_counts,
+)
 from formlane.records.queries.definitions import FieldValueFilter, RecordFilter
 from formlane.records.queries.filters import build_filter_predicate
 from formlane.workflows.definitions import RecordStatus
@@ -48,17 +56,22 @@ HISTORY_ENTRIES = (
 )
 
 
-def count_groups(source: CountSource, *columns: SQLColumnExpression[Any]) -> Sequence[Row[*tuple[Any, ...]]]:
-    """Each row has the values of `columns`, followed by their number of records."""
+@cache_sql
+def build_groups_statement(source: CountSource, *columns: SQLColumnExpression[Any]) -> Executable:
     statement = select(*columns, source.aggregate).where(source.predicate).group_by(*columns)
     statement = statement.having(source.aggregate > 0).order_by(source.aggregate.desc(), *columns)
-    return fetch_rows(statement.limit(ROW_LIMIT))
+    return statement.limit(ROW_LIMIT)
+
+
+def count_groups(source: CountSource, *columns: SQLColumnExpression[Any]) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Each row has the values of `columns`, followed by their number of records."""
+    return fetch_rows(build_groups_statement(source, *columns))
 
 
 def group_by_status(member: Member, record_filter: RecordFilter) -> list[RecordGroup]:
     source = build_count_source(member, record_filter)
     return [
-        RecordGroup(status, count, replace(record_filter, statuses=[status]))
+        RecordGroup(status, count, replace(record_filter, statuses=(status,)))
         for status, count in count_groups(source, source.model.status)
     ]
 
@@ -66,7 +79,7 @@ def group_by_status(member: Member, record_filter: RecordFilter) -> list[RecordG
 def group_by_process(member: Member, record_filter: RecordFilter) -> list[RecordGroup]:
     source = build_count_source(member, record_filter)
     return [
-        RecordGroup(process_id, count, replace(record_filter, process_ids=[process_id]))
+        RecordGroup(process_id, count, replace(record_filter, process_ids=(process_id,)))
         for process_id, count in count_groups(source, source.model.process_id)
     ]
 
@@ -76,22 +89,21 @@ def group_by_step(member: Member, record_filter: RecordFilter) -> list[RecordGro
     # A withdrawn record keeps its last step id, but a filter by step omits it.
     source = replace(source, predicate=source.predicate & (source.model.status != RecordStatus.WITHDRAWN))
     return [
-        RecordGroup(step_id, count, replace(record_filter, process_ids=[process_id], step_ids=[step_id]))
+        RecordGroup(step_id, count, replace(record_filter, process_ids=(process_id,), step_ids=(step_id,)))
         for process_id, step_id, count in count_groups(source, source.model.process_id, source.model.current_step_id)
     ]
 
 
 def count_field_values(member: Member, record_filter: RecordFilter, key: str) -> Sequence[Row[*tuple[Any, ...]]]:
     if has_stored_counts(member, record_filter):
-        source = build_stored_source(member, record_filter, RecordCount.field_key.in_([TOTAL_KEY, key]))
-        rows = count_groups(source, COUNTED_VALUE)
+        rows = count_groups(build_stored_source(member, record_filter, key), COUNTED_VALUE)
         # A field whose type is not counted appears blank in every record.
         if any(value is not None for value, _ in rows):
             return rows
     stored_value = func.coalesce(Record.values[key], text("'null'"))
     # The path yields each item of an array, and any other value as it is.
     item = func.jsonb_path_query(stored_value, text("'lax $[*]'"), type_=JSONB).label("item")
-    return count_groups(CountSource(Record, build_filter_predicate(member, record_filter), func.count()), item)
+    return count_groups(build_record_source(member, record_filter), item)
 
 
 def group_by_field(member: Member, record_filter: RecordFilter, key: str) -> list[RecordGroup]:
@@ -121,7 +133,7 @@ def measure_step_times(member: Member, open_filter: RecordFilter) -> list[Record
         )
         .join_from(Record, HISTORY_ENTRIES, true())
         .where(
-            build_filter_predicate(member, replace(open_filter, statuses=[], step_ids=[])),
+            build_filter_predicate(member, replace(open_filter, statuses=(), step_ids=())),
             # Implied by the next condition, but indexed.
             Record.updated_at >= period_start,
             HISTORY_ENTRIES.c.at >= period_start,
@@ -142,7 +154,7 @@ def measure_step_times(member: Member, open_filter: RecordFilter) -> list[Record
         RecordGroup(
             step_id,
             open_count,
-            replace(open_filter, process_ids=[process_id], step_ids=[step_id]),
+            replace(open_filter, process_ids=(process_id,), step_ids=(step_id,)),
             round(duration.total_seconds()),
         )
         for process_id, step_id, open_count, duration in fetch_rows(statement)

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from formlane.access.guards import require_entity, require_member
 from formlane.access.write_guards import require_locked_admin
+from formlane.accounts.authentication import defer_session_check
 from formlane.core.api import Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.dashboard import service
@@ -19,6 +20,7 @@ blueprint = Blueprint("dashboard")
 
 
 @blueprint.get("/dashboard")
+@defer_session_check
 @blueprint.arguments(WorkspaceQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, DashboardItemSchema(many=True))
 def get_dashboard(workspace_id: UUID) -> list[service.DashboardItem]:
@@ -27,6 +29,7 @@ def get_dashboard(workspace_id: UUID) -> list[service.DashboardItem]:
 
 
 @blueprint.post("/widgets/preview")
+@defer_session_check
 @blueprint.arguments(WidgetInputSchema, as_kwargs=True)
 @blueprint.response(200, WidgetResultSchema)
 def preview_widget(workspace_id: UUID, definition: WidgetDefinition, **_position: object) -> WidgetResult:

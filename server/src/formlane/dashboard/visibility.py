@@ -3,17 +3,12 @@
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import Executable, select
-
 from formlane.access.guards import build_unavailable_error
-from formlane.access.predicates import build_visible_process_predicate, cache_member_sql
 from formlane.access.rules import Member, ProcessAccess, Scope
-from formlane.core.database import fetch_rows
 from formlane.core.request_parsing import build_field_error
 from formlane.dashboard.definitions import WidgetDefinition, WidgetResult
 from formlane.dashboard.filters import build_widget_filter
 from formlane.forms.definitions import FieldDef
-from formlane.processes.models import Process
 from formlane.records.queries.definitions import RecordFilter
 from formlane.records.queries.visible_fields import list_visible_fields, require_visible_field
 from formlane.security.roles import get_role
@@ -28,21 +23,11 @@ def get_field_keys_by_parameter(definition: WidgetDefinition) -> dict[str, str]:
     return {parameter_name: key for parameter_name, key in keys.items() if key}
 
 
-@cache_member_sql
-def build_process_ids_statement(member: Member) -> Executable:
-    return select(Process.id).where(build_visible_process_predicate(member))
-
-
-def load_visible_process_ids(member: Member) -> set[UUID]:
-    return {row.id for row in fetch_rows(build_process_ids_statement(member))}
-
-
 def check_references(member: Member, definition: WidgetDefinition) -> None:
     """Refuse a process, role or field that `member` cannot see, with the error of one that does not exist."""
     record_filter = build_widget_filter(definition)
-    visible_process_ids = load_visible_process_ids(member)
     for process_id in record_filter.process_ids:
-        if process_id not in visible_process_ids:
+        if process_id not in member.visible_process_ids:
             raise build_unavailable_error("Process", process_id)
     for role_id in record_filter.assignee_role_ids:
         get_role(member.workspace_id, role_id)
@@ -65,14 +50,9 @@ def is_relevant(member: Member, result: WidgetResult) -> bool:
 
 
 class WidgetVisibility:
-    """Answers for any number of widgets with at most two statements."""
-
     def __init__(self, member: Member) -> None:
         self.member = member
-
-    @cached_property
-    def process_ids(self) -> set[UUID]:
-        return load_visible_process_ids(self.member)
+        self.process_ids = member.visible_process_ids
 
     @cached_property
     def visible_fields(self) -> list[tuple[UUID, FieldDef]]:

@@ -9,6 +9,7 @@ from socketio import RedisManager
 
 from formlane.access.members import find_member
 from formlane.accounts.authentication import authenticate_token
+from formlane.core.errors import UnauthorizedError
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.core.settings import Settings
 from formlane.core.task_queue import REDIS_TIMEOUT_OPTIONS
@@ -25,10 +26,10 @@ def accept_connection(auth: Any = None) -> bool:
     """Join the rooms of the user and the workspace in `auth`. Returning False refuses the connection."""
     try:
         credentials = SocketCredentialsSchema().load(auth)
-    except marshmallow.ValidationError:
+        claims = authenticate_token(credentials["token"])
+    except (marshmallow.ValidationError, UnauthorizedError):
         return False
-    claims = authenticate_token(credentials["token"])
-    member = find_member(credentials["workspace_id"], claims.user_id) if claims else None
+    member = find_member(credentials["workspace_id"], claims.user_id)
     if member is None:
         return False
     join_room(get_workspace_room(member.workspace_id))

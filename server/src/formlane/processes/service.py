@@ -31,7 +31,7 @@ def list_processes(member: Member) -> Sequence[Process]:
 
 def count_open_records(member: Member) -> dict[UUID, int]:
     """Count, by process id, the open records that `member` may read."""
-    source = build_count_source(member, RecordFilter(statuses=[RecordStatus.OPEN]))
+    source = build_count_source(member, RecordFilter(statuses=(RecordStatus.OPEN,)))
     process_id = source.model.process_id
     statement = select(process_id, source.aggregate).where(source.predicate).group_by(process_id)
     return dict(db.session.execute(statement).all())

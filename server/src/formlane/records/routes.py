@@ -1,10 +1,10 @@
 from uuid import UUID
 
 from formlane.access.guards import require_locked_counter, require_member, require_record
+from formlane.accounts.authentication import defer_session_check
 from formlane.core.api import Blueprint
 from formlane.records.definitions import RecordData
 from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort
-from formlane.records.queries.loading import load_records_by_id
 from formlane.records.queries.paging import load_record_page
 from formlane.records.queries.schemas import RecordPageSchema, RecordQuerySchema
 from formlane.records.schemas import ProcessRecordSchema
@@ -15,6 +15,7 @@ blueprint = Blueprint("records")
 
 
 @blueprint.post("/records/query")
+@defer_session_check
 @blueprint.arguments(RecordQuerySchema, as_kwargs=True)
 @blueprint.response(200, RecordPageSchema)
 def query_records(
@@ -28,15 +29,14 @@ def query_records(
 @blueprint.response(200, ProcessRecordSchema)
 def get_record(record_id: UUID) -> RecordData:
     """Get a record with its history."""
-    require_record(record_id)
-    return load_records_by_id([record_id])[0]
+    return require_record(record_id)
 
 
 @blueprint.post("/records/<uuid:record_id>/restore")
 @blueprint.response(200, ProcessRecordSchema)
 def restore_record(record_id: UUID) -> RecordData:
     """Undo the deletion of a record. For admins of its process."""
-    _, stored_record = require_record(record_id)
+    stored_record = require_record(record_id)
     counter = require_locked_counter(stored_record.workspace_id)
     member = require_member(stored_record.workspace_id)
     with open_record_batch(counter, record_ids=[record_id]) as batch:

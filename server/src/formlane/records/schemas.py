@@ -1,6 +1,6 @@
 """Every record leaves the server through ProcessRecordSchema, which strips the reader's hidden fields."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from functools import cached_property
 from operator import attrgetter
 from typing import Any
@@ -12,6 +12,7 @@ from formlane.access.reader import get_reader
 from formlane.access.rules import Member
 from formlane.core.schemas import ResponseSchema
 from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
+from formlane.records.outgoing import OutgoingHistoryEntry, OutgoingRecord
 from formlane.workflows.definitions import RecordStatus
 
 
@@ -63,7 +64,9 @@ VALUE_CHANGE_SCHEMA = ValueChangeSchema()
 HISTORY_ENTRY_SCHEMA = HistoryEntrySchema()
 
 
-def dump_visible_history(history: list[HistoryEntryData], hidden_keys: frozenset[str]) -> list[Any]:
+def dump_visible_history(
+    history: Sequence[HistoryEntryData | OutgoingHistoryEntry], hidden_keys: frozenset[str]
+) -> list[Any]:
     visible_entries = []
     for entry in history:
         output = HISTORY_ENTRY_SCHEMA.copy_attributes(entry)
@@ -78,7 +81,7 @@ def dump_visible_history(history: list[HistoryEntryData], hidden_keys: frozenset
     return visible_entries
 
 
-def omit_keys(keys: list[str], hidden_keys: frozenset[str]) -> list[str]:
+def omit_keys(keys: Sequence[str], hidden_keys: frozenset[str]) -> Sequence[str]:
     return [key for key in keys if key not in hidden_keys] if keys else keys
 
 
@@ -120,7 +123,7 @@ class ProcessRecordSchema(AttributeSchema):
             return [self.dump_record(reader, record) for record in obj]
         return self.dump_record(reader, obj)
 
-    def dump_record(self, reader: Member, record: RecordData) -> Any:
+    def dump_record(self, reader: Member, record: RecordData | OutgoingRecord) -> Any:
         hidden_keys = reader.get_access(record.process_id).hidden_field_keys
         output = self.copy_attributes(record)
         output.values = {key: value for key, value in record.values.items() if key not in hidden_keys}

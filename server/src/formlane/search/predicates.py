@@ -1,13 +1,24 @@
 """SQL over the search columns of a record."""
 
-from collections.abc import Set
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Text,
+    all_,
+    and_,
+    bindparam,
+    case,
+    false,
+    func,
+    literal,
+    select,
+)
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, all_, and_, case, func, literal, select
-
-from formlane.access.predicates import Predicate, cache_member_sql
+from formlane.access.predicates import Predicate, cache_sql
 from formlane.access.rules import Member
 from formlane.records.models import Record
 from formlane.search.documents import LINE_SEPARATOR
+from formlane.search.normalization import normalize_text
 
 LIKE_ESCAPES = str.maketrans({"\\": r"\\", "%": r"\%", "_": r"\_"})
 LINES = (
@@ -26,7 +37,7 @@ def build_remaining_text(excluded_keys: frozenset[str]) -> SQLColumnExpression[s
     return case((Record.search_keys.overlap(keys), other_lines.scalar_subquery()), else_=Record.search_text)
 
 
-@cache_member_sql
+@cache_sql
 def build_visible_text(member: Member, excluded_keys: frozenset[str]) -> SQLColumnExpression[str]:
     restricted_texts = [
         (Record.process_id == process_id, build_remaining_text(hidden_keys | excluded_keys))
@@ -37,15 +48,25 @@ def build_visible_text(member: Member, excluded_keys: frozenset[str]) -> SQLColu
     return case(*restricted_texts, else_=default_text) if restricted_texts else default_text
 
 
-def build_search_predicate(member: Member, search_text: str, excluded_keys: Set[str] = frozenset()) -> Predicate:
-    """Select the records that hold the normalized `search_text` under a key that `member` can see."""
+def build_like_pattern(search_text: str) -> str:
+    return f"%{normalize_text(search_text).translate(LIKE_ESCAPES)}%"
+
+
+def build_search_predicate(
+    member: Member, search_text: str, parameter_name: str | None = None, excluded_keys: frozenset[str] = frozenset()
+) -> Predicate:
+    """Select the records that hold `search_text` under a key that `member` can see.
+
+    An execution can search for another text by passing its `build_like_pattern` as `parameter_name`.
+    """
     # A rare term needs the trigram index and a common one the sort index. The pattern is sent as an escaped literal,
     # because PostgreSQL would reuse one plan for every value of a prepared statement's parameter.
-    has_text = Record.search_text.like(literal(f"%{search_text.translate(LIKE_ESCAPES)}%", literal_execute=True))
-    visible_text = build_visible_text(member, frozenset(excluded_keys))
+    pattern = bindparam(parameter_name, build_like_pattern(search_text), Text, literal_execute=True)
+    visible_text = build_visible_text(member, excluded_keys)
     if visible_text is Record.search_text:
-        return has_text
-    return and_(has_text, func.strpos(visible_text, search_text) > 0)
+        return Record.search_text.like(pattern)
+    # Without `coalesce`, PostgreSQL multiplies the selectivity of both conditions and takes every term for rare.
+    return and_(Record.search_text.like(pattern), func.coalesce(visible_text.like(pattern), false()))
 
 
 def build_normalized_value(field_key: str) -> ColumnElement[str]:

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from formlane.access.guards import require_member
+from formlane.accounts.authentication import defer_session_check
 from formlane.core.api import Blueprint
 from formlane.search import service
 from formlane.search.schemas import SearchQuerySchema, SearchResultsSchema
@@ -9,6 +10,7 @@ blueprint = Blueprint("search")
 
 
 @blueprint.get("/search")
+@defer_session_check
 @blueprint.arguments(SearchQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, SearchResultsSchema)
 def search_workspace(workspace_id: UUID, query: str, limit: int) -> service.SearchResults:

@@ -1,22 +1,22 @@
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import Row, select
+from sqlalchemy import Executable, Row, select
 
-from formlane.access.predicates import Predicate, build_readable_predicate, build_visible_process_predicate
+from formlane.access.predicates import Predicate, build_readable_predicate, build_visible_process_predicate, cache_sql
 from formlane.access.rules import Member
 from formlane.core.database import db, fetch_rows
 from formlane.members.models import MembershipStatus
 from formlane.processes.models import Process
-from formlane.records.definitions import RecordData
 from formlane.records.models import Record
-from formlane.records.queries.loading import RECORDS_STATEMENT
+from formlane.records.outgoing import OutgoingRecord
+from formlane.records.queries.loading import RECORDS_STATEMENT, build_outgoing_json, decode_outgoing_record
 from formlane.search.documents import LINE_SEPARATOR, RECORD_ID_KEY, RECORD_NUMBER_KEY
 from formlane.search.normalization import normalize_text
-from formlane.search.predicates import build_search_predicate
+from formlane.search.predicates import build_like_pattern, build_search_predicate
 from formlane.snapshots.service import list_member_profiles
 
 RECORD_NUMBER_PATTERN = re.compile(r"\w+-\d+")
@@ -40,60 +40,72 @@ class SearchMatch:
 
 @dataclass(frozen=True)
 class SearchResults:
-    records: list[RecordData]
+    records: list[OutgoingRecord]
     match_by_record_id: dict[str, SearchMatch]
     has_more_records: bool
     processes: list[Process]
     members: list[Row[*tuple[Any, ...]]]
 
 
-def build_ranked_predicates(member: Member, query: str) -> list[Predicate]:
-    """Return the best kind of match first. Without ranks, the ids that contain "142" would displace EXP-142."""
-    search_text = normalize_text(query)
-    predicates = []
-    if RECORD_NUMBER_PATTERN.fullmatch(search_text):
-        predicates.append(Record.record_number == query.strip().upper())
-    if ID_FRAGMENT_PATTERN.fullmatch(search_text):
-        predicates.append(build_search_predicate(member, search_text, excluded_keys={RECORD_ID_KEY}))
-    return [*predicates, build_search_predicate(member, search_text)]
-
-
-def find_record_rows(member: Member, query: str, limit: int) -> Sequence[Row[*tuple[Any, ...]]]:
-    """Each row has the columns of RecordData, then `search_keys` and `search_text`."""
-    statement = (
+def build_matches_statement(member: Member, predicate: Predicate, limit: int) -> Executable:
+    matches = (
         RECORDS_STATEMENT.add_columns(Record.search_keys, Record.search_text)
-        .where(build_readable_predicate(member))
+        .where(build_readable_predicate(member), predicate)
         .order_by(Record.updated_at.desc(), Record.id.desc())
         .limit(limit)
+        .subquery()
     )
-    row_by_id = {}
-    for predicate in build_ranked_predicates(member, query):
-        row_by_id.update({row.id: row for row in fetch_rows(statement.where(predicate))})
-        if len(row_by_id) >= limit:
-            break
-    return list(row_by_id.values())[:limit]
+    columns = [build_outgoing_json(matches), matches.c.search_keys, matches.c.search_text]
+    return select(*columns).order_by(matches.c.updated_at.desc(), matches.c.id.desc())
 
 
-def get_first_match(member: Member, row: Row[*tuple[Any, ...]], search_text: str) -> SearchMatch:
-    hidden_keys = member.get_access(row.process_id).hidden_field_keys
-    lines = zip(row.search_keys, row.search_text.split(LINE_SEPARATOR), strict=True)
-    key = next(key for key, line in lines if key not in hidden_keys and search_text in line)
+@cache_sql
+def build_text_statement(member: Member, excluded_keys: frozenset[str], limit: int) -> Executable:
+    return build_matches_statement(member, build_search_predicate(member, "", "pattern", excluded_keys), limit)
+
+
+def build_ranked_statements(member: Member, query: str, limit: int) -> Iterator[Executable]:
+    """Yield the best kind of match first. Without ranks, the ids that contain "142" would displace EXP-142."""
+    search_text = normalize_text(query)
+    if RECORD_NUMBER_PATTERN.fullmatch(search_text):
+        yield build_matches_statement(member, Record.record_number == query.strip().upper(), limit)
+    if ID_FRAGMENT_PATTERN.fullmatch(search_text):
+        yield build_text_statement(member, frozenset([RECORD_ID_KEY]), limit)
+    yield build_text_statement(member, frozenset(), limit)
+
+
+def get_first_match(line_by_key: dict[str, str], hidden_keys: frozenset[str], search_text: str) -> SearchMatch:
+    key = next(key for key, line in line_by_key.items() if key not in hidden_keys and search_text in line)
     source = MATCH_SOURCE_BY_KEY.get(key, MatchSource.FIELD)
     return SearchMatch(source, key if source == MatchSource.FIELD else None)
+
+
+def find_records(member: Member, query: str, limit: int) -> list[tuple[OutgoingRecord, SearchMatch]]:
+    search_text = normalize_text(query)
+    result_by_id = {}
+    for statement in build_ranked_statements(member, query, limit):
+        for record_json, keys, text in fetch_rows(statement, {"pattern": build_like_pattern(query)}):
+            record = decode_outgoing_record(record_json)
+            line_by_key = dict(zip(keys, text.split(LINE_SEPARATOR), strict=True))
+            hidden_keys = member.get_access(record.process_id).hidden_field_keys
+            result_by_id[record.id] = (record, get_first_match(line_by_key, hidden_keys, search_text))
+        if len(result_by_id) >= limit:
+            break
+    return list(result_by_id.values())[:limit]
 
 
 def search_workspace(member: Member, query: str, limit: int) -> SearchResults:
     search_text = normalize_text(query)
     if not search_text:
         return SearchResults(records=[], match_by_record_id={}, has_more_records=False, processes=[], members=[])
-    rows = find_record_rows(member, query, limit + 1)
+    results = find_records(member, query, limit + 1)
     processes = db.session.scalars(
         select(Process).where(build_visible_process_predicate(member)).order_by(Process.name)
     )
     return SearchResults(
-        records=[RecordData(*row[:-2]) for row in rows[:limit]],
-        match_by_record_id={str(row.id): get_first_match(member, row, search_text) for row in rows[:limit]},
-        has_more_records=len(rows) > limit,
+        records=[record for record, _ in results[:limit]],
+        match_by_record_id={record.id: match for record, match in results[:limit]},
+        has_more_records=len(results) > limit,
         processes=[process for process in processes if search_text in normalize_text(process.name)][:limit],
         members=[
             profile

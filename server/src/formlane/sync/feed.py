@@ -3,37 +3,31 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Annotated, NamedTuple
-from uuid import UUID
 
 import msgspec
-from sqlalchemy import Executable, and_, bindparam, func, or_, select
+from sqlalchemy import Executable, and_, bindparam, or_, select
 
 from formlane.access.predicates import (
     Predicate,
+    build_deleted_predicate,
     build_read_scope_predicate,
+    build_readable_predicate,
     build_temporary_access_predicate,
-    cache_member_sql,
+    cache_sql,
 )
-from formlane.access.rules import Member, can_read_record
+from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import fetch_rows
-from formlane.processes.models import Process
-from formlane.records.definitions import RecordData
 from formlane.records.models import Record
-from formlane.records.queries.loading import RECORDS_STATEMENT, load_records
+from formlane.records.outgoing import OutgoingRecord
+from formlane.records.queries.loading import RECORDS_STATEMENT, build_outgoing_json, decode_outgoing_record
 from formlane.workflows.definitions import RecordStatus
 from formlane.workspaces.models import ChangeCounter
 
 FIRST_SYNC_PERIOD = timedelta(days=30)
 
-OFFLINE_PROCESS_IDS = func.array(
-    select(Process.id)
-    .where(Process.workspace_id == bindparam("workspace_id"), Process.is_available_offline)
-    .scalar_subquery()
-)
-# As a subquery of the feed's statement, the process ids would keep PostgreSQL from combining the scope's indexes.
-FEED_STATE_STATEMENT = select(ChangeCounter.sequence_number, OFFLINE_PROCESS_IDS).where(
+LATEST_NUMBER_STATEMENT = select(ChangeCounter.sequence_number).where(
     ChangeCounter.workspace_id == bindparam("workspace_id")
 )
 
@@ -50,8 +44,8 @@ class FeedCursor(NamedTuple):
 
 @dataclass(frozen=True)
 class FeedPage:
-    records: list[RecordData]
-    removed_record_ids: list[UUID]
+    records: list[OutgoingRecord]
+    removed_record_ids: list[str]
     cursor: str
     has_more: bool
     requires_cache_reset: bool = False
@@ -70,56 +64,61 @@ def build_feed_predicate(member: Member) -> Predicate:
     )
     # The page lists those of these records that are no longer readable as removed.
     is_temporary = build_temporary_access_predicate(member)
+    offline_process_ids = [process.id for process in member.visible_processes if process.is_available_offline]
     return and_(
         Record.workspace_id == member.workspace_id,
         or_(build_read_scope_predicate(member), and_(is_temporary, is_after_first_sync)),
         or_(
             and_(~Record.deleted, or_(build_sync_scope_predicate(member), is_temporary), is_current),
-            and_(~Record.deleted, Record.process_id.in_(bindparam("offline_process_ids"))),
+            and_(~Record.deleted, Record.process_id.in_(offline_process_ids)),
             # A device also caches the readable records that it has listed, so deletions are not limited to the scope.
             and_(Record.deleted, is_after_first_sync),
         ),
     )
 
 
-@cache_member_sql
-def build_feed_statement(member: Member) -> Executable:
+@cache_sql
+def build_feed_statement(member: Member, limit: int) -> Executable:
     is_unseen = Record.sequence_number.between(bindparam("first_number"), bindparam("last_number"))
-    statement = RECORDS_STATEMENT.where(is_unseen, build_feed_predicate(member))
-    return statement.order_by(Record.sequence_number).limit(bindparam("limit"))
+    is_readable = or_(build_readable_predicate(member), build_deleted_predicate(member))
+    page = (
+        RECORDS_STATEMENT.add_columns(is_readable.label("is_readable"))
+        .where(is_unseen, build_feed_predicate(member))
+        .order_by(Record.sequence_number)
+        .limit(limit)
+        .subquery()
+    )
+    columns = [build_outgoing_json(page), page.c.is_readable, page.c.sequence_number]
+    return select(*columns).order_by(page.c.sequence_number)
 
 
-def load_unseen_records(
-    member: Member, cursor: FeedCursor, last_number: int, offline_process_ids: list[UUID], limit: int
-) -> list[RecordData]:
+def load_unseen_page(member: Member, cursor: FeedCursor, latest_number: int, limit: int) -> FeedPage:
     parameters = {
         "first_number": cursor.sequence_number + 1,
-        "last_number": last_number,
+        "last_number": latest_number,
         "first_sync_number": cursor.first_sync_number,
         "first_sync_period_start": get_current_time() - FIRST_SYNC_PERIOD,
-        "offline_process_ids": offline_process_ids,
-        "limit": limit,
     }
-    return load_records(build_feed_statement(member), parameters)
+    rows = fetch_rows(build_feed_statement(member, limit + 1), parameters)
+    has_more = len(rows) > limit
+    next_number = rows[limit - 1].sequence_number if has_more else latest_number
+    page = FeedPage([], [], encode_cursor(cursor._replace(sequence_number=next_number)), has_more)
+    for record_json, is_readable, _ in rows[:limit]:
+        record = decode_outgoing_record(record_json)
+        if is_readable:
+            page.records.append(record)
+        else:
+            page.removed_record_ids.append(record.id)
+    return page
 
 
 def load_feed_page(member: Member, since: str | None, limit: int) -> FeedPage:
     # The counter commits together with the records, so every change up to this number is visible from here on.
-    latest_number, offline_process_ids = fetch_rows(FEED_STATE_STATEMENT, {"workspace_id": member.workspace_id})[0]
+    latest_number = fetch_rows(LATEST_NUMBER_STATEMENT, {"workspace_id": member.workspace_id})[0].sequence_number
     first_cursor = FeedCursor(member.access_version, sequence_number=0, first_sync_number=latest_number)
     cursor = decode_cursor(since, FeedCursor, "since") if since else first_cursor
     if cursor.access_version != member.access_version or cursor.sequence_number > latest_number:
         return FeedPage([], [], encode_cursor(first_cursor), has_more=True, requires_cache_reset=True)
     if cursor.sequence_number == latest_number:
         return FeedPage([], [], encode_cursor(cursor), has_more=False)
-
-    records = load_unseen_records(member, cursor, latest_number, offline_process_ids, limit + 1)
-    has_more, records = len(records) > limit, records[:limit]
-    next_number = records[-1].sequence_number if has_more else latest_number
-    page = FeedPage([], [], encode_cursor(cursor._replace(sequence_number=next_number)), has_more)
-    for record in records:
-        if can_read_record(member, record):
-            page.records.append(record)
-        else:
-            page.removed_record_ids.append(record.id)
-    return page
+    return load_unseen_page(member, cursor, latest_number, limit)

@@ -5,6 +5,7 @@ from apispec import APISpec
 from flask import Flask, request
 
 from formlane.access.guards import require_locked_counter, require_member
+from formlane.accounts.authentication import defer_session_check
 from formlane.core.api import Api, Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.sync import service
@@ -41,6 +42,7 @@ blueprint = SyncBlueprint("sync")
 
 
 @blueprint.post("/sync")
+@defer_session_check
 @blueprint.doc(requestBody={"required": True, "content": {"application/json": {"schema": CHANGES_SCHEMA}}})
 @blueprint.arguments(WorkspaceQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, ChangeResultSchema(many=True))
@@ -52,6 +54,7 @@ def sync_changes(workspace_id: UUID) -> list[service.ChangeResult]:
 
 
 @blueprint.get("/records")
+@defer_session_check
 @blueprint.arguments(FeedQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, FeedPageSchema)
 def get_record_feed(workspace_id: UUID, limit: int, since: str | None = None) -> FeedPage:

@@ -3,6 +3,7 @@ from dataclasses import asdict, dataclass, replace
 from typing import Any
 from uuid import UUID, uuid4
 
+from formlane.access.members import reload_member
 from formlane.access.rules import Member
 from formlane.core.database import db
 from formlane.core.languages import Language
@@ -100,6 +101,7 @@ def create_process_from_template(member: Member, template_id: str, language: Lan
         save_permission(member, process, grant)
     create_initial_rules(process, language, template.rules)
     if add_widgets:
+        member = reload_member(member)
         for widget in template.widgets:
             save_widget(member, uuid4(), replace(widget, process_id=process.id))
     return process

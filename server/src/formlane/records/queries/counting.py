@@ -3,9 +3,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, Executable, and_, func, select
 
-from formlane.access.predicates import Predicate, build_readable_counts_predicate
+from formlane.access.predicates import Predicate, build_readable_counts_predicate, cache_sql
 from formlane.access.rules import Member, Scope
 from formlane.core.database import fetch_rows
 from formlane.records.models import TOTAL_KEY, Record, RecordCount
@@ -13,7 +13,7 @@ from formlane.records.queries.definitions import RecordFilter
 from formlane.records.queries.filters import build_filter_predicate, build_state_predicates
 
 STORED_COUNT = func.coalesce(func.sum(RecordCount.record_count), 0)
-IS_TOTAL = RecordCount.field_key == TOTAL_KEY
+ROW_COUNT = func.count()
 
 
 @dataclass(frozen=True)
@@ -32,23 +32,31 @@ def has_stored_counts(member: Member, record_filter: RecordFilter) -> bool:
     return record_filter == state_filter and all(access.read == Scope.ALL for access in accesses if access.is_granted)
 
 
-def build_stored_source(member: Member, record_filter: RecordFilter, key_predicate: Predicate) -> CountSource:
+@cache_sql
+def build_stored_source(member: Member, record_filter: RecordFilter, field_key: str = TOTAL_KEY) -> CountSource:
+    has_key = RecordCount.field_key.in_({TOTAL_KEY, field_key})
     state_predicates = build_state_predicates(RecordCount, record_filter)
-    predicate = and_(build_readable_counts_predicate(member), key_predicate, *state_predicates)
+    predicate = and_(build_readable_counts_predicate(member), has_key, *state_predicates)
     return CountSource(RecordCount, predicate, STORED_COUNT)
+
+
+def build_record_source(member: Member, record_filter: RecordFilter) -> CountSource:
+    return CountSource(Record, build_filter_predicate(member, record_filter), ROW_COUNT)
 
 
 def build_count_source(member: Member, record_filter: RecordFilter) -> CountSource:
     if has_stored_counts(member, record_filter):
-        return build_stored_source(member, record_filter, IS_TOTAL)
-    return CountSource(Record, build_filter_predicate(member, record_filter), func.count())
+        return build_stored_source(member, record_filter)
+    return build_record_source(member, record_filter)
+
+
+@cache_sql
+def build_counts_statement(*sources: CountSource) -> Executable:
+    counts = [select(source.aggregate).select_from(source.model).where(source.predicate) for source in sources]
+    return select(*(count.scalar_subquery() for count in counts))
 
 
 def count_records(member: Member, record_filters: Sequence[RecordFilter]) -> Sequence[int]:
     """Runs one statement for any number of filters."""
     sources = [build_count_source(member, record_filter) for record_filter in record_filters]
-    subqueries = [
-        select(source.aggregate).select_from(source.model).where(source.predicate).scalar_subquery()
-        for source in sources
-    ]
-    return tuple(fetch_rows(select(*subqueries))[0]) if subqueries else ()
+    return tuple(fetch_rows(build_counts_statement(*sources))[0]) if sources else ()

@@ -1,12 +1,12 @@
 """What a caller can ask of the record list. Widgets store a filter as JSON, so a new attribute needs a default."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from formlane.records.definitions import RecordData
+from formlane.records.outgoing import OutgoingRecord
 from formlane.workflows.definitions import RecordStatus
 
 
@@ -28,13 +28,13 @@ class ReferrerFilter:
 
 @dataclass(frozen=True)
 class RecordFilter:
-    """A record must meet every criterion. None, False and an empty list select everything, except for `deleted`."""
+    """A record must meet every criterion. None, False and an empty tuple select everything, except for `deleted`."""
 
-    process_ids: list[UUID] = field(default_factory=list)
-    step_ids: list[str] = field(default_factory=list)
-    statuses: list[RecordStatus] = field(default_factory=list)
-    assignee_role_ids: list[UUID] = field(default_factory=list)
-    submitter_ids: list[UUID] = field(default_factory=list)
+    process_ids: tuple[UUID, ...] = ()
+    step_ids: tuple[str, ...] = ()
+    statuses: tuple[RecordStatus, ...] = ()
+    assignee_role_ids: tuple[UUID, ...] = ()
+    submitter_ids: tuple[UUID, ...] = ()
     created_from: datetime | None = None
     created_before: datetime | None = None
     my_tasks: bool = False
@@ -80,5 +80,5 @@ class RecordSort:
 
 @dataclass(frozen=True)
 class RecordPage:
-    records: list[RecordData]
+    records: list[OutgoingRecord]
     next_cursor: str | None

@@ -1,6 +1,7 @@
 """Turns a RecordFilter into SQL. Lists, widgets and exports share it, so their numbers agree."""
 
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import and_, false, or_
@@ -10,28 +11,44 @@ from formlane.access.predicates import (
     build_deleted_predicate,
     build_readable_predicate,
     build_task_predicate,
+    cache_sql,
 )
 from formlane.access.rules import Member
-from formlane.core.clock import get_current_time
+from formlane.core.models import CURRENT_TIME
 from formlane.forms.definitions import FieldType
 from formlane.records.models import Record, RecordCount
 from formlane.records.queries.definitions import FieldValueFilter, RecordFilter
 from formlane.records.queries.relations import build_related_predicate, build_unreferenced_predicate
 from formlane.records.queries.unassigned_records import build_unassigned_predicate
 from formlane.records.queries.visible_fields import list_visible_fields, require_visible_field
-from formlane.search.normalization import normalize_text
 from formlane.search.predicates import build_search_predicate
 from formlane.workflows.definitions import RecordStatus
 
 
-def build_filter_predicate(member: Member, record_filter: RecordFilter) -> Predicate:
-    """Select the records that match `record_filter` and that `member` may read."""
+def build_filter_predicate(member: Member, record_filter: RecordFilter, pattern_name: str | None = None) -> Predicate:
+    """Select the records that match `record_filter` and that `member` may read.
+
+    `pattern_name` is the `parameter_name` of `build_search_predicate`. For equal arguments, the result is usually the
+    same object, so a statement that contains it can be cached under it.
+    """
+    # These two criteria stay out of the cache: one reads the database, and the other can hold 1, which equals True.
+    if record_filter.unassigned:
+        others = build_filter_predicate(member, replace(record_filter, unassigned=False), pattern_name)
+        return and_(others, build_unassigned_predicate(member))
+    if record_filter.field_value:
+        others = build_filter_predicate(member, replace(record_filter, field_value=None), pattern_name)
+        return and_(others, build_field_value_predicate(member, record_filter.process_ids, record_filter.field_value))
+    return build_cached_predicate(member, record_filter, pattern_name)
+
+
+@cache_sql
+def build_cached_predicate(member: Member, record_filter: RecordFilter, pattern_name: str | None) -> Predicate:
     return and_(
         build_deleted_predicate(member) if record_filter.deleted else build_readable_predicate(member),
         *build_state_predicates(Record, record_filter),
         *build_column_predicates(record_filter),
         *build_work_predicates(member, record_filter),
-        *build_value_predicates(member, record_filter),
+        *build_value_predicates(member, record_filter, pattern_name),
     )
 
 
@@ -67,25 +84,25 @@ def build_work_predicates(member: Member, record_filter: RecordFilter) -> Iterat
         yield Record.submitter_id == member.user_id
     if record_filter.overdue:
         # A closed record has no due date.
-        yield Record.due_at < get_current_time()
+        yield Record.due_at < CURRENT_TIME
     if record_filter.unassigned:
         yield build_unassigned_predicate(member)
 
 
-def build_value_predicates(member: Member, record_filter: RecordFilter) -> Iterator[Predicate]:
-    if search_text := normalize_text(record_filter.search_text or ""):
-        yield build_search_predicate(member, search_text)
+def build_value_predicates(
+    member: Member, record_filter: RecordFilter, pattern_name: str | None
+) -> Iterator[Predicate]:
+    if record_filter.search_text:
+        yield build_search_predicate(member, record_filter.search_text, pattern_name)
     if record_filter.qr_value is not None:
         yield build_qr_value_predicate(member, record_filter.process_ids, record_filter.qr_value)
-    if record_filter.field_value:
-        yield build_field_value_predicate(member, record_filter.process_ids, record_filter.field_value)
     if record_filter.related_record_id:
         yield build_related_predicate(member, record_filter.related_record_id)
     if record_filter.unreferenced_by:
         yield build_unreferenced_predicate(member, record_filter.unreferenced_by)
 
 
-def build_qr_value_predicate(member: Member, process_ids: list[UUID], qr_value: str) -> Predicate:
+def build_qr_value_predicate(member: Member, process_ids: Collection[UUID], qr_value: str) -> Predicate:
     qr_fields = {
         (process_id, field.key)
         for process_id, field in list_visible_fields(member, process_ids)
@@ -97,7 +114,9 @@ def build_qr_value_predicate(member: Member, process_ids: list[UUID], qr_value: 
     return or_(false(), *matches)
 
 
-def build_field_value_predicate(member: Member, process_ids: list[UUID], field_value: FieldValueFilter) -> Predicate:
+def build_field_value_predicate(
+    member: Member, process_ids: Collection[UUID], field_value: FieldValueFilter
+) -> Predicate:
     key, value = field_value.key, field_value.value
     has_field = Record.process_id.in_(require_visible_field(member, process_ids, key, "filter.fieldValue.key"))
     if value is None:

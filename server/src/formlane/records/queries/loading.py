@@ -5,13 +5,29 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Executable, any_, bindparam, select, type_coerce
+import msgspec
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Executable,
+    Subquery,
+    Text,
+    any_,
+    bindparam,
+    cast,
+    func,
+    select,
+    text,
+    type_coerce,
+)
 from sqlalchemy.types import NullType
 
 from formlane.core.database import fetch_rows
 from formlane.core.models import get_table
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record
+from formlane.records.outgoing import OutgoingRecord
 
 RECORD_TABLE = get_table(Record)
 RECORD_COLUMN_NAMES = [field.name for field in dataclasses.fields(RecordData)]
@@ -26,6 +42,20 @@ def get_result_column(name: str) -> ColumnElement[Any]:
 # The columns are in the order of RecordData's attributes.
 RECORDS_STATEMENT = select(*map(get_result_column, RECORD_COLUMN_NAMES))
 RECORDS_BY_ID_STATEMENT = RECORDS_STATEMENT.where(RECORD_TABLE.c.id == any_(bindparam("record_ids")))
+# As in every other response. The session's time zone is UTC, which PostgreSQL's JSON would spell "+00:00".
+TIME_FORMAT = text("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""")
+
+decode_outgoing_record = msgspec.json.Decoder(OutgoingRecord).decode
+
+
+def build_json_value(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    return func.to_char(column, TIME_FORMAT) if isinstance(column.type, DateTime) else column
+
+
+def build_outgoing_json(records: Subquery) -> ColumnElement[str]:
+    """The input of `decode_outgoing_record`. With the limit inside `records`, only the returned rows are encoded."""
+    values = [build_json_value(records.c[name]) for name in OutgoingRecord.__struct_fields__]
+    return cast(func.json_build_array(*values), Text)
 
 
 def load_records(statement: Executable, parameters: dict[str, Any] | None = None) -> list[RecordData]:

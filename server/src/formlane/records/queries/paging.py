@@ -1,25 +1,30 @@
 """Sorts the record list and pages through it by keyset."""
 
 import operator
+from dataclasses import replace
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, func, literal, or_, tuple_
+from sqlalchemy import ColumnElement, Executable, and_, case, func, literal, or_, select, tuple_
 from sqlalchemy.dialects.postgresql import JSONB
 
-from formlane.access.predicates import Predicate
+from formlane.access.predicates import Predicate, cache_sql
 from formlane.access.rules import Member
 from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import fetch_rows
-from formlane.records.definitions import RecordData
 from formlane.records.models import Record
 from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort, SortDirection, SortKey
 from formlane.records.queries.filters import build_filter_predicate
-from formlane.records.queries.loading import RECORD_TABLE, RECORDS_STATEMENT
+from formlane.records.queries.loading import (
+    RECORD_TABLE,
+    RECORDS_STATEMENT,
+    build_outgoing_json,
+    decode_outgoing_record,
+)
 from formlane.records.queries.task_plans import build_task_lookup
 from formlane.records.queries.visible_fields import require_visible_field
-from formlane.search.predicates import build_normalized_value
+from formlane.search.predicates import build_like_pattern, build_normalized_value
 
 COLUMN_BY_SORT_KEY = {
     SortKey.UPDATED_AT: RECORD_TABLE.c.updated_at,
@@ -29,9 +34,11 @@ COLUMN_BY_SORT_KEY = {
 NULLABLE_SORT_KEYS = {SortKey.DUE_AT, SortKey.FIELD}
 # The cursor holds the sort value, so a long text sorts by its prefix.
 SORT_PREFIX_LENGTH = 100
+PATTERN_NAME = "search_pattern"
 
 
-def build_sort_value(member: Member, process_ids: list[UUID], sort: RecordSort) -> ColumnElement[Any]:
+@cache_sql
+def build_sort_value(member: Member, process_ids: tuple[UUID, ...], sort: RecordSort) -> ColumnElement[Any]:
     if sort.by != SortKey.FIELD:
         return COLUMN_BY_SORT_KEY[sort.by]
     has_field = Record.process_id.in_(require_visible_field(member, process_ids, sort.field_key, "sort.fieldKey"))
@@ -40,10 +47,12 @@ def build_sort_value(member: Member, process_ids: list[UUID], sort: RecordSort) 
     return case((has_field, func.coalesce(text_prefix, Record.values[sort.field_key], type_=JSONB)))
 
 
-def build_order(sort_value: ColumnElement[Any], sort: RecordSort) -> list[ColumnElement[Any]]:
+def build_order(
+    sort_value: ColumnElement[Any], sort: RecordSort, record_id: ColumnElement[UUID] = RECORD_TABLE.c.id
+) -> list[ColumnElement[Any]]:
     is_ascending = sort.direction == SortDirection.ASCENDING
     value_order = sort_value.asc() if is_ascending else sort_value.desc()
-    id_order = Record.id.asc() if is_ascending else Record.id.desc()
+    id_order = record_id.asc() if is_ascending else record_id.desc()
     # NULLS LAST prevents a backward index scan, even on a NOT NULL column.
     return [value_order.nulls_last() if sort.by in NULLABLE_SORT_KEYS else value_order, id_order]
 
@@ -59,23 +68,37 @@ def build_cursor_predicate(sort_value: ColumnElement[Any], sort: RecordSort, cur
     return or_(is_later, sort_value.is_(None)) if sort.by in NULLABLE_SORT_KEYS else is_later
 
 
+@cache_sql
+def build_page_statement(
+    sort_value: ColumnElement[Any], sort: RecordSort, limit: int, *predicates: Predicate
+) -> Executable:
+    page = (
+        RECORDS_STATEMENT.add_columns(sort_value.label("sort_value"))
+        .where(*predicates)
+        .order_by(*build_order(sort_value, sort))
+        .limit(limit)
+        .subquery()
+    )
+    order = build_order(page.c.sort_value, sort, page.c.id)
+    return select(build_outgoing_json(page), page.c.sort_value).order_by(*order)
+
+
 def load_record_page(
     member: Member, record_filter: RecordFilter, sort: RecordSort, limit: int, cursor: str | None = None
 ) -> RecordPage:
+    parameters = {}
+    if record_filter.search_text:
+        # The searches for all texts share one statement.
+        parameters[PATTERN_NAME] = build_like_pattern(record_filter.search_text)
+        record_filter = replace(record_filter, search_text=PATTERN_NAME)
     sort_value = build_sort_value(member, record_filter.process_ids, sort)
-    statement = (
-        RECORDS_STATEMENT.add_columns(sort_value.label("sort_value"))
-        .where(build_filter_predicate(member, record_filter))
-        .order_by(*build_order(sort_value, sort))
-        .limit(limit + 1)
-    )
+    predicates = [build_filter_predicate(member, record_filter, PATTERN_NAME)]
     if record_filter.my_tasks:
-        statement = statement.where(build_task_lookup(member, limit))
+        predicates.append(build_task_lookup(member, limit))
     if cursor:
-        statement = statement.where(build_cursor_predicate(sort_value, sort, cursor))
-    rows = fetch_rows(statement)
-    records = [RecordData(*row[:-1]) for row in rows[:limit]]
+        predicates.append(build_cursor_predicate(sort_value, sort, cursor))
+    rows = fetch_rows(build_page_statement(sort_value, sort, limit + 1, *predicates), parameters)
+    records = [decode_outgoing_record(record_json) for record_json, _ in rows[:limit]]
     if len(rows) <= limit:
         return RecordPage(records, next_cursor=None)
-    last_row = rows[limit - 1]
-    return RecordPage(records, encode_cursor((last_row.sort_value, last_row.id)))
+    return RecordPage(records, encode_cursor((rows[limit - 1].sort_value, records[-1].id)))

@@ -1,5 +1,6 @@
 """The filters that follow references. A reference counts only if the member sees both its record and its field."""
 
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import Text, and_, cast, exists, func, or_, select
@@ -13,7 +14,7 @@ from formlane.records.queries.definitions import ReferrerFilter
 from formlane.records.queries.visible_fields import list_visible_fields
 
 
-def list_reference_keys(member: Member, process_ids: list[UUID]) -> set[tuple[UUID, str]]:
+def list_reference_keys(member: Member, process_ids: Collection[UUID]) -> set[tuple[UUID, str]]:
     visible_fields = list_visible_fields(member, process_ids)
     return {(process_id, field.key) for process_id, field in visible_fields if field.lookup_table_id}
 

@@ -1,6 +1,6 @@
 from typing import Any
 
-from marshmallow import ValidationError, fields, post_dump, post_load, validate
+from marshmallow import ValidationError, fields, post_load, validate
 
 from formlane.core.schemas import BaseSchema, ResponseSchema
 from formlane.forms.schemas import FieldKeyField
@@ -73,11 +73,16 @@ class RecordFilterSchema(BaseSchema):
 
     @post_load
     def build_filter(self, data: dict[str, Any], **_kwargs: Any) -> RecordFilter:
+        data |= {name: tuple(value) for name, value in data.items() if isinstance(value, list)}
         return RecordFilter(**data)
 
-    @post_dump
-    def omit_defaults(self, data: dict[str, Any], **_kwargs: Any) -> dict[str, Any]:
-        return {key: value for key, value in data.items() if value not in (None, False, [])}
+    def dump(self, obj: RecordFilter, *, many: bool | None = None) -> dict[str, Any]:
+        """Omit the criteria that have their default."""
+        return {
+            self.fields[name].data_key or name: self.fields[name].serialize(name, obj)
+            for name, value in vars(obj).items()
+            if value not in (None, False, ())
+        }
 
 
 class RecordSortSchema(BaseSchema):

@@ -1,37 +1,36 @@
 """Resolves the field keys in a filter, a sort or a grouping to the fields that the member can see."""
 
 from collections.abc import Collection
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import Executable, select
+from sqlalchemy import select
 
-from formlane.access.predicates import build_visible_process_predicate, cache_member_sql
-from formlane.access.rules import Member
+from formlane.access.rules import Member, ProcessSummary
 from formlane.core.database import fetch_rows
 from formlane.core.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef
 from formlane.forms.models import FormVersion
-from formlane.processes.models import Process
 
 
-@cache_member_sql
-def build_fields_statement(member: Member, process_ids: frozenset[UUID]) -> Executable:
-    statement = (
-        select(FormVersion.process_id, FormVersion.fields)
-        .join(Process, Process.id == FormVersion.process_id)
-        .where(build_visible_process_predicate(member))
-    )
-    return statement.where(Process.id.in_(process_ids)) if process_ids else statement
+@lru_cache(maxsize=256)
+def load_process_fields(process: ProcessSummary) -> Collection[FieldDef]:
+    """The fields of every form version. Versions are immutable, and a new one changes `process`."""
+    statement = select(FormVersion.fields).where(FormVersion.process_id == process.id).order_by(FormVersion.version)
+    fields = [field for row in fetch_rows(statement) for field in row.fields]
+    return {(field.key, field.type, field.lookup_table_id): field for field in fields}.values()
 
 
 def list_visible_fields(member: Member, process_ids: Collection[UUID]) -> list[tuple[UUID, FieldDef]]:
     """Return `(process_id, field)` over every form version. An empty `process_ids` means every process."""
-    return [
-        (process_id, field)
-        for process_id, fields in fetch_rows(build_fields_statement(member, frozenset(process_ids)))
-        for field in fields
-        if field.key not in member.get_access(process_id).hidden_field_keys
-    ]
+    visible_fields = []
+    for process in member.visible_processes:
+        if not process_ids or process.id in process_ids:
+            hidden_keys = member.get_access(process.id).hidden_field_keys
+            visible_fields += [
+                (process.id, field) for field in load_process_fields(process) if field.key not in hidden_keys
+            ]
+    return visible_fields
 
 
 def require_visible_field(member: Member, process_ids: Collection[UUID], key: str, parameter_name: str) -> set[UUID]:

@@ -1,7 +1,7 @@
 """Every caller is an admin of the process, so no record or field is hidden from them."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Any
 
 from sqlalchemy import ColumnElement, Row, and_, func, select
@@ -13,8 +13,10 @@ from formlane.forms.models import FormVersion
 from formlane.processes.models import Process
 from formlane.records.definitions import HistoryAction, RecordData
 from formlane.records.models import Record
-from formlane.records.queries.definitions import RecordFilter, RecordSort, SortKey
-from formlane.records.queries.paging import load_record_page
+from formlane.records.queries.counting import count_records
+from formlane.records.queries.definitions import RecordFilter
+from formlane.records.queries.filters import build_filter_predicate
+from formlane.records.queries.loading import RECORDS_STATEMENT, load_records
 from formlane.records.writes.actions import move_records
 from formlane.workflows.definitions import Action, RecordStatus
 from formlane.workflows.impact.simulation import trace_path
@@ -65,8 +67,9 @@ def replay_records(member: Member, process: Process) -> Replay:
     version = find_published_version(process)
     if version is None:
         return Replay(record_count=0, differences=[], open_record_count=0)
-    record_filter = RecordFilter(process_ids=[process.id])
-    records = load_record_page(member, record_filter, RecordSort(by=SortKey.CREATED_AT), REPLAYED_RECORD_COUNT).records
+    record_filter = RecordFilter(process_ids=(process.id,))
+    statement = RECORDS_STATEMENT.where(build_filter_predicate(member, record_filter))
+    records = load_records(statement.order_by(Record.created_at.desc(), Record.id.desc()).limit(REPLAYED_RECORD_COUNT))
     differences = []
     for record in records:
         actions = list_recorded_actions(record)
@@ -74,21 +77,18 @@ def replay_records(member: Member, process: Process) -> Replay:
         draft_step_ids = trace_path(draft, record.values, actions)
         if draft_step_ids != published_step_ids:
             differences.append(PathDifference(record, published_step_ids, draft_step_ids))
-    open_record_count = db.session.scalars(select(func.count()).where(build_open_predicate(process))).one()
+    (open_record_count,) = count_records(member, [replace(record_filter, statuses=(RecordStatus.OPEN,))])
     return Replay(len(records), differences, open_record_count)
 
 
-def build_open_predicate(process: Process) -> ColumnElement[bool]:
+def build_outdated_predicate(process: Process) -> ColumnElement[bool]:
     return and_(
         Record.workspace_id == process.workspace_id,
         Record.process_id == process.id,
         Record.status == RecordStatus.OPEN,
         ~Record.deleted,
+        Record.workflow_version_id != process.current_workflow_version_id,
     )
-
-
-def build_outdated_predicate(process: Process) -> ColumnElement[bool]:
-    return and_(build_open_predicate(process), Record.workflow_version_id != process.current_workflow_version_id)
 
 
 def build_movable_predicate(version: WorkflowVersion) -> ColumnElement[bool]:
