@@ -34,7 +34,11 @@ def build_id_array(parameter_name: str) -> ColumnElement[Any]:
 
 def build_row_source(model: type[Base], parameter_name: str) -> TableValuedAlias:
     """The parameter is a list of dicts or dataclasses. Column defaults do not apply: a missing key is NULL."""
-    columns = [column(table_column.name, table_column.type) for table_column in get_table(model).columns]
+    # A foreign key has no type until the model that it refers to has been imported. Each one is a UUID.
+    columns = [
+        column(table_column.name, Uuid() if table_column.foreign_keys else table_column.type)
+        for table_column in get_table(model).columns
+    ]
     rows = func.jsonb_to_recordset(bindparam(parameter_name, type_=JSONB))
     return rows.table_valued(*columns).render_derived(with_types=True)
 
