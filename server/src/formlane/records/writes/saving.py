@@ -2,10 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field, fields
+from functools import cache
 from operator import attrgetter
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import Executable, UpdateBase
 
 from formlane.core.bulk_statements import build_bulk_insert, build_bulk_update
 from formlane.core.database import db
@@ -30,20 +31,19 @@ ADD_COUNTS_STATEMENT = INSERT_COUNTS_STATEMENT.on_conflict_do_update(
     constraint=get_table(RecordCount).primary_key,
     set_={"record_count": RecordCount.record_count + INSERT_COUNTS_STATEMENT.excluded.record_count},
 )
-SAVE_STATEMENT = select(1).add_cte(
-    build_bulk_insert(Record, "new_records").cte(),
-    build_bulk_update(Record, "changed_records").cte(),
-    ADD_COUNTS_STATEMENT.cte(),
-    build_bulk_insert(OutboxEvent, "outbox_events").cte(),
-    build_bulk_insert(AppliedChange, "applied_changes").cte(),
-    build_bulk_update(Process, "record_counters", "record_counter").cte(),
-    SAVE_SEQUENCE_NUMBER_STATEMENT.cte(),
-)
+STATEMENT_BY_PARAMETER_NAME: dict[str, UpdateBase] = {
+    "new_records": build_bulk_insert(Record, "new_records"),
+    "changed_records": build_bulk_update(Record, "changed_records"),
+    "count_changes": ADD_COUNTS_STATEMENT,
+    "outbox_events": build_bulk_insert(OutboxEvent, "outbox_events"),
+    "applied_changes": build_bulk_insert(AppliedChange, "applied_changes"),
+    "record_counters": build_bulk_update(Process, "record_counters", "record_counter"),
+}
 
 
 @dataclass
 class BatchRows:
-    """The attributes are the parameters of SAVE_STATEMENT."""
+    """The attributes are the keys of STATEMENT_BY_PARAMETER_NAME."""
 
     new_records: list[TableRow] = field(default_factory=list)
     changed_records: list[TableRow] = field(default_factory=list)
@@ -62,5 +62,13 @@ def build_record_row(record: RecordData, form_fields: Sequence[FieldDef]) -> Tab
     )
 
 
+@cache
+def build_save_statement(parameter_names: tuple[str, ...]) -> Executable:
+    return SAVE_SEQUENCE_NUMBER_STATEMENT.add_cte(
+        *(STATEMENT_BY_PARAMETER_NAME[name].cte() for name in parameter_names)
+    )
+
+
 def save_rows(counter: LockedCounter, rows: BatchRows) -> None:
-    db.session.execute(SAVE_STATEMENT, vars(rows) | build_counter_parameters(counter))
+    parameters = {name: table_rows for name, table_rows in vars(rows).items() if table_rows}
+    db.session.execute(build_save_statement(tuple(parameters)), parameters | build_counter_parameters(counter))

@@ -9,7 +9,7 @@ from formlane.attachments.service import link_attachments
 from formlane.core.errors import ErrorCode, ForbiddenError, PayloadTooLargeError, ValidationError
 from formlane.core.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef, FieldValues
-from formlane.forms.field_types import get_attachment_ids, get_record_ids, get_user_ids
+from formlane.forms.field_types import HANDLERS_BY_TYPE
 from formlane.forms.issues import ValueIssue
 from formlane.forms.validation import validate_entered_values, validate_state, validate_values
 from formlane.lookup_tables.references import can_reference_record
@@ -41,23 +41,26 @@ def check_values_size(values: FieldValues) -> None:
 
 def resolve_references(batch: RecordBatch, member: Member, record: RecordData, new_values: FieldValues) -> None:
     """Check the users and records that `new_values` name, and link their attachments. Nothing may fail after that."""
-    fields = [field for field in batch.get_fields(record) if field.key in new_values]
+    fields = [field for field in batch.get_fields(record) if new_values.get(field.key) is not None]
+    attachment_ids = []
     for field in fields:
-        for user_id in get_user_ids(field, new_values[field.key]):
+        handler, value = HANDLERS_BY_TYPE[field.type], new_values[field.key]
+        attachment_ids += handler.get_attachment_ids(field, value)
+        for user_id in handler.get_user_ids(value):
             if user_id not in batch.active_user_ids:
                 raise ValidationError(
                     f"values.{field.key}: user_id={user_id} is not an active member of the workspace",
                     ErrorCode.USER_NOT_MEMBER,
                     {"fieldKeys": [field.key]},
                 )
-        for record_id in get_record_ids(field, new_values[field.key]):
+        for record_id in handler.get_record_ids(value):
             if not can_reference_record(member, field, batch.find_referenced_record(record_id)):
                 raise ValidationError(
                     f"values.{field.key}: record_id={record_id} is not a readable record of the field's lookup table",
                     ErrorCode.REFERENCE_UNAVAILABLE,
                     {"fieldKeys": [field.key]},
                 )
-    if any(get_attachment_ids(field, new_values[field.key]) for field in fields):
+    if attachment_ids:
         batch.lock_uploads(member)
         link_attachments(member, record.id, fields, new_values)
 
