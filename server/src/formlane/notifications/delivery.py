@@ -1,25 +1,22 @@
 """Evaluates the rules for a batch of events and writes the notifications."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from functools import cache, partial
 from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from formlane.access.members import list_members
-from formlane.access.rules import Member, can_read_record, get_represented_ids
 from formlane.core.bulk_statements import build_bulk_insert
 from formlane.core.database import db
 from formlane.forms.models import FormVersion
 from formlane.live.events import LiveEvent, publish_user_event
-from formlane.notifications.definitions import Recipient
 from formlane.notifications.models import Notification, NotificationRule
+from formlane.notifications.recipients import RecipientIndex, RuleMatch
 from formlane.notifications.rendering import select_template_values
 from formlane.outbox.models import EventType
 from formlane.outbox.service import EventData
-from formlane.records.definitions import RecordData
 from formlane.records.queries.loading import load_records_by_id
 from formlane.workflows.models import WorkflowVersion
 
@@ -34,44 +31,22 @@ def matches_event(rule: NotificationRule, event: EventData) -> bool:
     return rule.trigger in event.event_types and rule.step_id in (None, step_id) and has_action
 
 
-def match_rules(events: Sequence[EventData]) -> Iterator[tuple[EventData, NotificationRule]]:
+def match_rules(events: Sequence[EventData]) -> list[RuleMatch]:
     process_ids = {event.process_id for event in events}
     statement = select(NotificationRule).where(NotificationRule.process_id.in_(process_ids), NotificationRule.enabled)
     rules_by_process_id: dict[UUID, list[NotificationRule]] = defaultdict(list)
     for rule in db.session.scalars(statement):
         rules_by_process_id[rule.process_id].append(rule)
-    for event in events:
-        yield from ((event, rule) for rule in rules_by_process_id[event.process_id] if matches_event(rule, event))
-
-
-def load_member_index(workspace_id: UUID) -> dict[UUID, list[Member]]:
-    """Map each user id and role id to the members whom it can address, in person or as a delegate."""
-    members_by_id = defaultdict(list)
-    for member in list_members(workspace_id):
-        delegated_ids = [item for delegator in member.delegators for item in (delegator.user_id, delegator.role_id)]
-        for addressee_id in [*member.assignee_ids, *delegated_ids]:
-            members_by_id[addressee_id].append(member)
-    return members_by_id
-
-
-def is_recipient(member: Member, rule: NotificationRule, event: EventData, record: RecordData) -> bool:
-    is_match_by_recipient = {
-        Recipient.ROLE: member.role_id in rule.recipient_role_ids and not event.is_reassignment,
-        Recipient.ASSIGNEE: not get_represented_ids(member, record).keys().isdisjoint(event.assignee_ids),
-        Recipient.SUBMITTER: member.user_id == record.submitter_id and not event.is_reassignment,
-    }
-    return any(is_match_by_recipient[recipient] for recipient in rule.recipients) and can_read_record(member, record)
-
-
-def list_recipient_ids(
-    member_index: dict[UUID, list[Member]], rule: NotificationRule, event: EventData, record: RecordData
-) -> set[UUID]:
-    return {
-        member.user_id
-        for addressee_id in [*rule.recipient_role_ids, *event.assignee_ids, record.submitter_id]
-        for member in member_index.get(addressee_id, [])
-        if is_recipient(member, rule, event, record)
-    }
+    pairs = [
+        (event, rule)
+        for event in events
+        for rule in rules_by_process_id[event.process_id]
+        if matches_event(rule, event)
+    ]
+    if not pairs:
+        return []
+    record_by_id = {record.id: record for record in load_records_by_id({event.record_id for event, _ in pairs})}
+    return [RuleMatch(event, rule, record_by_id[event.record_id]) for event, rule in pairs]
 
 
 def build_notification_row(
@@ -98,22 +73,18 @@ def build_notification_row(
 
 
 def create_notifications(events: Sequence[EventData]) -> None:
-    matches = list(match_rules(events))
-    if not matches:
-        return
-    record_by_id = {record.id: record for record in load_records_by_id({event.record_id for event, _ in matches})}
-    get_member_index = cache(load_member_index)
+    matches = match_rules(events)
+    recipient_index = RecipientIndex(matches)
     get_form = cache(partial(db.session.get_one, FormVersion))
     get_workflow = cache(partial(db.session.get_one, WorkflowVersion))
 
     rows = []
-    for event, rule in matches:
-        record = record_by_id[event.record_id]
+    for match in matches:
+        event, rule, record = match
         row = build_notification_row(
             event, rule, get_form(record.form_version_id), get_workflow(record.workflow_version_id)
         )
-        recipient_ids = list_recipient_ids(get_member_index(event.workspace_id), rule, event, record)
-        rows += [row | {"id": uuid4(), "user_id": user_id} for user_id in recipient_ids]
+        rows += [row | {"id": uuid4(), "user_id": user_id} for user_id in recipient_index.get_user_ids(match)]
     for start_index in range(0, len(rows), MAX_INSERT_ROW_COUNT):
         db.session.execute(
             INSERT_NOTIFICATIONS_STATEMENT, {"rows": rows[start_index : start_index + MAX_INSERT_ROW_COUNT]}

@@ -7,6 +7,7 @@ from flask import Flask, request
 from formlane.access.guards import require_locked_counter, require_member
 from formlane.accounts.authentication import defer_session_check
 from formlane.core.api import Api, Blueprint
+from formlane.core.database import commit_transaction
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.sync import service
 from formlane.sync.feed import FeedPage, load_feed_page
@@ -50,7 +51,10 @@ def sync_changes(workspace_id: UUID) -> list[service.ChangeResult]:
     """Apply queued changes in order. There is one result for each change."""
     changes = parse_changes(request.get_data())
     counter = require_locked_counter(workspace_id)
-    return service.sync_changes(counter, require_member(workspace_id), changes)
+    results = service.sync_changes(counter, require_member(workspace_id), changes)
+    # The workspace's other writers need not wait while the response is built.
+    commit_transaction()
+    return results
 
 
 @blueprint.get("/records")
