@@ -1,12 +1,11 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
 
-from sqlalchemy import text, update
+import pytest
+from sqlalchemy import update
 
 from formlane.core.database import db
 from formlane.security.models import Permission
-from formlane.workspaces.change_counter import lock_change_counter
+from formlane.sync import group_commit
 from tests.support.api.records import (
     build_action_change,
     build_create_change,
@@ -14,40 +13,15 @@ from tests.support.api.records import (
     get_ids,
     get_record,
     query_records,
-    send_change,
     submit_record,
 )
-
-BLOCKED_COUNT_STATEMENT = text(
-    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+from tests.support.concurrency import block_changes, send_simultaneously
 
 
-def wait_until_blocked(connection_count, timeout_seconds=10):
-    deadline = time.monotonic() + timeout_seconds
-    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        while connection.scalar(BLOCKED_COUNT_STATEMENT) < connection_count:
-            assert time.monotonic() < deadline, f"Fewer than {connection_count} connections wait for a lock"
-            time.sleep(0.01)
-
-
-@contextmanager
-def block_changes(app, *requests):
-    """Hold each `(actor, change)` at the change counter during the block. The yielded list then has the results."""
-    results = []
-    with ThreadPoolExecutor() as executor, app.app_context():
-        lock_change_counter(requests[0][0].membership.workspace_id)
-        futures = [executor.submit(send_change, actor, change) for actor, change in requests]
-        wait_until_blocked(len(requests))
-        yield results
-        db.session.commit()
-    results.extend(future.result() for future in futures)
-
-
-def send_simultaneously(app, *requests):
-    with block_changes(app, *requests) as results:
-        pass
-    return results
+@pytest.fixture(autouse=True, params=[1, group_commit.MAX_GROUP_SIZE], ids=["separate transactions", "group commit"])
+def max_group_size(request, monkeypatch):
+    """With groups of one, requests meet only at PostgreSQL's lock, as those of different processes do."""
+    monkeypatch.setattr(group_commit, "MAX_GROUP_SIZE", request.param)
 
 
 def test_two_members_approving_at_the_same_instant_take_one_transition(app, factory, workspace, team):
@@ -70,10 +44,10 @@ def test_retry_that_overlaps_the_first_attempt_applies_once(app, team):
 
 
 def test_permission_revoked_while_a_change_waits_for_the_lock_is_enforced(app, team):
-    with block_changes(app, (team.submitter, build_create_change(team.process))) as results:
+    with block_changes(app, (team.submitter, build_create_change(team.process))) as (future,):
         db.session.execute(update(Permission).values(create=False))
 
-    assert results[0]["error"]["code"] == "forbidden"
+    assert future.result().json[0]["error"]["code"] == "forbidden"
 
 
 def test_feed_skips_no_record_with_eight_concurrent_writers(factory, workspace, team):

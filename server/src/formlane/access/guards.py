@@ -10,9 +10,10 @@ from formlane.access.reader import set_reader
 from formlane.access.rules import Member, can_read_record
 from formlane.accounts.authentication import (
     SESSION_EXPIRY,
+    TokenClaims,
     check_session,
     find_session_expiry,
-    get_current_session_id,
+    get_current_claims,
     get_current_user_id,
 )
 from formlane.attachments.models import Attachment
@@ -47,14 +48,18 @@ def build_unavailable_error(entity_name: str, entity_id: UUID) -> ForbiddenError
     return ForbiddenError(f"{entity_name} id={entity_id} does not exist or is not accessible")
 
 
-def require_member(workspace_id: UUID) -> Member:
-    session_id = get_current_session_id()
-    parameters = {"workspace_id": workspace_id, "user_id": get_current_user_id(), "session_id": session_id}
+def load_caller(workspace_id: UUID, claims: TokenClaims) -> Member:
+    """Check the session of `claims`, and load its user as a member of the workspace."""
+    parameters = {"workspace_id": workspace_id, "user_id": claims.user_id, "session_id": claims.session_id}
     rows = fetch_rows(CALLER_STATEMENT, parameters)
-    check_session(session_id, rows[0].expires_at if rows else find_session_expiry(session_id))
+    check_session(claims.session_id, rows[0].expires_at if rows else find_session_expiry(claims.session_id))
     if not rows:
         raise build_unavailable_error("Workspace", workspace_id)
-    member = parse_member(rows[0].member_json, rows[0].processes_json)
+    return parse_member(rows[0].member_json, rows[0].processes_json)
+
+
+def require_member(workspace_id: UUID) -> Member:
+    member = load_caller(workspace_id, get_current_claims())
     set_reader(member)
     return member
 

@@ -84,12 +84,16 @@ def authenticate_token(token: str) -> TokenClaims:
     return claims
 
 
+def get_current_claims() -> TokenClaims:
+    return cast(TokenClaims, g.token_claims)
+
+
 def get_current_user_id() -> UUID:
-    return cast(TokenClaims, g.token_claims).user_id
+    return get_current_claims().user_id
 
 
 def get_current_session_id() -> UUID:
-    return cast(TokenClaims, g.token_claims).session_id
+    return get_current_claims().session_id
 
 
 def allow_anonymous(view: View) -> View:

@@ -22,6 +22,9 @@ class MalformedChange:
     error: ApiError
 
 
+ParsedChange = PendingChange | MalformedChange
+
+
 def find_uuid(item: Any, key: str) -> UUID | None:
     try:
         return UUID(item[key])
@@ -40,14 +43,14 @@ def load_change(item: Any) -> PendingChange:
         raise build_field_error(flatten_messages(error.messages)) from error
 
 
-def parse_change(item: Any) -> PendingChange | MalformedChange:
+def parse_change(item: Any) -> ParsedChange:
     try:
         return load_change(item)
     except ValidationError as error:
         return MalformedChange(find_uuid(item, "id"), find_uuid(item, "entityId"), error)
 
 
-def parse_changes(body: bytes) -> list[PendingChange | MalformedChange]:
+def parse_changes(body: bytes) -> list[ParsedChange]:
     try:
         # msgspec would refuse the whole body for one lone surrogate, which a truncated emoji produces.
         items = json.loads(body)

@@ -4,13 +4,12 @@ from uuid import UUID
 from apispec import APISpec
 from flask import Flask, request
 
-from formlane.access.guards import require_locked_counter, require_member
+from formlane.access.guards import require_member
 from formlane.accounts.authentication import defer_session_check
 from formlane.core.api import Api, Blueprint
-from formlane.core.database import commit_transaction
 from formlane.core.schemas import WorkspaceQuerySchema
-from formlane.sync import service
 from formlane.sync.feed import FeedPage, load_feed_page
+from formlane.sync.group_commit import commit_changes
 from formlane.sync.parsing import parse_changes
 from formlane.sync.schemas import (
     CHANGE_SCHEMA_BY_OPERATION,
@@ -19,6 +18,7 @@ from formlane.sync.schemas import (
     FeedPageSchema,
     FeedQuerySchema,
 )
+from formlane.sync.service import ChangeResult
 
 CHANGES_SCHEMA = {"type": "array", "items": "PendingChange", "maxItems": MAX_CHANGE_COUNT}
 
@@ -47,14 +47,9 @@ blueprint = SyncBlueprint("sync")
 @blueprint.doc(requestBody={"required": True, "content": {"application/json": {"schema": CHANGES_SCHEMA}}})
 @blueprint.arguments(WorkspaceQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, ChangeResultSchema(many=True))
-def sync_changes(workspace_id: UUID) -> list[service.ChangeResult]:
+def sync_changes(workspace_id: UUID) -> list[ChangeResult]:
     """Apply queued changes in order. There is one result for each change."""
-    changes = parse_changes(request.get_data())
-    counter = require_locked_counter(workspace_id)
-    results = service.sync_changes(counter, require_member(workspace_id), changes)
-    # The workspace's other writers need not wait while the response is built.
-    commit_transaction()
-    return results
+    return commit_changes(workspace_id, parse_changes(request.get_data()))
 
 
 @blueprint.get("/records")

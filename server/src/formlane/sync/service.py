@@ -1,7 +1,7 @@
 """Applies a device's queued changes in order, each at most once."""
 
 from collections.abc import Sequence
-from typing import NotRequired, TypedDict
+from typing import NamedTuple, NotRequired, TypedDict
 from uuid import UUID
 
 from formlane.access.rules import Member
@@ -11,14 +11,21 @@ from formlane.records.writes.actions import ActionRequest, act_on_record
 from formlane.records.writes.batch import Author, RecordBatch, open_record_batch
 from formlane.records.writes.conflicts import ChangeConflict, ChangeConflictError
 from formlane.records.writes.creation import create_record
-from formlane.records.writes.loading import IdempotencyKeys
+from formlane.records.writes.loading import IdempotencyKey
 from formlane.records.writes.operations import comment_on_record, delete_record, update_record
 from formlane.records.writes.submission import Submission
 from formlane.records.writes.task_actions import take_task_action
 from formlane.sync.definitions import ChangeOperation, ChangeStatus, PendingChange
-from formlane.sync.parsing import MalformedChange
+from formlane.sync.parsing import MalformedChange, ParsedChange
 from formlane.workflows.definitions import TaskAction
 from formlane.workspaces.change_counter import LockedCounter
+
+
+class MemberChanges(NamedTuple):
+    """The changes of one request."""
+
+    member: Member
+    changes: Sequence[ParsedChange]
 
 
 class ChangeResult(TypedDict):
@@ -50,22 +57,24 @@ def run_operation(batch: RecordBatch, member: Member, change: PendingChange) -> 
 class ChangeProcessor:
     """Tracks, over one request, which records have a refused change."""
 
-    def __init__(self, batch: RecordBatch, member: Member) -> None:
+    def __init__(self, batch: RecordBatch, member: Member, changes: Sequence[ParsedChange]) -> None:
         self.batch = batch
         self.member = member
+        self.changes = changes
+        self.change_ids = {change.id for change in changes if change.id}
         self.blocked_record_ids: set[UUID] = set()
 
     def has_concurrent_edit(self, change: PendingChange) -> bool:
         """Whether values changed after the base revision other than through the changes of this request."""
         record = self.batch.record_by_id.get(change.entity_id)
         return record is not None and any(
-            entry.value_changes and entry.change_id not in self.batch.status_by_change_id
+            entry.value_changes and not (entry.user_id == self.member.user_id and entry.change_id in self.change_ids)
             for entry in record.history
             if entry.revision > change.base_revision
         )
 
-    def apply_change(self, change: PendingChange | MalformedChange) -> ChangeStatus:
-        if change.id and (first_status := self.batch.status_by_change_id.get(change.id)):
+    def apply_change(self, change: ParsedChange) -> ChangeStatus:
+        if change.id and (first_status := self.batch.find_applied_status(self.member, change.id)):
             return first_status
         if change.entity_id in self.blocked_record_ids:
             return ChangeStatus.BLOCKED
@@ -77,7 +86,7 @@ class ChangeProcessor:
         self.batch.add_applied_change(self.member, change.id, status)
         return status
 
-    def process_change(self, change: PendingChange | MalformedChange) -> ChangeResult:
+    def process_change(self, change: ParsedChange) -> ChangeResult:
         change_id = str(change.id or "")
         try:
             result = ChangeResult(change_id=change_id, status=self.apply_change(change))
@@ -93,15 +102,18 @@ class ChangeProcessor:
             result["record"] = record
         return result
 
+    def process_changes(self) -> list[ChangeResult]:
+        return [self.process_change(change) for change in self.changes]
 
-def sync_changes(
-    counter: LockedCounter, member: Member, changes: Sequence[PendingChange | MalformedChange]
-) -> list[ChangeResult]:
-    """`member` must have been loaded after `counter` was locked."""
-    idempotency_keys = IdempotencyKeys(member.user_id, [change.id for change in changes if change.id])
-    record_ids = {change.entity_id for change in changes if change.entity_id}
-    payloads = [change.payload for change in changes if isinstance(change, PendingChange)]
+
+def sync_changes(counter: LockedCounter, requests: Sequence[MemberChanges]) -> list[list[ChangeResult]]:
+    """Apply `requests` one after the other. Their members must have been loaded after `counter` was locked."""
+    keys = [
+        IdempotencyKey(member.user_id, change.id) for member, changes in requests for change in changes if change.id
+    ]
+    all_changes = [change for request in requests for change in request.changes]
+    record_ids = {change.entity_id for change in all_changes if change.entity_id}
+    payloads = [change.payload for change in all_changes if isinstance(change, PendingChange)]
     form_version_ids = {payload["form_version_id"] for payload in payloads if "form_version_id" in payload}
-    with open_record_batch(counter, record_ids, form_version_ids, idempotency_keys) as batch:
-        processor = ChangeProcessor(batch, member)
-        return [processor.process_change(change) for change in changes]
+    with open_record_batch(counter, record_ids, form_version_ids, keys) as batch:
+        return [ChangeProcessor(batch, member, changes).process_changes() for member, changes in requests]

@@ -63,7 +63,7 @@ class RecordBatch:
         self.workflow_version_by_id: dict[UUID, WorkflowVersionData] = {}
         self.add_definitions(state)
         self.record_by_id = {record.id: record for record in state.records}
-        self.status_by_change_id = {change.change_id: change.status for change in state.applied_changes}
+        self._status_by_key = {(row.user_id, row.change_id): row.status for row in state.applied_changes}
         self._stored_record_by_id = dict(self.record_by_id)
         self._changed_record_by_id: dict[UUID, RecordData] = {}
         self._rows = BatchRows()
@@ -155,8 +155,11 @@ class RecordBatch:
             self._rows.outbox_events.append(build_history_event(record, entry))
         return record
 
+    def find_applied_status(self, member: Member, change_id: UUID) -> ChangeStatus | None:
+        return self._status_by_key.get((member.user_id, change_id))
+
     def add_applied_change(self, member: Member, change_id: UUID, status: ChangeStatus) -> None:
-        self.status_by_change_id[change_id] = status
+        self._status_by_key[member.user_id, change_id] = status
         key_columns = {"workspace_id": member.workspace_id, "user_id": member.user_id, "change_id": change_id}
         self._rows.applied_changes.append({**key_columns, "status": status, "created_at": get_current_time()})
 
@@ -191,12 +194,12 @@ def open_record_batch(
     counter: LockedCounter,
     record_ids: Collection[UUID],
     form_version_ids: Collection[UUID] = (),
-    idempotency_keys: loading.IdempotencyKeys = loading.NO_IDEMPOTENCY_KEYS,
+    idempotency_keys: Collection[loading.IdempotencyKey] = (),
 ) -> Iterator[RecordBatch]:
     """Load a batch, and save it when the block ends without an exception. The caller commits.
 
     `record_ids` names every record that the block changes or creates, and `form_version_ids` the form versions of
-    the new ones. Those of `idempotency_keys` that were applied before appear in `status_by_change_id`.
+    the new ones. `idempotency_keys` names the changes that the block passes to `find_applied_status`.
     """
     state = loading.load_batch_state(counter.workspace_id, record_ids, form_version_ids, idempotency_keys)
     batch = RecordBatch(counter, state)

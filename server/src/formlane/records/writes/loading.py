@@ -21,18 +21,14 @@ from formlane.sync.models import AppliedChange
 from formlane.workflows.models import WorkflowVersion
 
 
-class IdempotencyKeys(NamedTuple):
-    """The ids of the changes that one user has sent."""
-
-    user_id: UUID | None
-    change_ids: Collection[UUID]
-
-
-NO_IDEMPOTENCY_KEYS = IdempotencyKeys(None, ())
+class IdempotencyKey(NamedTuple):
+    user_id: UUID
+    change_id: UUID
 
 
 @dataclass(frozen=True)
 class AppliedChangeData:
+    user_id: UUID
     change_id: UUID
     status: ChangeStatus
 
@@ -72,7 +68,7 @@ APPLIED_CHANGES = (
     select_attributes(AppliedChange, AppliedChangeData)
     .where(
         AppliedChange.workspace_id == bindparam("workspace_id"),
-        AppliedChange.user_id == bindparam("user_id"),
+        AppliedChange.user_id == any_(build_id_array("user_ids")),
         AppliedChange.change_id == any_(build_id_array("change_ids")),
     )
     .cte()
@@ -91,14 +87,14 @@ def load_batch_state(
     workspace_id: UUID,
     record_ids: Collection[UUID],
     form_version_ids: Collection[UUID],
-    idempotency_keys: IdempotencyKeys = NO_IDEMPOTENCY_KEYS,
+    idempotency_keys: Collection[IdempotencyKey] = (),
 ) -> BatchState:
     parameters = {
         "workspace_id": workspace_id,
         "record_ids": list(record_ids),
         "form_version_ids": list(form_version_ids),
-        "user_id": idempotency_keys.user_id,
-        "change_ids": list(idempotency_keys.change_ids),
+        "user_ids": list({key.user_id for key in idempotency_keys}),
+        "change_ids": [key.change_id for key in idempotency_keys],
     }
     state: BatchState = fetch_rows(BATCH_STATE_STATEMENT, parameters)[0][0]
     return state
