@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { WIDE_LAYOUT_MIN_WIDTH } from '@/constants/layout';
+
 import { setColorScheme } from '../support/browser/page-appearance';
 import { captureScreen, captureThemes } from '../support/capture-screen';
 import { getButton } from '../support/controls';
@@ -30,6 +32,15 @@ for (const username of ['maya', 'priya', 'tom']) {
   });
 }
 
+test('designer at the smallest width of the wide layout', async ({ page }) => {
+  await page.setViewportSize({ width: WIDE_LAYOUT_MIN_WIDTH, height: 700 });
+  await enterDemo(page, 'maya');
+  await page.getByRole('tab', { name: 'Processes' }).click();
+  await getButton(page, 'Expense claim').click();
+  await getButton(page, 'Edit Expenses').click();
+  await captureThemes(page, 'demo-tablet-designer');
+});
+
 test('README images of daily work', async ({ page }) => {
   await enterDemo(page, 'maya');
   await expect(page.getByText('Tax seminar in Ghent')).toBeVisible();
@@ -37,6 +48,7 @@ test('README images of daily work', async ({ page }) => {
 
   await openRecordFromList(page, 'Tax seminar in Ghent');
   await captureReadmeImage(page, 'record');
+  await captureScreen(page, 'demo-record');
 });
 
 test('README images of the designer', async ({ page }) => {

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { signIn, test } from '../support/devices';
-import { pressButton } from '../support/controls';
+import { dismissSheet, pressButton } from '../support/controls';
 import { takeAction } from '../support/screens/records';
 
 test('first day of a manager and a field worker', async ({ page, openDevice }) => {
@@ -24,6 +24,9 @@ test('first day of a manager and a field worker', async ({ page, openDevice }) =
   await pressButton(page, 'Confirm and publish');
   await expect(page.getByText('Published', { exact: true })).toBeVisible();
   await captureScreen(page, 'first-day-3-published');
+  await page.getByRole('button', { name: 'Nobody has the role Technician' }).click();
+  await captureScreen(page, 'first-day-3-invite');
+  await dismissSheet(page);
 
   await pressButton(page, 'Processes');
   await page.getByRole('tab', { name: 'Home' }).click();

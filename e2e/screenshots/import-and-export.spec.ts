@@ -11,6 +11,10 @@ test('import and export', async ({ page }) => {
   await getButton(page, 'Import a spreadsheet').click();
   await captureScreen(page, 'import-start');
 
+  await chooseImportFile(page, { name: 'Empty.csv', buffer: Buffer.from('\n') });
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'import-error');
+
   await chooseImportFile(page, EXTINGUISHER_FILE);
   await getButton(page, EXTINGUISHER_SPELLING).waitFor();
   await captureScreen(page, 'import-encoding');

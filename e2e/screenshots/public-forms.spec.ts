@@ -32,6 +32,8 @@ test('public form, its poster and its printed record', async ({ page, openDevice
 
   const visitorPage = await openDevice();
   await visitorPage.goto((await readPdf(poster)).codes[0]);
+  await getButton(visitorPage, 'Send').click();
+  await captureScreen(visitorPage, 'visitor-required');
   await visitorPage.getByLabel('What is wrong?').fill('Leaking tap');
   await visitorPage.getByRole('radio', { name: 'Today' }).click();
   await addPhoto(visitorPage, 'Photos');
@@ -40,9 +42,18 @@ test('public form, its poster and its printed record', async ({ page, openDevice
 
   await drawSignature(visitorPage, 'Signature');
   await getButton(visitorPage, 'Done').click();
+  await visitorPage.context().setOffline(true);
+  await getButton(visitorPage, 'Send').click();
+  await visitorPage.getByText('Not sent yet').waitFor();
+  await captureScreen(visitorPage, 'visitor-offline');
+  await visitorPage.context().setOffline(false);
   await getButton(visitorPage, 'Send').click();
   await visitorPage.getByText('Thank you').waitFor();
   await captureScreen(visitorPage, 'visitor-sent');
+
+  await visitorPage.goto('/f/unknown-token');
+  await visitorPage.getByText('This form is closed').waitFor();
+  await captureScreen(visitorPage, 'visitor-closed');
 
   await page.goto('/records');
   await page.getByRole('button', { name: 'Leaking tap' }).click();

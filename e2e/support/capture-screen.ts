@@ -46,6 +46,8 @@ async function captureLayouts(page: Page, name: string) {
   await setLanguage(page, languageTag);
 
   await page.setViewportSize(WIDE_VIEWPORT);
+  // Stacked sheets that the wide layout remounts reopen after a pause that is longer than one idle period.
+  await waitForStableDom(page);
   await captureLayout(page, `${name}-wide`);
   await page.setViewportSize(viewport);
   await waitForStableDom(page);
