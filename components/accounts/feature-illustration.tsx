@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { FeatureCards } from '@/components/accounts/feature-cards';
+import { FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
 import { useThemeColors } from '@/hooks/ui/use-theme-colors';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
@@ -33,7 +34,9 @@ export function FeatureIllustration({ className }: { className: string }) {
         </Svg>
       </View>
       <View className="w-full max-w-[400px]">
-        <FeatureCards />
+        <FontScaleLimit maxFontScale={1.2}>
+          <FeatureCards />
+        </FontScaleLimit>
       </View>
     </View>
   );

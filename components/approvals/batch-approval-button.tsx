@@ -52,9 +52,9 @@ export function BatchApprovalButton({ tasks }: { tasks: readonly LocalRecord[] }
 
   function buildOption(record: LocalRecord): SheetOption {
     const details = [
-      getRecordAmount(snapshot, record, formatter),
-      getMemberName(snapshot, record.submitterId),
       record.recordNumber,
+      getMemberName(snapshot, record.submitterId),
+      getRecordAmount(snapshot, record, formatter),
     ];
     return {
       value: record.id,

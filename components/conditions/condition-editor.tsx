@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ConditionPicker } from '@/components/conditions/condition-picker';
 import { ConditionTextInput } from '@/components/conditions/condition-text-input';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
+import { InlineIcon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { ConditionEditorController } from '@/hooks/conditions/use-condition-editor';
 import { useDescribeCondition } from '@/hooks/conditions/use-describe-condition';
@@ -19,8 +19,8 @@ export function ConditionEditor({ editor, label }: ConditionEditorProps) {
 
   return (
     <View className="gap-1.5">
-      <View className="-my-3 flex-row items-center gap-3">
-        <Text variant="label" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <Text variant="label" className="max-w-full">
           {label}
         </Text>
         <Button
@@ -29,7 +29,7 @@ export function ConditionEditor({ editor, label }: ConditionEditorProps) {
           label={t(rows ? 'editAsText' : 'editWithPickers')}
           isDisabled={!editor.canToggleMode}
           onPress={editor.toggleMode}
-          className="max-w-[60%]"
+          className="-my-3 max-w-full py-3"
         />
       </View>
       {rows ? (
@@ -39,7 +39,7 @@ export function ConditionEditor({ editor, label }: ConditionEditorProps) {
       )}
       {expression && !check?.issues.length ? (
         <View className="flex-row gap-2 rounded-field bg-info-tint px-3 py-2.5">
-          <Icon name="alt-route" size={18} tone="info" />
+          <InlineIcon name="alt-route" size={18} tone="info" />
           <Text aria-live="polite" variant="label" tone="info" className="flex-1">
             {t('summary', { condition: describeCondition({ expression }) })}
           </Text>

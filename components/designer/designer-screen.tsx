@@ -8,11 +8,10 @@ import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/feedback/banner';
 import { SegmentedControl } from '@/components/ui/inputs/segmented-control';
 import { Screen, type ScreenProps } from '@/components/ui/layout/screen';
+import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import type { Process } from '@/lib/api/generated';
 import { mergeClassNames } from '@/lib/ui/class-names';
-
-const COLUMN_CLASS_NAME = 'w-full max-w-[728px] self-center';
 
 type DesignerScreenProps = Omit<ScreenProps, 'back' | 'title'> & {
   process: Process;
@@ -32,11 +31,24 @@ export function DesignerScreen({
 }: DesignerScreenProps) {
   const { t } = useTranslation(['designer', 'common']);
   const designer = useContext(DesignerContext);
+  const isWideLayout = useIsWideLayout();
   useUnsavedChangesGuard(hasUnsavedChanges, onDiscard);
+
+  const tabs = designer && designer.tabNames.length > 1 && (
+    <SegmentedControl
+      role="tab"
+      label={t('tabs.label')}
+      options={designer.tabNames.map((tabName) => ({ value: tabName, label: t(`tabs.${tabName}`) }))}
+      value={designer.tabName}
+      onChange={designer.selectTab}
+      className={isWideLayout ? 'w-[360px]' : '-my-[3px]'}
+    />
+  );
 
   return (
     <Screen
       back={{ label: t('common:tabs.processes'), fallbackHref: '/processes' }}
+      headerCenter={isWideLayout && tabs}
       title={process.name}
       titleAccessory={
         hasUnsavedChanges ? (
@@ -49,21 +61,12 @@ export function DesignerScreen({
       maxWidth="wide"
       {...screenProps}
     >
-      {designer && designer.tabNames.length > 1 && (
-        <SegmentedControl
-          role="tab"
-          label={t('tabs.label')}
-          options={designer.tabNames.map((tabName) => ({ value: tabName, label: t(`tabs.${tabName}`) }))}
-          value={designer.tabName}
-          onChange={designer.selectTab}
-          className={mergeClassNames(COLUMN_CLASS_NAME, '-my-[3px]')}
-        />
-      )}
+      {!isWideLayout && tabs}
       <View
         className={mergeClassNames(
           'gap-3',
           screenProps.isScrollable === false ? 'flex-1' : 'grow',
-          maxWidth !== 'wide' && COLUMN_CLASS_NAME,
+          maxWidth !== 'wide' && 'w-full max-w-[728px] self-center',
         )}
       >
         {designer?.hasUnsavedForm && designer.tabName !== 'form' && (

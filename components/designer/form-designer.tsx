@@ -18,6 +18,7 @@ import { PublishButton } from '@/components/lookup-tables/publish-button';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { IconButton } from '@/components/ui/icon-button';
+import { FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
 import { useCanvasViewport } from '@/hooks/designer/use-canvas-viewport';
 import { useFormEditor } from '@/hooks/designer/use-form-editor';
 import { useFormSave } from '@/hooks/designer/use-form-save';
@@ -98,7 +99,11 @@ export function FormDesigner({ ref, process, design, storedDraft, onUnsavedChang
           </>
         }
       >
-        {!isOnline && !saveError && <Banner tone="neutral" message={t('offline.cannotSave')} />}
+        {!isOnline && !saveError && (
+          <FontScaleLimit>
+            <Banner tone="neutral" message={t('offline.cannotSave')} />
+          </FontScaleLimit>
+        )}
         <SaveError error={saveError} editor={editor} onRetry={saveDraft} onClose={clearSaveError} />
         <View className={isWideLayout ? 'flex-1 flex-row gap-4' : 'flex-1'}>
           {isWideLayout && <PaletteColumn {...paletteProps} />}

@@ -1,5 +1,6 @@
 import { memo, useContext, useImperativeHandle, useRef, type ComponentType } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -28,6 +29,8 @@ export const FormField = memo(function FormField(props: FormFieldProps) {
   const view = FIELD_VIEWS[field.type];
   const Output = field.calculation ? CalculatedOutput : LockedOutput;
   const Input = field.calculation || isReadOnly ? Output : view.Input;
+  // Renders again after a language change, because `getValueIssueMessage` translates outside React.
+  useTranslation();
   const formatter = useFormatter();
   const scrollToView = useContext(ScrollToViewContext);
   const containerRef = useRef<View>(null);

@@ -5,16 +5,22 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/ui/use-formatter';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import type { RejectedRow } from '@/lib/api/generated';
 import { getIssueReason, getIssueSubject } from '@/lib/imports/row-issues';
+import { mergeClassNames } from '@/lib/ui/class-names';
 
 export function RejectedRowCard({ row }: { row: RejectedRow }) {
   const { t } = useTranslation('imports');
+  const isLargeText = useIsLargeText();
   const formatter = useFormatter();
 
   return (
-    <Card accessible className="flex-row items-start gap-3 py-3">
-      <View className="flex-1 gap-2">
+    <Card
+      accessible
+      className={mergeClassNames('items-start gap-x-3 gap-y-1 py-3', isLargeText ? 'flex-col-reverse' : 'flex-row')}
+    >
+      <View className={mergeClassNames('gap-2', isLargeText ? 'self-stretch' : 'flex-1')}>
         {row.issues.map((issue, index) => (
           <View key={index}>
             <Text variant="secondary" numberOfLines={2} className="font-medium">

@@ -47,7 +47,6 @@ export function LabelOptions({ records }: { records: ProcessRecord[] }) {
         onChange={setPaperSize}
       />
       <ListGroup footnote={t('paperHelp', { labelsPerPage, productName: layout.productName })}>
-        <ListRow title={t('labelCount')} value={formatNumber(records.length)} />
         <ListRow title={t('pageCount')} value={formatNumber(Math.ceil(records.length / labelsPerPage))} />
         <SwitchRow title={t('includeSummary')} value={hasSummary} onChange={setHasSummary} />
       </ListGroup>

@@ -47,7 +47,7 @@ export function ReferenceSearch({ table, value, onSelect }: ReferenceSearchProps
             aria-checked={record.id === value}
             leading={<ProcessIcon process={table} size="medium" />}
             title={getRecordTitle(snapshot, record)}
-            subtitle={compact([...listSummaryTexts(snapshot, record), record.recordNumber]).join(' · ')}
+            subtitle={compact([record.recordNumber, ...listSummaryTexts(snapshot, record)]).join(' · ')}
             trailing={record.id === value && <Icon name="check-circle" tone="accent" />}
             hasChevron={false}
             onPress={() => onSelect(record.id)}

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { MenuSheet } from '@/components/ui/sheets/menu-sheet';
@@ -23,9 +24,13 @@ export function StartButtons({ recordId, referrers }: { recordId: string; referr
   }));
 
   if (actions.length <= MAX_BUTTON_COUNT) {
-    return actions.map((action, index) => (
-      <Button key={index} variant={index === 0 ? 'primary' : 'tinted'} {...action} />
-    ));
+    return (
+      <View className="flex-row flex-wrap gap-2">
+        {actions.map((action, index) => (
+          <Button key={index} variant={index === 0 ? 'primary' : 'tinted'} className="max-w-full grow" {...action} />
+        ))}
+      </View>
+    );
   }
   return (
     <>

@@ -32,11 +32,11 @@ function ShareableCode({ invite }: { invite: Invite }) {
 
   return (
     <>
-      <Card className="items-center gap-1.5 py-6">
-        <Text variant="label" tone="muted" className="text-center">
+      <Card className="gap-1.5 px-2 py-6">
+        <Text variant="label" tone="muted" maxFontSizeMultiplier={1.5} className="text-center">
           {invite.email ? t('invites.sentTo', { email: invite.email }) : t('invites.code')}
         </Text>
-        <Text selectable variant="figure" className="text-center tracking-[1px]">
+        <Text selectable variant="figure" className="text-center tracking-normal">
           {code}
         </Text>
         <Text variant="meta" tone="muted" className="text-center">

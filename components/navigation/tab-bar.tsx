@@ -25,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         paddingLeft: insets.left + ROW_GAP,
         paddingRight: insets.right + ROW_GAP,
       }}
-      className="flex-row rounded-t-[28px] bg-tab-bar"
+      className="flex-row rounded-t-[28px] border-t border-white/10 bg-tab-bar"
     >
       <TabButtons selectedRouteName={selectedRouteName} onSelect={selectTab} buttonClassName="flex-1 pt-2.5" />
     </View>

@@ -11,6 +11,7 @@ import { Viewfinder } from '@/components/qr/viewfinder';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useCameraAccess } from '@/hooks/qr/use-camera-access';
+import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { configureQrDecoder } from '@/lib/platform/qr-decoder';
 import { createScanFilter } from '@/lib/qr/scan-filter';
@@ -48,6 +49,7 @@ export function QrCamera({
 }: QrCameraProps) {
   const { t } = useTranslation(['fields', 'common']);
   const insets = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
   const { status, requestAccess } = useCameraAccess();
   const [isNewScan] = useState(createScanFilter);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -89,7 +91,7 @@ export function QrCamera({
       )}
       <View
         style={{ marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }}
-        className="gap-2 px-4 py-2"
+        className={isWideLayout ? 'gap-2 px-10 pb-2 pt-6' : 'gap-2 px-4 py-2'}
       >
         <View className="min-h-11 flex-row items-center gap-2">
           <Text

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
 import { Text } from '@/components/ui/text';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
@@ -29,14 +30,20 @@ export function Viewfinder({ onTypeCode }: { onTypeCode: () => void }) {
           ))}
         </View>
         <View className="rounded-card bg-black/50 px-4 py-1.5">
-          <Text variant="secondary" tone="white" className="text-center">
+          <Text variant="secondary" tone="white" maxFontSizeMultiplier={1.5} className="text-center">
             {t('camera.hint')}
           </Text>
         </View>
       </View>
-      <View className="overflow-hidden rounded-button border border-white/30 bg-black/70">
-        <Button variant="overlay" icon="keyboard" label={t('camera.typeCode')} onPress={onTypeCode} className="px-5" />
-      </View>
+      <FontScaleLimit>
+        <Button
+          variant="overlay"
+          icon="keyboard"
+          label={t('camera.typeCode')}
+          onPress={onTypeCode}
+          className="border border-white/30 bg-black/70 px-5"
+        />
+      </FontScaleLimit>
     </View>
   );
 }

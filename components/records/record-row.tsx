@@ -32,7 +32,7 @@ export function RecordRow({ record }: { record: LocalRecord }) {
         <Text variant="secondary" numberOfLines={2} className="font-medium">
           {title}
         </Text>
-        <Text variant="meta" tone="muted" numberOfLines={1}>
+        <Text variant="meta" tone="muted" numberOfLines={2}>
           {compact([record.recordNumber || process?.name, record.isReturned ? t('returned') : statusLabel]).join(' · ')}
         </Text>
         {isLargeText && <View className="flex-row">{dueBadge}</View>}

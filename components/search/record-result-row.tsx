@@ -36,7 +36,7 @@ export function RecordResultRow({ record, match, query, onPress }: RecordResultR
       <HighlightedText
         variant="meta"
         tone="muted"
-        numberOfLines={1}
+        numberOfLines={2}
         text={compact([record.recordNumber, process?.name, step?.name]).join(' · ')}
         query={match.source === 'recordNumber' ? query : ''}
       />

@@ -13,7 +13,9 @@ import { ListRow } from '@/components/ui/lists/list-row';
 import { NameSheet } from '@/components/ui/sheets/name-sheet';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/accounts/use-account';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { updateAccount } from '@/lib/api/generated';
+import { mergeClassNames } from '@/lib/ui/class-names';
 import { setCurrentUser, signOut } from '@/stores/auth-store';
 import { confirmAction } from '@/stores/confirmation-store';
 import { usePendingChangeStore } from '@/stores/pending-change-store';
@@ -25,6 +27,7 @@ async function saveDisplayName(displayName: string) {
 
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'accounts', 'common']);
+  const isLargeText = useIsLargeText();
   const router = useRouter();
   const user = useAccount();
   const [openSheet, setOpenSheet] = useState<'name' | 'password' | null>(null);
@@ -42,11 +45,11 @@ export function SettingsScreen() {
 
   return (
     <Screen back={{}} title={t('title')}>
-      <Card className="flex-row items-center gap-4 p-4">
+      <Card className={mergeClassNames('gap-4 p-4', isLargeText ? 'items-start' : 'flex-row items-center')}>
         <AvatarEditor user={user} />
-        <View className="flex-1 gap-0.5">
+        <View className={mergeClassNames('gap-0.5', isLargeText ? 'self-stretch' : 'flex-1')}>
           <Text variant="subheading">{user.displayName}</Text>
-          <Text variant="secondary" tone="muted" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="secondary" tone="muted" maxFontSizeMultiplier={1.5}>
             {user.email}
           </Text>
         </View>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProgressBar } from '@/components/ui/feedback/progress-bar';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { InlineIcon, type IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
@@ -90,7 +90,7 @@ export function PendingChangeList() {
         {omittedCount > 0 && <ListRow title={t('pending.more', { count: omittedCount })} />}
       </ListGroup>
       <View className="flex-row items-center gap-1.5 px-1.5">
-        <Icon name="verified-user" size={16} tone="muted" />
+        <InlineIcon name="verified-user" size={16} tone="muted" />
         <Text variant="meta" tone="muted" className="flex-1">
           {t('pending.footnote')}
         </Text>

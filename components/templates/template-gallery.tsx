@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { ProcessIcon } from '@/components/processes/process-icon';
 import { TemplateSheet } from '@/components/templates/template-sheet';
@@ -12,11 +12,15 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { SectionCaption } from '@/components/ui/section-caption';
 import { Text } from '@/components/ui/text';
 import { useTemplateGallery } from '@/hooks/processes/use-process-queries';
+import { useFontScale } from '@/hooks/ui/use-font-scale';
 import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import { parseApiError } from '@/lib/api/errors';
 import type { Template } from '@/lib/api/generated';
 import { mergeClassNames } from '@/lib/ui/class-names';
+
+/** The window width, divided by the text scale, that two cards and the gutters need. */
+const TWO_COLUMN_MIN_WIDTH = 360;
 
 type TemplateGalleryProps = {
   /** Shows all templates in a grid, also on a phone. */
@@ -28,10 +32,11 @@ export function TemplateGallery({ isExpanded, onStartFromScratch }: TemplateGall
   const { t } = useTranslation('processes');
   const isWideLayout = useIsWideLayout();
   const isLargeText = useIsLargeText();
+  const isSingleColumn = useWindowDimensions().width / useFontScale() < TWO_COLUMN_MIN_WIDTH;
   const { data: gallery, error, refetch } = useTemplateGallery();
   const [openTemplate, setOpenTemplate] = useState<Template | null>(null);
   const isGrid = isExpanded || isWideLayout;
-  const gridCellClassName = isLargeText ? 'w-72 grow' : 'w-40 grow';
+  const gridCellClassName = isSingleColumn ? 'w-full flex-row items-center' : ['grow', isLargeText ? 'w-72' : 'w-40'];
   const cardClassName = mergeClassNames('gap-2.5', isGrid ? gridCellClassName : 'min-w-[140px]');
 
   function renderTemplateCards() {
@@ -49,7 +54,9 @@ export function TemplateGallery({ isExpanded, onStartFromScratch }: TemplateGall
         className={cardClassName}
       >
         <ProcessIcon process={template} />
-        <Text variant="label">{template.name}</Text>
+        <Text variant="label" className="shrink">
+          {template.name}
+        </Text>
       </Card>
     ));
   }
@@ -68,7 +75,7 @@ export function TemplateGallery({ isExpanded, onStartFromScratch }: TemplateGall
       {renderTemplateCards()}
       <Card aria-label={t('templates.blank')} onPress={onStartFromScratch} className={cardClassName}>
         <IconTile icon="add" />
-        <Text variant="label" tone="accent">
+        <Text variant="label" tone="accent" className="shrink">
           {t('templates.blank')}
         </Text>
       </Card>

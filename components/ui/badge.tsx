@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { InlineIcon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { TONES, type Tone } from '@/constants/theme';
 import { mergeClassNames } from '@/lib/ui/class-names';
@@ -19,7 +19,7 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps) 
         className,
       )}
     >
-      {icon && <Icon name={icon} size={14} tone={color} />}
+      {icon && <InlineIcon name={icon} size={14} tone={color} />}
       <Text variant="caption" tone={color} numberOfLines={1} className="shrink">
         {label}
       </Text>

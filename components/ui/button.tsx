@@ -1,5 +1,5 @@
 import { Spinner } from '@/components/ui/feedback/spinner';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { InlineIcon, type IconName } from '@/components/ui/icon';
 import { Pressable, type PressableProps } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { mergeClassNames } from '@/lib/ui/class-names';
@@ -63,7 +63,7 @@ export function Button({
       )}
       {...props}
     >
-      {isLoading ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={20} tone={tone} />}
+      {isLoading ? <Spinner tone={tone} /> : icon && <InlineIcon name={icon} size={20} tone={tone} />}
       <Text
         variant={size === 'regular' ? 'body' : 'secondary'}
         tone={tone}

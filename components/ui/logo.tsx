@@ -22,7 +22,11 @@ export function Logo({ size = 40, hasWordmark = true }: { size?: number; hasWord
           strokeLinejoin="round"
         />
       </Svg>
-      {hasWordmark && <Text variant="subheading">{APP_NAME}</Text>}
+      {hasWordmark && (
+        <Text variant="subheading" maxFontSizeMultiplier={1}>
+          {APP_NAME}
+        </Text>
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
-import { Icon } from '@/components/ui/icon';
+import { InlineIcon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 
@@ -33,7 +33,7 @@ export function MoreOptions({ isInitiallyExpanded = false, isInUse = false, chil
         <Text variant="bodyMedium" tone="accent" className="shrink">
           {t('actions.more')}
         </Text>
-        <Icon name={isExpanded ? 'expand-less' : 'expand-more'} size={20} tone="accent" />
+        <InlineIcon name={isExpanded ? 'expand-less' : 'expand-more'} size={20} tone="accent" />
         {isInUse && !isExpanded && <Badge label={t('actions.inUse')} />}
       </Pressable>
       {isExpanded && <View className="gap-4">{children}</View>}

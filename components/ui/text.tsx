@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MaxFontScaleContext } from '@/components/ui/layout/font-scale-limit';
 import { getFontScaleLimitProps } from '@/lib/platform/font-scale-limit';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
@@ -34,7 +36,8 @@ type TextTone = keyof typeof TONE_CLASS_NAMES;
 export type TextProps = NativeTextProps & { variant?: TextVariant; tone?: TextTone };
 
 /** These scale less with the system text size, so that a long word still fits on one line. */
-const DISPLAY_VARIANTS: TextVariant[] = ['figure', 'title', 'heading'];
+const DISPLAY_VARIANTS: TextVariant[] = ['figure', 'title', 'heading', 'subheading'];
+const MAX_DISPLAY_FONT_SCALE = 1.5;
 
 export function Text({
   variant = 'body',
@@ -44,7 +47,8 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const maxFontScale = maxFontSizeMultiplier ?? (DISPLAY_VARIANTS.includes(variant) ? 1.5 : 2);
+  const variantLimit = DISPLAY_VARIANTS.includes(variant) ? MAX_DISPLAY_FONT_SCALE : Infinity;
+  const maxFontScale = Math.min(maxFontSizeMultiplier ?? variantLimit, useContext(MaxFontScaleContext));
 
   return (
     <NativeText

@@ -71,7 +71,7 @@ export function CoverageWidget({ item, title, scope }: WidgetProps) {
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1.5">
           <Badge tone={missingCount > 0 ? 'warning' : 'success'} label={status} />
-          <Text variant="meta" tone="muted" numberOfLines={1} className="max-w-full">
+          <Text variant="meta" tone="muted" numberOfLines={2} className="max-w-full">
             {scope}
           </Text>
         </View>

@@ -57,12 +57,9 @@ export function HistorySheet({ processId, editor, isOpen, onClose }: HistoryShee
         {formVersions.map((formVersion, index) => (
           <View key={formVersion.id} className="gap-1 px-3.5 py-3">
             <View className="flex-row items-center gap-3">
-              <View className="flex-1">
-                <Text variant="bodyMedium">{t('history.version', { version: formVersion.version })}</Text>
-                <Text variant="meta" tone="muted">
-                  {getMemberName(snapshot, formVersion.createdBy)} · {formatter.formatDateTime(formVersion.createdAt)}
-                </Text>
-              </View>
+              <Text variant="bodyMedium" className="flex-1">
+                {t('history.version', { version: formVersion.version })}
+              </Text>
               {index === 0 ? (
                 <Badge tone="success" label={t('history.current')} />
               ) : (
@@ -72,9 +69,13 @@ export function HistorySheet({ processId, editor, isOpen, onClose }: HistoryShee
                   label={t('history.restore')}
                   aria-label={t('history.restoreVersion', { version: formVersion.version })}
                   onPress={() => handleRestore(formVersion)}
+                  className="-my-2.5"
                 />
               )}
             </View>
+            <Text variant="meta" tone="muted">
+              {getMemberName(snapshot, formVersion.createdBy)} · {formatter.formatDateTime(formVersion.createdAt)}
+            </Text>
             <VersionChanges previousFields={formVersions[index + 1]?.fields ?? []} fields={formVersion.fields} />
           </View>
         ))}

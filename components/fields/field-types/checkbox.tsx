@@ -9,7 +9,7 @@ import type {
 } from '@/components/fields/field-view';
 import { FormattedValue } from '@/components/fields/formatted-value';
 import { RowFrame } from '@/components/fields/row-frame';
-import { Icon } from '@/components/ui/icon';
+import { InlineIcon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { SwitchRow } from '@/components/ui/lists/list-row';
 
@@ -24,7 +24,7 @@ function CheckboxInput({ field, value, onChange, error }: FieldInputProps<boolea
 function CheckboxDisplay({ field, value }: FieldDisplayProps<boolean>) {
   return (
     <View className="flex-row items-center gap-1.5">
-      {value && <Icon name="check-circle" size={18} tone="success" />}
+      {value && <InlineIcon name="check-circle" size={18} tone="success" />}
       <FormattedValue field={field} value={value} />
     </View>
   );

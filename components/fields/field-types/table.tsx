@@ -11,6 +11,7 @@ import {
 } from '@/components/fields/field-view';
 import { RowButton } from '@/components/fields/table/row-button';
 import { RowContent, type RowProps } from '@/components/fields/table/row-content';
+import { RowNumberTile } from '@/components/fields/table/row-number-tile';
 import { RowSheet } from '@/components/fields/table/row-sheet';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
@@ -52,7 +53,7 @@ function TableInput({ field, value, onChange, error, Subform }: FieldInputProps<
   );
 }
 
-function StoredRow(props: RowProps) {
+function StoredRow({ hasPhotoColumn, ...props }: RowProps & { hasPhotoColumn: boolean }) {
   const { t } = useTranslation('fields');
   const { columns, row, rowNumber } = props;
   const attachmentIds = getAttachmentIds(columns, row.values);
@@ -63,6 +64,9 @@ function StoredRow(props: RowProps) {
   return (
     <View className="min-h-12 flex-row items-center gap-3 py-2">
       {attachmentIds.length === 1 && photoGrid}
+      {attachmentIds.length !== 1 && hasPhotoColumn && (
+        <RowNumberTile rowNumber={rowNumber} className="h-11 w-11 rounded-field" />
+      )}
       <View className="flex-1 gap-2">
         <RowContent {...props} />
         {attachmentIds.length > 1 && photoGrid}
@@ -74,13 +78,15 @@ function StoredRow(props: RowProps) {
 function TableDisplay({ field, value: rows }: FieldDisplayProps<TableRow[]>) {
   const { t } = useTranslation('fields');
   const [maxRowCount, setMaxRowCount] = useState(COLLAPSED_ROW_COUNT);
+  const columns = field.columns ?? [];
+  const hasPhotoColumn = rows.some((row) => getAttachmentIds(columns, row.values).length === 1);
 
   return (
     <View className="my-1 w-full rounded-field bg-inset px-3">
       {rows.slice(0, maxRowCount).map((row, index) => (
         <Fragment key={row.id}>
           {index > 0 && <Divider />}
-          <StoredRow columns={field.columns ?? []} row={row} rowNumber={index + 1} />
+          <StoredRow columns={columns} row={row} rowNumber={index + 1} hasPhotoColumn={hasPhotoColumn} />
         </Fragment>
       ))}
       {rows.length > maxRowCount && (

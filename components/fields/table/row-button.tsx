@@ -4,15 +4,15 @@ import { View } from 'react-native';
 
 import { AttachmentImage } from '@/components/attachments/attachment-image';
 import { RowContent, type RowProps } from '@/components/fields/table/row-content';
+import { RowNumberTile } from '@/components/fields/table/row-number-tile';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { Text } from '@/components/ui/text';
 import type { TableRow } from '@/lib/fields/table-rows';
 import { validateValues } from '@/lib/fields/validation';
 import { getAttachmentIds } from '@/lib/fields/values';
 
-const TILE_CLASS_NAME = 'h-9 w-9 items-center justify-center rounded-[10px] bg-fill/15';
+const TILE_CLASS_NAME = 'h-9 w-9 rounded-[10px]';
 
 type RowButtonProps = RowProps & { onPress: (row: TableRow) => void };
 
@@ -35,11 +35,7 @@ export const RowButton = memo(function RowButton({ onPress, ...rowProps }: RowBu
           className={TILE_CLASS_NAME}
         />
       ) : (
-        <View className={TILE_CLASS_NAME}>
-          <Text variant="label" tone="muted" maxFontSizeMultiplier={1.2}>
-            {rowNumber}
-          </Text>
-        </View>
+        <RowNumberTile rowNumber={rowNumber} className={TILE_CLASS_NAME} />
       )}
       <View className="ml-3 mr-1 flex-1 gap-1">
         <RowContent {...rowProps} numberOfLines={2} />

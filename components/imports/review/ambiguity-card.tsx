@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { InlineIcon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
+import { Columns } from '@/components/ui/layout/columns';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/ui/use-formatter';
@@ -49,7 +51,7 @@ export function AmbiguityCard({ column: { header, ambiguity }, override, onChang
           </Text>
         </View>
       </View>
-      <View role="radiogroup" aria-label={question} className="flex-row gap-2">
+      <Columns role="radiogroup" aria-label={question}>
         {ambiguity.interpretations.map((interpretation) => {
           const isSelected = interpretation.notation === override.notation;
           return (
@@ -59,20 +61,27 @@ export function AmbiguityCard({ column: { header, ambiguity }, override, onChang
               aria-checked={isSelected}
               onPress={() => selectNotation(interpretation)}
               className={mergeClassNames(
-                'flex-1 rounded-field border px-3 py-2.5',
-                isSelected ? 'border-primary bg-accent-tint' : 'border-transparent bg-inset',
+                'grow gap-0.5 rounded-field border px-3 py-2.5',
+                isSelected ? 'border-primary bg-accent-tint' : 'border-border',
               )}
             >
               <Text variant="bodyStrong" tone={isSelected ? 'accent' : 'foreground'}>
                 {formatInterpretation(interpretation)}
               </Text>
-              <Text variant="meta" tone={isSelected ? 'accent' : 'muted'}>
-                {t(`ambiguity.notations.${interpretation.notation}`)}
-              </Text>
+              <View className="flex-row items-center gap-1">
+                <Text variant="meta" tone={isSelected ? 'accent' : 'muted'} className="flex-1">
+                  {t(`ambiguity.notations.${interpretation.notation}`)}
+                </Text>
+                <InlineIcon
+                  name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
+                  size={18}
+                  tone={isSelected ? 'accent' : 'muted'}
+                />
+              </View>
             </Pressable>
           );
         })}
-      </View>
+      </Columns>
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { SelectTrigger } from '@/components/ui/inputs/pickers/select-trigger';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
 import { useCountOptions } from '@/hooks/imports/use-count-options';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import type { ImportOptions, ImportPreview } from '@/lib/api/generated';
 
 type SourceGroupProps = {
@@ -20,6 +21,7 @@ type SourceGroupProps = {
 /** The file, its sheet and its header row. */
 export function SourceGroup({ fileName, preview, onChange, onChangeFile }: SourceGroupProps) {
   const { t } = useTranslation('imports');
+  const isLargeText = useIsLargeText();
   const getCountOptions = useCountOptions();
   const { sheetNames, sheetName, headerRowNumber, headerCandidates, rowCount, columns } = preview;
   const rowsText = t('review.rowCount', getCountOptions(rowCount));
@@ -30,8 +32,13 @@ export function SourceGroup({ fileName, preview, onChange, onChangeFile }: Sourc
         leading={<IconTile icon="table-chart" tone="success" size="large" />}
         title={fileName}
         subtitle={`${rowsText} · ${t('review.columnCount', { count: columns.length })}`}
-        accessory={<Button variant="plain" size="compact" label={t('review.changeFile')} onPress={onChangeFile} />}
+        accessory={
+          !isLargeText && (
+            <Button variant="plain" size="compact" label={t('review.changeFile')} onPress={onChangeFile} />
+          )
+        }
       />
+      {isLargeText && <ListRow title={t('review.changeFile')} onPress={onChangeFile} />}
       {sheetNames.length > 1 && (
         <SelectRow
           label={t('review.sheet')}

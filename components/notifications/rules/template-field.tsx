@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/inputs/chip';
 import { TextField } from '@/components/ui/inputs/text-field';
-import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import type { Placeholder } from '@/lib/notifications/placeholders';
 import {
   buildTokensByName,
@@ -26,7 +25,6 @@ type TemplateFieldProps = {
 
 export function TemplateField({ value, onChange, placeholders, error }: TemplateFieldProps) {
   const { t } = useTranslation('notifications');
-  const isWideLayout = useIsWideLayout();
   const selectionRef = useRef<TextSelection>(undefined);
   const unknownPart = splitTemplate(value).find(({ text, isPlaceholder }) => isPlaceholder && !placeholders.has(text));
   const tokensByName = buildTokensByName(placeholders.values());
@@ -56,7 +54,7 @@ export function TemplateField({ value, onChange, placeholders, error }: Template
           selectionRef.current = event.nativeEvent.selection;
         }}
       />
-      <ChipRow isWrapping={isWideLayout}>
+      <ChipRow>
         {[...placeholders.values()].map(({ name, label }) => (
           <Chip
             key={name}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { FieldForm } from '@/components/fields/field-form';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
-import { Icon } from '@/components/ui/icon';
+import { InlineIcon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { CameraRecoveryContext, useCameraRecovery } from '@/hooks/attachments/use-camera-recovery';
@@ -36,7 +36,7 @@ function DraftIndicator() {
   const { t } = useTranslation('records');
   return (
     <View className="flex-row items-center gap-1">
-      <Icon name="check" size={16} tone="muted" />
+      <InlineIcon name="check" size={16} tone="muted" />
       <Text variant="meta" tone="muted">
         {t('form.draftSaved')}
       </Text>

@@ -1,12 +1,12 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ResolutionButtons } from '@/components/sync/conflicts/resolution-buttons';
 import { ComparisonTile, ValueComparison } from '@/components/sync/conflicts/value-comparison';
 import { EntryCard } from '@/components/sync/entry-card';
 import { EntryInput } from '@/components/sync/entry-input';
 import { Banner } from '@/components/ui/feedback/banner';
+import { Columns } from '@/components/ui/layout/columns';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import type { ActionPayload, ChangeConflict, ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
@@ -53,7 +53,7 @@ export function ActionConflictCard({ snapshot, entry, title, record, payload, co
         />
       ))}
       {changedFields.length === 0 && (
-        <View className="flex-row gap-2">
+        <Columns>
           <ComparisonTile caption={`${t('conflict.local')} · ${formatShortDateTime(entry.createdAt)}`}>
             <Text variant="bodyStrong">
               {t('conflict.decisionAtStep', { decision, step: getStepName(payload.fromStepId) })}
@@ -62,7 +62,7 @@ export function ActionConflictCard({ snapshot, entry, title, record, payload, co
           <ComparisonTile caption={`${name} · ${formatShortDateTime(conflict.changedAt)}`}>
             <Text variant="bodyStrong">{t('conflict.currentStep', { step: getStepName(record.currentStepId) })}</Text>
           </ComparisonTile>
-        </View>
+        </Columns>
       )}
       <EntryInput entry={entry} />
       <Text variant="meta" tone="muted">

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EntryValue } from '@/components/sync/entry-value';
+import { Columns } from '@/components/ui/layout/columns';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import type { FieldConflict, FieldDef, WorkspaceSnapshot } from '@/lib/api/generated';
@@ -10,7 +11,7 @@ import { getMemberName } from '@/lib/snapshots/names';
 
 export function ComparisonTile({ caption, children }: { caption: string; children: ReactNode }) {
   return (
-    <View className="flex-1 gap-1 rounded-field bg-inset p-3">
+    <View className="grow gap-1 rounded-field bg-inset p-3">
       <Text variant="meta" tone="muted">
         {caption}
       </Text>
@@ -36,7 +37,7 @@ export function ValueComparison({ snapshot, field, conflict, localCaption, hasLa
   return (
     <View className="gap-2">
       {hasLabel && <Text variant="label">{field.label}</Text>}
-      <View className="flex-row gap-2">
+      <Columns>
         <ComparisonTile caption={localCaption}>
           <EntryValue isEmphasized field={field} value={localValue} members={snapshot.members} />
         </ComparisonTile>
@@ -45,7 +46,7 @@ export function ValueComparison({ snapshot, field, conflict, localCaption, hasLa
         >
           <EntryValue isEmphasized field={field} value={remoteValue} members={snapshot.members} />
         </ComparisonTile>
-      </View>
+      </Columns>
     </View>
   );
 }

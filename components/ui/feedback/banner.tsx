@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { InlineIcon, type IconName } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { TONES, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -30,6 +31,7 @@ type BannerProps = {
 
 export function Banner({ message, tone = 'info', icon, onPress, action, onRetry, className }: BannerProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { color, backgroundClassName } = TONES[tone];
   const bannerClassName = mergeClassNames(
     'min-h-11 flex-row items-center gap-2 rounded-field px-3',
@@ -40,7 +42,7 @@ export function Banner({ message, tone = 'info', icon, onPress, action, onRetry,
 
   const content = (
     <>
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} tone={color} />
+      <InlineIcon name={icon ?? DEFAULT_ICONS[tone]} size={18} tone={color} />
       <Text
         role={tone === 'danger' ? 'alert' : undefined}
         aria-live="polite"
@@ -57,16 +59,19 @@ export function Banner({ message, tone = 'info', icon, onPress, action, onRetry,
     return (
       <Pressable aria-label={message} onPress={() => onPress()} className={bannerClassName}>
         {content}
-        <Icon name="chevron-right" size={20} tone={color} />
+        <InlineIcon name="chevron-right" size={20} tone={color} />
       </Pressable>
     );
   }
 
   return (
-    <View className={bannerClassName}>
+    <View className={mergeClassNames(bannerClassName, isLargeText && trailingAction && 'flex-wrap gap-y-0')}>
       {content}
       {trailingAction && (
-        <Pressable onPress={() => trailingAction.onPress()} className="min-h-11 min-w-11 max-w-[40%] justify-center">
+        <Pressable
+          onPress={() => trailingAction.onPress()}
+          className={mergeClassNames('min-h-11 min-w-11 justify-center', isLargeText ? 'w-full pb-2' : 'max-w-[40%]')}
+        >
           <Text variant="label" tone={color} className="text-right font-bold underline">
             {trailingAction.label}
           </Text>

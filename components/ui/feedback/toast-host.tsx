@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
+import { FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { ROW_GAP } from '@/constants/layout';
@@ -73,7 +74,12 @@ export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const isTopmostHost = useModalStack((state) => (getVisibleModalIds(state.requests).at(-1) ?? null) === parentId);
 
-  return toast && isTopmostHost ? <ToastMessage toast={toast} isInSheet={parentId !== null} /> : null;
+  if (!toast || !isTopmostHost) return null;
+  return (
+    <FontScaleLimit>
+      <ToastMessage toast={toast} isInSheet={parentId !== null} />
+    </FontScaleLimit>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { InlineIcon, type IconName } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
@@ -22,11 +23,11 @@ export function ChipContent({ label, isSelected = false, icon, trailingIcon }: C
         trailingIcon && 'pr-2.5',
       )}
     >
-      {icon && <Icon name={icon} size={18} tone={iconTone} />}
+      {icon && <InlineIcon name={icon} size={18} tone={iconTone} />}
       <Text variant="secondary" tone={isSelected ? 'accent' : 'foreground'} className="shrink font-medium">
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={18} tone={iconTone} />}
+      {trailingIcon && <InlineIcon name={trailingIcon} size={18} tone={iconTone} />}
     </View>
   );
 }
@@ -72,9 +73,10 @@ export function Chip({
   );
 }
 
-/** Scrolls horizontally across the screen's gutter, or wraps onto further lines when `isWrapping`. */
+/** Scrolls horizontally across the screen's gutter, or wraps when `isWrapping` and in the wide layout. */
 export function ChipRow({ children, isWrapping = false }: { children: ReactNode; isWrapping?: boolean }) {
-  if (isWrapping) return <View className="flex-row flex-wrap gap-2">{children}</View>;
+  const isWideLayout = useIsWideLayout();
+  if (isWrapping || isWideLayout) return <View className="flex-row flex-wrap gap-2">{children}</View>;
 
   return (
     <ScrollView

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { InlineIcon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
@@ -69,7 +69,7 @@ export function FieldError({ message }: { message: string }) {
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row gap-1">
       <View className="pt-px">
-        <Icon name="error" size={16} tone="danger" />
+        <InlineIcon name="error" size={16} tone="danger" />
       </View>
       <Text variant="meta" tone="danger" className="flex-1">
         {message}

@@ -18,7 +18,7 @@ export function SwitchIndicator({ value }: { value: boolean }) {
     <View
       className={mergeClassNames(
         'h-[30px] w-[50px] items-start rounded-full p-0.5',
-        value ? 'bg-primary' : 'bg-border',
+        value ? 'bg-primary' : 'bg-fill/30',
       )}
     >
       <Animated.View style={thumbStyle}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
 import { Text } from '@/components/ui/text';
 
 export type ScreenTitleProps = {
@@ -27,7 +28,7 @@ export function ScreenTitle({ title, overline, subtitle, titleAccessory }: Scree
         <Text role="heading" variant="title" numberOfLines={3} className="shrink">
           {title}
         </Text>
-        {titleAccessory}
+        <FontScaleLimit>{titleAccessory}</FontScaleLimit>
       </View>
       {subtitle ? (
         <Text variant="meta" tone="muted">

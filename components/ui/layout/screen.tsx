@@ -8,8 +8,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Divider } from '@/components/ui/divider';
 import { BackLink, type BackLinkProps } from '@/components/ui/layout/back-link';
-import { ScreenBannerContext } from '@/components/ui/layout/screen-banner-context';
+import { FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
+import { ScreenHeader } from '@/components/ui/layout/screen-header';
 import { ScreenTitle, type ScreenTitleProps } from '@/components/ui/layout/screen-title';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, TAB_BAR_OVERLAP } from '@/constants/layout';
 import { useRefreshControl } from '@/hooks/ui/scrolling/use-refresh-control';
@@ -17,7 +19,7 @@ import { ScrollToViewContext, useScrollContainer } from '@/hooks/ui/scrolling/us
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
-const MAX_WIDTH_CLASS_NAMES = { narrow: 'max-w-[480px]', regular: 'max-w-[760px]', wide: 'max-w-[1240px]' };
+const MAX_WIDTH_CLASS_NAMES = { narrow: 'max-w-[480px]', regular: 'max-w-[760px]', wide: 'max-w-[1144px]' };
 
 /** Space between the caret and the keyboard, enough for the rest of the field and its error message. */
 const FOCUSED_FIELD_MARGIN = 48;
@@ -31,6 +33,8 @@ export type ScreenProps = ScreenTitleProps & {
   back?: BackLinkProps;
   /** Rendered at the start of the header instead of a back link. */
   headerLeading?: ReactNode;
+  /** Rendered in the middle of the header, where only the wide layout has room. */
+  headerCenter?: ReactNode;
   /** Rendered at the end of the header. */
   actions?: ReactNode;
   /** Docked at the bottom and above the keyboard. */
@@ -48,6 +52,7 @@ export function Screen({
   children,
   back,
   headerLeading,
+  headerCenter,
   actions,
   footer,
   floatingButton,
@@ -59,10 +64,10 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
-  const banner = useContext(ScreenBannerContext);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !isWideLayout;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollViewRef = useRef<ScreenScrollRef>(null);
   const bodyRef = useRef<View>(null);
   const scrollToView = useScrollContainer(scrollViewRef, bodyRef);
@@ -95,15 +100,13 @@ export function Screen({
       }}
       className="flex-1 bg-background"
     >
-      <View className={mergeClassNames(columnClassName, 'gap-2 pb-2', isWideLayout ? 'pt-6' : 'pt-2')}>
-        {leading || actions || titleProps.title ? (
-          <View className="min-h-11 flex-row items-center gap-2">
-            {leading ? <View className="flex-1 flex-row">{leading}</View> : <View className="flex-1">{title}</View>}
-            {actions}
-          </View>
-        ) : null}
-        {banner}
-      </View>
+      <ScreenHeader
+        leading={leading ?? (titleProps.title ? <View className="flex-1">{title}</View> : null)}
+        center={headerCenter}
+        actions={actions}
+        className={columnClassName}
+      />
+      <Divider className={mergeClassNames('-mt-px', !(isScrollable && isScrolled) && 'opacity-0')} />
 
       <View className="flex-1">
         {isScrollable ? (
@@ -113,6 +116,7 @@ export function Screen({
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
             contentContainerStyle={{
               flexGrow: 1,
               paddingBottom: bodyBottomInset + (floatingButton ? FLOATING_BUTTON_CLEARANCE : GUTTER),
@@ -140,7 +144,9 @@ export function Screen({
             style={{ paddingBottom: bottomInset }}
             className="border-t border-border/50 bg-card"
           >
-            <View className={mergeClassNames(columnClassName, 'gap-2 py-3')}>{footer}</View>
+            <View className={mergeClassNames(columnClassName, 'gap-2 py-3')}>
+              <FontScaleLimit>{footer}</FontScaleLimit>
+            </View>
           </View>
         </KeyboardStickyView>
       ) : null}

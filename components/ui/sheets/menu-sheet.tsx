@@ -1,6 +1,7 @@
 import { useId } from 'react';
 
 import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
 import { SheetHeader } from '@/components/ui/sheets/sheet-header';
@@ -29,6 +30,7 @@ type MenuSheetProps = {
 export function MenuSheet({ isOpen, onClose, title, subtitle, actions }: MenuSheetProps) {
   const id = useId();
   const runAfterDismissal = useModalStack((state) => state.runAfterDismissal);
+  const hasIconTiles = actions.every(({ description, isDestructive }) => description && !isDestructive);
 
   function selectAction(action: MenuAction) {
     runAfterDismissal(id, action.onPress);
@@ -50,7 +52,8 @@ export function MenuSheet({ isOpen, onClose, title, subtitle, actions }: MenuShe
               key={index}
               title={action.label}
               subtitle={action.description}
-              icon={action.icon}
+              icon={hasIconTiles ? undefined : action.icon}
+              leading={hasIconTiles && action.icon && <IconTile icon={action.icon} />}
               isDestructive={action.isDestructive}
               isDisabled={action.isDisabled}
               hasChevron={false}

@@ -28,7 +28,7 @@ export function SheetHeader({ title, subtitle, isTitleCentered }: SheetHeaderPro
         {title}
       </Text>
       {subtitle && !isCompact ? (
-        <Text variant="secondary" tone="muted" className={alignmentClassName}>
+        <Text variant="secondary" tone="muted" maxFontSizeMultiplier={1.5} className={alignmentClassName}>
           {subtitle}
         </Text>
       ) : null}

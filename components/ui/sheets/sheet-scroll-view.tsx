@@ -1,8 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, TextInput, View } from 'react-native';
 
+import { Divider } from '@/components/ui/divider';
 import { GUTTER } from '@/constants/layout';
 import { ScrollToViewContext, useScrollContainer } from '@/hooks/ui/scrolling/use-scroll-container';
+import { mergeClassNames } from '@/lib/ui/class-names';
 
 type SheetScrollViewProps = {
   children: ReactNode;
@@ -18,6 +20,7 @@ export function SheetScrollView({ children, footer }: SheetScrollViewProps) {
   const scrollToView = useScrollContainer(scrollViewRef, contentRef);
   const [visibleHeight, setVisibleHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isOverflowing = contentHeight - visibleHeight > GUTTER;
 
   function revealFocusedInput(viewportHeight: number) {
@@ -32,6 +35,7 @@ export function SheetScrollView({ children, footer }: SheetScrollViewProps) {
 
   return (
     <>
+      <Divider className={mergeClassNames('-mt-px', !isScrolled && 'opacity-0')} />
       <ScrollView
         ref={scrollViewRef}
         alwaysBounceVertical={false}
@@ -44,6 +48,7 @@ export function SheetScrollView({ children, footer }: SheetScrollViewProps) {
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         onScroll={(event) => {
           scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+          setIsScrolled(scrollOffsetRef.current > 0);
         }}
         className="grow-0"
       >

@@ -1,6 +1,7 @@
 import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
 import { ConfirmationHost } from '@/components/ui/sheets/confirmation-host';
 import { SheetHeader, type SheetHeaderProps } from '@/components/ui/sheets/sheet-header';
 import { SheetModal } from '@/components/ui/sheets/sheet-modal';
@@ -24,7 +25,11 @@ export type SheetProps = SheetHeaderProps & {
  */
 export function Sheet({ isOpen, onClose, children, footer, isScrollable = true, ...headerProps }: SheetProps) {
   const id = useId();
-  const footerView = footer ? <View className="gap-2 px-4 pb-5 pt-1">{footer}</View> : null;
+  const footerView = footer ? (
+    <View className="gap-2 px-4 pb-5 pt-1">
+      <FontScaleLimit>{footer}</FontScaleLimit>
+    </View>
+  ) : null;
 
   return (
     <SheetModal

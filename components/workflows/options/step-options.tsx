@@ -1,6 +1,7 @@
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Divider } from '@/components/ui/divider';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { SwitchRow } from '@/components/ui/lists/list-row';
 import { ActionOptionInputs } from '@/components/workflows/options/action-options';
@@ -32,7 +33,9 @@ export function StepOptionInputs({ control }: { control: Control<StepFormValues>
       {!props.options.automatic && (
         <>
           <AssignmentOptions roleId={roleId} {...props} />
+          <Divider />
           <StepFieldOptions {...props} />
+          <Divider />
           {actions.map((action) => (
             <ActionOptionInputs key={action} action={action} {...props} />
           ))}

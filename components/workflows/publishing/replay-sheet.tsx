@@ -61,7 +61,7 @@ export function ReplaySheet({ isOpen, replay, onContinue }: ReplaySheetProps) {
             {differences.slice(0, rowCount).map(({ record, publishedStepIds, draftStepIds }) => (
               <Pressable key={record.id} onPress={() => openRecord(record.id)} className="gap-0.5 px-3.5 py-2.5">
                 <View className="flex-row items-center gap-2">
-                  <Text variant="bodyMedium" numberOfLines={1} className="flex-1">
+                  <Text variant="bodyMedium" numberOfLines={2} className="flex-1">
                     {getRecordTitle(snapshot, record)}
                   </Text>
                   <Text variant="meta" tone="muted">

@@ -7,7 +7,6 @@ import { FieldForm } from '@/components/fields/field-form';
 import { ActionButtons } from '@/components/records/detail/action-buttons';
 import { Button } from '@/components/ui/button';
 import { QueryContent } from '@/components/ui/feedback/query-content';
-import { IconButton } from '@/components/ui/icon-button';
 import { SectionCaption } from '@/components/ui/section-caption';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useEditorContext } from '@/components/workflows/editor-context';
@@ -64,21 +63,11 @@ export function SimulationSheet() {
     query.data && query.data.status !== 'open' ? (
       <Button variant="tinted" icon="replay" label={t('simulation.restart')} onPress={() => setActions([])} />
     ) : (
-      <View className="flex-row items-center gap-2.5">
-        <IconButton
-          icon="undo"
-          label={t('simulation.undo')}
-          isDisabled={actions.length === 0}
-          onPress={() => setActions(actions.slice(0, Math.max(chosenActions.length - 1, 0)))}
-        />
-        <View className="flex-1">
-          <ActionButtons
-            step={currentStep}
-            actions={availableActions.filter((action) => action !== 'withdraw')}
-            onPress={(action) => setActions([...takenActions, action])}
-          />
-        </View>
-      </View>
+      <ActionButtons
+        step={currentStep}
+        actions={availableActions.filter((action) => action !== 'withdraw')}
+        onPress={(action) => setActions([...takenActions, action])}
+      />
     );
 
   return (
@@ -95,14 +84,27 @@ export function SimulationSheet() {
         <QueryContent query={query}>
           {(simulation) => <SimulationTimeline simulation={simulation} values={simulation.values} />}
         </QueryContent>
-        {availableActions.includes('withdraw') && (
-          <Button
-            variant="plain"
-            size="compact"
-            label={t('simulation.withdraw')}
-            onPress={() => setActions([...takenActions, 'withdraw'])}
-          />
-        )}
+        <View className="flex-row flex-wrap justify-between gap-x-4">
+          {actions.length > 0 && (
+            <Button
+              variant="plain"
+              size="compact"
+              icon="undo"
+              label={t('simulation.undo')}
+              onPress={() => setActions(actions.slice(0, Math.max(chosenActions.length - 1, 0)))}
+              className="max-w-full"
+            />
+          )}
+          {availableActions.includes('withdraw') && (
+            <Button
+              variant="plain"
+              size="compact"
+              label={t('simulation.withdraw')}
+              onPress={() => setActions([...takenActions, 'withdraw'])}
+              className="max-w-full"
+            />
+          )}
+        </View>
       </View>
     </Sheet>
   );

@@ -54,8 +54,8 @@ export function SimulationTimeline({ simulation, values }: { simulation: Simulat
             hasLineAfter={!isRefused}
           />
           <Card className="mb-2 flex-1 gap-2">
-            <View className="flex-row items-center gap-2">
-              <Text variant="bodyStrong" className="flex-1">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+              <Text variant="bodyStrong" className="max-w-full">
                 {action === 'resubmit' ? t('records:returned') : getStepName(steps, stepId)}
                 {roleId && ` · ${getRoleName(snapshot, roleId)}`}
               </Text>

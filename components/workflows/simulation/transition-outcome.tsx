@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { InlineIcon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import { useDescribeCondition } from '@/hooks/conditions/use-describe-condition';
@@ -24,7 +24,7 @@ export function TransitionOutcome({ transition, values, isSelected }: Transition
 
   return (
     <View className="flex-row gap-2">
-      <Icon name={isSelected ? 'check-circle' : 'block'} size={18} tone={isSelected ? 'success' : 'muted'} />
+      <InlineIcon name={isSelected ? 'check-circle' : 'block'} size={18} tone={isSelected ? 'success' : 'muted'} />
       <View className="flex-1">
         <Text variant="label" tone={isSelected ? 'foreground' : 'muted'}>
           {t(isSelected ? 'selected' : 'skipped', { target: getStepName(draft.steps, transition.toStepId) })}

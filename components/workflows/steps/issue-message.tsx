@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { InlineIcon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useEditorContext } from '@/components/workflows/editor-context';
@@ -18,7 +18,7 @@ export function IssueMessage({ issue }: { issue: DescribedIssue }) {
   const content = (
     <View className="flex-row gap-1.5 pb-1.5">
       <View className="pt-0.5">
-        <Icon name={isBlocking(issue) ? 'error' : 'info'} size={14} tone={tone} />
+        <InlineIcon name={isBlocking(issue) ? 'error' : 'info'} size={14} tone={tone} />
       </View>
       <View className="flex-1 gap-0.5">
         <Text variant="meta" tone={tone} className="font-medium">

@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
-import { Icon } from '@/components/ui/icon';
+import { InlineIcon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import type { Tone } from '@/constants/theme';
 import { useDescribeCondition } from '@/hooks/conditions/use-describe-condition';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { findProcess } from '@/lib/snapshots/lookups';
+import { mergeClassNames } from '@/lib/ui/class-names';
 import { findActionOptions, type RecordAction } from '@/lib/workflows/actions';
 import { getStepName, haveSameTrigger, type EditableTransition } from '@/lib/workflows/definition';
 
@@ -42,13 +44,19 @@ export function TransitionSummary({ transition }: { transition: EditableTransiti
   const { t } = useTranslation('workflows');
   const { fields, definition } = useEditorContext();
   const describeCondition = useDescribeCondition(fields);
+  const isLargeText = useIsLargeText();
   const hasConditionalSibling = definition.transitions.some(
     (other) => haveSameTrigger(transition, other) && other.condition,
   );
 
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+    <View className={mergeClassNames('flex-row items-center justify-between gap-x-2', isLargeText && 'flex-wrap')}>
+      <View
+        className={mergeClassNames(
+          'flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5',
+          isLargeText ? 'max-w-full' : 'flex-1',
+        )}
+      >
         <ActionBadge stepId={transition.fromStepId} action={transition.action} />
         {hasConditionalSibling && (
           <Text variant="meta" tone="muted" className="max-w-full">
@@ -57,8 +65,8 @@ export function TransitionSummary({ transition }: { transition: EditableTransiti
         )}
         {transition.linkedRecord && <LinkBadge processId={transition.linkedRecord.processId} />}
       </View>
-      <View className="max-w-[45%] flex-row items-center gap-1">
-        <Icon name="arrow-forward" size={15} tone="muted" />
+      <View className={mergeClassNames('flex-row items-center gap-1', isLargeText ? 'max-w-full' : 'max-w-[45%]')}>
+        <InlineIcon name="arrow-forward" size={15} tone="muted" />
         <Text variant="meta" numberOfLines={2} className="shrink font-semibold">
           {getStepName(definition.steps, transition.toStepId)}
         </Text>

@@ -11,8 +11,8 @@ export function PickerBox({ valueText, placeholder, className, children, ...boxP
       <Text
         variant={boxProps.isCompact ? 'secondary' : 'body'}
         tone={valueText === undefined ? 'muted' : 'foreground'}
-        numberOfLines={1}
-        className="shrink"
+        numberOfLines={boxProps.isCompact ? 1 : 2}
+        className="shrink py-2"
       >
         {valueText ?? placeholder}
       </Text>

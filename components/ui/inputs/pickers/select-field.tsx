@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/icon';
+import { InlineIcon } from '@/components/ui/icon';
 import { FieldFrame, splitFieldProps, type BoxedFieldProps } from '@/components/ui/inputs/field-frame';
 import { PickerBox } from '@/components/ui/inputs/pickers/picker-box';
 import { SelectTrigger } from '@/components/ui/inputs/pickers/select-trigger';
@@ -27,7 +27,7 @@ export function SelectField<Value extends string>(props: BoxedFieldProps & Selec
           className={isCompact ? 'gap-0 pr-1.5' : undefined}
           {...boxProps}
         >
-          <Icon name="expand-more" size={isCompact ? 18 : 20} tone="muted" />
+          <InlineIcon name="expand-more" size={isCompact ? 18 : 20} tone="muted" />
         </PickerBox>
       </SelectTrigger>
     </FieldFrame>
