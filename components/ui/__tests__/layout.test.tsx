@@ -1,9 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
-import { TabBar } from '@/components/navigation/tab-bar';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/layout/screen';
 import { ScreenBannerContext } from '@/components/ui/layout/screen-banner-context';
@@ -91,34 +89,5 @@ describe('useUnsavedChangesGuard', () => {
     await pressButton('Save');
 
     expect(screen).toHavePathname('/');
-  });
-});
-
-describe('TabBar', () => {
-  function renderTabs() {
-    renderRoutes({
-      '(tabs)/_layout': () => (
-        <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-          <Tabs.Screen name="index" options={{ title: 'Home' }} />
-          <Tabs.Screen name="inbox" options={{ title: 'Inbox', tabBarBadge: 3 }} />
-        </Tabs>
-      ),
-      '(tabs)/index': () => null,
-      '(tabs)/inbox': () => null,
-    });
-  }
-
-  it('navigates to the pressed tab', async () => {
-    renderTabs();
-
-    await userEvent.press(screen.getByRole('tab', { name: /Inbox/ }));
-
-    expect(screen).toHavePathname('/inbox');
-  });
-
-  it('includes tabBarBadge in the accessible name', () => {
-    renderTabs();
-
-    expect(screen.getByRole('tab', { selected: false })).toHaveAccessibleName('Inbox, 3 new');
   });
 });

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderRouter, screen, userEvent } from 'expo-router/testing-library';
-import { processColor, StyleSheet } from 'react-native';
+import { Dimensions, processColor, StyleSheet } from 'react-native';
 
 // Importing the root layout connects the real transport, so it precedes `connectApiClient` below.
 import '@/app/_layout';
 import '@/tests/native-styles';
 
+import { WIDE_LAYOUT_MIN_WIDTH } from '@/constants/layout';
 import { COLORS } from '@/constants/theme';
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { queryClient } from '@/lib/api/query-client';
@@ -24,6 +25,7 @@ function launchApp(initialUrl = '/') {
   server.addRoute('GET', '/api/workspaces', () => [
     { ...server.snapshot.workspace, roleName: 'Builder', memberCount: 2 },
   ]);
+  server.addRoute('GET', '/api/notifications', () => ({ notifications: [], nextCursor: null, unreadCount: 3 }));
   connectApiClient(server.adapter);
   renderRouter('./app', { initialUrl });
 }
@@ -48,6 +50,38 @@ it('shows the tabs of the workspace that the user chooses', async () => {
   await userEvent.press(await screen.findByText('Facilities'));
 
   expect(await screen.findAllByRole('tab')).toHaveLength(5);
+});
+
+it('navigates to the pressed tab', async () => {
+  launchApp();
+  await userEvent.press(await screen.findByText('Facilities'));
+
+  await userEvent.press(await screen.findByRole('tab', { name: /Inbox/ }));
+
+  expect(screen).toHavePathname('/inbox');
+});
+
+it('includes the unread count in the accessible name of the Inbox tab', async () => {
+  launchApp();
+
+  await userEvent.press(await screen.findByText('Facilities'));
+
+  expect(await screen.findByRole('tab', { name: 'Inbox, 3 new' })).toBeOnTheScreen();
+});
+
+describe('in the wide layout', () => {
+  const phoneWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...phoneWindow, width: WIDE_LAYOUT_MIN_WIDTH } }));
+  afterEach(() => act(() => Dimensions.set({ window: phoneWindow })));
+
+  it('opens a tab from a record', async () => {
+    launchApp(`/record/${WORKSPACE_ID}/${record.id}`);
+    await screen.findByRole('heading', { name: 'Flights to Lisbon' });
+
+    await userEvent.press(screen.getByRole('tab', { name: /Inbox/ }));
+
+    expect(screen).toHavePathname('/inbox');
+  });
 });
 
 it('opens the record of the link that launched it', async () => {
