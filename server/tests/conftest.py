@@ -1,8 +1,12 @@
+import gc
+
 import pytest
 from flask_migrate import upgrade
+from psycopg import sql
 
 from dev.server.settings import load_dev_settings
-from dev.server.storage import reset_storage
+from dev.server.storage import connect_to_postgres, get_database_name, reset_storage
+from formlane.accounts import secret_hashes
 from formlane.app import create_app
 from formlane.core.database import close_connections, db
 from formlane.core.models import Base
@@ -13,6 +17,20 @@ from tests.support.recording_mailer import RecordingMailer
 from tests.support.scenarios.expense_team import create_expense_team
 from tests.support.scenarios.inspections import create_inspection_site
 
+DELETE_ROWS_SQL = ";".join(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables))
+
+
+def pytest_collection_finish():
+    # Each full garbage collection would otherwise traverse the imported modules and the collected tests.
+    gc.freeze()
+
+
+def disable_commit_flushes(settings):
+    """The fault tests, which crash PostgreSQL, have a cluster of their own."""
+    statement = sql.SQL("ALTER DATABASE {} SET synchronous_commit = off")
+    with connect_to_postgres(settings) as connection:
+        connection.execute(statement.format(sql.Identifier(get_database_name(settings))))
+
 
 @pytest.fixture(scope="session")
 def settings(worker_id):
@@ -22,6 +40,7 @@ def settings(worker_id):
 @pytest.fixture(scope="session")
 def migrated_app(settings):
     reset_storage(settings)
+    disable_commit_flushes(settings)
     app = create_app(settings, RecordingMailer())
     app.testing = True
     app.extensions["get_throttle"] = ImmediateThrottle
@@ -34,16 +53,16 @@ def migrated_app(settings):
 
 
 @pytest.fixture
-def app(migrated_app):
+def app(migrated_app, monkeypatch):
     """Requests commit as they do in production, and the rows are deleted after each test."""
+    monkeypatch.setattr(secret_hashes, "HASH_METHOD", "pbkdf2:sha256:1")
     migrated_app.extensions["mailer"] = RecordingMailer()
     migrated_app.extensions["celery"].set_default()
     migrated_app.extensions["celery"].set_current()
     yield migrated_app
     limiter.reset()
     with migrated_app.app_context(), db.engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            connection.execute(table.delete())
+        connection.exec_driver_sql(DELETE_ROWS_SQL)
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 import pytest
-from werkzeug.security import generate_password_hash
 
+from formlane.accounts.secret_hashes import hash_secret
 from tests.support.api.credentials import EMAIL, PASSWORD
 
 
@@ -12,5 +12,4 @@ def client(app):
 
 @pytest.fixture
 def user(factory):
-    # One iteration keeps the tests fast; the stored hash names its own method.
-    return factory.create_user(email=EMAIL, password_hash=generate_password_hash(PASSWORD, "pbkdf2:sha256:1"))
+    return factory.create_user(email=EMAIL, password_hash=hash_secret(PASSWORD))

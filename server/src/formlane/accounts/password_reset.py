@@ -4,11 +4,10 @@ import secrets
 import string
 from datetime import timedelta
 
-from werkzeug.security import generate_password_hash
-
 from formlane.accounts.emails import build_password_reset_email
 from formlane.accounts.models import PasswordResetCode, User
-from formlane.accounts.service import lock_user_by_email, revoke_credentials, verify_secret
+from formlane.accounts.secret_hashes import hash_secret, verify_secret
+from formlane.accounts.service import lock_user_by_email, revoke_credentials
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.core.errors import ErrorCode, ValidationError
@@ -23,7 +22,7 @@ def send_reset_code(email: str, language: Language) -> None:
     """Replace the reset code of the account with `email`. Does nothing if there is no such account."""
     code = "".join(secrets.choice(string.digits) for _ in range(CODE_LENGTH))
     # Hashing dominates the response time, so it also runs for an unknown address.
-    code_hash = generate_password_hash(code)
+    code_hash = hash_secret(code)
     user = lock_user_by_email(email)
     if user is None:
         return
@@ -42,6 +41,6 @@ def reset_password(email: str, code: str, new_password: str) -> User:
     is_code_correct = verify_secret(find_unexpired_code_hash(user) if user else None, "".join(code.split()))
     if user is None or not is_code_correct:
         raise ValidationError("code is incorrect, expired or already used", ErrorCode.RESET_CODE_INVALID)
-    user.password_hash = generate_password_hash(new_password)
+    user.password_hash = hash_secret(new_password)
     revoke_credentials(user)
     return user

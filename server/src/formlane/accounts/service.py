@@ -3,10 +3,10 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
-from werkzeug.security import check_password_hash, generate_password_hash
 
 from formlane.accounts.authentication import create_session_token
 from formlane.accounts.models import AuthSession, PasswordResetCode, User
+from formlane.accounts.secret_hashes import hash_secret, verify_secret
 from formlane.core.database import db
 from formlane.core.errors import ConflictError, ErrorCode, UnauthorizedError, ValidationError
 
@@ -44,18 +44,10 @@ def lock_user_by_email(email: str) -> User | None:
     return db.session.scalar(select(User).where(User.email == email).with_for_update(key_share=True))
 
 
-def verify_secret(secret_hash: str | None, secret: str) -> bool:
-    """Takes equally long without `secret_hash`, so the response time does not reveal whether an account exists."""
-    if secret_hash is None:
-        generate_password_hash(secret)
-        return False
-    return check_password_hash(secret_hash, secret)
-
-
 def create_user(email: str, password: str, display_name: str) -> User:
     user = db.session.scalar(
         insert(User)
-        .values(email=email, password_hash=generate_password_hash(password), display_name=display_name)
+        .values(email=email, password_hash=hash_secret(password), display_name=display_name)
         .on_conflict_do_nothing(index_elements=[User.email])
         .returning(User)
     )
@@ -75,5 +67,5 @@ def authenticate_user(email: str, password: str) -> User:
 def change_password(user: User, session_id: UUID, current_password: str, new_password: str) -> None:
     if not verify_secret(user.password_hash, current_password):
         raise ValidationError("currentPassword does not match the account's password", ErrorCode.PASSWORD_INCORRECT)
-    user.password_hash = generate_password_hash(new_password)
+    user.password_hash = hash_secret(new_password)
     revoke_credentials(user, excluded_session_id=session_id)

@@ -1,7 +1,6 @@
 import re
 
-from werkzeug.security import generate_password_hash
-
+from formlane.accounts.secret_hashes import hash_secret
 from tests.access.request_case import Level, RequestCase
 from tests.support.api.credentials import EMAIL, NEW_PASSWORD, PASSWORD
 from tests.support.api.images import build_photo
@@ -9,8 +8,7 @@ from tests.support.api.images import build_photo
 
 def create_credentials(scenario):
     user = scenario.member.user
-    # One iteration, because the default cost would dominate the duration of the tests.
-    user.password_hash = generate_password_hash(PASSWORD, "pbkdf2:sha256:1")
+    user.password_hash = hash_secret(PASSWORD)
     scenario.factory.save_rows(user)
     return {"email": user.email, "password": PASSWORD}
 
