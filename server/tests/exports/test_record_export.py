@@ -10,6 +10,7 @@ from formlane.forms.definitions import FieldDef, FieldType
 from formlane.workflows.definitions import Action, Transition
 from tests.support.api.records import act_on_record, query_records, submit_record
 from tests.support.api.spreadsheets import build_csv, export_csv_rows, import_file, post_export, read_worksheet
+from tests.support.factory import EXPENSE_TRANSITIONS
 
 ASSET_FIELDS = [
     FieldDef("tag", "Tag", FieldType.TEXT),
@@ -46,6 +47,15 @@ def test_row_has_the_status_the_step_and_the_approvers(owner, team):
     assert pick_cells(rows, "Record", "Status", "Step", "Approved by", "Submitted by") == [
         ("EXP-1", "Done", "Paid", approvers, team.submitter.user.display_name)
     ]
+
+
+def test_row_omits_an_approval_that_a_rejection_to_the_start_step_has_reset(factory, workspace, owner):
+    transitions = [Transition("director", Action.REJECT, "manager"), *EXPENSE_TRANSITIONS]
+    record = submit_record(owner, factory.create_process(workspace, transitions=transitions), amount=800)
+
+    act_on_record(owner, act_on_record(owner, record), "reject")
+
+    assert [row["Approved by"] for row in export_csv_rows(owner)] == [""]
 
 
 def test_export_follows_the_filter_and_the_sort(owner, team):

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator
 from functools import cache, partial
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from babel import Locale
@@ -12,6 +11,7 @@ from formlane.access.rules import Member
 from formlane.core.database import db
 from formlane.core.errors import ErrorCode, ValidationError
 from formlane.core.languages import Language
+from formlane.exports.approvers import list_approver_ids
 from formlane.exports.columns import FieldColumn, list_field_columns
 from formlane.exports.labels import LABELS_BY_LANGUAGE
 from formlane.exports.writers import ExportCell
@@ -21,7 +21,7 @@ from formlane.forms.models import FormVersion
 from formlane.lookup_tables.titles import load_reference_titles
 from formlane.members.names import load_user_names
 from formlane.processes.models import Process
-from formlane.records.definitions import HistoryAction, RecordData
+from formlane.records.definitions import RecordData
 from formlane.records.models import Record
 from formlane.records.queries.definitions import RecordFilter, RecordSort
 from formlane.records.queries.filters import build_filter_predicate
@@ -47,17 +47,6 @@ def load_columns(member: Member, record_filter: RecordFilter) -> list[FieldColum
         raise ValidationError(message, ErrorCode.EXPORT_TOO_LARGE, {"maxRecordCount": MAX_RECORD_COUNT})
     process_ids = {group.process_id for group in groups}.union(record_filter.process_ids)
     return list_field_columns(member, process_ids, [group.form_version_id for group in groups])
-
-
-def list_approver_ids(record: RecordData) -> list[UUID]:
-    """Returning a record to its submitter voids the approvals before it."""
-    user_ids: list[UUID] = []
-    for entry in record.history:
-        if entry.action == HistoryAction.RETURN_TO_SUBMITTER:
-            user_ids.clear()
-        elif entry.action == HistoryAction.APPROVE and entry.user_id not in user_ids:
-            user_ids.append(entry.user_id)
-    return user_ids
 
 
 def build_field_cell(column: FieldColumn, record: RecordData, context: FormatContext) -> ExportCell:
@@ -102,11 +91,12 @@ class RecordTable:
                 yield [record.record_number, *field_cells, *self.build_summary_cells(record)]
 
     def build_summary_cells(self, record: RecordData) -> list[ExportCell]:
+        workflow = self.get_workflow_version(record.workflow_version_id)
         return [
             self.get_process(record.process_id).name,
             self.labels.text_by_status[record.status],
-            get_step(self.get_workflow_version(record.workflow_version_id), record.current_step_id).name,
-            ", ".join(self.names_by_user_id.get(str(user_id), "") for user_id in list_approver_ids(record)),
+            get_step(workflow, record.current_step_id).name,
+            ", ".join(self.names_by_user_id.get(str(user_id), "") for user_id in list_approver_ids(record, workflow)),
             self.names_by_user_id.get(str(record.submitter_id)),
             record.created_at.astimezone(self.time_zone),
             record.updated_at.astimezone(self.time_zone),
