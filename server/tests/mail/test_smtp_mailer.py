@@ -86,6 +86,19 @@ def test_mailer_authenticates_with_the_configured_credentials(trusted_authority)
     assert len(server.handler.messages) == 1
 
 
+def test_error_for_a_refused_recipient_omits_the_address(trusted_authority, monkeypatch):
+    async def refuse_recipient(_handler, _server, _session, _envelope, address, _options):
+        return f"550 {address} is unknown"
+
+    monkeypatch.setattr(RecordingHandler, "handle_RCPT", refuse_recipient, raising=False)
+    context = create_server_context(trusted_authority)
+
+    with run_smtp_server(tls_context=context) as server, pytest.raises(DeliveryError, match="550") as error:
+        send_email(server.port)
+
+    assert EMAIL.recipient not in str(error.value)
+
+
 def test_untrusted_certificate_is_refused():
     context = create_server_context(trustme.CA())
 

@@ -44,7 +44,8 @@ class SmtpMailer:
                 connection.send(message)
         # OSError covers SMTP, TLS and timeout errors. UnicodeError is an address that cannot be encoded.
         except (OSError, UnicodeError, BadHeaderError) as error:
-            raise DeliveryError(repr(error)) from error
+            # The message is logged, and a refusal quotes the address.
+            raise DeliveryError(repr(error).replace(email.recipient, "<recipient>")) from error
 
 
 def init_smtp(app: Flask, environment: Mapping[str, str]) -> None:
