@@ -1,12 +1,11 @@
-import json
-from pathlib import Path
 from types import SimpleNamespace
 
 import pytest
 
 from formlane.access import rules
+from tests.support.vectors import load_vectors
 
-VECTORS = json.loads((Path(__file__).parents[3] / "test-vectors" / "access.json").read_text())
+VECTORS = load_vectors("access")
 RULE_BY_OPERATION = {
     "read": rules.can_read_record,
     "act": rules.can_act_on_record,

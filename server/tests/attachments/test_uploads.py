@@ -1,10 +1,6 @@
-from datetime import timedelta
-
 import pytest
 from PIL import ExifTags, Image
 
-from formlane.forms.definitions import FieldDef, FieldType
-from formlane.maintenance.tasks import delete_unused_files
 from tests.support.api.images import (
     build_photo,
     encode_test_image,
@@ -13,20 +9,13 @@ from tests.support.api.images import (
     put_attachment,
     upload_attachment,
 )
-from tests.support.api.records import submit_record
 from tests.support.api.responses import get_error
-from tests.support.clock import advance_clock
 
 ROTATE_CLOCKWISE_ORIENTATION = 6
 
 
 def upload_and_download(actor, content, suffix=""):
     return get_attachment(actor, upload_attachment(actor, content), suffix)
-
-
-def run_cleanup_after(day_count):
-    with advance_clock(timedelta(days=day_count)):
-        delete_unused_files.delay()
 
 
 def test_photo_is_rotated_according_to_its_orientation_tag(owner):
@@ -109,30 +98,3 @@ def test_image_above_64_megapixels_is_refused_from_its_header(owner):
     response = put_attachment(owner, header)
 
     assert (response.status_code, response.json["details"]) == (413, {"maxPixelCount": 64_000_000})
-
-
-def test_cleanup_deletes_an_attachment_that_is_unlinked_after_a_week(owner, settings):
-    attachment_id = upload_attachment(owner)
-
-    run_cleanup_after(day_count=8)
-
-    assert get_attachment(owner, attachment_id).status_code == 403
-    assert list(settings.attachment_directory.rglob(f"{attachment_id}*")) == []
-
-
-def test_cleanup_retains_a_recent_upload(owner):
-    attachment_id = upload_attachment(owner)
-
-    run_cleanup_after(day_count=6)
-
-    assert get_attachment(owner, attachment_id).status_code == 200
-
-
-def test_cleanup_retains_a_linked_attachment(factory, workspace, owner):
-    attachment_id = upload_attachment(owner)
-    process = factory.create_process(workspace, [FieldDef("receipt", "Receipt", FieldType.PHOTO)])
-    submit_record(owner, process, receipt=[attachment_id])
-
-    run_cleanup_after(day_count=8)
-
-    assert get_attachment(owner, attachment_id).status_code == 200

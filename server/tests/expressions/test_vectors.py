@@ -1,13 +1,11 @@
-import json
-from pathlib import Path
-
 import pytest
 
 from formlane.expressions.evaluation import evaluate_expression
 from formlane.expressions.parser import parse_expression
 from formlane.expressions.schemas import ExpressionSchema
+from tests.support.vectors import load_vectors
 
-VECTORS = json.loads((Path(__file__).parents[3] / "test-vectors" / "expressions.json").read_bytes())
+VECTORS = load_vectors("expressions")
 
 pytestmark = pytest.mark.parametrize("vector", VECTORS, ids=[vector["name"] for vector in VECTORS])
 

@@ -1,6 +1,3 @@
-import json
-from pathlib import Path
-
 import pytest
 
 from formlane.forms.definitions import Calculation, CalculationOperator, FieldDef, FieldType
@@ -9,8 +6,9 @@ from formlane.forms.rules.evaluation import evaluate_form
 from formlane.forms.rules.redaction import redact_form
 from formlane.forms.schemas import FieldDefSchema
 from formlane.forms.validation import validate_values
+from tests.support.vectors import load_vectors
 
-VECTORS = json.loads((Path(__file__).parents[3] / "test-vectors" / "form-rules.json").read_text(encoding="utf-8"))
+VECTORS = load_vectors("form-rules")
 
 
 def load_form(name):

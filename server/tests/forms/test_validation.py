@@ -1,6 +1,4 @@
-import json
 from dataclasses import replace
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -14,8 +12,9 @@ from formlane.forms.format_context import FormatContext
 from formlane.forms.issues import ValueIssue, ValueIssueCode
 from formlane.forms.schemas import FieldDefSchema
 from formlane.forms.validation import validate_definitions, validate_value, validate_values
+from tests.support.vectors import load_vectors
 
-VECTORS = json.loads((Path(__file__).parents[3] / "test-vectors" / "values.json").read_text(encoding="utf-8"))
+VECTORS = load_vectors("values")
 JSON_VALUES = st.recursive(
     st.none() | st.booleans() | st.integers() | st.floats(allow_nan=False, allow_infinity=False) | st.text(),
     lambda children: st.lists(children) | st.dictionaries(st.text(), children),

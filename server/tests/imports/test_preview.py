@@ -126,9 +126,13 @@ def test_preview_names_the_rows_that_would_be_rejected(owner, team):
     ]
 
 
-def test_upload_reports_an_earlier_import_of_the_same_file(owner, team):
+def test_earlier_upload_that_was_not_started_is_not_reported(owner, team):
+    upload_file(owner, EXPENSES, team.process)
+
     assert put_import(owner, EXPENSES, team.process).json["previouslyImportedAt"] is None
 
+
+def test_upload_reports_an_earlier_import_of_the_same_file(owner, team):
     import_file(owner, EXPENSES, team.process)
 
     assert put_import(owner, EXPENSES, team.process).json["previouslyImportedAt"] is not None

@@ -1,12 +1,10 @@
-import json
-from pathlib import Path
-
 import pytest
 
 from formlane.forms.schemas import FieldDefSchema
 from formlane.linked_records.field_copies import can_copy_field
+from tests.support.vectors import load_vectors
 
-COPY_VECTORS = json.loads((Path(__file__).parents[3] / "test-vectors" / "field-copies.json").read_text())
+COPY_VECTORS = load_vectors("field-copies")
 
 
 def put_link_rule(actor, source, target, **source_key_by_target_key):

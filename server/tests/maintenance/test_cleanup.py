@@ -8,7 +8,9 @@ from formlane.accounts.models import AuthSession, PasswordResetCode
 from formlane.attachments.models import Attachment
 from formlane.attachments.storage import ImageVariant, get_file_path, write_file
 from formlane.core.database import db
+from formlane.forms.definitions import FieldDef, FieldType
 from formlane.maintenance.tasks import delete_expired_rows, delete_unused_files
+from tests.support.api.images import get_attachment, upload_attachment
 from tests.support.api.records import apply_change, build_comment_change, submit_record
 from tests.support.clock import advance_clock
 
@@ -81,3 +83,30 @@ def test_files_of_an_unknown_workspace_are_kept(app):
     run_cleanup_after(8)
 
     assert path.exists()
+
+
+def test_cleanup_deletes_an_attachment_that_is_unlinked_after_a_week(owner, settings):
+    attachment_id = upload_attachment(owner)
+
+    run_cleanup_after(day_count=8)
+
+    assert get_attachment(owner, attachment_id).status_code == 403
+    assert list(settings.attachment_directory.rglob(f"{attachment_id}*")) == []
+
+
+def test_cleanup_retains_a_recent_upload(owner):
+    attachment_id = upload_attachment(owner)
+
+    run_cleanup_after(day_count=6)
+
+    assert get_attachment(owner, attachment_id).status_code == 200
+
+
+def test_cleanup_retains_a_linked_attachment(factory, workspace, owner):
+    attachment_id = upload_attachment(owner)
+    process = factory.create_process(workspace, [FieldDef("receipt", "Receipt", FieldType.PHOTO)])
+    submit_record(owner, process, receipt=[attachment_id])
+
+    run_cleanup_after(day_count=8)
+
+    assert get_attachment(owner, attachment_id).status_code == 200

@@ -4,10 +4,10 @@ import pytest
 
 from tests.support.api.records import get_ids, post_query
 from tests.support.clock import advance_clock
-from tests.support.scenarios.vector_workspace import VectorWorkspace, load_vectors
+from tests.support.scenarios.vector_workspace import VectorWorkspace, load_record_vectors
 
-ACTION_VECTORS = load_vectors("actions.json")
-FILTER_VECTORS = load_vectors("filters.json")
+ACTION_VECTORS = load_record_vectors("actions.json")
+FILTER_VECTORS = load_record_vectors("filters.json")
 CREATION_ORDER = {"by": "createdAt", "direction": "asc"}
 
 

@@ -1,8 +1,5 @@
-import json
-
 import pytest
 
-from dev.server.settings import ROOT_DIRECTORY
 from formlane.access.rules import Scope
 from formlane.members.models import MembershipStatus
 from formlane.search.normalization import normalize_text
@@ -16,8 +13,9 @@ from tests.support.api.records import (
     submit_record,
     update_record,
 )
+from tests.support.vectors import load_vectors
 
-VECTORS = json.loads((ROOT_DIRECTORY / "test-vectors" / "search.json").read_bytes())
+VECTORS = load_vectors("search")
 
 
 def submit_titles(actor, process, titles):

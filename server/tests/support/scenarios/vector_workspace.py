@@ -16,13 +16,13 @@ VECTOR_DIRECTORY = Path(__file__).parents[4] / "test-vectors" / "records"
 SYMBOLIC_ID_PATTERN = re.compile(r"(user|role|process|record):\w+")
 
 
-def load_vectors(file_name):
+def load_record_vectors(file_name):
     """Replace each symbolic id, such as "user:manager", with a UUID that is derived from it."""
     text = (VECTOR_DIRECTORY / file_name).read_text(encoding="utf-8")
     return json.loads(SYMBOLIC_ID_PATTERN.sub(lambda match: str(uuid5(NAMESPACE_URL, match[0])), text))
 
 
-WORKSPACE = load_vectors("workspace.json")
+WORKSPACE = load_record_vectors("workspace.json")
 
 
 class VectorWorkspace:
