@@ -9,6 +9,7 @@ from formlane.core.errors import ErrorCode, ValidationError
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process, ProcessStatus
+from formlane.processes.versions import find_published_version
 from formlane.workflows.definitions import get_step
 from formlane.workflows.models import WorkflowVersion
 from formlane.workflows.validation.conditions import validate_conditions
@@ -48,9 +49,9 @@ def check_published_types(process: Process, fields: Sequence[FieldDef]) -> None:
 
 def check_workflow_dependencies(process: Process, fields: Sequence[FieldDef]) -> None:
     """Refuse `fields` if a condition, a step or a link rule of the published workflow would be invalid with them."""
-    if process.current_workflow_version_id is None:
+    workflow = find_published_version(process)
+    if workflow is None:
         return
-    workflow = db.session.get_one(WorkflowVersion, process.current_workflow_version_id)
     issues = validate_conditions(workflow, fields)
     dependencies = dict.fromkeys(
         (step.name, issue.parameters["expression_issue"])

@@ -9,6 +9,7 @@ from formlane.core.api import Blueprint
 from formlane.forms import service
 from formlane.forms.models import FormVersion
 from formlane.forms.schemas import FormDesignSchema, FormInputSchema, FormVersionSchema
+from formlane.processes.versions import find_current_form_version
 
 blueprint = Blueprint("forms")
 
@@ -18,7 +19,7 @@ blueprint = Blueprint("forms")
 def get_form(process_id: UUID) -> FormVersion:
     """Get the current form. The workspace snapshot holds the earlier versions."""
     _, process = require_process(process_id)
-    form_version = service.find_current_form_version(process)
+    form_version = find_current_form_version(process)
     if form_version is None:
         raise NotFound(f"process_id={process_id} has no form version")
     return form_version

@@ -14,6 +14,7 @@ from formlane.forms.validation import validate_definitions
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.lookup_tables.references import check_lookup_table_ids
 from formlane.processes.models import Process
+from formlane.processes.versions import find_current_form_version
 from formlane.security.permissions.derived_fields import update_derived_hidden_keys
 from formlane.security.permissions.grants import get_hidden_role_ids, set_hidden_fields
 from formlane.security.permissions.service import list_process_permissions
@@ -25,11 +26,6 @@ class FormDesign:
     hidden_role_ids_by_field_key: dict[str, list[UUID]]
     published_type_by_field_key: dict[str, FieldType]
     process_admin_role_ids: list[UUID]
-
-
-def find_current_form_version(process: Process) -> FormVersion | None:
-    version_id = process.current_form_version_id
-    return db.session.get_one(FormVersion, version_id) if version_id else None
 
 
 def build_form_design(process: Process) -> FormDesign:

@@ -5,6 +5,7 @@ from uuid import UUID
 from flask import Response, request
 
 from formlane.access.guards import require_member, require_process_admin, require_workspace_admin
+from formlane.access.imports import require_import
 from formlane.core.api import Blueprint
 from formlane.core.database import db
 from formlane.core.languages import get_request_language
@@ -47,7 +48,7 @@ def upload_import(
         raise build_field_error({"workspaceId": ["Must be the workspace of the process."]})
     request.max_content_length = MAX_FILE_BYTE_COUNT
     service.store_upload(member, import_id, process_id, file_name, request.get_data(), encoding)
-    _, job = service.require_import(import_id)
+    _, job = require_import(import_id)
     return {"previously_imported_at": service.find_previous_import_time(job)}
 
 
@@ -56,7 +57,7 @@ def upload_import(
 @blueprint.response(200, schemas.ImportPreviewSchema)
 def preview_import(options: ImportOptions, import_id: UUID) -> ImportPreview:
     """Show how the file would be imported with the given options."""
-    member, job = service.require_import(import_id)
+    member, job = require_import(import_id)
     return build_preview(member, build_plan(job, options, service.find_target_form(job)))
 
 
@@ -65,7 +66,7 @@ def preview_import(options: ImportOptions, import_id: UUID) -> ImportPreview:
 @blueprint.response(200, schemas.ImportJobSchema)
 def start_import(import_id: UUID, options: ImportOptions, new_process: service.NewProcess | None) -> ImportJob:
     """Start writing the records in the background, or continue a failed import. Repeating the request is safe."""
-    member, job = service.require_import(import_id)
+    member, job = require_import(import_id)
     service.start_import(member, job, options, new_process, get_request_language())
     return job
 
@@ -74,7 +75,7 @@ def start_import(import_id: UUID, options: ImportOptions, new_process: service.N
 @blueprint.response(200, schemas.ImportJobSchema)
 def get_import(import_id: UUID) -> ImportJob:
     """Get the progress of an import."""
-    _, job = service.require_import(import_id)
+    _, job = require_import(import_id)
     return job
 
 
@@ -83,7 +84,7 @@ def get_import(import_id: UUID) -> ImportJob:
 @blueprint.response(200, schemas.RejectedRowSchema(many=True))
 def list_rejected_rows(import_id: UUID, after_row_number: int) -> Sequence[ImportRow]:
     """Get the next 100 rows that were not imported, with the reasons."""
-    _, job = service.require_import(import_id)
+    _, job = require_import(import_id)
     statement = select_rejected_rows(job).where(ImportRow.number > after_row_number).limit(REJECTED_ROW_PAGE_SIZE)
     return db.session.scalars(statement).all()
 
@@ -92,6 +93,6 @@ def list_rejected_rows(import_id: UUID, after_row_number: int) -> Sequence[Impor
 @blueprint.doc(responses=TABLE_RESPONSES)
 def export_rejected_rows(import_id: UUID) -> Response:
     """Download the header and the rejected rows as a workbook, to correct and import again."""
-    _, job = service.require_import(import_id)
+    _, job = require_import(import_id)
     rows = db.session.scalars(select_rejected_rows(job).execution_options(yield_per=REJECTED_ROW_PAGE_SIZE))
     return send_table([str(cell) for cell in job.header.cells], (row.cells for row in rows), FileFormat.XLSX)

@@ -10,7 +10,7 @@ import msgspec
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from formlane.access.guards import build_unavailable_error, require_entity
+from formlane.access.imports import can_use_import
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
@@ -45,19 +45,6 @@ class NewProcess:
     name: str
     is_lookup_table: bool = False
     is_private: bool = False
-
-
-def can_use_import(member: Member, job: ImportJob) -> bool:
-    """A file can hold anything, so it stays private to its uploader, who must still administer its target."""
-    is_admin = member.get_access(job.process_id).admin if job.process_id else member.is_admin
-    return is_admin and job.user_id == member.user_id
-
-
-def require_import(import_id: UUID) -> tuple[Member, ImportJob]:
-    member, job = require_entity(ImportJob, import_id)
-    if not can_use_import(member, job):
-        raise build_unavailable_error("ImportJob", import_id)
-    return member, job
 
 
 def list_recent_imports(member: Member) -> list[ImportJob]:

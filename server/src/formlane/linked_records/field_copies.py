@@ -6,13 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from formlane.access.members import build_process_access
-from formlane.access.rules import NO_ACCESS, ProcessAccess, Scope
+from formlane.access.roles import load_access_by_role_id
+from formlane.access.rules import NO_ACCESS, Scope
 from formlane.core.database import db
 from formlane.forms.definitions import FieldDef
 from formlane.forms.field_types import HANDLERS_BY_TYPE
 from formlane.linked_records.rules import get_link_rules
-from formlane.security.models import Permission, Role
 from formlane.workflows.definitions import FieldCopy, LinkRule
 from formlane.workflows.models import WorkflowVersion
 from formlane.workflows.validation.issues import IssueCode
@@ -28,11 +27,6 @@ def can_copy_field(source: FieldDef, target: FieldDef) -> bool:
         and all(getattr(source, name) == getattr(target, name) for name in MATCHING_ATTRIBUTE_NAMES)
         and set(source.options or []) <= set(target.options or [])
     )
-
-
-def load_access_by_role_id(process_id: UUID) -> dict[UUID, ProcessAccess]:
-    statement = select(Permission).join(Role).where(Permission.process_id == process_id, ~Role.is_admin)
-    return {permission.role_id: build_process_access(permission) for permission in db.session.scalars(statement)}
 
 
 def find_revealing_copies(source_process_id: UUID, rule: LinkRule) -> Iterator[FieldCopy]:

@@ -6,8 +6,8 @@ from formlane.core.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process, ProcessStatus
+from formlane.processes.versions import find_published_version
 from formlane.workflows.definitions import get_step_only_keys
-from formlane.workflows.models import WorkflowVersion
 
 
 def get_published_form(process: Process) -> FormVersion:
@@ -21,8 +21,8 @@ def get_published_form(process: Process) -> FormVersion:
 
 def load_step_only_keys(process_id: UUID) -> set[str]:
     """Return the keys that the current workflow version omits from the submission form."""
-    version_id = db.session.get_one(Process, process_id).current_workflow_version_id
-    return get_step_only_keys(db.session.get_one(WorkflowVersion, version_id)) if version_id else set()
+    version = find_published_version(db.session.get_one(Process, process_id))
+    return get_step_only_keys(version) if version else set()
 
 
 def list_submission_fields(form_version: FormVersion) -> list[FieldDef]:

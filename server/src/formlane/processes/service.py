@@ -10,11 +10,12 @@ from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.core.errors import ConflictError
 from formlane.core.languages import Language
-from formlane.forms.service import create_form_version, find_current_form_version
+from formlane.forms.service import create_form_version
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.notifications.rules import copy_rules, create_initial_rules
 from formlane.processes.models import Process, ProcessColor, ProcessStatus
 from formlane.processes.prefixes import build_unique_prefix
+from formlane.processes.versions import find_current_form_version, get_draft
 from formlane.records.queries.counting import build_count_source
 from formlane.records.queries.definitions import RecordFilter
 from formlane.security.permissions.grants import copy_permissions
@@ -106,7 +107,7 @@ def duplicate_process(member: Member, source: Process, name: str) -> Process:
     process.is_available_offline = source.is_available_offline
     if form_version := find_current_form_version(source):
         create_form_version(member, process, form_version.fields, form_version.title_field_key)
-    workflow = db.session.scalars(select(Workflow).where(Workflow.process_id == source.id)).one()
+    workflow = get_draft(source)
     db.session.add(
         Workflow(
             process_id=process.id,

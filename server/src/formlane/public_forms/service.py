@@ -15,12 +15,12 @@ from formlane.core.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.processes.models import Process
 from formlane.processes.publication import get_published_form, list_submission_fields, load_step_only_keys
+from formlane.processes.versions import get_current_fields
 from formlane.public_forms.models import PublicLink
 from formlane.public_forms.presets import select_valid_presets
 from formlane.security.log import log_security_event
 from formlane.security.models import SecurityEventType
 from formlane.security.permissions.grants import get_hidden_role_ids
-from formlane.workflows.service import get_current_fields
 
 
 @dataclass(frozen=True)

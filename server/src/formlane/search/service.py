@@ -10,6 +10,7 @@ from formlane.access.predicates import Predicate, build_readable_predicate, buil
 from formlane.access.rules import Member
 from formlane.core.database import db, fetch_rows
 from formlane.members.models import MembershipStatus
+from formlane.members.profiles import list_member_profiles
 from formlane.processes.models import Process
 from formlane.records.models import Record
 from formlane.records.outgoing import OutgoingRecord
@@ -17,7 +18,6 @@ from formlane.records.queries.loading import RECORDS_STATEMENT, build_outgoing_j
 from formlane.search.documents import LINE_SEPARATOR, RECORD_ID_KEY, RECORD_NUMBER_KEY
 from formlane.search.normalization import normalize_text
 from formlane.search.predicates import build_like_pattern, build_search_predicate
-from formlane.snapshots.service import list_member_profiles
 
 RECORD_NUMBER_PATTERN = re.compile(r"\w+-\d+")
 ID_FRAGMENT_PATTERN = re.compile(r"[0-9a-f-]+")

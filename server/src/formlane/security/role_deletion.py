@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select, update
 
-from formlane.access.members import build_process_access
+from formlane.access.roles import load_access_by_role_id
 from formlane.access.rules import Member
 from formlane.core.database import db
 from formlane.core.request_parsing import build_field_error
@@ -18,11 +18,10 @@ from formlane.processes.models import Process
 from formlane.records.writes.role_replacement import replace_assignee_role
 from formlane.security.definitions import add_assignee_access
 from formlane.security.log import log_security_event
-from formlane.security.models import Permission, Role, SecurityEventType
+from formlane.security.models import Role, SecurityEventType
 from formlane.security.permissions.grants import get_assignee_role_ids
 from formlane.security.permissions.service import (
     build_base_grant,
-    find_permission,
     list_process_permissions,
     save_permission,
 )
@@ -63,15 +62,11 @@ def reassign_published_steps(role: Role, replacement: Role) -> set[UUID]:
     return process_ids
 
 
-def can_role_act(process_permissions: Sequence[Permission], role: Role) -> bool:
-    permission = find_permission(process_permissions, role.id)
-    return role.is_admin or (permission is not None and build_process_access(permission).act)
-
-
 def transfer_act_permission(member: Member, process: Process, role: Role, replacement: Role) -> None:
-    permissions = list_process_permissions(process.id)
-    if can_role_act(permissions, role) and not can_role_act(permissions, replacement):
-        save_permission(member, process, add_assignee_access(build_base_grant(permissions, replacement.id)))
+    access_by_role_id = load_access_by_role_id(process.id)
+    if access_by_role_id[role.id].act and not access_by_role_id[replacement.id].act:
+        grant = build_base_grant(list_process_permissions(process.id), replacement.id)
+        save_permission(member, process, add_assignee_access(grant))
 
 
 def replace_role_id(role_ids: Sequence[UUID], role: Role, replacement: Role) -> list[UUID]:

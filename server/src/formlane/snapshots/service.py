@@ -3,15 +3,13 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, func, or_, select
+from sqlalchemy import Row, func, or_, select
 
 from formlane.access.predicates import build_visible_process_predicate
 from formlane.access.rules import Member, ProcessAccess
-from formlane.accounts.models import User
-from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.forms.models import FormVersion
-from formlane.members.models import DelegationPeriod, Membership
+from formlane.members.profiles import list_member_profiles
 from formlane.processes.models import Process
 from formlane.security.models import Permission, Role
 from formlane.workflows.models import WorkflowVersion
@@ -29,34 +27,6 @@ class WorkspaceSnapshot:
     actor_role_ids_by_process_id: dict[UUID, list[UUID]]
     form_versions: Sequence[FormVersion]
     workflow_versions: Sequence[WorkflowVersion]
-
-
-def list_member_profiles(workspace_id: UUID) -> Sequence[Row[*tuple[Any, ...]]]:
-    statement = (
-        select(
-            Membership.user_id,
-            Membership.role_id,
-            Membership.status,
-            Membership.manager_id,
-            DelegationPeriod,
-            User.display_name,
-            User.avatar_url,
-            User.deleted_at.is_not(None).label("is_deleted"),
-        )
-        .select_from(Membership)
-        .join(User, User.id == Membership.user_id)
-        .outerjoin(
-            DelegationPeriod,
-            and_(
-                DelegationPeriod.workspace_id == Membership.workspace_id,
-                DelegationPeriod.user_id == Membership.user_id,
-                DelegationPeriod.ends_at > get_current_time(),
-            ),
-        )
-        .where(Membership.workspace_id == workspace_id)
-        .order_by(User.display_name, User.id)
-    )
-    return db.session.execute(statement).all()
 
 
 def list_roles_with_act_permissions(workspace_id: UUID) -> list[tuple[Role, Sequence[UUID]]]:

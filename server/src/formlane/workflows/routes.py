@@ -9,6 +9,7 @@ from formlane.expressions.parser import try_parse_expression
 from formlane.expressions.schemas import CheckConditionSchema, ConditionCheckSchema
 from formlane.expressions.type_checking import validate_expression
 from formlane.linked_records.validation import check_link_targets
+from formlane.processes.versions import get_current_fields, get_draft
 from formlane.workflows import service
 from formlane.workflows.draft_schemas import PublishWorkflowSchema, SaveWorkflowSchema, WorkflowDraftSchema
 from formlane.workflows.impact import service as impact_service
@@ -41,7 +42,7 @@ def get_workflow(process_id: UUID) -> service.DraftReport:
 def save_workflow(body: dict[str, Any], process_id: UUID) -> service.DraftReport:
     """Save the draft, which may be invalid, and get its validation issues."""
     member, process = require_locked_process_admin(process_id)
-    check_link_targets(member, service.get_draft(process), body["definition"])
+    check_link_targets(member, get_draft(process), body["definition"])
     service.save_draft(process, body["base_revision"], body["definition"])
     return service.build_draft_report(process)
 
@@ -55,10 +56,10 @@ def publish_workflow(body: dict[str, Any], process_id: UUID) -> WorkflowVersion:
     if "form_version_id" in body:
         service.check_form_version(process, body["form_version_id"])
     if "definition" in body:
-        check_link_targets(member, service.get_draft(process), body["definition"])
+        check_link_targets(member, get_draft(process), body["definition"])
         service.save_draft(process, body["base_revision"], body["definition"])
     elif "base_revision" in body:
-        service.check_base_revision(service.get_draft(process), body["base_revision"])
+        service.check_base_revision(get_draft(process), body["base_revision"])
     return service.publish_draft(member, process, body.get("permissions"))
 
 
@@ -70,7 +71,7 @@ def check_condition(body: dict[str, Any], process_id: UUID) -> dict[str, Any]:
     _, process = require_process_admin(process_id)
     return {
         "expression": try_parse_expression(body["condition"]),
-        "issues": validate_expression(body["condition"], service.get_current_fields(process)),
+        "issues": validate_expression(body["condition"], get_current_fields(process)),
     }
 
 

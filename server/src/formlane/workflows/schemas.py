@@ -1,12 +1,10 @@
-from dataclasses import asdict, replace
 from typing import Any
 
 from marshmallow import fields, post_load, pre_dump, validate
 
 from formlane.access.reader import get_hidden_field_keys
 from formlane.core.schemas import BaseSchema, NameField, ResponseSchema
-from formlane.expressions.definitions import get_referenced_keys
-from formlane.expressions.parser import MAX_EXPRESSION_LENGTH, parse_expression
+from formlane.expressions.parser import MAX_EXPRESSION_LENGTH
 from formlane.expressions.schemas import ExpressionIssueSchema, ExpressionSchema
 from formlane.forms.definitions import MAX_FIELD_COUNT
 from formlane.forms.schemas import FieldKeyField
@@ -22,6 +20,7 @@ from formlane.workflows.definitions import (
     WorkflowOptions,
 )
 from formlane.workflows.models import WorkflowVersion
+from formlane.workflows.redaction import redact_step, redact_transition
 from formlane.workflows.validation.issues import IssueCode, Severity
 
 MAX_DUE_HOURS = 24 * 365
@@ -116,20 +115,6 @@ class PublishedTransitionSchema(ResponseSchema):
     has_hidden_condition = fields.Boolean()
 
 
-def build_published_transition(transition: Transition, hidden_keys: frozenset[str]) -> dict[str, Any]:
-    expression = parse_expression(transition.condition) if transition.condition else None
-    # The condition would name the hidden field and, with a record's history, bound its value.
-    if expression and get_referenced_keys(expression) & hidden_keys:
-        return asdict(transition) | {"condition": None, "expression": None, "has_hidden_condition": True}
-    return asdict(transition) | {"expression": expression, "has_hidden_condition": False}
-
-
-def redact_step(step: Step, hidden_keys: frozenset[str]) -> Step:
-    if step.assignee_field_key in hidden_keys:
-        step = replace(step, assignee_type=AssigneeType.ROLE, assignee_field_key=None)
-    return replace(step, step_fields=[field for field in step.step_fields if field.key not in hidden_keys])
-
-
 class WorkflowVersionSchema(ResponseSchema):
     id = fields.UUID()
     process_id = fields.UUID()
@@ -143,7 +128,7 @@ class WorkflowVersionSchema(ResponseSchema):
     @pre_dump
     def strip_hidden_fields(self, version: WorkflowVersion, **_kwargs: Any) -> dict[str, Any]:
         hidden_keys = get_hidden_field_keys(version.process_id)
-        transitions = [build_published_transition(transition, hidden_keys) for transition in version.transitions]
+        transitions = [redact_transition(transition, hidden_keys) for transition in version.transitions]
         steps = [redact_step(step, hidden_keys) for step in version.steps]
         return {name: getattr(version, name) for name in self.fields} | {"steps": steps, "transitions": transitions}
 

@@ -13,13 +13,12 @@ from formlane.core.errors import ConflictError, ErrorCode, ValidationError
 from formlane.core.request_parsing import build_field_error
 from formlane.expressions.definitions import Expression
 from formlane.expressions.parser import try_parse_expression
-from formlane.forms.definitions import FieldDef
-from formlane.forms.service import find_current_form_version
 from formlane.linked_records.validation import validate_link_rules
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.lookup_tables.advisories import find_reference_advisories
 from formlane.members.models import Membership, MembershipStatus
 from formlane.processes.models import Process, ProcessStatus
+from formlane.processes.versions import find_published_version, get_current_fields, get_draft
 from formlane.security.definitions import PermissionGrant
 from formlane.security.models import Role
 from formlane.security.permissions.grants import (
@@ -41,20 +40,6 @@ class DraftReport:
     issues: list[ValidationIssue]
     expressions_by_condition: dict[str, Expression]
     has_unpublished_changes: bool
-
-
-def get_draft(process: Process) -> Workflow:
-    return db.session.scalars(select(Workflow).where(Workflow.process_id == process.id)).one()
-
-
-def find_published_version(process: Process) -> WorkflowVersion | None:
-    version_id = process.current_workflow_version_id
-    return db.session.get_one(WorkflowVersion, version_id) if version_id else None
-
-
-def get_current_fields(process: Process) -> list[FieldDef]:
-    form_version = find_current_form_version(process)
-    return form_version.fields if form_version else []
 
 
 def count_members_by_role(workspace_id: UUID) -> dict[UUID, int]:

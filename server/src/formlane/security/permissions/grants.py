@@ -5,12 +5,10 @@ from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass, replace
 from uuid import UUID
 
-from sqlalchemy import select
-
 from formlane.access.members import build_process_access
 from formlane.access.rules import Member, Scope
-from formlane.core.database import db
 from formlane.processes.models import Process
+from formlane.processes.versions import find_published_version, get_draft
 from formlane.security.definitions import PermissionGrant, add_assignee_access, add_submitter_access
 from formlane.security.permissions.service import (
     build_base_grant,
@@ -22,7 +20,6 @@ from formlane.security.permissions.service import (
 )
 from formlane.security.roles import list_roles
 from formlane.workflows.definitions import AssigneeType, Step
-from formlane.workflows.models import Workflow, WorkflowVersion
 
 
 @dataclass(frozen=True)
@@ -40,16 +37,12 @@ def has_submitter_step(steps: Iterable[Step]) -> bool:
     return any(step.assignee_type == AssigneeType.SUBMITTER for step in steps)
 
 
-def get_published_steps(process: Process) -> list[Step]:
-    version_id = process.current_workflow_version_id
-    return db.session.get_one(WorkflowVersion, version_id).steps if version_id else []
-
-
 def review_access(process: Process, steps: Sequence[Step]) -> list[AccessReviewEntry]:
     """List the permission that each role except the admin roles would have after `steps` are published."""
     permissions = list_process_permissions(process.id)
     assignee_role_ids = get_assignee_role_ids(steps)
-    published_steps = get_published_steps(process)
+    published_version = find_published_version(process)
+    published_steps = published_version.steps if published_version else []
     new_assignee_role_ids = assignee_role_ids - get_assignee_role_ids(published_steps)
     assigns_submitters = has_submitter_step(steps) and not has_submitter_step(published_steps)
     is_first_publish = process.current_workflow_version_id is None
@@ -70,8 +63,7 @@ def review_access(process: Process, steps: Sequence[Step]) -> list[AccessReviewE
 
 
 def review_draft_access(process: Process) -> list[AccessReviewEntry]:
-    steps = db.session.scalars(select(Workflow.steps).where(Workflow.process_id == process.id)).one()
-    return review_access(process, steps)
+    return review_access(process, get_draft(process).steps)
 
 
 def propose_publish_permissions(process: Process, steps: Sequence[Step]) -> list[PermissionGrant]:

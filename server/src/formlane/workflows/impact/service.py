@@ -11,6 +11,7 @@ from formlane.core.database import db
 from formlane.core.request_parsing import build_field_error
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process
+from formlane.processes.versions import find_published_version
 from formlane.records.definitions import HistoryAction, RecordData
 from formlane.records.models import Record
 from formlane.records.queries.counting import count_records
@@ -22,7 +23,7 @@ from formlane.workflows.definitions import Action, RecordStatus
 from formlane.workflows.impact.simulation import trace_path
 from formlane.workflows.models import WorkflowVersion
 from formlane.workflows.routing import get_condition_keys
-from formlane.workflows.service import find_published_version, get_valid_draft
+from formlane.workflows.service import get_valid_draft
 
 REPLAYED_RECORD_COUNT = 200
 # A move blocks the workspace's other writers, so a large one takes several requests.
