@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { range } from 'es-toolkit';
 
 import { enterWorkspace, test } from '../support/devices';
 import { createProcess } from '../support/processes';
@@ -59,4 +60,22 @@ test('an admin restores a deleted record from the Deleted list', async ({ page }
   await page.getByRole('button', { name: 'Restore' }).click();
 
   await expect.poll(() => fetchRecords(workspace.owner, workspace.id)).toHaveLength(1);
+});
+
+test('a list under an open record mounts no further rows and keeps its scroll position', async ({ page }) => {
+  const workspace = await createWorkspace();
+  const process = await createProcess(workspace);
+  for (const amount of range(45)) await submitRecord(workspace.owner, process, { title: `Claim ${amount}.`, amount });
+  await enterWorkspace(page, workspace.owner, workspace);
+  await page.getByRole('tab', { name: 'Records' }).click();
+  await page.getByText('Claim 44.').hover();
+  await page.mouse.wheel(0, 900);
+  const card = page.getByRole('button', { name: 'Claim 33.' });
+
+  await card.click();
+  await takeAction(page, 'Approve');
+
+  expect(await page.getByText(/^Claim \d+\.$/).count()).toBeLessThan(25);
+  await page.goBack();
+  await expect(page.getByRole('button', { name: 'Claim 32.' })).toBeInViewport();
 });

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type Ref, useLayoutEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Activity, type ReactNode, type Ref, useLayoutEffect, useState } from 'react';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_BUTTON_CLEARANCE, GUTTER } from '@/constants/layout';
@@ -27,8 +28,7 @@ function useCommittedValue<Value>(value: Value): Value {
   return committedValue;
 }
 
-/** A FlashList with the standard gutter and row gap, for the body of a Screen with `isScrollable={false}`. */
-export function VirtualList<Item>({ data, onRefresh, ...listProps }: VirtualListProps<Item>) {
+function StyledList<Item>({ data, onRefresh, ...listProps }: VirtualListProps<Item>) {
   const committedData = useCommittedValue(data);
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
@@ -47,5 +47,23 @@ export function VirtualList<Item>({ data, onRefresh, ...listProps }: VirtualList
         {...listProps}
       />
     </View>
+  );
+}
+
+/**
+ * In a browser, a covered screen has `display: none`. FlashList would measure each row as 0 high and mount further
+ * rows until React aborts, so its effects are stopped. A phone keeps the layout, and shows it during a swipe back.
+ */
+function PauseWhileCovered({ children }: { children: ReactNode }) {
+  const hasLayout = useIsFocused() || Platform.OS !== 'web';
+  return <Activity mode={hasLayout ? 'visible' : 'hidden'}>{children}</Activity>;
+}
+
+/** A FlashList with the standard gutter and row gap, for the body of a Screen with `isScrollable={false}`. */
+export function VirtualList<Item>(props: VirtualListProps<Item>) {
+  return (
+    <PauseWhileCovered>
+      <StyledList {...props} />
+    </PauseWhileCovered>
   );
 }
