@@ -3,6 +3,7 @@
 // The draft of a step's fields has the record id and the step entry number.
 import { extractIds } from '@/lib/attachments/orphaned-images';
 import { storage } from '@/lib/platform/storage/device-storage';
+import { logCacheError } from '@/lib/sync/cache-scope';
 import { draftFormat, type Draft } from '@/lib/sync/drafts';
 import { pickChangedValues } from '@/lib/sync/queue/entry-content';
 import { getDraftPrefix } from '@/lib/sync/storage-keys';
@@ -35,7 +36,11 @@ export async function loadDraft(draftId: string): Promise<Draft | null> {
 export async function deleteDraft(draftId: string): Promise<void> {
   const key = getDraftKey(draftId);
   const { scope } = useWorkspaceStore.getState();
-  const [text] = await storage.readValues([key]);
-  await storage.removeKeys([key]);
+  const [[text]] = await Promise.all([storage.readValues([key]), storage.removeKeys([key])]);
   if (text && !scope?.signal.aborted) await syncClient.queue.releaseAttachments(extractIds(text));
+}
+
+/** For a draft whose change is queued. A failure loses nothing, so it must not be reported as a failed submission. */
+export function deleteSubmittedDraft(draftId: string): void {
+  deleteDraft(draftId).catch(logCacheError);
 }

@@ -2,8 +2,8 @@ import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'r
 
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { ScreenBannerContext } from '@/components/ui/layout/screen-banner-context';
+import { useOfflineSearchIndex } from '@/hooks/search/use-offline-search-index';
 import { useLiveUpdates } from '@/hooks/sync/use-live-updates';
-import { useOfflineSearchIndex } from '@/hooks/sync/use-offline-search-index';
 import { registerServiceWorker } from '@/lib/platform/service-worker';
 import { useAuthStore } from '@/stores/auth-store';
 import { startSync } from '@/stores/sync/start-sync';

@@ -24,6 +24,11 @@ export function getFormFields(snapshot: WorkspaceSnapshot, formVersionId: Option
   return findFormVersion(snapshot, formVersionId)?.fields ?? [];
 }
 
+/** `snapshot` is null for a user who is no longer a member, and who sees no field. */
+export function listVisibleKeys(snapshot: WorkspaceSnapshot | null, formVersionId: OptionalId): string[] {
+  return snapshot ? getFormFields(snapshot, formVersionId).map((field) => field.key) : [];
+}
+
 /** Returns the field with `key` from the latest form version of the process that has one. */
 export function findLatestField(
   snapshot: WorkspaceSnapshot,

@@ -60,6 +60,22 @@ it('removes the base value of a newly hidden field', async () => {
   expect(await loadDraft(draft.recordId)).toEqual({ ...draft, baseValues: {} });
 });
 
+it('removes the base value of a field that was hidden while the member was signed out', async () => {
+  await saveDraft(draft.recordId, { ...draft, baseValues: { title: 'ZEBRA' } });
+  await endSession('requested');
+
+  server.snapshot = buildParticipantSnapshot({}, { formVersions: [buildFormVersion({ fields: [] })] });
+  await signInToWorkspace(server);
+
+  expect(await loadDraft(draft.recordId)).toEqual({ ...draft, baseValues: {} });
+});
+
+it('keeps a draft that is saved while its predecessor is being deleted', async () => {
+  await Promise.all([deleteDraft(PROCESS_ID), saveDraft(PROCESS_ID, draft)]);
+
+  expect(await loadDraft(PROCESS_ID)).toEqual(draft);
+});
+
 it('deletes the photo of a discarded draft although the form no longer has its field', async () => {
   const attachmentId = await saveLocalAttachment(btoa('receipt'));
   await saveDraft(PROCESS_ID, { ...draft, values: { receipt: [attachmentId] } });

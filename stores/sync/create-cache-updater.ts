@@ -1,12 +1,13 @@
 import { parseApiError } from '@/lib/api/errors';
-import { getRecordFeed, getWorkspaceSnapshot } from '@/lib/api/generated';
+import { getRecordFeed, getWorkspaceSnapshot, type WorkspaceSnapshot } from '@/lib/api/generated';
 import { logCacheError, type CacheScope } from '@/lib/sync/cache-scope';
 import type { SyncDependencies } from '@/lib/sync/dependencies';
+import { redactDrafts } from '@/lib/sync/draft-redaction';
 import type { SyncStores } from '@/stores/sync/sync-stores';
 
 /** Keeps the open workspace's snapshot and records equal to the server's. */
 export function createCacheUpdater(
-  { client, clock, onCacheReset, onSynced }: SyncDependencies,
+  { client, storage, clock, onCacheReset, onSynced }: SyncDependencies,
   { workspaces, records, scheduler }: SyncStores,
 ) {
   let isSnapshotStale = true;
@@ -20,6 +21,10 @@ export function createCacheUpdater(
     await Promise.all([records.clearRecords(nextScope), onCacheReset?.().catch(logCacheError)]);
   }
 
+  function redactOpenDrafts(scope: CacheScope, snapshot: WorkspaceSnapshot | null): Promise<void> {
+    return redactDrafts(storage, scope, snapshot).catch(logCacheError);
+  }
+
   async function fetchSnapshot(scope: CacheScope): Promise<void> {
     const requestNumber = ++requestCount;
     const path = { workspaceId: scope.workspaceId };
@@ -29,8 +34,13 @@ export function createCacheUpdater(
     scheduler.setOnline(true);
 
     const previousVersion = workspaces.store.getState().snapshot?.currentMember.accessVersion;
-    const hasAccessChanged = previousVersion !== undefined && previousVersion !== snapshot.currentMember.accessVersion;
-    await Promise.all([workspaces.saveSnapshot(scope, snapshot), hasAccessChanged && resetCache(scope)]);
+    const isNewVersion = previousVersion !== snapshot.currentMember.accessVersion;
+    await Promise.all([
+      // Drafts outlive a sign-out, so they are also checked against the first snapshot.
+      isNewVersion && redactOpenDrafts(scope, snapshot),
+      workspaces.saveSnapshot(scope, snapshot),
+      isNewVersion && previousVersion !== undefined && resetCache(scope),
+    ]);
   }
 
   async function fetchFeed(scope: CacheScope): Promise<void> {
@@ -59,7 +69,7 @@ export function createCacheUpdater(
       isSnapshotStale = true;
       if (!scope.signal.aborted) {
         if (parseApiError(error).code !== 'forbidden') throw error;
-        await Promise.all([workspaces.markForbidden(scope), resetCache(scope)]);
+        await Promise.all([workspaces.markForbidden(scope), resetCache(scope), redactOpenDrafts(scope, null)]);
         return;
       }
     }

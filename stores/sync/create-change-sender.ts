@@ -64,8 +64,9 @@ export function createChangeSender(
     }
 
     const resultRecords = results.flatMap((result) => result.record ?? []);
+    // A refusal comes with its record if the member may still read it.
     const removedRecordIds = batch
-      .filter((entry) => getResult(entry).error?.code === 'forbidden')
+      .filter((entry) => getResult(entry).error?.code === 'forbidden' && !getResult(entry).record)
       .map((entry) => entry.change.entityId);
     // The records are cached before their changes leave the queue, so that they never disappear from the screen.
     if (scope) await records.saveRecords(scope, { records: resultRecords, removedRecordIds });

@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import { parseApiError } from '@/lib/api/errors';
 import { getWorkspaceSnapshot, type WorkspaceSnapshot } from '@/lib/api/generated';
 import type { SyncDependencies } from '@/lib/sync/dependencies';
-import { redactDrafts } from '@/lib/sync/drafts';
+import { redactDrafts } from '@/lib/sync/draft-redaction';
 import {
   getAccountCachePrefix,
   getAccountDraftPrefix,

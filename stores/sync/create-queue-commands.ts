@@ -1,14 +1,10 @@
-import { difference } from 'es-toolkit';
-
-import type { ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
+import type { ProcessRecord } from '@/lib/api/generated';
 import type { FieldValues } from '@/lib/fields/values';
 import { getFormFields } from '@/lib/snapshots/lookups';
 import type { SyncDependencies } from '@/lib/sync/dependencies';
-import { selectUnblockedEntries } from '@/lib/sync/queue/batches';
 import { keepLocalAction, resolveFieldConflict, type Resolution } from '@/lib/sync/queue/conflict-resolution';
 import { pickChangedValues, setEntryChange } from '@/lib/sync/queue/entry-content';
 import { markPending, type QueueEntry } from '@/lib/sync/queue/queue-entry';
-import { hasHiddenServerValues, redactEntry } from '@/lib/sync/queue/redaction';
 import type { CommandContext } from '@/stores/sync/sync-stores';
 
 /** `formVersionId` applies to a `create` and `baseValues` to an `update` or an `action`. */
@@ -51,26 +47,9 @@ export function createQueueCommands(
     });
   }
 
-  /** Removes the server's values of fields that `snapshot` lacks. It is null if the user is no longer a member. */
-  async function redactHiddenValues(workspaceId: string, snapshot: WorkspaceSnapshot | null): Promise<void> {
-    const getVisibleKeys = (entry: QueueEntry) =>
-      snapshot ? getFormFields(snapshot, entry.formVersionId).map((field) => field.key) : [];
-    const queuedEntries = queue.store.getState().entries;
-    // An unblocked entry may be in flight. It is either applied, or redacted once it has been refused.
-    const entries = difference(queuedEntries, selectUnblockedEntries(queuedEntries))
-      .filter((entry) => entry.workspaceId === workspaceId)
-      .filter((entry) => hasHiddenServerValues(entry, getVisibleKeys(entry)) || (!snapshot && entry.conflict));
-    if (entries.length === 0) return;
-    await queue.updateEntries(requireAccount(), entries, (entry) =>
-      redactEntry(entry, getVisibleKeys(entry), createId()),
-    );
-    onQueueChanged();
-  }
-
   return {
     replaceFailedChange,
     replaceFailedComment,
-    redactHiddenValues,
     /** Keeps the change's id, because an earlier attempt whose response was lost may have been applied. */
     retryChange: (entry: QueueEntry) => updateEntries([entry], markPending),
     resolveField: (conflictingEntry: QueueEntry, key: string, resolution: Resolution) =>

@@ -11,7 +11,7 @@ import type { Clock } from '@/lib/sync/clock';
 import { getFeedPositionKey, getRecordPrefix } from '@/lib/sync/storage-keys';
 
 /** The number of records that are parsed before the thread is yielded to rendering and input. */
-const PARSE_CHUNK_SIZE = 200;
+const PARSE_CHUNK_SIZE = 500;
 
 const feedPositionSchema = z.object({ cursor: z.string(), syncedAt: z.number() });
 const feedPositionFormat = defineStorageFormat(1, feedPositionSchema);

@@ -5,6 +5,7 @@ import { createCacheUpdater } from '@/stores/sync/create-cache-updater';
 import { createChangeSender } from '@/stores/sync/create-change-sender';
 import { createClosedWorkspaceChecker } from '@/stores/sync/create-closed-workspace-checker';
 import { createQueueCommands } from '@/stores/sync/create-queue-commands';
+import { createQueueRedactor } from '@/stores/sync/create-queue-redactor';
 import { createQueueStore, type AccountScope } from '@/stores/sync/create-queue-store';
 import { createRecordCommands } from '@/stores/sync/create-record-commands';
 import { createRecordStore } from '@/stores/sync/create-record-store';
@@ -47,7 +48,8 @@ export function createSyncClient(dependencies: SyncDependencies) {
   const cache = createCacheUpdater(dependencies, stores);
   const queueCommands = createQueueCommands(dependencies, commandContext);
   const recordCommands = createRecordCommands(dependencies, commandContext);
-  const closedWorkspaces = createClosedWorkspaceChecker(dependencies, stores, queueCommands.redactHiddenValues);
+  const redactQueue = createQueueRedactor(dependencies, commandContext);
+  const closedWorkspaces = createClosedWorkspaceChecker(dependencies, stores, redactQueue);
 
   async function runSync(): Promise<void> {
     const currentAccount = account;
@@ -59,7 +61,7 @@ export function createSyncClient(dependencies: SyncDependencies) {
       // A change that cannot be sent must not keep a permission change from reaching the device.
       await cache.updateCache();
       const { workspaceId, snapshot, isForbidden } = workspaces.store.getState();
-      if (workspaceId && (snapshot || isForbidden)) await queueCommands.redactHiddenValues(workspaceId, snapshot);
+      if (workspaceId && (snapshot || isForbidden)) await redactQueue(workspaceId, snapshot);
       await closedWorkspaces.runRequestedCheck(currentAccount);
     }
   }
@@ -79,8 +81,8 @@ export function createSyncClient(dependencies: SyncDependencies) {
   }
 
   async function selectWorkspace(workspaceId: string | null): Promise<void> {
-    if (!account || (workspaceId !== null && workspaceId === workspaces.store.getState().snapshot?.workspace.id))
-      return;
+    const isAlreadyOpen = workspaceId === workspaces.store.getState().snapshot?.workspace.id;
+    if (!account || isAlreadyOpen) return;
     scheduler.resetBackoff();
     records.resetState();
     const selection = workspaces.selectWorkspace(account.userId, workspaceId);

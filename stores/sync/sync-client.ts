@@ -4,14 +4,12 @@ import { deleteTemporaryFiles } from '@/lib/platform/files/temporary-files';
 import { createId } from '@/lib/platform/ids';
 import { storage } from '@/lib/platform/storage/device-storage';
 import { systemClock } from '@/lib/sync/clock';
-import { redactDrafts } from '@/lib/sync/drafts';
 import { invalidateLiveQueries, resetWorkspaceQueries } from '@/lib/sync/query-invalidation';
 import { createSyncClient } from '@/stores/sync/create-sync-client';
 
 async function dropServerData(): Promise<void> {
-  const { scope, snapshot } = syncClient.workspaces.store.getState();
   resetWorkspaceQueries();
-  await Promise.all([clearDownloadedImages(), deleteTemporaryFiles(), scope && redactDrafts(storage, scope, snapshot)]);
+  await Promise.all([clearDownloadedImages(), deleteTemporaryFiles()]);
 }
 
 /** The app's instance of the sync code. */

@@ -21,7 +21,7 @@ import { describeActionOutcome } from '@/lib/records/presentation/action-outcome
 import { findStep, getFormFields } from '@/lib/snapshots/lookups';
 import { getRoleName } from '@/lib/snapshots/names';
 import { findActionOptions, isTransitionAction } from '@/lib/workflows/actions';
-import { deleteDraft, saveDraft } from '@/stores/draft-store';
+import { deleteSubmittedDraft, saveDraft } from '@/stores/draft-store';
 import { actOnRecord } from '@/stores/pending-change-store';
 import { showToast } from '@/stores/toast-store';
 
@@ -37,7 +37,7 @@ export function ActionSheet({ request, state }: { request: ActionRequest; state:
   const roleIds = isTransitionAction(action) ? listSelectableRoleIds(snapshot, record) : [];
   const [assigneeId, setAssigneeId] = useState(roleIds.at(0));
   const [values, setValues] = useState(() => pick(edit.values, fieldKeys));
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [showsErrors, setShowsErrors] = useState(false);
 
   const draftBase = { recordId: record.id, formVersionId: record.formVersionId, baseValues };
   const form = useFieldForm({
@@ -54,7 +54,7 @@ export function ActionSheet({ request, state }: { request: ActionRequest; state:
   const command = useRecordCommand(async () => {
     const stepEdit = fields.length > 0 ? { values: form.getValues(), baseValues } : undefined;
     await actOnRecord(record, action, state.comment, { assigneeId, edit: stepEdit });
-    if (stepEdit) await deleteDraft(draftId);
+    if (stepEdit) deleteSubmittedDraft(draftId);
   }, state.finishAction);
 
   const allFields = getFormFields(snapshot, record.formVersionId);
@@ -64,9 +64,10 @@ export function ActionSheet({ request, state }: { request: ActionRequest; state:
   const isCommentMissing = isCommentRequired && state.isOpen && !state.comment.trim();
 
   function submitAction() {
-    setIsSubmitted(true);
+    const isComplete = Boolean(outcome) && !isCommentMissing;
+    setShowsErrors(!isComplete);
     void form.submit(() => {
-      if (outcome && !isCommentMissing) command.mutate();
+      if (isComplete) command.mutate();
     });
   }
 
@@ -78,7 +79,7 @@ export function ActionSheet({ request, state }: { request: ActionRequest; state:
       subtitle={outcome}
       footer={
         <>
-          {isSubmitted && !outcome && <Banner tone="danger" message={getErrorCodeMessage('no_matching_transition')} />}
+          {showsErrors && !outcome && <Banner tone="danger" message={getErrorCodeMessage('no_matching_transition')} />}
           <ActionButton
             step={step}
             action={action}
@@ -106,7 +107,7 @@ export function ActionSheet({ request, state }: { request: ActionRequest; state:
       <CommentField
         label={t(isCommentRequired ? 'comments.label' : 'comments.optionalLabel')}
         isRequired={isCommentRequired}
-        error={isSubmitted && isCommentMissing ? getErrorCodeMessage('comment_required') : undefined}
+        error={showsErrors && isCommentMissing ? getErrorCodeMessage('comment_required') : undefined}
         value={state.comment}
         onChangeText={state.setComment}
       />

@@ -15,7 +15,7 @@ import type { FieldDef } from '@/lib/api/generated';
 import type { FieldValues } from '@/lib/fields/values';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import type { Draft } from '@/lib/sync/drafts';
-import { deleteDraft, saveDraft } from '@/stores/draft-store';
+import { deleteSubmittedDraft, saveDraft } from '@/stores/draft-store';
 
 type RecordFormProps<Result> = {
   title: string;
@@ -66,7 +66,7 @@ export function RecordForm<Result>(props: RecordFormProps<Result>) {
   async function submitValues(values: FieldValues) {
     try {
       const result = await storeValues(values);
-      await deleteDraft(draftId);
+      deleteSubmittedDraft(draftId);
       triggerHaptic('success');
       allowNavigation();
       onStored(result);

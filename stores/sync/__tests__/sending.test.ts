@@ -159,6 +159,26 @@ describe('sending', () => {
   });
 });
 
+describe('a forbidden change', () => {
+  const record = buildRecord();
+
+  async function sendForbiddenAction(resultRecord?: typeof record) {
+    const device = await startDevice({ server: new FakeApiServer({ snapshot: buildSnapshot(), records: [record] }) });
+    device.server.overrideResult = () => ({ ...buildFailure('forbidden'), record: resultRecord });
+    await device.actOnRecord(record, 'approve');
+    await device.syncNow();
+    return device;
+  }
+
+  it('leaves a record that the member may still read in the cache', async () => {
+    expect((await sendForbiddenAction(record)).getCachedRecords()).toEqual([record]);
+  });
+
+  it('evicts a record that the server does not return', async () => {
+    expect((await sendForbiddenAction()).getCachedRecords()).toEqual([]);
+  });
+});
+
 describe('attachments', () => {
   it('are deleted from the device once their change is applied', async () => {
     const deleteLocalAttachment = jest.fn(async () => {});
