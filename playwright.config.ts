@@ -37,12 +37,6 @@ export default defineConfig({
       timeout: IS_SCREENSHOT_AUDIT ? 600_000 : undefined,
       use: { deviceScaleFactor: IS_SCREENSHOT_AUDIT ? 1 : 2 },
     },
-    {
-      name: 'benchmarks',
-      testDir: 'benchmarks/app',
-      timeout: 900_000,
-      use: { serviceWorkers: 'allow', actionTimeout: 120_000 },
-    },
   ],
   webServer: EXTERNAL_URL
     ? undefined
