@@ -16,7 +16,7 @@ const FORMATS = [
 export function ExportButton(list: ExportedList) {
   const { t } = useTranslation(['exports', 'lists']);
   const isOnline = useIsOnline();
-  const hasPendingChanges = usePendingChangeStore().entries.length > 0;
+  const hasPendingChanges = usePendingChangeStore((state) => state.entries.length > 0);
   const [isOpen, setIsOpen] = useState(false);
   const [isLabelSheetOpen, setIsLabelSheetOpen] = useState(false);
   const recordExport = useRecordExport(list);

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -7,8 +8,26 @@ import { FormField } from '@/components/fields/form-field';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { Text } from '@/components/ui/text';
 import type { FieldFormController } from '@/hooks/fields/use-field-form';
+import { useRenderLimit } from '@/hooks/ui/scrolling/use-render-limit';
 import type { FieldDef } from '@/lib/api/generated';
 import { groupConsecutiveFields, listSections } from '@/lib/fields/sections';
+
+const FIRST_SCREEN_FIELD_COUNT = 10;
+
+/** A field is validated only once it is mounted, so a submission waits until all of `fields` are. */
+function useRenderedFields(fields: readonly FieldDef[], { registerTask }: FieldFormController): FieldDef[] {
+  const renderedFields = fields.slice(0, useRenderLimit(fields.length, FIRST_SCREEN_FIELD_COUNT));
+  const isComplete = renderedFields.length === fields.length;
+
+  useEffect(() => {
+    if (isComplete) return;
+    let completeTask: (() => void) | undefined;
+    registerTask(new Promise((resolve) => (completeTask = resolve)));
+    return completeTask;
+  }, [isComplete, registerTask]);
+
+  return renderedFields;
+}
 
 type FieldFormProps = {
   form: FieldFormController;
@@ -22,6 +41,7 @@ export function FieldForm({ form, fields, readOnlyKeys = [] }: FieldFormProps) {
     form.stateStore,
     useShallow((state) => state.inactiveKeys),
   );
+  const renderedFields = useRenderedFields(fields, form);
   const isEditable = (key: string) => !readOnlyKeys.includes(key);
   const isRow = (field: FieldDef) => Boolean(FIELD_VIEWS[field.type].isRow) && isEditable(field.key);
 
@@ -42,7 +62,7 @@ export function FieldForm({ form, fields, readOnlyKeys = [] }: FieldFormProps) {
 
   return (
     <View className="gap-7">
-      {listSections(fields, inactiveKeys).map((section) => (
+      {listSections(renderedFields, inactiveKeys).map((section) => (
         <View key={section.key} className="gap-4">
           {section.title ? (
             <Text role="heading" aria-level={2} variant="subheading" className="-mb-1">

@@ -5,9 +5,12 @@ import { FieldValue } from '@/components/fields/field-value';
 import { Badge } from '@/components/ui/badge';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { Text } from '@/components/ui/text';
+import { useRenderLimit } from '@/hooks/ui/scrolling/use-render-limit';
 import type { FieldDef } from '@/lib/api/generated';
 import { listRecordSections } from '@/lib/fields/sections';
 import type { FieldValues } from '@/lib/fields/values';
+
+const FIRST_SCREEN_FIELD_COUNT = 12;
 
 type FieldValueListProps = {
   fields: readonly FieldDef[];
@@ -18,8 +21,9 @@ type FieldValueListProps = {
 
 export function FieldValueList({ fields, values, changedKeys = [] }: FieldValueListProps) {
   const { t } = useTranslation('fields');
+  const fieldLimit = useRenderLimit(fields.length, FIRST_SCREEN_FIELD_COUNT);
 
-  return listRecordSections(fields, values).map((section) => (
+  return listRecordSections(fields.slice(0, fieldLimit), values).map((section) => (
     <ListGroup key={section.key} caption={section.title ?? undefined}>
       {section.fields.map((field) => (
         <View key={field.key} className="min-h-12 justify-center gap-1.5 px-3.5 py-2.5">

@@ -1,11 +1,11 @@
-import { useLocales } from 'expo-localization';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { TextField, type TextFieldProps } from '@/components/ui/inputs/text-field';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { DecimalSeparatorContext } from '@/hooks/ui/use-formatter';
 import { formatNumberText, parseNumberText, toggleSign } from '@/lib/fields/number-text';
 
 /** A number, or the typed text while that is not a valid number. */
@@ -36,7 +36,7 @@ export function NumberField({
   ...textFieldProps
 }: NumberFieldProps) {
   const { t } = useTranslation('fields');
-  const decimalSeparator = useLocales()[0].decimalSeparator ?? '.';
+  const decimalSeparator = useContext(DecimalSeparatorContext);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [typedText, setTypedText] = useState<string | null>(null);

@@ -3,7 +3,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { FormatterContext } from '@/hooks/ui/use-formatter';
+import { DecimalSeparatorContext, FormatterContext } from '@/hooks/ui/use-formatter';
 import { createFormatter } from '@/lib/formatting/formatter';
 import { i18n } from '@/lib/i18n/i18n';
 import { resolveLanguage, resolveLocale } from '@/lib/i18n/languages';
@@ -24,7 +24,9 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
 
   return (
     <I18nextProvider i18n={i18n}>
-      <FormatterContext value={formatter}>{children}</FormatterContext>
+      <FormatterContext value={formatter}>
+        <DecimalSeparatorContext value={deviceLocales[0].decimalSeparator ?? '.'}>{children}</DecimalSeparatorContext>
+      </FormatterContext>
     </I18nextProvider>
   );
 }

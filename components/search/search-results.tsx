@@ -16,9 +16,12 @@ import { Text } from '@/components/ui/text';
 import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
 import { useRecordNavigation } from '@/hooks/records/use-record-navigation';
 import { useSearchResults } from '@/hooks/search/use-search-results';
+import { useRenderLimit } from '@/hooks/ui/scrolling/use-render-limit';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorMessage } from '@/lib/api/errors';
 import { getRoleName } from '@/lib/snapshots/names';
+
+const FIRST_SCREEN_RECORD_COUNT = 10;
 
 export function SearchResults({ query, onOpenResult }: { query: string; onOpenResult: () => void }) {
   const { t } = useTranslation('search');
@@ -26,6 +29,7 @@ export function SearchResults({ query, onOpenResult }: { query: string; onOpenRe
   const { openRecord, openRecordList } = useRecordNavigation();
   const { openProcess } = useProcessNavigation();
   const { records, processes, members, hasMoreRecords, isLoading, isOffline, error, refetch } = useSearchResults(query);
+  const recordLimit = useRenderLimit(records.length, FIRST_SCREEN_RECORD_COUNT, query);
 
   function createPressHandler(navigate: () => void) {
     return () => {
@@ -82,7 +86,7 @@ export function SearchResults({ query, onOpenResult }: { query: string; onOpenRe
       </ExpandableGroup>
       {records.length > 0 && (
         <ListGroup caption={t('groups.records')}>
-          {records.map(({ record, match }) => (
+          {records.slice(0, recordLimit).map(({ record, match }) => (
             <RecordResultRow
               key={record.id}
               record={record}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { reportDependents } from '@/hooks/designer/report-dependents';
@@ -46,10 +46,10 @@ export function useFormEditor(design: FormDesign, { initialDraft, storeDraft }: 
 
   useEffect(() => storeDraft(hasChanges ? draft : null), [draft, hasChanges, storeDraft]);
 
-  function selectField(fieldId: string | null) {
+  const selectField = useCallback((fieldId: string | null) => {
     setSelectedFieldId(fieldId);
     selectColumn(null);
-  }
+  }, []);
 
   /** Returns false if the form is full. */
   function insertAndSelectField(field: DraftField, index: number): boolean {

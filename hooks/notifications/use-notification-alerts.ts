@@ -1,4 +1,5 @@
-import { usePathname } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import { getFocusedRouteNameFromRoute, useRoute } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,8 @@ export function useNotificationAlerts(): void {
   const { t } = useTranslation('notifications');
   const { userId } = useSnapshot().currentMember;
   const areAlertsEnabled = usePreferencesStore((state) => state.areAlertsEnabled);
-  const isInboxOpen = usePathname() === '/inbox';
+  const navigation = useNavigation();
+  const route = useRoute();
   const { query } = useInbox();
   const { openNotification } = useInboxCommands();
   const latestNotifications = query.data?.pages[0]?.notifications;
@@ -25,6 +27,7 @@ export function useNotificationAlerts(): void {
   const showAlert = useEffectEvent((newNotifications: Notification[]) => {
     // The member's own action has its own confirmation.
     const notification = newNotifications.find(({ read, actorId }) => !read && actorId !== userId);
+    const isInboxOpen = navigation.isFocused() && getFocusedRouteNameFromRoute(route) === 'inbox';
     const isUndoOffered = Boolean(useToastStore.getState().toast?.onUndo);
     if (!notification || !areAlertsEnabled || isInboxOpen || isUndoOffered) return;
     showToast({

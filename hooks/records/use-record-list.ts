@@ -57,6 +57,12 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
   const pages = useDeferredValue(isUnreachable && !needsPages ? undefined : query.data?.pages);
   const wasAwaitingData = useDeferredValue(isAwaitingData);
 
+  // Sorted before it is filtered, so that a keystroke in the search box does not sort again.
+  const sortedCache = useMemo(
+    () => (pages ? [] : sortRecords([...recordsById.values()], sort)),
+    [pages, recordsById, sort],
+  );
+
   const allRecords = useMemo(() => {
     const isMatch = createRecordPredicate(snapshot, filter);
     if (filter.unreferencedBy) {
@@ -65,8 +71,8 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
       return missingItems.flatMap(({ id }) => recordsById.get(id) ?? []).filter(isMatch);
     }
     if (pages) return mergeRecordPages({ pages, recordsById, isMatch, getReceiptTime, sort });
-    return sortRecords([...recordsById.values()].filter(isMatch), sort);
-  }, [snapshot, filter, sort, pages, recordsById]);
+    return sortedCache.filter(isMatch);
+  }, [snapshot, filter, sort, pages, recordsById, sortedCache]);
 
   // The cache is paged too, so that a list never lays out thousands of rows at once.
   const [cacheLimit, setCacheLimit] = useState(CACHE_PAGE_SIZE);

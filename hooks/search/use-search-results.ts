@@ -6,6 +6,7 @@ import { useIsOnline } from '@/hooks/sync/use-is-online';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { parseApiError } from '@/lib/api/errors';
 import { searchWorkspace } from '@/lib/api/generated';
+import { DEFAULT_RECORD_SORT, sortRecords } from '@/lib/records/sort-records';
 import { findResults } from '@/lib/search/find-results';
 import { fetchAndCacheRecords, useRecordStore } from '@/stores/record-store';
 
@@ -33,10 +34,8 @@ export function useSearchResults(query: string) {
     queryFn: ({ signal }) => cacheServerMatches(workspaceId, query, signal),
     enabled: isOnline,
   });
-  const results = useMemo(
-    () => findResults(snapshot, [...recordsById.values()], query),
-    [snapshot, recordsById, query],
-  );
+  const records = useMemo(() => sortRecords([...recordsById.values()], DEFAULT_RECORD_SORT), [recordsById]);
+  const results = useMemo(() => findResults(snapshot, records, query), [snapshot, records, query]);
   const isOffline = !isOnline || parseApiError(request.error).isNetworkError;
 
   return {

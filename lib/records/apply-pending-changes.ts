@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit';
+import { shallow } from 'zustand/shallow';
 
 import type { ProcessRecord, WorkspaceSnapshot } from '@/lib/api/generated';
 import { applyChange } from '@/lib/records/apply-change';
@@ -23,7 +24,21 @@ export function applyPendingChanges(
   return record && { ...record, syncStatus };
 }
 
-/** Applies the workspace's entries to all of its records. A record without entries keeps its identity. */
+const resultsByFirstEntry = new WeakMap<QueueEntry, { inputs: unknown[]; record: LocalRecord | undefined }>();
+
+/** Returns the previous object for the same arguments, so that a change of the queue renders only its own record. */
+function applyMemoized(snapshot: WorkspaceSnapshot, serverRecord: ProcessRecord | undefined, entries: QueueEntry[]) {
+  const [firstEntry] = entries;
+  if (!firstEntry) return serverRecord;
+  const inputs = [snapshot, serverRecord, ...entries];
+  const previousResult = resultsByFirstEntry.get(firstEntry);
+  if (previousResult && shallow(previousResult.inputs, inputs)) return previousResult.record;
+  const record = applyPendingChanges(snapshot, serverRecord, entries);
+  resultsByFirstEntry.set(firstEntry, { inputs, record });
+  return record;
+}
+
+/** Applies the workspace's entries to all of its records. A record keeps its identity until it or its entries change. */
 export function applyQueue(
   snapshot: WorkspaceSnapshot,
   serverRecordsById: ReadonlyMap<string, ProcessRecord>,
@@ -34,7 +49,7 @@ export function applyQueue(
 
   const recordsById = new Map<string, LocalRecord>(serverRecordsById);
   for (const [recordId, recordEntries] of Object.entries(groupBy(workspaceEntries, ({ change }) => change.entityId))) {
-    const record = applyPendingChanges(snapshot, serverRecordsById.get(recordId), recordEntries);
+    const record = applyMemoized(snapshot, serverRecordsById.get(recordId), recordEntries);
     if (record) recordsById.set(recordId, record);
   }
   return recordsById;

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 
 import { canReadRecord } from '@/lib/access/record-access';
 import type { MemberProfile, Process, SearchMatch, WorkspaceSnapshot } from '@/lib/api/generated';
@@ -10,12 +10,14 @@ export type RecordResult = { record: LocalRecord; match: SearchMatch };
 export type GroupedResults = { records: RecordResult[]; processes: Process[]; members: MemberProfile[] };
 
 /** The server's order: the exact record number first, and matches by id alone last. */
-function getRank({ record, match }: RecordResult, query: string): number {
-  if (record.recordNumber === query.trim().toUpperCase()) return 0;
-  return match.source === 'id' ? 2 : 1;
+function rankResults(results: RecordResult[], query: string): RecordResult[] {
+  const recordNumber = query.trim().toUpperCase();
+  const [exactResults, otherResults] = partition(results, ({ record }) => record.recordNumber === recordNumber);
+  const [idResults, textResults] = partition(otherResults, ({ match }) => match.source === 'id');
+  return [...exactResults, ...textResults, ...idResults];
 }
 
-/** Searches `snapshot` and the readable `records` as the server's search does. */
+/** Searches `snapshot` and the readable `records` as the server's search does. Equal ranks keep their order. */
 export function findResults(snapshot: WorkspaceSnapshot, records: LocalRecord[], query: string): GroupedResults {
   const normalizedQuery = normalizeText(query);
   if (!normalizedQuery) return { records: [], processes: [], members: [] };
@@ -24,12 +26,11 @@ export function findResults(snapshot: WorkspaceSnapshot, records: LocalRecord[],
   const readableRecords = records.filter((record) => !record.deleted && canReadRecord(snapshot, record));
   const recordResults = readableRecords.flatMap((record) => {
     const match = findSearchMatch(snapshot, record, normalizedQuery);
-    if (!match) return [];
-    return { record, match, rank: getRank({ record, match }, query), updateTime: Date.parse(record.updatedAt) };
+    return match ? { record, match } : [];
   });
 
   return {
-    records: orderBy(recordResults, ['rank', 'updateTime'], ['asc', 'desc']),
+    records: rankResults(recordResults, query),
     processes: snapshot.processes.filter(({ name }) => containsQuery(name)),
     members: snapshot.members.filter(({ status, displayName }) => status === 'active' && containsQuery(displayName)),
   };

@@ -1,27 +1,19 @@
 import { compact, difference } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ParallelProgress } from '@/components/approvals/parallel-progress';
-import { TaskNotices } from '@/components/approvals/task-notices';
-import { FieldValueList } from '@/components/fields/field-value-list';
 import { StartButtons } from '@/components/lookup-tables/start-buttons';
 import { RecordQrButton } from '@/components/qr/codes/record-qr-button';
 import { ActionButtons } from '@/components/records/detail/action-buttons';
 import { ActionSheet } from '@/components/records/detail/action-sheet';
-import { CommentButton } from '@/components/records/detail/comment-button';
 import { DeletedBanner } from '@/components/records/detail/deleted-banner';
-import { HistoryTimeline } from '@/components/records/detail/history-timeline';
+import { RecordContent } from '@/components/records/detail/record-content';
 import { RecordMenu } from '@/components/records/detail/record-menu';
-import { RelatedRecords, SourceRecord } from '@/components/records/detail/related-records';
-import { StepProgress } from '@/components/records/detail/step-progress';
 import { RecordBadges } from '@/components/records/record-badges';
 import type { LoadedRecord } from '@/components/records/record-loader';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { Screen } from '@/components/ui/layout/screen';
-import { SectionCaption } from '@/components/ui/section-caption';
 import { useActionSheet } from '@/hooks/approvals/use-action-sheet';
 import { useRecordTitle } from '@/hooks/records/use-record-title';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
@@ -29,7 +21,7 @@ import { hasTask } from '@/lib/access/record-access';
 import { getErrorMessage } from '@/lib/api/errors';
 import { listAvailableActions } from '@/lib/approvals/available-actions';
 import { listStartableReferrers } from '@/lib/lookup-tables/references';
-import { findProcess, findStep, getFormFields, getStepOnlyKeys } from '@/lib/snapshots/lookups';
+import { findProcess, findStep } from '@/lib/snapshots/lookups';
 import type { RecordAction } from '@/lib/workflows/actions';
 
 const MENU_ACTIONS: RecordAction[] = ['claimTask', 'reassignTask', 'withdraw'];
@@ -42,13 +34,8 @@ export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
 
   const title = useRecordTitle(record);
   const referrers = listStartableReferrers(snapshot, record);
-  const canHaveRelatedRecords = record.status === 'listed' || record.stepEntryNumber > 1;
   const step = findStep(snapshot, record.workflowVersionId, record.currentStepId);
   const actions = difference(listAvailableActions(snapshot, record), MENU_ACTIONS);
-  const stepOnlyKeys = getStepOnlyKeys(snapshot, record.workflowVersionId);
-  const fields = getFormFields(snapshot, record.formVersionId).filter(
-    ({ key }) => key in record.values || !stepOnlyKeys.includes(key),
-  );
 
   function openEditForm() {
     router.push({ pathname: '/records/[recordId]/edit', params: { recordId: record.id } });
@@ -98,17 +85,7 @@ export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
       />
       {error && <Banner tone="danger" message={getErrorMessage(error)} onRetry={refetch} />}
       {record.deleted && <DeletedBanner recordId={record.id} />}
-      <StepProgress record={record} />
-      <TaskNotices record={record} />
-      {step && record.pendingRoleIds.length > 0 && <ParallelProgress record={record} step={step} />}
-      <FieldValueList fields={fields} values={record.values} changedKeys={record.changedAfterApprovalKeys} />
-      {record.sourceRecordId && <SourceRecord recordId={record.sourceRecordId} />}
-      {canHaveRelatedRecords && <RelatedRecords recordId={record.id} title={title} />}
-      <View className="-mb-3 -mt-1 min-h-11 flex-row flex-wrap items-center justify-between">
-        <SectionCaption>{t('history.title')}</SectionCaption>
-        {!record.deleted && <CommentButton record={record} />}
-      </View>
-      <HistoryTimeline record={record} />
+      <RecordContent record={record} title={title} />
       {actionSheet.request && (
         <ActionSheet key={actionSheet.request.id} request={actionSheet.request} state={actionSheet} />
       )}

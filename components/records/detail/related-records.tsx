@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -60,8 +60,9 @@ export function SourceRecord({ recordId }: { recordId: string }) {
   );
 }
 
-/** The readable records that refer to `recordId`, or that one of its transitions created. */
-export function RelatedRecords({ recordId, title }: { recordId: string; title: string }) {
+type RelatedRecordsProps = { recordId: string; title: string };
+
+function RelatedRecordList({ recordId, title }: RelatedRecordsProps) {
   const { t } = useTranslation(['lists', 'records']);
   const { openRecordList } = useRecordNavigation();
   const filter = useMemo(() => ({ relatedRecordId: recordId }), [recordId]);
@@ -83,4 +84,11 @@ export function RelatedRecords({ recordId, title }: { recordId: string; title: s
       )}
     </ListGroup>
   );
+}
+
+/** The readable records that refer to `recordId`, or that one of its transitions created. */
+export function RelatedRecords(props: RelatedRecordsProps) {
+  // Finding them reads the whole cache, so the rest of the screen is shown first.
+  const isScreenShown = useDeferredValue(true, false);
+  return isScreenShown && <RelatedRecordList {...props} />;
 }

@@ -2,7 +2,6 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/feedback/banner';
-import { Screen } from '@/components/ui/layout/screen';
 import { useDraft } from '@/hooks/records/use-draft';
 import { confirmDiscardChanges } from '@/hooks/ui/use-unsaved-changes-guard';
 import type { Draft } from '@/lib/sync/drafts';
@@ -20,7 +19,7 @@ type DraftLoaderProps = { draftId: string; children: (loadedDraft: LoadedDraft) 
 export function DraftLoader({ draftId, children }: DraftLoaderProps) {
   const { t } = useTranslation('records');
   const { draft, discardDraft } = useDraft(draftId);
-  if (draft === undefined) return <Screen />;
+  if (draft === undefined) return null;
 
   async function confirmDiscard() {
     if (await confirmDiscardChanges()) await discardDraft();

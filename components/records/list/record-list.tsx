@@ -23,6 +23,8 @@ function ListItem({ item }: { item: RecordListItem }) {
   return <RecordCard record={item.record} timestamp={item.timestamp} />;
 }
 
+const renderItem = ({ item }: { item: RecordListItem }) => <ListItem item={item} />;
+
 type RecordListProps = { list: ReturnType<typeof useRecordList>; sort: RecordSort; emptyState: ReactElement };
 
 export function RecordList({ list, sort, emptyState }: RecordListProps) {
@@ -42,7 +44,7 @@ export function RecordList({ list, sort, emptyState }: RecordListProps) {
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        renderItem={({ item }) => <ListItem item={item} />}
+        renderItem={renderItem}
         onRefresh={list.refetch}
         onEndReached={list.fetchNextPage}
         onEndReachedThreshold={2}

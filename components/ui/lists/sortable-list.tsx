@@ -1,4 +1,14 @@
-import { createContext, useContext, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { isEqual } from 'es-toolkit';
+import {
+  createContext,
+  memo,
+  useContext,
+  useDeferredValue,
+  useImperativeHandle,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewStyle } from 'react-native';
 import DraggableFlatList, { type DraggableFlatListProps, type RenderItemParams } from 'react-native-draggable-flatlist';
@@ -52,8 +62,7 @@ type SortableListProps<Item> = Omit<
   rowGap?: number;
 };
 
-/** A scrolling list whose rows can be reordered, for the body of a Screen with `isScrollable={false}`. */
-export function SortableList<Item>({
+function DraggableList<Item>({
   ref,
   items,
   getKey,
@@ -120,6 +129,18 @@ export function SortableList<Item>({
       {...listProps}
     />
   );
+}
+
+const MemoizedList = memo(DraggableList) as typeof DraggableList;
+
+/**
+ * A scrolling list whose rows can be reordered, for the body of a Screen with `isScrollable={false}`. A new order is
+ * rendered at once, and any other change in the background, so that 100 rows do not delay typing in a sheet above them.
+ */
+export function SortableList<Item>(props: SortableListProps<Item>) {
+  const deferredProps = useDeferredValue(props);
+  const isSameOrder = isEqual(props.items.map(props.getKey), deferredProps.items.map(props.getKey));
+  return <MemoizedList {...(isSameOrder ? deferredProps : props)} />;
 }
 
 /**

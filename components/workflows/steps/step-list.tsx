@@ -4,14 +4,17 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SortableList, type SortableItemInfo, type SortableListRef } from '@/components/ui/lists/sortable-list';
-import { useEditorContext } from '@/components/workflows/editor-context';
+import { EditorContext, useEditorContext } from '@/components/workflows/editor-context';
 import { WorkflowOptionInputs } from '@/components/workflows/options/workflow-options';
 import { StepCard } from '@/components/workflows/steps/step-card';
 import { StepMarker } from '@/components/workflows/steps/step-marker';
 import { FLOATING_BUTTON_CLEARANCE } from '@/constants/layout';
+import { useRenderLimit } from '@/hooks/ui/scrolling/use-render-limit';
 import type { Step } from '@/lib/api/generated';
 import { MAX_STEP_COUNT } from '@/lib/workflows/definition';
 import { isBlocking, type DescribedIssue } from '@/lib/workflows/issues';
+
+const FIRST_SCREEN_STEP_COUNT = 5;
 
 /** Each new object scrolls the list: to its step, or to the header if it has none. */
 export type StepHighlight = { stepId: string | undefined };
@@ -19,11 +22,13 @@ export type StepHighlight = { stepId: string | undefined };
 type StepListProps = { issues: DescribedIssue[]; highlight: StepHighlight | null; header: ReactElement };
 
 export function StepList({ issues, highlight, header }: StepListProps) {
-  const { definition, workflow } = useEditorContext();
+  const editor = useEditorContext();
+  const { definition, workflow } = editor;
   const { steps } = definition;
   const insets = useSafeAreaInsets();
   const animated = !useReducedMotion();
   const listRef = useRef<SortableListRef<Step>>(null);
+  const stepLimit = useRenderLimit(MAX_STEP_COUNT, FIRST_SCREEN_STEP_COUNT);
 
   const scrollToStep = useEffectEvent((stepId: string | undefined) => {
     const index = steps.findIndex(({ id }) => id === stepId);
@@ -45,7 +50,10 @@ export function StepList({ issues, highlight, header }: StepListProps) {
           hasLineBefore={!isDragging && step !== steps[0]}
           hasLineAfter={!isDragging && step !== steps.at(-1)}
         />
-        <StepCard step={step} issues={stepIssues} isHighlighted={isBlocked && step.id === highlight?.stepId} />
+        {/* The outer provider would update every card at once, whereas SortableList defers this one. */}
+        <EditorContext value={editor}>
+          <StepCard step={step} issues={stepIssues} isHighlighted={isBlocked && step.id === highlight?.stepId} />
+        </EditorContext>
       </View>
     );
   }
@@ -58,7 +66,7 @@ export function StepList({ issues, highlight, header }: StepListProps) {
       renderItem={renderStep}
       rowGap={0}
       // `scrollToIndex` needs the row to have been measured.
-      initialNumToRender={MAX_STEP_COUNT}
+      initialNumToRender={stepLimit}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated })
       }

@@ -1,4 +1,4 @@
-import { applyPendingChanges } from '@/lib/records/apply-pending-changes';
+import { applyPendingChanges, applyQueue } from '@/lib/records/apply-pending-changes';
 import { createRecordPredicate } from '@/lib/records/filter-records';
 import { mergeRecordPages } from '@/lib/records/merge-record-pages';
 import { DEFAULT_RECORD_SORT, sortRecords } from '@/lib/records/sort-records';
@@ -23,6 +23,25 @@ const record = buildRecord({ id: buildId(777), values: { title: 'Café in Züric
 function buildEntry(op, payload, status = 'pending') {
   return { status, createdAt: TIMESTAMP, change: { id: CHANGE_ID, entityId: record.id, op, payload } };
 }
+
+describe('applyQueue', () => {
+  const recordsById = new Map([[record.id, record]]);
+  const entry = { ...buildEntry('comment', { text: 'Hello' }), workspaceId: snapshot.workspace.id };
+
+  it('returns the same object for a record whose entries are unchanged', () => {
+    const localRecord = applyQueue(snapshot, recordsById, [entry]).get(record.id);
+
+    expect(applyQueue(snapshot, new Map(recordsById), [entry]).get(record.id)).toBe(localRecord);
+  });
+
+  it("applies the entries again to the server's next revision", () => {
+    applyQueue(snapshot, recordsById, [entry]);
+
+    const localRecordsById = applyQueue(snapshot, new Map([[record.id, { ...record, revision: 9 }]]), [entry]);
+
+    expect(localRecordsById.get(record.id)).toMatchObject({ revision: 9, syncStatus: 'pending' });
+  });
+});
 
 describe('applyPendingChanges', () => {
   it('puts an unsent record at the start step', () => {

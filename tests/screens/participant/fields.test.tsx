@@ -3,13 +3,15 @@ import { CameraView, useCameraPermissions } from 'expo-camera';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { range } from 'es-toolkit';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
 import SignatureCanvas from 'react-native-signature-canvas';
 
+import { FieldForm } from '@/components/fields/field-form';
 import { FieldTypeProperties } from '@/components/fields/field-type-properties';
 import { FieldValueList } from '@/components/fields/field-value-list';
 import { FIELD_TYPES, FIELD_VIEWS } from '@/components/fields/field-views';
+import { useFieldForm } from '@/hooks/fields/use-field-form';
 import type { FieldDef } from '@/lib/api/generated';
 import { localImages } from '@/lib/attachments/device-images';
 import { pressButton, pressControl } from '@/tests/controls';
@@ -28,6 +30,13 @@ function TestProperties({ initialField }: { initialField: FieldDef }) {
     onChange(nextField);
   }
   return <FieldTypeProperties field={field} onChange={handleChange} />;
+}
+
+function SelfSubmittingForm({ fields }: { fields: FieldDef[] }) {
+  const form = useFieldForm({ fields, initialValues: {} });
+  const submitForm = useEffectEvent(() => form.submit(onSubmit));
+  useEffect(() => void submitForm(), []);
+  return <FieldForm form={form} fields={fields} />;
 }
 
 const renderProperties = (attributes: Partial<FieldDef>) =>
@@ -70,6 +79,15 @@ describe('form', () => {
     const renderedKeys = new Set(renderInput.mock.calls.map(([props]) => props.field.key));
     renderInput.mockRestore();
     expect(renderedKeys).toEqual(new Set(['42']));
+  });
+
+  it('validates the last of 100 fields in a submission that starts before it is mounted', async () => {
+    const fields = range(100).map((index) => buildField({ key: `${index}`, required: index === 99 }));
+
+    await renderInWorkspace(<SelfSubmittingForm fields={fields} />);
+
+    expect(await screen.findByText('Required')).toBeOnTheScreen();
+    expect(onSubmit).not.toHaveBeenCalled();
   });
 
   it.each(['root', 'constructor'])('submits a field whose key is %s', async (key) => {
