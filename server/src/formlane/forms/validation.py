@@ -48,7 +48,9 @@ def validate_values(fields: Sequence[FieldDef], values: FieldValues) -> list[Val
     issues = validate_entered_values(fields, values)
     valid_keys = {field.key for field in fields} - {issue.key for issue in issues}
     state = evaluate_form(fields, {key: values.get(key) for key in valid_keys})
-    return [*validate_state(fields, state, valid_keys), *issues]
+    # Any other field has the value that was validated above, or none.
+    rule_fields = [field for field in fields if field.required or field.checks or field.calculation or field.columns]
+    return [*validate_state(rule_fields, state, valid_keys), *issues]
 
 
 def validate_default_value(field: FieldDef) -> Iterator[DefinitionIssue]:

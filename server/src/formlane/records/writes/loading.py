@@ -7,7 +7,12 @@ from uuid import UUID
 
 from sqlalchemy import any_, bindparam, func, select, union
 
-from formlane.core.bulk_statements import build_bulk_select, build_id_array, select_attributes
+from formlane.core.bulk_statements import (
+    build_bulk_lookup,
+    build_bulk_select,
+    build_id_array,
+    select_attributes,
+)
 from formlane.core.database import db, fetch_rows
 from formlane.forms.models import FormVersion
 from formlane.members.models import Membership, MembershipStatus
@@ -45,7 +50,7 @@ class BatchState:
     applied_changes: list[AppliedChangeData]
 
 
-RECORDS = select_attributes(Record, RecordData).where(Record.id == any_(build_id_array("record_ids"))).cte()
+RECORDS = build_bulk_lookup(Record, RecordData, "record_keys").cte()
 FORM_VERSION_IDS = union(select(func.unnest(build_id_array("form_version_ids"))), select(RECORDS.c.form_version_id))
 FORM_VERSIONS = (
     select_attributes(FormVersion, FormVersionData)
@@ -64,15 +69,7 @@ WORKFLOW_VERSIONS = (
     .where(WorkflowVersion.id == any_(func.array(WORKFLOW_VERSION_IDS.scalar_subquery())))
     .cte()
 )
-APPLIED_CHANGES = (
-    select_attributes(AppliedChange, AppliedChangeData)
-    .where(
-        AppliedChange.workspace_id == bindparam("workspace_id"),
-        AppliedChange.user_id == any_(build_id_array("user_ids")),
-        AppliedChange.change_id == any_(build_id_array("change_ids")),
-    )
-    .cte()
-)
+APPLIED_CHANGES = build_bulk_lookup(AppliedChange, AppliedChangeData, "change_keys").cte()
 BATCH_STATE_STATEMENT = build_bulk_select(
     BatchState,
     records=RECORDS,
@@ -91,10 +88,9 @@ def load_batch_state(
 ) -> BatchState:
     parameters = {
         "workspace_id": workspace_id,
-        "record_ids": list(record_ids),
+        "record_keys": [{"id": record_id} for record_id in record_ids],
         "form_version_ids": list(form_version_ids),
-        "user_ids": list({key.user_id for key in idempotency_keys}),
-        "change_ids": [key.change_id for key in idempotency_keys],
+        "change_keys": [{"workspace_id": workspace_id, **key._asdict()} for key in idempotency_keys],
     }
     state: BatchState = fetch_rows(BATCH_STATE_STATEMENT, parameters)[0][0]
     return state

@@ -8,7 +8,7 @@ from typing import Any
 
 from sqlalchemy import Executable, UpdateBase
 
-from formlane.core.bulk_statements import build_bulk_insert, build_bulk_update
+from formlane.core.bulk_statements import build_bulk_insert, build_bulk_replace, build_bulk_update
 from formlane.core.database import db
 from formlane.core.models import get_table
 from formlane.forms.definitions import FieldDef
@@ -33,7 +33,7 @@ ADD_COUNTS_STATEMENT = INSERT_COUNTS_STATEMENT.on_conflict_do_update(
 )
 STATEMENT_BY_PARAMETER_NAME: dict[str, UpdateBase] = {
     "new_records": build_bulk_insert(Record, "new_records"),
-    "changed_records": build_bulk_update(Record, "changed_records"),
+    "changed_records": build_bulk_replace(Record, "changed_records"),
     "count_changes": ADD_COUNTS_STATEMENT,
     "outbox_events": build_bulk_insert(OutboxEvent, "outbox_events"),
     "applied_changes": build_bulk_insert(AppliedChange, "applied_changes"),
