@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import { getErrorMessage, parseApiError } from '@/lib/api/errors';
 import { uploadImport, type ImportUpload } from '@/lib/api/generated';
@@ -34,7 +35,10 @@ class FileTooLargeError extends Error {}
 
 /** Returns undefined if the user cancels. */
 export async function pickSpreadsheet(): Promise<UploadSource | undefined> {
-  const asset = (await getDocumentAsync({ type: ACCEPTED_MIME_TYPES, base64: false })).assets?.[0];
+  // In Expo Go on Android, the copy would be outside the directories that the app may read.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const asset = (await getDocumentAsync({ type: ACCEPTED_MIME_TYPES, base64: false, copyToCacheDirectory }))
+    .assets?.[0];
   // Reading deletes the picker's copy, and the choice of an encoding uploads the content again.
   return asset && { name: asset.name, size: asset.size ?? 0, readContent: once(() => readPickedFile(asset)) };
 }

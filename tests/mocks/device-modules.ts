@@ -75,6 +75,10 @@ jest.mock('expo-clipboard', () => ({
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(async () => true), shareAsync: jest.fn(async () => {}) }));
 
 jest.mock('expo-print', () => ({
-  printAsync: jest.fn(async () => {}),
-  printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/document.pdf', numberOfPages: 1 })),
+  // The file cannot be read, as in Expo Go on Android.
+  printToFileAsync: jest.fn(async ({ base64 }) => ({
+    uri: 'file:///host/document.pdf',
+    base64: base64 ? btoa('%PDF') : undefined,
+    numberOfPages: 1,
+  })),
 }));

@@ -1,10 +1,11 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-/** Reads and deletes the copy that the picker has made in the cache directory. */
+import { deleteCachedFile } from '@/lib/platform/files/temporary-files';
+
+/** Deletes the copy that the picker makes on iOS. On Android, `uri` is the user's own document. */
 export async function readPickedFile({ uri }: DocumentPickerAsset): Promise<ArrayBuffer> {
-  const file = new File(uri);
-  const bytes = await file.arrayBuffer();
-  file.delete();
+  const bytes = await new File(uri).arrayBuffer();
+  await deleteCachedFile(uri);
   return bytes;
 }

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
-import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -160,9 +159,6 @@ describe('coverage', () => {
 });
 
 it('shares the labels of a lookup table as a PDF on the chosen paper', async () => {
-  const renderedFile = new File(Paths.cache, 'labels-rendered.pdf');
-  renderedFile.create({ intermediates: true });
-  jest.mocked(printToFileAsync).mockResolvedValueOnce({ uri: renderedFile.uri, numberOfPages: 1 });
   await openUrl(getListUrl({ processIds: [TABLE_ID] }));
 
   await pressButton('Export');

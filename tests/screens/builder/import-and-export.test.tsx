@@ -74,8 +74,8 @@ function createServer(job = JOB, snapshot = buildSnapshot()) {
   return server;
 }
 
-async function chooseFile(server: FakeApiServer, size = 20) {
-  const file = new File(Paths.cache, JOB.fileName);
+async function chooseFile(server: FakeApiServer, size = 20, directory = Paths.cache) {
+  const file = new File(directory, JOB.fileName);
   file.create({ overwrite: true });
   file.write(new Uint8Array([65]));
   const asset = { uri: file.uri, name: JOB.fileName, size, lastModified: 0 };
@@ -104,6 +104,16 @@ describe('import', () => {
 
     expect(await screen.findByText(/larger than 50 MB/)).toBeOnTheScreen();
     expect(server.requests.filter(({ method }) => method === 'PUT')).toEqual([]);
+  });
+
+  it.each([
+    ["deletes the picker's copy", Paths.cache, false],
+    ["keeps the user's own file", Paths.document, true],
+  ])('%s after reading it', async (_, directory, expected) => {
+    await chooseFile(createServer(), 20, directory);
+    await screen.findByText('Columns');
+
+    expect(new File(directory, JOB.fileName).exists).toBe(expected);
   });
 
   it('names the line of a malformed file', async () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { CameraView } from 'expo-camera';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync, type PermissionResponse } from 'expo-media-library';
 import { printToFileAsync } from 'expo-print';
 import { router } from 'expo-router';
@@ -223,10 +223,6 @@ describe('QR sheet', () => {
   });
 
   it('shares a PDF with the escaped title', async () => {
-    const renderedFile = new File(Paths.cache, 'rendered.pdf');
-    renderedFile.create({ intermediates: true });
-    jest.mocked(printToFileAsync).mockResolvedValueOnce({ uri: renderedFile.uri, numberOfPages: 1 });
-
     await pressButton('Print');
 
     expect(jest.mocked(printToFileAsync).mock.lastCall?.[0]?.html).toContain('&lt;b&gt;Pump&lt;/b&gt;</h1>');
