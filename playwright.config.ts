@@ -30,7 +30,13 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: 'screenshots/**',
+      // Without a GPU, animations take much of the time. main-job.spec.ts runs with the animations.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

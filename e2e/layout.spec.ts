@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { publishTemplate } from './support/approvals';
 import { enlargeText } from './support/browser/page-appearance';
 import { getButton } from './support/controls';
-import { enterWorkspace, test } from './support/devices';
+import { enterWorkspace, openPath, test } from './support/devices';
 import { createDraftProcess } from './support/processes';
 import { addWidgets } from './support/widgets';
 import { createWorkspace } from './support/workspaces';
@@ -30,8 +30,7 @@ test.describe('side rail', () => {
   test('asks before it leaves unsaved changes', async ({ page }) => {
     const workspace = await createWorkspace();
     const process = await createDraftProcess(workspace);
-    await enterWorkspace(page, workspace.owner, workspace);
-    await page.goto(`/processes/${process.id}`);
+    await openPath(page, workspace.owner, workspace, `/processes/${process.id}`);
     await getButton(page, 'Add Date field').click();
 
     await page.getByRole('tab', { name: 'Records' }).click();
@@ -44,8 +43,7 @@ test.describe('side rail', () => {
 test('a column sheet stays open when the layout becomes wide', async ({ page }) => {
   const workspace = await createWorkspace();
   const process = await publishTemplate(workspace, 'expense_claim');
-  await enterWorkspace(page, workspace.owner, workspace);
-  await page.goto(`/processes/${process.id}`);
+  await openPath(page, workspace.owner, workspace, `/processes/${process.id}`);
   await getButton(page, 'Edit Expenses').click();
   await getButton(page, 'Edit column Amount').click();
 

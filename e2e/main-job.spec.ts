@@ -7,6 +7,8 @@ import { test } from './support/devices';
 import { fillCredentials } from './support/screens/accounts';
 import { takeAction } from './support/screens/records';
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 test('a new account builds, submits and approves an expense claim through the screens alone', async ({ page }) => {
   await test.step('create an account and a workspace', async () => {
     await page.goto('/');

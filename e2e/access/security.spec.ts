@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
-import { enterWorkspace, signIn, test } from '../support/devices';
+import { enterWorkspace, openPath, signIn, test } from '../support/devices';
 import { createProcess, setPermission } from '../support/processes';
 import { submitRecord } from '../support/records';
 import { addMember, createWorkspace } from '../support/workspaces';
@@ -39,8 +39,7 @@ test('acceptance 6: a Viewer sees only their own records, without amount or acti
 
 test('an invited person joins with the code, and loses access when removed', async ({ page, openDevice }) => {
   const workspace = await createWorkspace();
-  await enterWorkspace(page, workspace.owner, workspace);
-  await page.goto('/security?tab=members');
+  await openPath(page, workspace.owner, workspace, '/security?tab=members');
   await page.getByRole('button', { name: 'Invite someone' }).click();
   await page.getByLabel('Role', { exact: true }).selectOption({ label: 'Participant' });
   await page.getByRole('button', { name: 'Create invite' }).click();

@@ -61,7 +61,9 @@ test('the Dashboard updates live and keeps its figures offline', async ({ openDe
   await expect(page.getByRole('button', { name: 'All records: 4,' })).toBeVisible();
   await waitForServiceWorker(page);
   // Queries are written to storage at most once a second.
-  await page.waitForTimeout(1500);
+  await expect
+    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
+    .toMatch(/count\W+4\b/);
   await page.context().setOffline(true);
   await page.reload();
 

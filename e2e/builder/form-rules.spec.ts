@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getButton } from '../support/controls';
-import { enterWorkspace, test } from '../support/devices';
+import { openPath, test } from '../support/devices';
 import { buildReviewWorkflow, createProcess } from '../support/processes';
 import { fetchRecords } from '../support/records';
 import { addPhoto } from '../support/screens/field-inputs';
@@ -41,8 +41,7 @@ test('a form with a section, a condition, a check, a table and a total is built 
   });
 
   await test.step('the Builder adds the rules', async () => {
-    await enterWorkspace(page, workspace.owner, workspace);
-    await page.goto(`/processes/${process.id}`);
+    await openPath(page, workspace.owner, workspace, `/processes/${process.id}`);
     await addAdvancedField(page, 'Table', 'Items');
     await addAdvancedField(page, 'Calculation', 'Total');
 
@@ -63,8 +62,7 @@ test('a form with a section, a condition, a check, a table and a total is built 
 
   const phone = await openDevice();
   await test.step('the Participant fills in the form, and its draft survives a reload', async () => {
-    await enterWorkspace(phone, participant, workspace);
-    await phone.goto(`/records/new?processId=${process.id}`);
+    await openPath(phone, participant, workspace, `/records/new?processId=${process.id}`);
     await expect(phone.getByRole('heading', { name: 'Costs' })).toBeVisible();
     await expect(phone.getByLabel('Reason')).toHaveCount(0);
     await phone.getByLabel('Start', { exact: true }).fill('2027-03-05');

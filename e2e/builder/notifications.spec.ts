@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { getForm } from '@/lib/api/generated';
 
-import { enterWorkspace, test } from '../support/devices';
+import { enterWorkspace, openPath, test } from '../support/devices';
 import { createProcess } from '../support/processes';
 import { actOnRecord, submitRecord } from '../support/records';
 import { addMember, createWorkspace } from '../support/workspaces';
@@ -15,8 +15,7 @@ test('acceptance 5: a new rule notifies a Director and leaves the form version u
   const { owner } = workspace;
   const process = await createProcess(workspace);
   const director = await addMember(workspace, 'Helen Costa', 'Director');
-  await enterWorkspace(page, owner, workspace);
-  await page.goto(`/processes/${process.id}?tab=notifications`);
+  await openPath(page, owner, workspace, `/processes/${process.id}?tab=notifications`);
 
   await page.getByRole('switch', { name: 'Step entered' }).click();
   await page.getByRole('switch', { name: 'Action taken' }).click();

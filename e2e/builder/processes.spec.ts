@@ -5,7 +5,7 @@ import * as api from '@/lib/api/generated';
 
 import { dragTo, getCenter, startDrag } from '../support/browser/drag';
 import { getButton } from '../support/controls';
-import { enterWorkspace, test } from '../support/devices';
+import { enterWorkspace, openPath, test } from '../support/devices';
 import { createDraftProcess, createProcess, type TestProcess } from '../support/processes';
 import { fetchRecords, submitRecord } from '../support/records';
 import { addPhoto, drawSignature } from '../support/screens/field-inputs';
@@ -32,8 +32,7 @@ async function createBlankProcess(page: Page, name: string) {
 }
 
 async function openDesigner(page: Page, { id, workspace }: TestProcess) {
-  await enterWorkspace(page, workspace.owner, workspace);
-  await page.goto(`/processes/${id}`);
+  await openPath(page, workspace.owner, workspace, `/processes/${id}`);
 }
 
 async function getCanvasBottom(page: Page) {
@@ -107,8 +106,7 @@ test('a form with all nine field types is built by dragging, submitted and read 
 
   const [record] = await fetchRecords(workspace.owner, workspace.id);
   const otherPage = await openDevice();
-  await enterWorkspace(otherPage, workspace.owner, workspace);
-  await otherPage.goto(`/records/${record.id}`);
+  await openPath(otherPage, workspace.owner, workspace, `/records/${record.id}`);
   const textByLabel = {
     Item: 'Paper towels',
     Quantity: '12.5',

@@ -143,3 +143,17 @@ test('an edit made offline over a newer save stays on screen until the Builder k
   await page.getByRole('button', { name: 'Keep mine' }).click();
   await expect.poll(() => fetchConditions(process)).toEqual(['amount > 900']);
 });
+
+test('an edit whose save has failed is saved after a reload', async ({ page }) => {
+  const process = await createDraftProcess(await createWorkspace());
+  await openWorkflowEditor(page, process);
+  await page.route('**/api/workflows/*', (route) => route.abort());
+  await changeThreshold(page, 900);
+
+  await page.reload();
+  await expect(page.getByText('Not saved yet.')).toBeVisible();
+  await page.unrouteAll();
+  await page.reload();
+
+  await expect.poll(() => fetchConditions(process)).toEqual(['amount > 900']);
+});

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { FieldDef } from '@/lib/api/generated';
 
-import { enterWorkspace, test } from '../support/devices';
+import { openPath, test } from '../support/devices';
 import { buildReviewWorkflow, createProcess } from '../support/processes';
 import { fetchRecords } from '../support/records';
 import { addPhoto, drawSignature } from '../support/screens/field-inputs';
@@ -11,8 +11,7 @@ import { createWorkspace, type TestWorkspace } from '../support/workspaces';
 async function openForm(page: Page, ...fields: FieldDef[]): Promise<TestWorkspace> {
   const workspace = await createWorkspace();
   const process = await createProcess(workspace, { fields, workflow: await buildReviewWorkflow(workspace) });
-  await enterWorkspace(page, workspace.owner, workspace);
-  await page.goto(`/records/new?processId=${process.id}`);
+  await openPath(page, workspace.owner, workspace, `/records/new?processId=${process.id}`);
   return workspace;
 }
 
@@ -23,8 +22,7 @@ async function waitForRecord({ id, owner }: TestWorkspace) {
 
 async function openRecord(page: Page, workspace: TestWorkspace) {
   const record = await waitForRecord(workspace);
-  await enterWorkspace(page, workspace.owner, workspace);
-  await page.goto(`/records/${record.id}`);
+  await openPath(page, workspace.owner, workspace, `/records/${record.id}`);
 }
 
 test('a date entered in New York is the same day in Auckland and Honolulu', async ({ openDevice }) => {

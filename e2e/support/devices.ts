@@ -6,14 +6,14 @@ import type { TestWorkspace } from './workspaces';
 
 type TestSession = Pick<TestAccount, 'token' | 'user'>;
 
-/** Stores the account's session as the sign-in screen does, and opens the workspace list. */
-export async function signIn(page: Page, { token, user }: TestSession) {
+/** Stores the account's session as the sign-in screen does, and opens `path`. */
+export async function signIn(page: Page, { token, user }: TestSession, path = '/workspaces') {
   await page.goto('/favicon.ico');
   await page.evaluate(
     (session) => localStorage.setItem('formlane.session.v1', session),
     JSON.stringify({ token, user }),
   );
-  await page.goto('/workspaces');
+  await page.goto(path);
 }
 
 /** Signs in and opens the workspace's Home tab. */
@@ -21,6 +21,12 @@ export async function enterWorkspace(page: Page, account: TestSession, workspace
   await signIn(page, account);
   await page.getByText(workspace.name, { exact: true }).click();
   await expect(page.getByRole('tablist')).toBeVisible();
+}
+
+/** Signs in and opens `path` in the workspace, with one load of the app. */
+export async function openPath(page: Page, account: TestSession, workspace: Pick<TestWorkspace, 'name'>, path: string) {
+  await signIn(page, account, `/workspaces?next=${encodeURIComponent(path)}`);
+  await page.getByText(workspace.name, { exact: true }).click();
 }
 
 type Fixtures = {

@@ -11,7 +11,8 @@ export const BASE_URL = EXTERNAL_URL ?? `http://127.0.0.1:${SERVER_PORT}`;
 export const IS_SCREENSHOT_AUDIT = Boolean(process.env.SCREENSHOT_AUDIT);
 export const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic'];
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell opens no browser window for a context, and needs about half the CPU time. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);

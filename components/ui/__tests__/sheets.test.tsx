@@ -185,7 +185,7 @@ it('dismisses a sheet when a link opens another screen', async () => {
 
   act(() => router.push('/records'));
 
-  await waitFor(() => expect(screen.UNSAFE_queryByType(Modal)).toBeNull());
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0));
 });
 
 it('focuses the input of a sheet after a delay only on Android', () => {

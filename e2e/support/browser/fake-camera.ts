@@ -46,7 +46,11 @@ export const test = baseTest.extend<Fixtures>({
     await provideFixture(async (png) => {
       const videoPath = testInfo.outputPath(`camera-${browsers.length}.y4m`);
       await writeFile(videoPath, encodeVideo(await renderLumaPlane(page, png)));
-      const cameraArguments = ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`];
+      const cameraArguments = [
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+        `--use-file-for-fake-video-capture=${videoPath}`,
+      ];
       const browser = await playwright.chromium.launch({ args: [...CHROMIUM_ARGUMENTS, ...cameraArguments] });
       browsers.push(browser);
       const context = await browser.newContext({ permissions: ['camera'] });

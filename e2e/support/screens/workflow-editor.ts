@@ -1,12 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
-import { enterWorkspace } from '../devices';
+import { openPath } from '../devices';
 import { buildExpenseWorkflow, createDraftProcess, type TestProcess } from '../processes';
 import type { TestWorkspace } from '../workspaces';
 
 export async function openWorkflowEditor(page: Page, process: TestProcess) {
-  await enterWorkspace(page, process.workspace.owner, process.workspace);
-  await page.goto(`/processes/${process.id}?tab=workflow`);
+  await openPath(page, process.workspace.owner, process.workspace, `/processes/${process.id}?tab=workflow`);
   await expect(page.getByRole('button', { name: 'Add a step' })).toBeVisible();
 }
 

@@ -206,7 +206,7 @@ describe('signature', () => {
     const fields = ['tenant', 'owner'].map((key) => buildField({ key, label: key, type: 'signature' }));
     await renderInWorkspace(<TestForm fields={fields} />);
     await drawSignature('tenant', 'T');
-    await waitFor(() => expect(screen.UNSAFE_queryByType(SignatureCanvas)).toBeNull());
+    await waitFor(() => expect(screen.UNSAFE_queryAllByType(SignatureCanvas).length).toBe(0));
     await drawSignature('owner', 'O');
 
     const attachmentIds = Object.values(await submitValues()) as string[];

@@ -13,6 +13,13 @@ import { renderInWorkspace } from '@/tests/render-in-workspace';
 import { signInToWorkspace } from '@/tests/sync/sign-in';
 
 const record = buildRecord();
+const approvedRecord = buildRecord({
+  ...record,
+  revision: 2,
+  stepEntryNumber: 2,
+  currentStepId: 'approved',
+  status: 'done',
+});
 
 async function signInAndGoOffline() {
   const server = new FakeApiServer({ snapshot: buildSnapshot(), records: [record] });
@@ -111,13 +118,7 @@ describe('sync status', () => {
   it('adds a conflicting action to the history with the local resolution', async () => {
     const server = await signInAndGoOffline();
     await actOnRecord(record, 'reject', 'No receipt');
-    server.records.saveRecord({
-      ...record,
-      revision: 2,
-      stepEntryNumber: 2,
-      currentStepId: 'approved',
-      status: 'done',
-    });
+    server.records.saveRecord(approvedRecord);
     await goOnline(server);
     renderWithProviders(<SyncStatusScreen />);
 
@@ -132,13 +133,7 @@ describe('sync status', () => {
   it('says that the step fields of a conflicting action are not saved', async () => {
     const server = await signInAndGoOffline();
     await actOnRecord(record, 'approve', undefined, { edit: { values: { amount: 700 }, baseValues: { amount: 800 } } });
-    server.records.saveRecord({
-      ...record,
-      revision: 2,
-      stepEntryNumber: 2,
-      currentStepId: 'approved',
-      status: 'done',
-    });
+    server.records.saveRecord(approvedRecord);
     await goOnline(server);
 
     renderWithProviders(<SyncStatusScreen />);
