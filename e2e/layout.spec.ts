@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { publishTemplate } from './support/approvals';
+import { publishTemplate } from './support/api/approvals';
+import { createDraftProcess } from './support/api/processes';
+import { addWidgets } from './support/api/widgets';
+import { createWorkspace } from './support/api/workspaces';
 import { enlargeText } from './support/browser/page-appearance';
 import { getButton } from './support/controls';
 import { enterWorkspace, openPath, test } from './support/devices';
-import { createDraftProcess } from './support/processes';
-import { addWidgets } from './support/widgets';
-import { createWorkspace } from './support/workspaces';
 
 const WIDE_VIEWPORT = { width: 1280, height: 800 };
 

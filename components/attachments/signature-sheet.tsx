@@ -7,7 +7,7 @@ import type { SignaturePadHandle } from '@/components/attachments/signature-pad-
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { Sheet } from '@/components/ui/sheets/sheet';
-import { confirmDiscardChanges } from '@/hooks/ui/use-unsaved-changes-guard';
+import { confirmDiscardChanges } from '@/hooks/navigation/use-unsaved-changes-guard';
 
 type SignatureSheetProps = {
   title: string;

@@ -8,8 +8,8 @@ import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/feedback/banner';
 import { SegmentedControl } from '@/components/ui/inputs/segmented-control';
 import { Screen, type ScreenProps } from '@/components/ui/layout/screen';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
-import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import type { Process } from '@/lib/api/generated';
 import { mergeClassNames } from '@/lib/ui/class-names';
 

@@ -11,7 +11,7 @@ import { ProgressBar } from '@/components/ui/feedback/progress-bar';
 import { Screen } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { useFieldForm } from '@/hooks/fields/use-field-form';
-import { confirmDiscardChanges, useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
+import { confirmDiscardChanges, useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { SnapshotContext } from '@/hooks/workspaces/use-snapshot';
 import type { PublicForm } from '@/lib/api/generated';
 import { isBlank } from '@/lib/fields/blank-values';

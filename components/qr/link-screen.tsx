@@ -9,7 +9,7 @@ import { ForbiddenState } from '@/components/ui/feedback/forbidden-state';
 import { OfflineState } from '@/components/ui/feedback/offline-state';
 import { SkeletonList } from '@/components/ui/feedback/skeleton';
 import { Screen } from '@/components/ui/layout/screen';
-import { useGoBack } from '@/hooks/ui/use-go-back';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
 import { useWorkspaceList } from '@/hooks/workspaces/use-workspace-list';
 import { parseApiError } from '@/lib/api/errors';
 import { i18n } from '@/lib/i18n/i18n';

@@ -7,9 +7,9 @@ import { SearchField } from '@/components/ui/inputs/search-field';
 import { Screen } from '@/components/ui/layout/screen';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
 import { useRecentSearches } from '@/hooks/search/use-recent-searches';
 import { MAX_SEARCH_TEXT_LENGTH, useSearchText } from '@/hooks/search/use-search-text';
-import { useGoBack } from '@/hooks/ui/use-go-back';
 
 export function SearchScreen() {
   const { t } = useTranslation();

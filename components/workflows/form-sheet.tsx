@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useEditorContext } from '@/components/workflows/editor-context';
-import { confirmDiscardChanges } from '@/hooks/ui/use-unsaved-changes-guard';
+import { confirmDiscardChanges } from '@/hooks/navigation/use-unsaved-changes-guard';
 
 type FormSheetProps = {
   title: string;

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { createAccount } from '../support/accounts';
+import { createAccount } from '../support/api/accounts';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { pressButton } from '../support/controls';
 import { enterWorkspace, signIn, test } from '../support/devices';
 import { fillCredentials, signInWithPassword } from '../support/screens/accounts';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 test('acceptance 1: a new account starts empty, creates "Facilities" and opens its empty Dashboard', async ({
   page,

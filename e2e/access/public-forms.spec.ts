@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { createFaultProcess } from '../support/api/fault-reports';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { capturePdf, readPdf } from '../support/browser/pdf';
 import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { createFaultProcess } from '../support/fault-reports';
 import { addPhoto } from '../support/screens/field-inputs';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 test('scenario: public form', async ({ page, openDevice }) => {
   test.slow();

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { createAccount } from '../support/accounts';
+import { createAccount } from '../support/api/accounts';
+import { createProcess, setPermission } from '../support/api/processes';
+import { submitRecord } from '../support/api/records';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { enterWorkspace, openPath, signIn, test } from '../support/devices';
-import { createProcess, setPermission } from '../support/processes';
-import { submitRecord } from '../support/records';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 test('acceptance 6: a Viewer sees only their own records, without amount or actions', async ({ page, openDevice }) => {
   const workspace = await createWorkspace();

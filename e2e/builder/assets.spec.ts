@@ -3,14 +3,14 @@ import { range } from 'es-toolkit';
 
 import * as api from '@/lib/api/generated';
 
-import { buildAssetValues, createAssetTable, TABLE_NAME } from '../support/assets';
+import { buildAssetValues, createAssetTable, TABLE_NAME } from '../support/api/assets';
+import { createDraftProcess, createProcess } from '../support/api/processes';
+import { submitRecord } from '../support/api/records';
+import { createWorkspace } from '../support/api/workspaces';
 import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { createDraftProcess, createProcess } from '../support/processes';
-import { submitRecord } from '../support/records';
 import { printLabels } from '../support/screens/labels';
 import { openWorkflowEditor } from '../support/screens/workflow-editor';
-import { createWorkspace } from '../support/workspaces';
 
 test('a Letter sheet holds 30 readable labels', async ({ page }) => {
   const workspace = await createWorkspace();

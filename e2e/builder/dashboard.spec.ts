@@ -2,12 +2,12 @@ import { expect } from '@playwright/test';
 
 import { getDashboard } from '@/lib/api/generated';
 
+import { createProcess } from '../support/api/processes';
+import { actOnRecord, submitRecord } from '../support/api/records';
+import { addWidgets } from '../support/api/widgets';
+import { createWorkspace } from '../support/api/workspaces';
+import { waitForServiceWorker } from '../support/browser/service-worker';
 import { enterWorkspace, test } from '../support/devices';
-import { waitForServiceWorker } from '../support/offline';
-import { createProcess } from '../support/processes';
-import { actOnRecord, submitRecord } from '../support/records';
-import { addWidgets } from '../support/widgets';
-import { createWorkspace } from '../support/workspaces';
 
 async function createClaims() {
   const workspace = await createWorkspace();

@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
+import { buildReviewWorkflow, createProcess } from '../support/api/processes';
+import { fetchRecords } from '../support/api/records';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { getButton } from '../support/controls';
 import { openPath, test } from '../support/devices';
-import { buildReviewWorkflow, createProcess } from '../support/processes';
-import { fetchRecords } from '../support/records';
 import { addPhoto } from '../support/screens/field-inputs';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 async function closeSheet(page: Page) {
   await getButton(page, 'Done').click();

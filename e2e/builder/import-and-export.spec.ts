@@ -1,14 +1,14 @@
 import { expect } from '@playwright/test';
 
+import { createProcess, setPermission } from '../support/api/processes';
+import { submitRecord, updateRecord } from '../support/api/records';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { downloadFile } from '../support/browser/downloads';
 import { capturePdf, readPdf } from '../support/browser/pdf';
 import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { createProcess, setPermission } from '../support/processes';
-import { submitRecord, updateRecord } from '../support/records';
 import { chooseImportFile, EXTINGUISHER_FILE, EXTINGUISHER_SPELLING } from '../support/screens/imports';
 import { chooseRecordMenuItem, openRecordFromList } from '../support/screens/records';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 test('a spreadsheet becomes a lookup table, which exports with clean values', async ({ page }) => {
   const workspace = await createWorkspace();

@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 
 import { getForm } from '@/lib/api/generated';
 
+import { createProcess } from '../support/api/processes';
+import { actOnRecord, submitRecord } from '../support/api/records';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { enterWorkspace, openPath, test } from '../support/devices';
-import { createProcess } from '../support/processes';
-import { actOnRecord, submitRecord } from '../support/records';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 test('acceptance 5: a new rule notifies a Director and leaves the form version unchanged', async ({
   page,

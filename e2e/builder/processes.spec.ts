@@ -3,13 +3,13 @@ import { range } from 'es-toolkit';
 
 import * as api from '@/lib/api/generated';
 
+import { createDraftProcess, createProcess, type TestProcess } from '../support/api/processes';
+import { fetchRecords, submitRecord } from '../support/api/records';
+import { createWorkspace } from '../support/api/workspaces';
 import { dragTo, getCenter, startDrag } from '../support/browser/drag';
 import { getButton } from '../support/controls';
 import { enterWorkspace, openPath, test } from '../support/devices';
-import { createDraftProcess, createProcess, type TestProcess } from '../support/processes';
-import { fetchRecords, submitRecord } from '../support/records';
 import { addPhoto, drawSignature } from '../support/screens/field-inputs';
-import { createWorkspace } from '../support/workspaces';
 
 const LONG_FORM_FIELDS = range(1, 16).map((number): api.FieldDef => ({
   key: `key_${number}`,

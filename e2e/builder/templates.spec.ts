@@ -2,9 +2,9 @@ import { expect, type Page } from '@playwright/test';
 
 import * as api from '@/lib/api/generated';
 
+import { createWorkspace } from '../support/api/workspaces';
 import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { createWorkspace } from '../support/workspaces';
 
 /** Opens the workflow of a new Expense claim process in three taps from Home. */
 async function createFromTemplate(page: Page) {

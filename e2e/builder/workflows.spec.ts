@@ -2,16 +2,16 @@ import { expect, type Page } from '@playwright/test';
 
 import * as api from '@/lib/api/generated';
 
+import { createDraftProcess, createProcess, type TestProcess } from '../support/api/processes';
+import { actOnRecord, fetchRecords, submitRecord } from '../support/api/records';
+import { createWorkspace } from '../support/api/workspaces';
 import { dragTo, getCenter } from '../support/browser/drag';
 import { test } from '../support/devices';
-import { createDraftProcess, createProcess, type TestProcess } from '../support/processes';
-import { actOnRecord, fetchRecords, submitRecord } from '../support/records';
 import {
   changeThreshold,
   createProcessWithUnreachableStep,
   openWorkflowEditor,
 } from '../support/screens/workflow-editor';
-import { createWorkspace } from '../support/workspaces';
 
 function buildRequest({ id, workspace }: TestProcess) {
   return { client: workspace.owner.client, path: { processId: id } };

@@ -3,12 +3,13 @@ import { addDays } from 'date-fns/addDays';
 
 import { serializeCalendarDate } from '@/lib/formatting/calendar-dates';
 
-import { openDelegationSheet, publishTemplate, selectMember, setManager } from '../support/approvals';
+import { publishTemplate, setManager } from '../support/api/approvals';
+import { fetchRecords } from '../support/api/records';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { fetchRecords } from '../support/records';
+import { openDelegationSheet, selectMember } from '../support/screens/approvals';
 import { openRecordFromList, takeAction } from '../support/screens/records';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).first();

@@ -4,16 +4,16 @@ import { toBuffer as renderQrCode } from 'qrcode';
 
 import * as api from '@/lib/api/generated';
 
-import { buildAssetValues, createInspectionProcesses, TABLE_NAME } from '../support/assets';
+import { buildAssetValues, createInspectionProcesses, TABLE_NAME } from '../support/api/assets';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { downloadFile } from '../support/browser/downloads';
 import { test } from '../support/browser/fake-camera';
+import { waitForServiceWorker } from '../support/browser/service-worker';
 import { getButton } from '../support/controls';
 import { enterWorkspace } from '../support/devices';
-import { waitForServiceWorker } from '../support/offline';
 import { chooseImportFile } from '../support/screens/imports';
 import { printLabels } from '../support/screens/labels';
 import { takeAction } from '../support/screens/records';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 // The scanner loads its decoder from the service worker's cache while offline.
 test.use({ serviceWorkers: 'allow' });

@@ -2,11 +2,11 @@ import { expect, type Page } from '@playwright/test';
 
 import type { FieldDef } from '@/lib/api/generated';
 
+import { buildReviewWorkflow, createProcess } from '../support/api/processes';
+import { fetchRecords } from '../support/api/records';
+import { createWorkspace, type TestWorkspace } from '../support/api/workspaces';
 import { openPath, test } from '../support/devices';
-import { buildReviewWorkflow, createProcess } from '../support/processes';
-import { fetchRecords } from '../support/records';
 import { addPhoto, drawSignature } from '../support/screens/field-inputs';
-import { createWorkspace, type TestWorkspace } from '../support/workspaces';
 
 async function openForm(page: Page, ...fields: FieldDef[]): Promise<TestWorkspace> {
   const workspace = await createWorkspace();

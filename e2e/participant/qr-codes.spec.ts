@@ -1,15 +1,15 @@
 import { expect } from '@playwright/test';
 
+import { createProcess } from '../support/api/processes';
+import { submitRecord } from '../support/api/records';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { downloadFile } from '../support/browser/downloads';
 import { test } from '../support/browser/fake-camera';
+import { waitForServiceWorker } from '../support/browser/service-worker';
 import { pressButton } from '../support/controls';
 import { enterWorkspace } from '../support/devices';
-import { waitForServiceWorker } from '../support/offline';
-import { createProcess } from '../support/processes';
-import { submitRecord } from '../support/records';
 import { signInWithPassword } from '../support/screens/accounts';
 import { openRecordFromList } from '../support/screens/records';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 const TITLE = 'Flights to Lisbon';
 

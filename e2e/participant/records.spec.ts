@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 import { range } from 'es-toolkit';
 
+import { createProcess } from '../support/api/processes';
+import { fetchRecords, submitRecord } from '../support/api/records';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { enterWorkspace, test } from '../support/devices';
-import { createProcess } from '../support/processes';
-import { fetchRecords, submitRecord } from '../support/records';
 import { chooseRecordMenuItem, openRecordFromList, takeAction } from '../support/screens/records';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 test('acceptance 4: approving an amount of 800 moves the record to Director', async ({ page, openDevice }) => {
   const workspace = await createWorkspace();

@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 import { range } from 'es-toolkit';
 
+import { createProcess, EXPENSE_FIELDS, setPermission } from '../support/api/processes';
+import { submitRecord } from '../support/api/records';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { pressButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { createProcess, EXPENSE_FIELDS, setPermission } from '../support/processes';
-import { submitRecord } from '../support/records';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 test('acceptance 12: among 50 records, part of a text finds only the readable matches', async ({ page }) => {
   const workspace = await createWorkspace();

@@ -2,19 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 import { getAttachment } from '@/lib/api/generated';
 
+import { EXPENSE_FIELDS } from '../support/api/processes';
+import { fetchRecords } from '../support/api/records';
+import { createSharedClaim } from '../support/api/shared-claim';
+import { waitForServiceWorker } from '../support/browser/service-worker';
 import { pressButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import {
-  approveClaim,
-  createSharedClaim,
-  editAmount,
-  fillClaim,
-  openRecordsTab,
-  submitOffline,
-  waitForServiceWorker,
-} from '../support/offline';
-import { EXPENSE_FIELDS } from '../support/processes';
-import { fetchRecords } from '../support/records';
+import { approveClaim, editAmount, fillClaim, openRecordsTab, submitOffline } from '../support/screens/claims';
 import { addPhoto } from '../support/screens/field-inputs';
 
 async function listClaimOnBothDevices(ownerPage: Page, colleaguePage: Page) {

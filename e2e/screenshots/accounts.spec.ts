@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createAccount } from '../support/accounts';
+import { createAccount } from '../support/api/accounts';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { captureScreen } from '../support/capture-screen';
 import { dismissSheet } from '../support/controls';
 import { signIn, test } from '../support/devices';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 async function captureAfterPress(page: Page, buttonName: string | RegExp, screenName: string) {
   await page.getByRole('button', { name: buttonName, exact: true }).click();

@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 
 import type { FieldDef } from '@/lib/api/generated';
 
+import { buildReviewWorkflow, createProcess } from '../support/api/processes';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { captureScreen } from '../support/capture-screen';
 import { enterWorkspace, test } from '../support/devices';
-import { buildReviewWorkflow, createProcess } from '../support/processes';
 import { addPhoto, drawSignature } from '../support/screens/field-inputs';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 const FIELDS: FieldDef[] = [
   { key: 'asset', label: 'Asset code', type: 'qrValue', defaultValue: '00B-14' },

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { createAccount } from '../support/accounts';
+import { createAccount } from '../support/api/accounts';
 import { captureScreen } from '../support/capture-screen';
-import { signIn, test } from '../support/devices';
 import { dismissSheet, pressButton } from '../support/controls';
+import { signIn, test } from '../support/devices';
 import { takeAction } from '../support/screens/records';
 
 test('first day of a manager and a field worker', async ({ page, openDevice }) => {

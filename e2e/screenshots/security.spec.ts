@@ -2,12 +2,12 @@ import { expect, type Page } from '@playwright/test';
 
 import * as api from '@/lib/api/generated';
 
+import { createProcess, setPermission } from '../support/api/processes';
+import { submitRecord } from '../support/api/records';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { captureScreen } from '../support/capture-screen';
 import { dismissSheet } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { createProcess, setPermission } from '../support/processes';
-import { submitRecord } from '../support/records';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 async function createPopulatedWorkspace() {
   const workspace = await createWorkspace();

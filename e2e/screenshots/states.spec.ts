@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { createAccount } from '../support/accounts';
+import { createAccount } from '../support/api/accounts';
+import { createProcess } from '../support/api/processes';
+import { submitRecord } from '../support/api/records';
+import { addWidgets } from '../support/api/widgets';
+import { createWorkspace } from '../support/api/workspaces';
 import { captureScreen, captureThemes } from '../support/capture-screen';
 import { getButton } from '../support/controls';
 import { enterWorkspace, test } from '../support/devices';
-import { createProcess } from '../support/processes';
-import { submitRecord } from '../support/records';
-import { addWidgets } from '../support/widgets';
-import { createWorkspace } from '../support/workspaces';
 
 /** 60 characters, the maximum length of a name. */
 const LONG_NAME = 'Instandhaltungsgenehmigungen for the Northgate harbour sites';

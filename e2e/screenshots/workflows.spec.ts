@@ -1,15 +1,15 @@
 import { expect } from '@playwright/test';
 
+import { createProcess } from '../support/api/processes';
+import { actOnRecord, submitRecord } from '../support/api/records';
+import { addMember, createWorkspace } from '../support/api/workspaces';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/devices';
-import { createProcess } from '../support/processes';
-import { actOnRecord, submitRecord } from '../support/records';
 import {
   changeThreshold,
   createProcessWithUnreachableStep,
   openWorkflowEditor,
 } from '../support/screens/workflow-editor';
-import { addMember, createWorkspace } from '../support/workspaces';
 
 async function createStaffedWorkspace() {
   const workspace = await createWorkspace();

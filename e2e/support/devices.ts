@@ -1,8 +1,8 @@
 import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
 
-import type { TestAccount } from './accounts';
+import type { TestAccount } from './api/accounts';
+import type { TestWorkspace } from './api/workspaces';
 import { collectPageErrors } from './browser/page-errors';
-import type { TestWorkspace } from './workspaces';
 
 type TestSession = Pick<TestAccount, 'token' | 'user'>;
 

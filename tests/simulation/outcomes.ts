@@ -1,6 +1,6 @@
 import { countBy, keyBy, sum } from 'es-toolkit';
 
-import type { TestAccount } from '@/e2e/support/accounts';
+import type { TestAccount } from '@/e2e/support/api/accounts';
 import { queryRecords, type PendingChange, type ProcessRecord } from '@/lib/api/generated';
 
 import type { SimulatedDevice } from './simulated-device';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { TestAccount } from '@/e2e/support/accounts';
+import type { TestAccount } from '@/e2e/support/api/accounts';
 import { putAttachment, type PendingChange } from '@/lib/api/generated';
 import { createClient } from '@/lib/api/generated/client';
 import { queueEntryFormat } from '@/lib/sync/queue/queue-entry';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { TestProcess } from '@/e2e/support/processes';
+import type { TestProcess } from '@/e2e/support/api/processes';
 import { canActOnRecord, canDeleteRecord, getEditableFieldKeys } from '@/lib/access/record-access';
 import { applyQueue } from '@/lib/records/apply-pending-changes';
 import type { LocalRecord } from '@/lib/records/local-record';

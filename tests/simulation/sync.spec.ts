@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 import { countBy, keyBy, sumBy } from 'es-toolkit';
 
-import { createAccount } from '@/e2e/support/accounts';
-import { createProcess, setPermission } from '@/e2e/support/processes';
-import { addMember, createWorkspace } from '@/e2e/support/workspaces';
+import { createAccount } from '@/e2e/support/api/accounts';
+import { createProcess, setPermission } from '@/e2e/support/api/processes';
+import { addMember, createWorkspace } from '@/e2e/support/api/workspaces';
 import type { FieldDef } from '@/lib/api/generated';
 
 import { fetchAllRecords, fetchExpectedRecords, getOutcomes, VALID_OUTCOMES } from './outcomes';

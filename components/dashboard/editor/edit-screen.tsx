@@ -14,7 +14,7 @@ import { MenuSheet } from '@/components/ui/sheets/menu-sheet';
 import { Text } from '@/components/ui/text';
 import type { ComputedWidget } from '@/hooks/dashboard/use-dashboard';
 import { useWidgetCommands } from '@/hooks/dashboard/use-widget-commands';
-import { useBackButton } from '@/hooks/ui/use-back-button';
+import { useBackButton } from '@/hooks/navigation/use-back-button';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import type { WidgetDraft } from '@/lib/dashboard/widget-drafts';
 import { describeWidgetScope, getWidgetTitle } from '@/lib/dashboard/widget-labels';

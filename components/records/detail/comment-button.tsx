@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { CommentField } from '@/components/records/detail/comment-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheets/sheet';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { useRecordCommand } from '@/hooks/records/use-record-command';
-import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { commentOnRecord } from '@/stores/pending-change-store';
 

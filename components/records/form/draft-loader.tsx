@@ -2,8 +2,8 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/feedback/banner';
+import { confirmDiscardChanges } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { useDraft } from '@/hooks/records/use-draft';
-import { confirmDiscardChanges } from '@/hooks/ui/use-unsaved-changes-guard';
 import type { Draft } from '@/lib/sync/drafts';
 
 export type LoadedDraft = {

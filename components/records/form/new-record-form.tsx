@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { LoadedDraft } from '@/components/records/form/draft-loader';
 import { RecordForm } from '@/components/records/form/record-form';
 import { ForbiddenScreen } from '@/components/ui/feedback/forbidden-screen';
-import { useGoBack } from '@/hooks/ui/use-go-back';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { canStartProcess, getProcessAccess } from '@/lib/access/process-access';
 import { getErrorCodeMessage } from '@/lib/api/errors';

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { CameraRecoveryContext, useCameraRecovery } from '@/hooks/attachments/use-camera-recovery';
 import { useFieldForm } from '@/hooks/fields/use-field-form';
-import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
 import type { FieldDef } from '@/lib/api/generated';
 import type { FieldValues } from '@/lib/fields/values';
 import { triggerHaptic } from '@/lib/platform/haptics';

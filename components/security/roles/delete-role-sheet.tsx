@@ -6,8 +6,8 @@ import { AdminRoleWarning } from '@/components/security/roles/admin-role-warning
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { Sheet } from '@/components/ui/sheets/sheet';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
 import { useSecurityMutation } from '@/hooks/security/use-security-mutation';
-import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorMessage } from '@/lib/api/errors';
 import { deleteRole, type Role } from '@/lib/api/generated';

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/layout/screen';
 import { ScreenBannerContext } from '@/components/ui/layout/screen-banner-context';
 import { Text } from '@/components/ui/text';
-import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { usePreferencesStore } from '@/stores/preferences-store';
 import { pressButton } from '@/tests/controls';
 import { renderRoutes, renderWithProviders } from '@/tests/render';

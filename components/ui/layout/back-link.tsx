@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useBackButton } from '@/hooks/ui/use-back-button';
-import { useGoBack } from '@/hooks/ui/use-go-back';
-import { usePreviousScreenTitle } from '@/hooks/ui/use-previous-screen-title';
+import { useBackButton } from '@/hooks/navigation/use-back-button';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
+import { usePreviousScreenTitle } from '@/hooks/navigation/use-previous-screen-title';
 
 export type BackLinkProps = {
   /** Defaults to the title of the previous screen, or "Back". */

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
+import { buildExpenseWorkflow, createDraftProcess, type TestProcess } from '../api/processes';
+import type { TestWorkspace } from '../api/workspaces';
 import { openPath } from '../devices';
-import { buildExpenseWorkflow, createDraftProcess, type TestProcess } from '../processes';
-import type { TestWorkspace } from '../workspaces';
 
 export async function openWorkflowEditor(page: Page, process: TestProcess) {
   await openPath(page, process.workspace.owner, process.workspace, `/processes/${process.id}?tab=workflow`);

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 
-import { confirmDiscardChanges } from '@/hooks/ui/use-unsaved-changes-guard';
+import { confirmDiscardChanges } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { getErrorMessage } from '@/lib/api/errors';
 import { triggerHaptic } from '@/lib/platform/haptics';
 

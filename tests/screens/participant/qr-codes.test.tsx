@@ -14,7 +14,7 @@ import RecordRoute from '@/app/(workspace)/records/[recordId]';
 import RecordLinkRoute from '@/app/record/[workspaceId]/[recordId]';
 import StartLinkRoute from '@/app/start/[workspaceId]/[processId]';
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
-import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { syncClient } from '@/stores/sync/sync-client';
 import { useWorkspaceStore } from '@/stores/workspace-store';
 import { pressButton } from '@/tests/controls';

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import * as api from '@/lib/api/generated';
 
 import type { TestAccount } from './accounts';
@@ -21,14 +19,4 @@ export async function setManager(
   const { data: memberships } = await api.listMembers({ client, query: { workspaceId } });
   const membershipId = memberships.find(({ userId }) => userId === member.user.id)?.id ?? '';
   await api.changeMemberManager({ client, path: { membershipId }, body: { managerId: manager.user.id } });
-}
-
-export async function selectMember(page: Page, label: string, name: string) {
-  await page.getByRole('button', { name: `${label}: ` }).click();
-  await page.getByRole('radio', { name }).click();
-}
-
-export async function openDelegationSheet(page: Page) {
-  await page.getByRole('button', { name: 'Account menu' }).click();
-  await page.getByRole('button', { name: 'Away dates' }).click();
 }

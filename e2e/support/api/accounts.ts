@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import * as api from '@/lib/api/generated';
 import { type Client, createClient } from '@/lib/api/generated/client';
 
-import { BASE_URL } from './environment';
+import { BASE_URL } from '../environment';
 
 export type TestAccount = {
   email: string;
