@@ -21,6 +21,7 @@ export function NewImportScreen({ processId }: { processId?: string }) {
   const isOnline = useIsOnline();
   const upload = useFileUpload({ workspaceId: snapshot.workspace.id, processId });
   const { uploadedFile, chooseFile, pendingFileName, errorMessage, encodingSamples, chooseEncoding } = upload;
+  const hasQuestion = encodingSamples.length > 0;
   const process = findProcess(snapshot, processId);
   const canImport = processId
     ? process?.status === 'published' && getProcessAccess(snapshot, processId).admin
@@ -42,7 +43,8 @@ export function NewImportScreen({ processId }: { processId?: string }) {
           {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
           <Button
             icon="upload-file"
-            label={t('upload.choose')}
+            variant={hasQuestion ? 'neutral' : 'primary'}
+            label={t(hasQuestion ? 'encoding.chooseAnother' : 'upload.choose')}
             isLoading={pendingFileName !== undefined}
             isDisabled={!isOnline}
             onPress={chooseFile}
@@ -50,7 +52,7 @@ export function NewImportScreen({ processId }: { processId?: string }) {
         </>
       }
     >
-      {encodingSamples.length > 0 ? (
+      {hasQuestion ? (
         <EncodingQuestion samples={encodingSamples} onChoose={chooseEncoding} />
       ) : (
         <FileChooser upload={upload} isNewProcess={!process} />
