@@ -45,6 +45,8 @@ class FieldHandler(ABC):
     # The input needs no data of the workspace, so a public form may show it.
     is_public: ClassVar[bool] = False
     accepts_uploads: ClassVar[bool] = False
+    # For a type with few distinct values. A chart of any other type reads the records.
+    has_stored_counts: ClassVar[bool] = False
 
     @abstractmethod
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None: ...

@@ -10,6 +10,7 @@ from formlane.forms.issues import ValueIssue, ValueIssueCode
 
 class CheckboxHandler(FieldHandler):
     is_public = True
+    has_stored_counts = True
 
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         return None if isinstance(value, bool) else ValueIssue(field.key, ValueIssueCode.INVALID_TYPE)

@@ -13,6 +13,7 @@ class ChoiceHandler(FieldHandler):
     """One of `options`, or with `multiple` a list of them in any order."""
 
     is_public = True
+    has_stored_counts = True
 
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         selected_options = value if field.multiple else [value]

@@ -7,13 +7,11 @@ from uuid import UUID
 
 import msgspec
 
-from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.definitions import FieldDef
+from formlane.forms.field_types import HANDLERS_BY_TYPE
 from formlane.records.definitions import RecordData
 from formlane.records.models import TOTAL_KEY
 from formlane.workflows.definitions import RecordStatus
-
-# These have few distinct values. A chart of any other field reads the records.
-COUNTED_FIELD_TYPES = {FieldType.CHOICE, FieldType.CHECKBOX}
 
 
 class CountedState(NamedTuple):
@@ -35,7 +33,7 @@ class CountChanges:
         differences = self.differences_by_state[state]
         differences[TOTAL_KEY, None] += difference
         for field in fields:
-            if field.type in COUNTED_FIELD_TYPES and field.key in record.values:
+            if HANDLERS_BY_TYPE[field.type].has_stored_counts and field.key in record.values:
                 value = record.values[field.key]
                 differences[field.key, None] -= difference
                 for item in value if isinstance(value, list) else [value]:
