@@ -132,3 +132,14 @@ def test_new_epoch_requires_a_cache_reset(app, team):
 @pytest.mark.parametrize("cursor", ["x", "é", encode_cursor({}), encode_cursor(["version", 0, 2**63])])
 def test_malformed_cursor_is_refused(team, cursor):
     assert list(get_feed(team.submitter, cursor)["details"]["fields"]) == ["since"]
+
+
+def test_sparse_feed_pages_in_commit_order(team, monkeypatch):
+    monkeypatch.setattr("formlane.sync.feed.MIN_SPARSE_CHANGE_COUNT", 0)
+    first_record, second_record = (submit_record(team.submitter, team.process) for _ in range(2))
+    updated_record = update_record(team.submitter, first_record, title="Taxi")
+
+    first_page = get_feed(team.submitter, limit=1)
+    second_page = get_feed(team.submitter, first_page["cursor"], limit=1)
+
+    assert first_page["records"] + second_page["records"] == [second_record, updated_record]

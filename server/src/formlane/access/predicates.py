@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, false, or_, true
 
 from formlane.access.rules import ADMIN_ACCESS, Member, ProcessAccess, Scope
+from formlane.core.models import build_in_predicate
 from formlane.processes.models import Process
 from formlane.records.models import Record, RecordCount
 from formlane.workflows.definitions import RecordStatus
@@ -24,7 +25,7 @@ def build_process_predicate(member: Member, is_included: Callable[[ProcessAccess
     if member.is_admin:
         return true() if is_included(ADMIN_ACCESS) else false()
     process_ids = [process_id for process_id, access in member.access_by_process_id.items() if is_included(access)]
-    return Record.process_id.in_(process_ids) if process_ids else false()
+    return build_in_predicate(Record.process_id, process_ids)
 
 
 def build_exclusion_predicate(user_id: UUID) -> Predicate:
@@ -91,7 +92,7 @@ def build_readable_counts_predicate(member: Member) -> Predicate:
     if member.is_admin:
         return in_workspace
     process_ids = [process_id for process_id, access in member.access_by_process_id.items() if access.read == Scope.ALL]
-    return and_(in_workspace, RecordCount.process_id.in_(process_ids))
+    return and_(in_workspace, build_in_predicate(RecordCount.process_id, process_ids))
 
 
 def build_deleted_predicate(member: Member) -> Predicate:

@@ -1,6 +1,7 @@
 """The declarative base and the column types that the models share."""
 
 import enum
+from collections.abc import Collection
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
@@ -18,10 +19,12 @@ from sqlalchemy import (
     Uuid,
     bindparam,
     cast,
+    false,
+    literal,
     type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, JSONB
-from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, mapped_column
 
 from formlane.core.clock import get_current_time
 
@@ -56,6 +59,11 @@ class Base(DeclarativeBase):
 
 def get_table(model: type[Base]) -> Table:
     return Base.metadata.tables[model.__tablename__]
+
+
+def build_in_predicate(column: QueryableAttribute[Any], values: Collection[Any]) -> ColumnElement[bool]:
+    """For cached statements: given plain values, `in_` rewrites the SQL text at each execution."""
+    return column.in_([literal(value, column.type) for value in values]) if values else false()
 
 
 class TypedJson(TypeDecorator[Any]):

@@ -2,10 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import Annotated, NamedTuple
+from typing import Annotated, Any, NamedTuple
 
 import msgspec
-from sqlalchemy import Executable, and_, bindparam, or_, select
+from sqlalchemy import Executable, and_, bindparam, func, or_, select
 
 from formlane.access.predicates import (
     Predicate,
@@ -19,6 +19,7 @@ from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import fetch_rows
+from formlane.core.models import build_in_predicate
 from formlane.records.models import Record
 from formlane.records.outgoing import OutgoingRecord
 from formlane.records.queries.loading import RECORDS_STATEMENT, build_outgoing_json, decode_outgoing_record
@@ -26,7 +27,11 @@ from formlane.workflows.definitions import RecordStatus
 from formlane.workspaces.models import ChangeCounter
 
 FIRST_SYNC_PERIOD = timedelta(days=30)
+MIN_SPARSE_CHANGE_COUNT = 20_000
+SAMPLE_SIZE = 1000
+MAX_SPARSE_SHARE = 0.02
 
+IS_UNSEEN = Record.sequence_number.between(bindparam("first_number"), bindparam("last_number"))
 LATEST_NUMBER_STATEMENT = select(ChangeCounter.sequence_number).where(
     ChangeCounter.workspace_id == bindparam("workspace_id")
 )
@@ -70,7 +75,7 @@ def build_feed_predicate(member: Member) -> Predicate:
         or_(build_read_scope_predicate(member), and_(is_temporary, is_after_first_sync)),
         or_(
             and_(~Record.deleted, or_(build_sync_scope_predicate(member), is_temporary), is_current),
-            and_(~Record.deleted, Record.process_id.in_(offline_process_ids)),
+            and_(~Record.deleted, build_in_predicate(Record.process_id, offline_process_ids)),
             # A device also caches the readable records that it has listed, so deletions are not limited to the scope.
             and_(Record.deleted, is_after_first_sync),
         ),
@@ -78,13 +83,28 @@ def build_feed_predicate(member: Member) -> Predicate:
 
 
 @cache_sql
-def build_feed_statement(member: Member, limit: int) -> Executable:
-    is_unseen = Record.sequence_number.between(bindparam("first_number"), bindparam("last_number"))
+def build_sample_statement(member: Member) -> Executable:
+    return select(func.count().label("match_count")).where(IS_UNSEEN, build_feed_predicate(member))
+
+
+def is_sparse_feed(member: Member, parameters: dict[str, Any]) -> bool:
+    """Whether there are many unseen changes, and few of the next ones concern `member`."""
+    if parameters["last_number"] - parameters["first_number"] < MIN_SPARSE_CHANGE_COUNT:
+        return False
+    sample_parameters = parameters | {"last_number": parameters["first_number"] + SAMPLE_SIZE}
+    match_count: int = fetch_rows(build_sample_statement(member), sample_parameters)[0].match_count
+    return match_count < MAX_SPARSE_SHARE * SAMPLE_SIZE
+
+
+@cache_sql
+def build_feed_statement(member: Member, limit: int, is_sparse: bool) -> Executable:
+    # In index order, a sparse feed would read every record. The expression has no index, so the scope's are used.
+    order = Record.sequence_number + 0 if is_sparse else Record.sequence_number
     is_readable = or_(build_readable_predicate(member), build_deleted_predicate(member))
     page = (
         RECORDS_STATEMENT.add_columns(is_readable.label("is_readable"))
-        .where(is_unseen, build_feed_predicate(member))
-        .order_by(Record.sequence_number)
+        .where(IS_UNSEEN, build_feed_predicate(member))
+        .order_by(order)
         .limit(limit)
         .subquery()
     )
@@ -99,7 +119,7 @@ def load_unseen_page(member: Member, cursor: FeedCursor, latest_number: int, lim
         "first_sync_number": cursor.first_sync_number,
         "first_sync_period_start": get_current_time() - FIRST_SYNC_PERIOD,
     }
-    rows = fetch_rows(build_feed_statement(member, limit + 1), parameters)
+    rows = fetch_rows(build_feed_statement(member, limit + 1, is_sparse_feed(member, parameters)), parameters)
     has_more = len(rows) > limit
     next_number = rows[limit - 1].sequence_number if has_more else latest_number
     page = FeedPage([], [], encode_cursor(cursor._replace(sequence_number=next_number)), has_more)

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, Executable, and_, func, select
 from formlane.access.predicates import Predicate, build_readable_counts_predicate, cache_sql
 from formlane.access.rules import Member, Scope
 from formlane.core.database import fetch_rows
+from formlane.core.models import build_in_predicate
 from formlane.records.models import TOTAL_KEY, Record, RecordCount
 from formlane.records.queries.definitions import RecordFilter
 from formlane.records.queries.filters import build_filter_predicate, build_state_predicates
@@ -34,7 +35,7 @@ def has_stored_counts(member: Member, record_filter: RecordFilter) -> bool:
 
 @cache_sql
 def build_stored_source(member: Member, record_filter: RecordFilter, field_key: str = TOTAL_KEY) -> CountSource:
-    has_key = RecordCount.field_key.in_({TOTAL_KEY, field_key})
+    has_key = build_in_predicate(RecordCount.field_key, {TOTAL_KEY, field_key})
     state_predicates = build_state_predicates(RecordCount, record_filter)
     predicate = and_(build_readable_counts_predicate(member), has_key, *state_predicates)
     return CountSource(RecordCount, predicate, STORED_COUNT)

@@ -14,7 +14,7 @@ from formlane.access.predicates import (
     cache_sql,
 )
 from formlane.access.rules import Member
-from formlane.core.models import CURRENT_TIME
+from formlane.core.models import CURRENT_TIME, build_in_predicate
 from formlane.forms.definitions import FieldType
 from formlane.records.models import Record, RecordCount
 from formlane.records.queries.definitions import FieldValueFilter, RecordFilter
@@ -54,21 +54,21 @@ def build_cached_predicate(member: Member, record_filter: RecordFilter, pattern_
 
 def build_state_predicates(model: type[Record | RecordCount], record_filter: RecordFilter) -> Iterator[Predicate]:
     if record_filter.process_ids:
-        yield model.process_id.in_(record_filter.process_ids)
+        yield build_in_predicate(model.process_id, record_filter.process_ids)
     if not record_filter.includes_listed_records:
         yield model.status != RecordStatus.LISTED
     if record_filter.step_ids:
-        yield model.current_step_id.in_(record_filter.step_ids)
+        yield build_in_predicate(model.current_step_id, record_filter.step_ids)
         yield model.status != RecordStatus.WITHDRAWN
     if record_filter.statuses:
-        yield model.status.in_(record_filter.statuses)
+        yield build_in_predicate(model.status, record_filter.statuses)
 
 
 def build_column_predicates(record_filter: RecordFilter) -> Iterator[Predicate]:
     if record_filter.assignee_role_ids:
         yield Record.assignee_ids.overlap(record_filter.assignee_role_ids)
     if record_filter.submitter_ids:
-        yield Record.submitter_id.in_(record_filter.submitter_ids)
+        yield build_in_predicate(Record.submitter_id, record_filter.submitter_ids)
     if record_filter.created_from:
         yield Record.created_at >= record_filter.created_from
     if record_filter.created_before:
