@@ -1,4 +1,4 @@
-import { useContext, useState } from 'react';
+import { useCallback, useContext, useState } from 'react';
 
 import { DesignerContext } from '@/components/designer/designer-context';
 import { DesignerScreen } from '@/components/designer/designer-screen';
@@ -31,20 +31,23 @@ function WorkflowTabContent({ process, storedDraft }: { process: Process; stored
   const workflow = useWorkflowDraft(process, storedDraft, sheet.isOpen);
   const { draft, definition, query } = workflow;
 
+  const openSheet = useCallback(
+    async (request: SheetRequest) => {
+      // Conditions can use only saved fields, and saving the form of an unpublished process affects no member.
+      const editsConditions = request.type === 'step' || request.type === 'transition';
+      const needsFormSave = editsConditions && process.status === 'draft' && designer?.hasUnsavedForm;
+      if (needsFormSave && !(await designer.saveForm())) return;
+      setSheet(({ key }) => ({ key: key + 1, isOpen: true, request }));
+    },
+    [designer, process.status],
+  );
+
   if (!draft || !definition) {
     return (
       <DesignerScreen process={process}>
         <QueryContent query={query}>{() => null}</QueryContent>
       </DesignerScreen>
     );
-  }
-
-  async function openSheet(request: SheetRequest) {
-    // Conditions can use only saved fields, and saving the form of an unpublished process affects no member.
-    const editsConditions = request.type === 'step' || request.type === 'transition';
-    const needsFormSave = editsConditions && process.status === 'draft' && designer?.hasUnsavedForm;
-    if (needsFormSave && !(await designer.saveForm())) return;
-    setSheet(({ key }) => ({ key: key + 1, isOpen: true, request }));
   }
 
   function closeSheet() {

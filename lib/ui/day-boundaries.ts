@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 
 export type DayEntry<Item> = { item: Item; isFirstOfDay: boolean; isLastOfDay: boolean };
 
@@ -7,8 +7,10 @@ export function markDayBoundaries<Item>(
   items: readonly Item[],
   getTimestamp: (item: Item) => string,
 ): DayEntry<Item>[] {
-  return items.map((item, index) => {
-    const isOtherDay = (other: Item | undefined) => !other || !isSameDay(getTimestamp(other), getTimestamp(item));
-    return { item, isFirstOfDay: isOtherDay(items[index - 1]), isLastOfDay: isOtherDay(items[index + 1]) };
-  });
+  const days = items.map((item) => startOfDay(getTimestamp(item)).getTime());
+  return items.map((item, index) => ({
+    item,
+    isFirstOfDay: days[index] !== days[index - 1],
+    isLastOfDay: days[index] !== days[index + 1],
+  }));
 }

@@ -59,7 +59,7 @@ export function SimulationTimeline({ simulation, values }: { simulation: Simulat
                 {action === 'resubmit' ? t('records:returned') : getStepName(steps, stepId)}
                 {roleId && ` · ${getRoleName(snapshot, roleId)}`}
               </Text>
-              <ActionBadge stepId={stepId} action={action} />
+              <ActionBadge step={draft.steps.find(({ id }) => id === stepId)} action={action} />
             </View>
             {skippedTransitions.map((skippedTransition, skippedIndex) => (
               <TransitionOutcome key={skippedIndex} transition={skippedTransition} values={values} isSelected={false} />

@@ -4,14 +4,12 @@ import { View } from 'react-native';
 import { InlineIcon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useEditorContext } from '@/components/workflows/editor-context';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { isBlocking, type DescribedIssue } from '@/lib/workflows/issues';
 
 /** A validation issue of a step. For a role without members, the owner can press it to create an invite. */
-export function IssueMessage({ issue }: { issue: DescribedIssue }) {
+export function IssueMessage({ issue, onInvite }: { issue: DescribedIssue; onInvite: (roleId?: string) => void }) {
   const { t } = useTranslation('security');
-  const { openSheet } = useEditorContext();
   const canInvite = useSnapshot().currentMember.isOwner && issue.code === 'roleWithoutMembers';
   const tone = isBlocking(issue) ? 'danger' : 'warning';
 
@@ -34,7 +32,5 @@ export function IssueMessage({ issue }: { issue: DescribedIssue }) {
   );
 
   if (!canInvite) return content;
-  return (
-    <Pressable onPress={() => openSheet({ type: 'invite', roleId: issue.parameters.roleId })}>{content}</Pressable>
-  );
+  return <Pressable onPress={() => onInvite(issue.parameters.roleId)}>{content}</Pressable>;
 }

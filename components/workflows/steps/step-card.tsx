@@ -1,4 +1,5 @@
-import { compact, sortBy, uniqBy } from 'es-toolkit';
+import { compact, isEqual, sortBy, uniqBy } from 'es-toolkit';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,27 +8,37 @@ import { Card } from '@/components/ui/card';
 import { DragHandle } from '@/components/ui/lists/sortable-list';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useEditorContext } from '@/components/workflows/editor-context';
+import type { SheetRequest } from '@/components/workflows/editor-context';
 import { IssueMessage } from '@/components/workflows/steps/issue-message';
 import { TransitionSummary } from '@/components/workflows/transitions/transition-summary';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
-import type { Step } from '@/lib/api/generated';
+import type { FieldDef, Step } from '@/lib/api/generated';
 import { describeAssignee } from '@/lib/approvals/describe-step';
 import { mergeClassNames } from '@/lib/ui/class-names';
-import { listTransitions } from '@/lib/workflows/definition';
+import type { EditableTransition } from '@/lib/workflows/definition';
 import { describeDueTime } from '@/lib/workflows/due-time';
 import { isBlocking, type DescribedIssue } from '@/lib/workflows/issues';
 
-type StepCardProps = { step: Step; issues: DescribedIssue[]; isHighlighted: boolean };
+type StepCardProps = {
+  step: Step;
+  isStart: boolean;
+  transitions: EditableTransition[];
+  /** The names of the steps to which `transitions` lead, in the same order. */
+  targetNames: string[];
+  fields: FieldDef[];
+  issues: DescribedIssue[];
+  isHighlighted: boolean;
+  onOpenSheet: (request: SheetRequest) => void;
+};
 
-export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
+/** Its props are compared by value, because each save replaces every step of the workflow. */
+export const StepCard = memo(function StepCard(props: StepCardProps) {
+  const { step, isStart, transitions, targetNames, fields, issues, isHighlighted, onOpenSheet } = props;
   const { t } = useTranslation('workflows');
   const snapshot = useSnapshot();
-  const { definition, fields, openSheet } = useEditorContext();
-  const transitions = listTransitions(definition, step.id);
   const hasAlternatives = uniqBy(transitions, ({ action }) => action).length < transitions.length;
   const summary = compact([
-    step.id === definition.startStepId && t('steps.start'),
+    isStart && t('steps.start'),
     step.terminal && t('steps.terminal'),
     describeAssignee(snapshot, step, fields),
     step.dueHours && describeDueTime(step.dueHours),
@@ -46,7 +57,7 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
       <View className="flex-row items-center gap-2">
         <Pressable
           aria-label={t('steps.edit', { name: step.name, summary })}
-          onPress={() => openSheet({ type: 'step', step })}
+          onPress={() => onOpenSheet({ type: 'step', step })}
           className="-ml-2 min-h-11 flex-1 rounded-field py-1.5 pl-2"
         >
           <Text variant="bodyStrong">{step.name}</Text>
@@ -57,16 +68,22 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
         <DragHandle label={step.name} />
       </View>
       {sortBy(issues, [(issue) => Number(!isBlocking(issue))]).map((issue, index) => (
-        <IssueMessage key={index} issue={issue} />
+        <IssueMessage key={index} issue={issue} onInvite={(roleId) => onOpenSheet({ type: 'invite', roleId })} />
       ))}
       {transitions.map((transition, index) => (
         <Pressable
           key={index}
           accessibilityHint={t('transitions.editHint')}
-          onPress={() => openSheet({ type: 'transition', step, transition })}
+          onPress={() => onOpenSheet({ type: 'transition', step, transition })}
           className="min-h-11 justify-center border-t border-border/50 py-2"
         >
-          <TransitionSummary transition={transition} />
+          <TransitionSummary
+            transition={transition}
+            step={step}
+            stepTransitions={transitions}
+            targetName={targetNames[index]}
+            fields={fields}
+          />
         </Pressable>
       ))}
       {!step.terminal && (
@@ -76,7 +93,7 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
             size="compact"
             icon="add"
             label={t('transitions.add')}
-            onPress={() => openSheet({ type: 'transition', step })}
+            onPress={() => onOpenSheet({ type: 'transition', step })}
             className="gap-1"
           />
           {hasAlternatives && (
@@ -85,7 +102,7 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
               size="compact"
               icon="swap-vert"
               label={t('transitions.reorder')}
-              onPress={() => openSheet({ type: 'transitionOrder', step })}
+              onPress={() => onOpenSheet({ type: 'transitionOrder', step })}
               className="gap-1"
             />
           )}
@@ -93,4 +110,4 @@ export function StepCard({ step, issues, isHighlighted }: StepCardProps) {
       )}
     </Card>
   );
-}
+}, isEqual);

@@ -4,14 +4,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SortableList, type SortableItemInfo, type SortableListRef } from '@/components/ui/lists/sortable-list';
-import { EditorContext, useEditorContext } from '@/components/workflows/editor-context';
+import { useEditorContext } from '@/components/workflows/editor-context';
 import { WorkflowOptionInputs } from '@/components/workflows/options/workflow-options';
 import { StepCard } from '@/components/workflows/steps/step-card';
 import { StepMarker } from '@/components/workflows/steps/step-marker';
 import { FLOATING_BUTTON_CLEARANCE } from '@/constants/layout';
 import { useRenderLimit } from '@/hooks/ui/scrolling/use-render-limit';
 import type { Step } from '@/lib/api/generated';
-import { MAX_STEP_COUNT } from '@/lib/workflows/definition';
+import { getStepName, listTransitions, MAX_STEP_COUNT } from '@/lib/workflows/definition';
 import { isBlocking, type DescribedIssue } from '@/lib/workflows/issues';
 
 const FIRST_SCREEN_STEP_COUNT = 5;
@@ -22,8 +22,7 @@ export type StepHighlight = { stepId: string | undefined };
 type StepListProps = { issues: DescribedIssue[]; highlight: StepHighlight | null; header: ReactElement };
 
 export function StepList({ issues, highlight, header }: StepListProps) {
-  const editor = useEditorContext();
-  const { definition, workflow } = editor;
+  const { definition, fields, workflow, openSheet } = useEditorContext();
   const { steps } = definition;
   const insets = useSafeAreaInsets();
   const animated = !useReducedMotion();
@@ -41,6 +40,7 @@ export function StepList({ issues, highlight, header }: StepListProps) {
 
   function renderStep({ item: step, isDragging }: SortableItemInfo<Step>) {
     const stepIssues = issues.filter(({ stepId }) => stepId === step.id);
+    const transitions = listTransitions(definition, step.id);
     const isBlocked = stepIssues.some(isBlocking);
     return (
       <View className="flex-row gap-2.5">
@@ -50,10 +50,16 @@ export function StepList({ issues, highlight, header }: StepListProps) {
           hasLineBefore={!isDragging && step !== steps[0]}
           hasLineAfter={!isDragging && step !== steps.at(-1)}
         />
-        {/* The outer provider would update every card at once, whereas SortableList defers this one. */}
-        <EditorContext value={editor}>
-          <StepCard step={step} issues={stepIssues} isHighlighted={isBlocked && step.id === highlight?.stepId} />
-        </EditorContext>
+        <StepCard
+          step={step}
+          isStart={step.id === definition.startStepId}
+          transitions={transitions}
+          targetNames={transitions.map(({ toStepId }) => getStepName(steps, toStepId))}
+          fields={fields}
+          issues={stepIssues}
+          isHighlighted={isBlocked && step.id === highlight?.stepId}
+          onOpenSheet={openSheet}
+        />
       </View>
     );
   }

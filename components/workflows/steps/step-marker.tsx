@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -15,7 +16,7 @@ type StepMarkerProps = {
 };
 
 /** One segment of the vertical line beside a list of steps. */
-export function StepMarker({ stepNumber, tone, hasLineBefore, hasLineAfter }: StepMarkerProps) {
+export const StepMarker = memo(function StepMarker({ stepNumber, tone, hasLineBefore, hasLineAfter }: StepMarkerProps) {
   const text = tone === 'blocked' ? '!' : stepNumber;
 
   return (
@@ -38,4 +39,4 @@ export function StepMarker({ stepNumber, tone, hasLineBefore, hasLineAfter }: St
       <View className={mergeClassNames('w-0.5 flex-1', hasLineAfter && 'bg-border')} />
     </View>
   );
-}
+});

@@ -10,12 +10,13 @@ import { Sheet } from '@/components/ui/sheets/sheet';
 import { useEditorContext } from '@/components/workflows/editor-context';
 import { TransitionSummary } from '@/components/workflows/transitions/transition-summary';
 import type { Step } from '@/lib/api/generated';
-import { getTransitionKey, listTransitions } from '@/lib/workflows/definition';
+import { getStepName, getTransitionKey, listTransitions } from '@/lib/workflows/definition';
 import { setStepTransitions } from '@/lib/workflows/edit-transitions';
 
 export function TransitionOrderSheet({ step }: { step: Step }) {
   const { t } = useTranslation(['workflows', 'common']);
-  const { workflow, definition, sheet, closeSheet } = useEditorContext();
+  const { fields, workflow, definition, sheet, closeSheet } = useEditorContext();
+  const stepTransitions = listTransitions(definition, step.id);
 
   return (
     <Sheet
@@ -27,7 +28,7 @@ export function TransitionOrderSheet({ step }: { step: Step }) {
       footer={<Button label={t('common:actions.done')} onPress={closeSheet} />}
     >
       <SortableList
-        items={uniqBy(listTransitions(definition, step.id), getTransitionKey)}
+        items={uniqBy(stepTransitions, getTransitionKey)}
         getKey={getTransitionKey}
         onReorder={(transitions) => workflow.editDefinition(setStepTransitions(definition, step.id, transitions))}
         renderItem={({ item, index, moveUp }) => (
@@ -40,7 +41,13 @@ export function TransitionOrderSheet({ step }: { step: Step }) {
               onPress={() => moveUp?.()}
             />
             <View className="flex-1 pr-1">
-              <TransitionSummary transition={item} />
+              <TransitionSummary
+                transition={item}
+                step={step}
+                stepTransitions={stepTransitions}
+                targetName={getStepName(definition.steps, item.toStepId)}
+                fields={fields}
+              />
             </View>
             <DragHandle label={t('transitions.position', { position: index + 1 })} />
           </Card>

@@ -4,15 +4,15 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { InlineIcon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useEditorContext } from '@/components/workflows/editor-context';
 import type { Tone } from '@/constants/theme';
 import { useDescribeCondition } from '@/hooks/conditions/use-describe-condition';
 import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import type { FieldDef, Step } from '@/lib/api/generated';
 import { findProcess } from '@/lib/snapshots/lookups';
 import { mergeClassNames } from '@/lib/ui/class-names';
 import { findActionOptions, type RecordAction } from '@/lib/workflows/actions';
-import { getStepName, haveSameTrigger, type EditableTransition } from '@/lib/workflows/definition';
+import { haveSameTrigger, type EditableTransition } from '@/lib/workflows/definition';
 
 const ACTION_TONES: Partial<Record<RecordAction, Tone>> = {
   approve: 'success',
@@ -21,9 +21,8 @@ const ACTION_TONES: Partial<Record<RecordAction, Tone>> = {
   returnToSubmitter: 'warning',
 };
 
-export function ActionBadge({ stepId, action }: { stepId: string; action: RecordAction }) {
+export function ActionBadge({ step, action }: { step: Step | undefined; action: RecordAction }) {
   const { t } = useTranslation(['records', 'approvals']);
-  const step = useEditorContext().definition.steps.find(({ id }) => id === stepId);
   if (step?.automatic) return <Badge icon="bolt" label={t('approvals:step.automatic')} className="shrink-0" />;
   return (
     <Badge
@@ -39,15 +38,20 @@ function LinkBadge({ processId }: { processId: string }) {
   return <Badge icon="add" label={findProcess(useSnapshot(), processId)?.name ?? t('link.unknownTarget')} />;
 }
 
+type TransitionSummaryProps = {
+  transition: EditableTransition;
+  step: Step;
+  stepTransitions: EditableTransition[];
+  targetName: string | undefined;
+  fields: FieldDef[];
+};
+
 /** The action, the condition as a sentence, and the target step. */
-export function TransitionSummary({ transition }: { transition: EditableTransition }) {
+export function TransitionSummary({ transition, step, stepTransitions, targetName, fields }: TransitionSummaryProps) {
   const { t } = useTranslation('workflows');
-  const { fields, definition } = useEditorContext();
   const describeCondition = useDescribeCondition(fields);
   const isLargeText = useIsLargeText();
-  const hasConditionalSibling = definition.transitions.some(
-    (other) => haveSameTrigger(transition, other) && other.condition,
-  );
+  const hasConditionalSibling = stepTransitions.some((other) => haveSameTrigger(transition, other) && other.condition);
 
   return (
     <View className={mergeClassNames('flex-row items-center justify-between gap-x-2', isLargeText && 'flex-wrap')}>
@@ -57,7 +61,7 @@ export function TransitionSummary({ transition }: { transition: EditableTransiti
           isLargeText ? 'max-w-full' : 'flex-1',
         )}
       >
-        <ActionBadge stepId={transition.fromStepId} action={transition.action} />
+        <ActionBadge step={step} action={transition.action} />
         {hasConditionalSibling && (
           <Text variant="meta" tone="muted" className="max-w-full">
             {describeCondition(transition) || t('transitions.default')}
@@ -68,7 +72,7 @@ export function TransitionSummary({ transition }: { transition: EditableTransiti
       <View className={mergeClassNames('flex-row items-center gap-1', isLargeText ? 'max-w-full' : 'max-w-[45%]')}>
         <InlineIcon name="arrow-forward" size={15} tone="muted" />
         <Text variant="meta" numberOfLines={2} className="shrink font-semibold">
-          {getStepName(definition.steps, transition.toStepId)}
+          {targetName}
         </Text>
       </View>
     </View>
