@@ -30,7 +30,7 @@ export const FIELD_VIEWS: Record<FieldType, FieldView> = {
   reference: referenceView,
 };
 
-export const [ADVANCED_FIELD_TYPES, FIELD_TYPES] = partition(Object.keys(FIELD_VIEWS) as FieldType[], (type) =>
+export const [ADVANCED_FIELD_TYPES, BASIC_FIELD_TYPES] = partition(Object.keys(FIELD_VIEWS) as FieldType[], (type) =>
   Boolean(FIELD_VIEWS[type].isAdvanced),
 );
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { PaletteTile, type PaletteProps } from '@/components/designer/palette/palette-tile';
-import { FIELD_TYPES } from '@/components/fields/field-views';
+import { BASIC_FIELD_TYPES } from '@/components/fields/field-views';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SectionCaption } from '@/components/ui/section-caption';
@@ -17,7 +17,7 @@ export function PaletteColumn({ onOpenMenu, ...props }: PaletteProps) {
       <ScrollView contentContainerClassName="pb-4">
         <Card className="gap-2 p-3">
           <SectionCaption>{t('palette.caption')}</SectionCaption>
-          {FIELD_TYPES.map((type) => (
+          {BASIC_FIELD_TYPES.map((type) => (
             <PaletteTile key={type} type={type} isInScrollView {...props} />
           ))}
           <Button variant="plain" size="compact" label={t('common:actions.more')} onPress={onOpenMenu} />

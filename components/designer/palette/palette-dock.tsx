@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PaletteTile, type PaletteProps } from '@/components/designer/palette/palette-tile';
-import { FIELD_TYPES } from '@/components/fields/field-views';
+import { BASIC_FIELD_TYPES } from '@/components/fields/field-views';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
@@ -28,7 +28,7 @@ export function PaletteDock({ onOpenMenu, ...props }: PaletteProps) {
   const fontScale = useFontScale();
   const [isExpanded, setIsExpanded] = useState(height > width);
 
-  const maxLabelLength = Math.max(...FIELD_TYPES.map((type) => getFieldTypeName(type).length));
+  const maxLabelLength = Math.max(...BASIC_FIELD_TYPES.map((type) => getFieldTypeName(type).length));
   const isStacked = maxLabelLength * AVERAGE_CHARACTER_WIDTH * fontScale > width / COLUMN_COUNT - NON_LABEL_WIDTH;
 
   return (
@@ -57,7 +57,7 @@ export function PaletteDock({ onOpenMenu, ...props }: PaletteProps) {
         </Pressable>
         {isExpanded && (
           <View className="flex-row flex-wrap pb-1">
-            {FIELD_TYPES.map((type) => (
+            {BASIC_FIELD_TYPES.map((type) => (
               <View key={type} className="w-1/3 p-1">
                 <PaletteTile type={type} isStacked={isStacked} {...props} />
               </View>

@@ -1,7 +1,9 @@
 import { applyPendingChanges, applyQueue } from '@/lib/records/apply-pending-changes';
 import { createRecordPredicate } from '@/lib/records/filter-records';
+import type { LocalRecord } from '@/lib/records/local-record';
 import { mergeRecordPages } from '@/lib/records/merge-record-pages';
 import { DEFAULT_RECORD_SORT, sortRecords } from '@/lib/records/sort-records';
+import type { QueueEntry } from '@/lib/sync/queue/queue-entry';
 import {
   buildHistoryEntry,
   buildId,
@@ -20,8 +22,8 @@ const APPROVAL = { action: 'approve', fromStepId: 'review', stepEntryNumber: 1 }
 const snapshot = buildSnapshot();
 const record = buildRecord({ id: buildId(777), values: { title: 'Café in Zürich', amount: 800 } });
 
-function buildEntry(op, payload, status = 'pending') {
-  return { status, createdAt: TIMESTAMP, change: { id: CHANGE_ID, entityId: record.id, op, payload } };
+function buildEntry(op: string, payload: object, status = 'pending') {
+  return { status, createdAt: TIMESTAMP, change: { id: CHANGE_ID, entityId: record.id, op, payload } } as QueueEntry;
 }
 
 describe('applyQueue', () => {
@@ -123,7 +125,7 @@ describe('sortRecords', () => {
 describe('mergeRecordPages', () => {
   const newerRecord = buildRecord({ updatedAt: '2027-02-01T00:00:00Z' });
 
-  function mergeRecords(records, { receiptTime = 0, nextCursor = null } = {}) {
+  function mergeRecords(records: LocalRecord[], { receiptTime = 0, nextCursor = null as string | null } = {}) {
     return mergeRecordPages({
       pages: [{ items: [{ id: record.id, revision: 1 }], nextCursor, requestedAt: 100 }],
       recordsById: new Map(records.map((item) => [item.id, item])),

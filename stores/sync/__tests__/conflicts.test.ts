@@ -1,4 +1,5 @@
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import type { ProcessRecord } from '@/lib/api/generated';
 import { resolveFieldConflict } from '@/lib/sync/queue/conflict-resolution';
 import { buildRecord, buildSnapshot, OTHER_USER_ID, TIMESTAMP } from '@/tests/factories';
 import { startDevice } from '@/tests/sync/test-device';
@@ -76,7 +77,7 @@ describe('a field conflict', () => {
 });
 
 describe('keeping a conflicting action', () => {
-  async function keepApprovalAfter(remoteState) {
+  async function keepApprovalAfter(remoteState: Partial<ProcessRecord>) {
     const device = await startOfflineDevice();
     await device.actOnRecord(record, 'approve');
     device.server.records.saveRecord({ ...record, revision: 3, ...remoteState });

@@ -2,6 +2,7 @@ import { AxiosError, type AxiosAdapter } from 'axios';
 import { delay, range } from 'es-toolkit';
 
 import { FakeApiError, FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import type { ErrorCode } from '@/lib/api/errors';
 import { getChangeValues } from '@/lib/sync/queue/queue-entry';
 import { buildFormVersion, buildId, buildRecord, buildSnapshot, WORKSPACE_ID } from '@/tests/factories';
 import { startDevice } from '@/tests/sync/test-device';
@@ -22,7 +23,7 @@ function createLossyAdapter(server: FakeApiServer, lostResponseCount: number): A
   };
 }
 
-function buildFailure(code) {
+function buildFailure(code: ErrorCode) {
   return { status: 'failed', error: { code, message: '', details: {} } } as const;
 }
 

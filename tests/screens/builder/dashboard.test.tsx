@@ -113,13 +113,22 @@ it('saves a chart that is grouped by a field', async () => {
   );
 });
 
-it('restores a removed widget with Undo', async () => {
+async function removeWidget() {
   await openDashboard([buildItem()]);
   await pressButton('Edit');
   await pressButton('Options for All records');
   await pressButton('Remove');
   await screen.findByText('Widget removed');
+}
+
+it('removes a widget', async () => {
+  await removeWidget();
+
   expect(screen.queryByText('All records')).toBeNull();
+});
+
+it('restores a removed widget with Undo', async () => {
+  await removeWidget();
 
   await pressButton('Undo');
 

@@ -44,9 +44,14 @@ describe('a form with rules', () => {
     expect(renderedKeys).toEqual(new Set(['price']));
   });
 
+  it('omits a section whose fields are all inactive', async () => {
+    await renderInWorkspace(<TestForm fields={fields} />);
+
+    expect(screen.queryByText('Large claims')).toBeNull();
+  });
+
   it('shows a section once the condition of its field is true', async () => {
     await renderInWorkspace(<TestForm fields={fields} />);
-    expect(screen.queryByText('Large claims')).toBeNull();
 
     await typeText('Price', '101');
 

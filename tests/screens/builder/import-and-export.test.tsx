@@ -90,7 +90,7 @@ function findLastBody(server: FakeApiServer, pathSuffix: string) {
 
 describe('import', () => {
   it('is not available to a participant', async () => {
-    const server = createServer(JOB, buildParticipantSnapshot());
+    const server = createServer(JOB, buildParticipantSnapshot({}));
 
     await renderRoutesInWorkspace(ROUTES, { server, initialUrl: '/imports/new' });
 

@@ -71,9 +71,14 @@ describe('process list', () => {
     expect([screen.queryByText('Übergabe'), screen.queryByText('Expense claim')]).toEqual([expect.anything(), null]);
   });
 
-  it('lists an archived process only under Archived', async () => {
+  it('omits an archived process from Active', async () => {
     await renderList(buildSnapshot({ processes: [buildProcess({ status: 'archived' })] }));
+
     expect(screen.queryByText('Expense claim')).toBeNull();
+  });
+
+  it('lists an archived process under Archived', async () => {
+    await renderList(buildSnapshot({ processes: [buildProcess({ status: 'archived' })] }));
 
     await pressButton('Archived');
 

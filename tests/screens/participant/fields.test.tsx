@@ -10,7 +10,7 @@ import SignatureCanvas from 'react-native-signature-canvas';
 import { FieldForm } from '@/components/fields/field-form';
 import { FieldTypeProperties } from '@/components/fields/field-type-properties';
 import { FieldValueList } from '@/components/fields/field-value-list';
-import { FIELD_TYPES, FIELD_VIEWS } from '@/components/fields/field-views';
+import { BASIC_FIELD_TYPES, FIELD_VIEWS } from '@/components/fields/field-views';
 import { useFieldForm } from '@/hooks/fields/use-field-form';
 import type { FieldDef } from '@/lib/api/generated';
 import { localImages } from '@/lib/attachments/device-images';
@@ -58,7 +58,7 @@ async function drawSignature(label: string, imageContent: string) {
 
 describe('form', () => {
   it('shows "Required" for a missing value of every type', async () => {
-    const fields = FIELD_TYPES.map((type, index) => buildField({ key: `${index}`, type, required: true }));
+    const fields = BASIC_FIELD_TYPES.map((type, index) => buildField({ key: `${index}`, type, required: true }));
     await renderInWorkspace(<TestForm fields={fields} />);
 
     await pressButton('Submit');

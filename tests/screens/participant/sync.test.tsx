@@ -101,13 +101,23 @@ describe('sync status', () => {
     expect(screen.getByText('New record · next try in 3 s')).toBeOnTheScreen();
   });
 
-  it("saves the member's value with the local resolution", async () => {
+  async function renderFieldConflict() {
     const server = await signInAndGoOffline();
     await updateRecord(record, { values: { amount: 820 }, baseValues: { amount: 800 } });
     server.records.saveRecord({ ...record, revision: 2, values: { ...record.values, amount: 790 } });
     await goOnline(server);
     renderWithProviders(<SyncStatusScreen />);
+    return server;
+  }
+
+  it('names the author and the field of a conflicting edit', async () => {
+    await renderFieldConflict();
+
     expect(await screen.findByText('You and Tom Weber both changed Amount')).toBeOnTheScreen();
+  });
+
+  it("saves the member's value with the local resolution", async () => {
+    const server = await renderFieldConflict();
 
     await userEvent.press(screen.getByRole('button', { name: 'Keep mine' }));
 
