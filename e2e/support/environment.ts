@@ -9,7 +9,8 @@ export const EXTERNAL_URL = process.env.E2E_BASE_URL;
 export const BASE_URL = EXTERNAL_URL ?? `http://127.0.0.1:${SERVER_PORT}`;
 /** Makes `captureScreen` also run axe and capture each screen with large text, at 320 in German and at 1280. */
 export const IS_SCREENSHOT_AUDIT = Boolean(process.env.SCREENSHOT_AUDIT);
-export const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic'];
+// With its default font hinting, the headless shell spaces letters unevenly.
+export const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'];
 
 /** The headless shell opens no browser window for a context, and needs about half the CPU time. */
 const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
