@@ -1,7 +1,12 @@
 import type { AxiosAdapter } from 'axios';
 import { create } from 'zustand';
 
-import { deleteStoredSession, readStoredSession, writeStoredSession } from '@/lib/accounts/session-storage';
+import {
+  deleteStoredSession,
+  readStoredSession,
+  subscribeToSessionDeletion,
+  writeStoredSession,
+} from '@/lib/accounts/session-storage';
 import { getApiOrigin } from '@/lib/api/base-url';
 import { buildAuthorizationHeaders, createApiClient } from '@/lib/api/client';
 import { revokeSession, type Session, type User } from '@/lib/api/generated';
@@ -35,10 +40,19 @@ export async function startSession(session: Session): Promise<void> {
   useAuthStore.setState({ status: 'signedIn', signOutReason: null, ...session });
 }
 
+function setSignedOut(signOutReason: SignOutReason): void {
+  useAuthStore.setState({ status: 'signedOut', token: null, user: null, signOutReason });
+}
+
 /** Ends the session on this device. Stores that hold account data subscribe to `useAuthStore` to release it. */
 export async function endSession(signOutReason: SignOutReason): Promise<void> {
-  useAuthStore.setState({ status: 'signedOut', token: null, user: null, signOutReason });
+  setSignedOut(signOutReason);
   await deleteStoredSession();
+}
+
+/** Signs this browser tab out with any other, until the returned function is called. Offline, no 401 would do so. */
+export function followSignOutOfOtherTabs(): () => void {
+  return subscribeToSessionDeletion(() => setSignedOut('requested'));
 }
 
 /** Works offline: the token is erased from the device without waiting for the server to revoke it. */

@@ -3,7 +3,7 @@
 // The draft of a step's fields has the record id and the step entry number.
 import { extractIds } from '@/lib/attachments/orphaned-images';
 import { storage } from '@/lib/platform/storage/device-storage';
-import { logCacheError } from '@/lib/sync/cache-scope';
+import { logCacheError } from '@/lib/platform/storage/log-cache-error';
 import { draftFormat, type Draft } from '@/lib/sync/drafts';
 import { pickChangedValues } from '@/lib/sync/queue/entry-content';
 import { getDraftPrefix } from '@/lib/sync/storage-keys';

@@ -113,3 +113,18 @@ test('an owner deletes the workspace and then the account', async ({ page }) => 
 
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
 });
+
+test('signing out while offline also signs out the other tabs', async ({ page, context }) => {
+  const workspace = await createWorkspace();
+  await enterWorkspace(page, workspace.owner, workspace);
+  const otherTab = await context.newPage();
+  await otherTab.goto('/settings');
+  await expect(otherTab.getByText('Sign out', { exact: true })).toBeVisible();
+  await context.setOffline(true);
+
+  await pressButton(otherTab, 'Sign out');
+  await otherTab.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page).toHaveURL(/sign-in/);
+  await expect(page.getByText(workspace.name)).toHaveCount(0);
+});

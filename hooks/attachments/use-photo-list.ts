@@ -15,7 +15,7 @@ import {
   pickPhotos,
   requestPhotoPermission,
 } from '@/lib/platform/photos';
-import { logCacheError } from '@/lib/sync/cache-scope';
+import { logCacheError } from '@/lib/platform/storage/log-cache-error';
 import { deleteCameraRequest } from '@/stores/camera-request-store';
 import { confirmAction } from '@/stores/confirmation-store';
 

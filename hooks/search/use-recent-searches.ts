@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
+import { logCacheError } from '@/lib/platform/storage/log-cache-error';
 import { prependSearch, readRecentSearches, writeRecentSearches } from '@/lib/search/recent-searches';
-import { logCacheError } from '@/lib/sync/cache-scope';
 
 /** The account's last searches on this device, newest first. */
 export function useRecentSearches() {

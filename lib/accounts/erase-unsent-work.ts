@@ -1,6 +1,6 @@
 import { deleteOrphanedImages } from '@/lib/attachments/orphaned-images';
 import { storage } from '@/lib/platform/storage/device-storage';
-import { logCacheError } from '@/lib/sync/cache-scope';
+import { logCacheError } from '@/lib/platform/storage/log-cache-error';
 import { getAccountDraftPrefix, getQueuePrefix } from '@/lib/sync/storage-keys';
 
 /** Removes the queue, the drafts and the images of a deleted account from the device. It never rejects. */

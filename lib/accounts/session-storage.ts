@@ -1,6 +1,11 @@
 import type { Session } from '@/lib/api/generated';
 import { zSession } from '@/lib/api/generated/zod.gen';
-import { deleteSecret, readSecret, writeSecret } from '@/lib/platform/storage/secure-storage';
+import {
+  deleteSecret,
+  readSecret,
+  subscribeToSecretDeletion,
+  writeSecret,
+} from '@/lib/platform/storage/secure-storage';
 
 // The token and its user share one entry, so an interrupted write cannot pair a token with another account.
 const SESSION_KEY = 'formlane.session.v1';
@@ -21,4 +26,8 @@ export function writeStoredSession(session: Session): Promise<void> {
 
 export function deleteStoredSession(): Promise<void> {
   return deleteSecret(SESSION_KEY);
+}
+
+export function subscribeToSessionDeletion(listener: () => void): () => void {
+  return subscribeToSecretDeletion(SESSION_KEY, listener);
 }

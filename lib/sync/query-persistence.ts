@@ -3,7 +3,7 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { queryClient } from '@/lib/api/query-client';
 import { storage } from '@/lib/platform/storage/device-storage';
-import { logCacheError } from '@/lib/sync/cache-scope';
+import { logCacheError } from '@/lib/platform/storage/log-cache-error';
 import { getQueriesKey } from '@/lib/sync/storage-keys';
 
 /** Raise it when the data of a persisted query changes its shape. */

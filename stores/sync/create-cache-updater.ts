@@ -1,6 +1,7 @@
 import { parseApiError } from '@/lib/api/errors';
 import { getRecordFeed, getWorkspaceSnapshot, type WorkspaceSnapshot } from '@/lib/api/generated';
-import { logCacheError, type CacheScope } from '@/lib/sync/cache-scope';
+import { logCacheError } from '@/lib/platform/storage/log-cache-error';
+import type { CacheScope } from '@/lib/sync/cache-scope';
 import type { SyncDependencies } from '@/lib/sync/dependencies';
 import { redactDrafts } from '@/lib/sync/draft-redaction';
 import type { SyncStores } from '@/stores/sync/sync-stores';

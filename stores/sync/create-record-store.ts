@@ -5,8 +5,9 @@ import { create } from 'zustand';
 import type { ProcessRecord } from '@/lib/api/generated';
 import { zProcessRecord } from '@/lib/api/generated/zod.gen';
 import type { KeyValueStorage, StorageEntry } from '@/lib/platform/storage/key-value-storage';
+import { logCacheError } from '@/lib/platform/storage/log-cache-error';
 import { defineStorageFormat } from '@/lib/platform/storage/storage-format';
-import { logCacheError, type CacheScope } from '@/lib/sync/cache-scope';
+import type { CacheScope } from '@/lib/sync/cache-scope';
 import type { Clock } from '@/lib/sync/clock';
 import { getFeedPositionKey, getRecordPrefix } from '@/lib/sync/storage-keys';
 

@@ -1,4 +1,4 @@
-import { logCacheError } from '@/lib/sync/cache-scope';
+import { logCacheError } from '@/lib/platform/storage/log-cache-error';
 import type { SyncDependencies } from '@/lib/sync/dependencies';
 import { CACHE_PREFIX, getWorkspacePrefix } from '@/lib/sync/storage-keys';
 import { createCacheUpdater } from '@/stores/sync/create-cache-updater';

@@ -5,8 +5,9 @@ import { create } from 'zustand';
 import type { WorkspaceSnapshot } from '@/lib/api/generated';
 import { zWorkspaceSnapshot } from '@/lib/api/generated/zod.gen';
 import type { KeyValueStorage } from '@/lib/platform/storage/key-value-storage';
+import { logCacheError } from '@/lib/platform/storage/log-cache-error';
 import { defineStorageFormat } from '@/lib/platform/storage/storage-format';
-import { logCacheError, type CacheScope } from '@/lib/sync/cache-scope';
+import type { CacheScope } from '@/lib/sync/cache-scope';
 import { getOpenWorkspaceKey, getSnapshotKey } from '@/lib/sync/storage-keys';
 
 const workspaceIdFormat = defineStorageFormat(1, z.string().nullable());

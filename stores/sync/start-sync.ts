@@ -6,9 +6,9 @@ import { deleteOrphanedImages } from '@/lib/attachments/orphaned-images';
 import { subscribeToConnectivity } from '@/lib/platform/connectivity';
 import { deleteTemporaryFiles } from '@/lib/platform/files/temporary-files';
 import { storage } from '@/lib/platform/storage/device-storage';
-import { logCacheError } from '@/lib/sync/cache-scope';
+import { logCacheError } from '@/lib/platform/storage/log-cache-error';
 import { persistQueries } from '@/lib/sync/query-persistence';
-import { useAuthStore } from '@/stores/auth-store';
+import { followSignOutOfOtherTabs, useAuthStore } from '@/stores/auth-store';
 import { syncClient } from '@/stores/sync/sync-client';
 
 /** Opens the account that is signed in, and clears the cache whenever none is. */
@@ -49,6 +49,7 @@ function followSession(): () => void {
 export function startSync(): () => void {
   deleteOrphanedImages().catch(logCacheError);
   const stopFollowingSession = followSession();
+  const stopFollowingSignOut = followSignOutOfOtherTabs();
   const unsubscribeFromConnectivity = subscribeToConnectivity(syncClient.setConnected);
   const unsubscribeFromOtherTabs = storage.subscribeToOtherTabs?.(syncClient.reloadQueue);
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
@@ -59,6 +60,7 @@ export function startSync(): () => void {
     appStateSubscription.remove();
     unsubscribeFromOtherTabs?.();
     unsubscribeFromConnectivity();
+    stopFollowingSignOut();
     stopFollowingSession();
   };
 }

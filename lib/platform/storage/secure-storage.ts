@@ -19,3 +19,8 @@ export async function writeSecret(key: string, value: string): Promise<void> {
 export function deleteSecret(key: string): Promise<void> {
   return SecureStore.deleteItemAsync(key, OPTIONS);
 }
+
+/** Never calls its listener, because no other process on a phone can delete the app's secrets. */
+export function subscribeToSecretDeletion(_key: string, _listener: () => void): () => void {
+  return () => {};
+}

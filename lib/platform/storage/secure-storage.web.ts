@@ -11,3 +11,12 @@ export async function writeSecret(key: string, value: string): Promise<void> {
 export async function deleteSecret(key: string): Promise<void> {
   localStorage.removeItem(key);
 }
+
+/** Calls `listener` when another tab deletes the secret, and returns a function that unsubscribes. */
+export function subscribeToSecretDeletion(key: string, listener: () => void): () => void {
+  function handleStorageEvent(event: StorageEvent) {
+    if (event.key === key && event.newValue === null) listener();
+  }
+  window.addEventListener('storage', handleStorageEvent);
+  return () => window.removeEventListener('storage', handleStorageEvent);
+}
