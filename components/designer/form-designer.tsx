@@ -25,6 +25,7 @@ import { useFormSave } from '@/hooks/designer/use-form-save';
 import { usePaletteDrag } from '@/hooks/designer/use-palette-drag';
 import type { StoredDraft } from '@/hooks/designer/use-stored-draft';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import type { FormDesign, Process } from '@/lib/api/generated';
 import type { FormDraft } from '@/lib/designer/form-draft';
@@ -43,7 +44,8 @@ export function FormDesigner({ ref, process, design, storedDraft, onUnsavedChang
   const { t } = useTranslation(['designer', 'common']);
   const designer = useContext(DesignerContext);
   const isOnline = useIsOnline();
-  const isWideLayout = useIsWideLayout();
+  const isLargeText = useIsLargeText();
+  const hasColumns = useIsWideLayout() && !isLargeText;
   const editor = useFormEditor(design, storedDraft);
   const { checkDraft, saveDraft, isSaving, saveError, clearSaveError } = useFormSave(process, editor);
   const viewport = useCanvasViewport(editor.draft.fields);
@@ -105,14 +107,14 @@ export function FormDesigner({ ref, process, design, storedDraft, onUnsavedChang
           </FontScaleLimit>
         )}
         <SaveError error={saveError} editor={editor} onRetry={saveDraft} onClose={clearSaveError} />
-        <View className={isWideLayout ? 'flex-1 flex-row gap-4' : 'flex-1'}>
-          {isWideLayout && <PaletteColumn {...paletteProps} />}
+        <View className={hasColumns ? 'flex-1 flex-row gap-4' : 'flex-1'}>
+          {hasColumns && <PaletteColumn {...paletteProps} />}
           <FormCanvas editor={editor} viewport={viewport} dropIndex={drag.dropIndex} footer={canvasFooter} />
-          {isWideLayout ? <PropertiesPanel process={process} editor={editor} /> : <PaletteDock {...paletteProps} />}
+          {hasColumns ? <PropertiesPanel process={process} editor={editor} /> : <PaletteDock {...paletteProps} />}
         </View>
       </DesignerScreen>
       {drag.draggedType && <DragPreview type={drag.draggedType} pointer={drag.pointer} />}
-      {!isWideLayout && <PropertiesSheet process={process} editor={editor} />}
+      {!hasColumns && <PropertiesSheet process={process} editor={editor} />}
       <AdvancedTypesMenu editor={editor} isOpen={openSheet === 'advancedTypes'} onClose={closeSheet} />
       <PreviewSheet process={process} editor={editor} isOpen={openSheet === 'preview'} onClose={closeSheet} />
       <HistorySheet processId={process.id} editor={editor} isOpen={openSheet === 'history'} onClose={closeSheet} />

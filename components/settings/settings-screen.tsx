@@ -49,7 +49,7 @@ export function SettingsScreen() {
         <AvatarEditor user={user} />
         <View className={mergeClassNames('gap-0.5', isLargeText ? 'self-stretch' : 'flex-1')}>
           <Text variant="subheading">{user.displayName}</Text>
-          <Text variant="secondary" tone="muted" maxFontSizeMultiplier={1.5}>
+          <Text variant="secondary" tone="muted" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.5}>
             {user.email}
           </Text>
         </View>

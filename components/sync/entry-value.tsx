@@ -36,7 +36,6 @@ export function EntryValue({ field, value, members, isEmphasized = false }: Entr
     <Text
       selectable
       variant={isLarge ? 'subheading' : 'body'}
-      maxFontSizeMultiplier={isLarge ? 1.3 : 2}
       tone={text ? 'foreground' : 'muted'}
       className="max-w-full"
     >

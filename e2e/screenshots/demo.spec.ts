@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { WIDE_LAYOUT_MIN_WIDTH } from '@/constants/layout';
 
-import { setColorScheme } from '../support/browser/page-appearance';
+import { enlargeText, setColorScheme } from '../support/browser/page-appearance';
 import { captureScreen, captureThemes } from '../support/capture-screen';
 import { getButton } from '../support/controls';
 import { enterDemo, loadDemo } from '../support/demo';
@@ -39,6 +39,19 @@ test('designer at the smallest width of the wide layout', async ({ page }) => {
   await getButton(page, 'Expense claim').click();
   await getButton(page, 'Edit Expenses').click();
   await captureThemes(page, 'demo-tablet-designer');
+});
+
+test('wide layout with large text', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await enterDemo(page, 'maya');
+  await enlargeText(page);
+  for (const tabName of ['Home', 'Records', 'Processes']) {
+    await page.getByRole('tab', { name: tabName }).click();
+    await captureThemes(page, `demo-wide-large-text-${tabName.toLowerCase()}`);
+  }
+  await getButton(page, 'Expense claim').click();
+  await getButton(page, 'Edit Category').waitFor();
+  await captureThemes(page, 'demo-wide-large-text-designer');
 });
 
 test('README images of daily work', async ({ page }) => {

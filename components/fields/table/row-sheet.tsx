@@ -56,10 +56,14 @@ export function RowSheet({ label, table, Subform }: RowSheetProps) {
               variant="tinted"
               label={t('table.nextRow')}
               onPress={() => submitRow(table.addRow)}
-              className="flex-1 px-2"
+              className="shrink grow px-2"
             />
           )}
-          <Button label={t('common:actions.done')} onPress={() => submitRow(table.closeRow)} className="flex-1 px-2" />
+          <Button
+            label={t('common:actions.done')}
+            onPress={() => submitRow(table.closeRow)}
+            className="shrink grow px-2"
+          />
         </View>
       }
     >

@@ -38,7 +38,7 @@ export function SourceGroup({ fileName, preview, onChange, onChangeFile }: Sourc
           )
         }
       />
-      {isLargeText && <ListRow title={t('review.changeFile')} onPress={onChangeFile} />}
+      {isLargeText && <ListRow title={t('upload.choose')} onPress={onChangeFile} />}
       {sheetNames.length > 1 && (
         <SelectRow
           label={t('review.sheet')}

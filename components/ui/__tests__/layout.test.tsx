@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/layout/screen';
 import { ScreenBannerContext } from '@/components/ui/layout/screen-banner-context';
+import { Sheet } from '@/components/ui/sheets/sheet';
 import { Text } from '@/components/ui/text';
 import { useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { usePreferencesStore } from '@/stores/preferences-store';
@@ -89,5 +90,27 @@ describe('useUnsavedChangesGuard', () => {
     await pressButton('Save');
 
     expect(screen).toHavePathname('/');
+  });
+});
+
+describe('font scale limit', () => {
+  it('is 1.5 in the header of a screen', () => {
+    renderWithProviders(<Screen actions={<Text>Sort</Text>} />);
+
+    expect(screen.getByText('Sort')).toHaveProp('maxFontSizeMultiplier', 1.5);
+  });
+
+  it('is 2 in a sheet that the header renders', async () => {
+    renderWithProviders(
+      <Screen
+        actions={
+          <Sheet isOpen onClose={jest.fn()}>
+            <Text>Sort</Text>
+          </Sheet>
+        }
+      />,
+    );
+
+    expect(await screen.findByText('Sort')).toHaveProp('maxFontSizeMultiplier', 2);
   });
 });

@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/ui/feedback/toast-host';
+import { DEFAULT_MAX_FONT_SCALE, FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
 import { SheetPanel } from '@/components/ui/sheets/sheet-panel';
 import { useModalPresence } from '@/hooks/ui/sheets/use-modal-presence';
 import { ParentModalIdContext } from '@/hooks/ui/sheets/use-modal-stack';
@@ -46,13 +47,16 @@ export function SheetModal({ id, isOpen, onClose, label, header, children }: She
       <ParentModalIdContext value={id}>
         {/* On Android a modal is a separate window, outside the app's gesture root. */}
         <GestureHandlerRootView style={{ flex: 1 }}>
-          <SheetPanel
-            isVisible={isVisible}
-            onClose={onClose}
-            header={<FreezableContent isFrozen={isClosing}>{header}</FreezableContent>}
-          >
-            <FreezableContent isFrozen={isClosing}>{children}</FreezableContent>
-          </SheetPanel>
+          {/* A sheet scrolls, so it does not inherit the limit of the header or footer that renders it. */}
+          <FontScaleLimit maxFontScale={DEFAULT_MAX_FONT_SCALE}>
+            <SheetPanel
+              isVisible={isVisible}
+              onClose={onClose}
+              header={<FreezableContent isFrozen={isClosing}>{header}</FreezableContent>}
+            >
+              <FreezableContent isFrozen={isClosing}>{children}</FreezableContent>
+            </SheetPanel>
+          </FontScaleLimit>
           <ToastHost />
         </GestureHandlerRootView>
       </ParentModalIdContext>
