@@ -67,8 +67,8 @@ function applyCreate({ entityId, payload }: CreateChange, context: ChangeContext
 }
 
 /** The changes include the effects of `values` on calculated and conditional fields. */
-function editValues(record: LocalRecord, values: FieldValues, context: ChangeContext) {
-  const fields = getFormFields(context.snapshot, record.formVersionId);
+export function editValues(snapshot: WorkspaceSnapshot, record: LocalRecord, values: FieldValues) {
+  const fields = getFormFields(snapshot, record.formVersionId);
   const oldValues = evaluateForm(fields, record.values).values;
   const newValues = evaluateForm(fields, { ...record.values, ...values }).values;
   const changedKeys = fields.map(({ key }) => key).filter((key) => !isEqual(oldValues[key], newValues[key]));
@@ -86,7 +86,7 @@ function editValues(record: LocalRecord, values: FieldValues, context: ChangeCon
 }
 
 function applyUpdate(record: LocalRecord, values: FieldValues, context: ChangeContext): LocalRecord {
-  const { updatedRecord, valueChanges } = editValues(record, values, context);
+  const { updatedRecord, valueChanges } = editValues(context.snapshot, record, values);
   return appendHistory(updatedRecord, { action: 'update', valueChanges }, context);
 }
 
@@ -97,7 +97,7 @@ function applyAction(record: LocalRecord, { payload }: ActionChange, context: Ch
   const isAtStepEntry = record.currentStepId === fromStepId && record.stepEntryNumber === stepEntryNumber;
   if (!version || !(action === 'withdraw' ? record.status === 'open' : isAtStepEntry)) return record;
 
-  const { updatedRecord, valueChanges } = editValues(record, values, context);
+  const { updatedRecord, valueChanges } = editValues(context.snapshot, record, values);
   const newKeys = difference(updatedRecord.changedAfterApprovalKeys, getStepOnlyKeys(snapshot, version.id));
   const changedAfterApprovalKeys = union(record.changedAfterApprovalKeys, newKeys);
   const prediction = predictAction({ ...updatedRecord, changedAfterApprovalKeys }, payload, { snapshot, version, at });

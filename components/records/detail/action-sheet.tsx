@@ -1,4 +1,4 @@
-import { omit, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,10 +16,11 @@ import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorCodeMessage } from '@/lib/api/errors';
 import { listSelectableRoleIds } from '@/lib/approvals/assignment';
 import { getActionFields, requiresComment } from '@/lib/approvals/available-actions';
-import { recalculateValues } from '@/lib/fields/rules/evaluation';
+import { editValues } from '@/lib/records/apply-change';
 import { describeActionOutcome } from '@/lib/records/presentation/action-outcome';
-import { findStep, getFormFields } from '@/lib/snapshots/lookups';
+import { findStep } from '@/lib/snapshots/lookups';
 import { getRoleName } from '@/lib/snapshots/names';
+import { pickChangedValues } from '@/lib/sync/queue/entry-content';
 import { findActionOptions, isTransitionAction } from '@/lib/workflows/actions';
 import { deleteSubmittedDraft, saveDraft } from '@/stores/draft-store';
 import { actOnRecord } from '@/stores/pending-change-store';
@@ -57,9 +58,8 @@ export function ActionSheet({ request, state }: { request: ActionRequest; state:
     if (stepEdit) deleteSubmittedDraft(draftId);
   }, state.finishAction);
 
-  const allFields = getFormFields(snapshot, record.formVersionId);
-  const recordValues = recalculateValues(allFields, { ...omit(record.values, fieldKeys), ...values });
-  const outcome = describeActionOutcome(snapshot, { ...record, values: recordValues }, { action, assigneeId });
+  const { updatedRecord } = editValues(snapshot, record, pickChangedValues({ values, baseValues }).values);
+  const outcome = describeActionOutcome(snapshot, updatedRecord, { action, assigneeId });
   const isCommentRequired = requiresComment(step, action);
   const isCommentMissing = isCommentRequired && state.isOpen && !state.comment.trim();
 

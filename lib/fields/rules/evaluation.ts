@@ -36,13 +36,6 @@ export function evaluateForm(fields: readonly FieldDef[], enteredValues: FieldVa
   return { values: pickFilledValues(fields, values), inactiveKeys };
 }
 
-/** Replaces only the calculated values. One that cannot be calculated becomes undefined. */
-export function recalculateValues(fields: readonly FieldDef[], values: FieldValues): FieldValues {
-  const state = evaluateForm(fields, values);
-  const entries = fields.filter((field) => field.calculation).map(({ key }) => [key, state.values[key]]);
-  return { ...values, ...Object.fromEntries(entries) };
-}
-
 /** `values` are those of a FormState. A check passes while either side is blank or is text that is not a number. */
 export function findFailedCheck(field: FieldDef, values: FieldValues): FieldCheck | undefined {
   const isComparable = (value: unknown): value is number | string =>

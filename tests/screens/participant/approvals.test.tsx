@@ -77,6 +77,26 @@ it('saves a step field together with the action', async () => {
   await waitFor(() => expect(listRecords()).toMatchObject([{ status: 'done', values: { reference: 'A-1' } }]));
 });
 
+it('previews the outcome without the value of a field that a step field makes inactive', async () => {
+  const snapshot = buildApprovalSnapshot({ stepFields: [{ key: 'reference' }] });
+  const amountField = snapshot.formVersions[0].fields[1];
+  amountField.visibilityExpression = { fieldKey: 'reference', operator: 'equal', value: 'Billable' };
+  const { transitions } = snapshot.workflowVersions[0];
+  transitions.unshift({
+    ...transitions[0],
+    toStepId: 'rejected',
+    condition: 'amount > 500',
+    expression: { fieldKey: 'amount', operator: 'greater', value: 500 },
+  });
+  await openUrl(RECORD_URL, { snapshot, records: [{ ...record, values: { amount: 800, reference: 'Billable' } }] });
+  await pressButton('Approve');
+  await screen.findByText('It ends as Rejected.');
+
+  fireEvent.changeText(screen.getByDisplayValue('Billable'), 'Free');
+
+  expect(await screen.findByText('It ends as Approved.')).toBeOnTheScreen();
+});
+
 it('keeps a typed step field as a draft', async () => {
   await openUrl(RECORD_URL, { snapshot: stepFieldSnapshot });
 
