@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { enlargeText, setColorScheme, setLanguage, waitForStableDom } from './browser/page-appearance';
+import { dismissSheet } from './controls';
 import { IS_SCREENSHOT_AUDIT } from './environment';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
@@ -57,4 +58,11 @@ async function captureLayouts(page: Page, name: string) {
 export async function captureScreen(page: Page, name: string) {
   await captureThemes(page, name);
   if (IS_SCREENSHOT_AUDIT) await captureLayouts(page, name);
+}
+
+/** Captures the sheet that `button` opens, and closes it. */
+export async function captureSheet(button: Locator, name: string) {
+  await button.click();
+  await captureScreen(button.page(), name);
+  await dismissSheet(button.page());
 }

@@ -1,14 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { buildReviewWorkflow, createProcess } from '../support/api/processes';
-import { submitRecord } from '../support/api/records';
-import { addMember, createWorkspace } from '../support/api/workspaces';
-import { downloadFile } from '../support/browser/downloads';
-import { test } from '../support/browser/fake-camera';
-import { captureScreen } from '../support/capture-screen';
-import { pressButton } from '../support/controls';
-import { enterWorkspace } from '../support/devices';
-import { openRecordFromList } from '../support/screens/records';
+import { buildReviewWorkflow, createProcess } from '../../support/api/processes';
+import { submitRecord } from '../../support/api/records';
+import { addMember, createWorkspace } from '../../support/api/workspaces';
+import { downloadFile } from '../../support/browser/downloads';
+import { test } from '../../support/browser/fake-camera';
+import { captureScreen } from '../../support/capture-screen';
+import { pressButton } from '../../support/controls';
+import { enterWorkspace } from '../../support/devices';
+import { openRecordFromList } from '../../support/screens/records';
 
 async function createMaintenanceWorkspace() {
   const workspace = await createWorkspace();

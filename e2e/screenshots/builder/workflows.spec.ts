@@ -1,15 +1,15 @@
 import { expect } from '@playwright/test';
 
-import { createProcess } from '../support/api/processes';
-import { actOnRecord, submitRecord } from '../support/api/records';
-import { addMember, createWorkspace } from '../support/api/workspaces';
-import { captureScreen } from '../support/capture-screen';
-import { test } from '../support/devices';
+import { createProcess } from '../../support/api/processes';
+import { actOnRecord, submitRecord } from '../../support/api/records';
+import { addMember, createWorkspace } from '../../support/api/workspaces';
+import { captureScreen } from '../../support/capture-screen';
+import { test } from '../../support/devices';
 import {
   changeThreshold,
   createProcessWithUnreachableStep,
   openWorkflowEditor,
-} from '../support/screens/workflow-editor';
+} from '../../support/screens/workflow-editor';
 
 async function createStaffedWorkspace() {
   const workspace = await createWorkspace();

@@ -1,19 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createAccount } from '../support/api/accounts';
-import { addMember, createWorkspace } from '../support/api/workspaces';
-import { captureScreen } from '../support/capture-screen';
-import { dismissSheet } from '../support/controls';
-import { signIn, test } from '../support/devices';
+import { createAccount } from '../../support/api/accounts';
+import { addMember, createWorkspace } from '../../support/api/workspaces';
+import { captureScreen, captureSheet } from '../../support/capture-screen';
+import { getButton } from '../../support/controls';
+import { signIn, test } from '../../support/devices';
 
-async function captureAfterPress(page: Page, buttonName: string | RegExp, screenName: string) {
-  await page.getByRole('button', { name: buttonName, exact: true }).click();
+async function captureAfterPress(page: Page, buttonName: string, screenName: string) {
+  await getButton(page, buttonName).click();
   await captureScreen(page, screenName);
-}
-
-async function captureSheet(page: Page, buttonName: string | RegExp, screenName: string) {
-  await captureAfterPress(page, buttonName, screenName);
-  await dismissSheet(page);
 }
 
 test('account flow', async ({ page }) => {
@@ -41,13 +36,13 @@ test('empty workspace list and settings', async ({ page }) => {
   await signIn(page, await createAccount());
   await expect(page.getByText('No workspaces yet')).toBeVisible();
   await captureScreen(page, 'workspaces-empty');
-  await captureSheet(page, 'Create your first workspace', 'workspaces-create');
+  await captureSheet(getButton(page, 'Create your first workspace'), 'workspaces-create');
 
   await captureAfterPress(page, 'Settings', 'settings');
-  await captureSheet(page, 'Change name', 'settings-name');
-  await captureSheet(page, 'Change password', 'settings-password');
-  await captureSheet(page, /^Language/, 'settings-language');
-  await captureSheet(page, 'Sign out', 'settings-sign-out');
+  await captureSheet(getButton(page, 'Change name'), 'settings-name');
+  await captureSheet(getButton(page, 'Change password'), 'settings-password');
+  await captureSheet(page.getByRole('button', { name: /^Language/ }), 'settings-language');
+  await captureSheet(getButton(page, 'Sign out'), 'settings-sign-out');
 });
 
 test('workspace list and workspace settings', async ({ page }) => {
@@ -63,11 +58,11 @@ test('workspace list and workspace settings', async ({ page }) => {
   await captureScreen(page, 'workspaces');
 
   await page.getByText('Facilities').click();
-  await captureSheet(page, /switch workspace/, 'workspace-switcher');
+  await captureSheet(page.getByRole('button', { name: /switch workspace/ }), 'workspace-switcher');
   await captureAfterPress(page, 'Account menu', 'account-menu');
   await captureAfterPress(page, 'Workspace', 'workspace-settings');
-  await captureSheet(page, 'Transfer ownership', 'workspace-transfer');
-  await captureSheet(page, 'Delete workspace', 'workspace-delete');
+  await captureSheet(getButton(page, 'Transfer ownership'), 'workspace-transfer');
+  await captureSheet(getButton(page, 'Delete workspace'), 'workspace-delete');
 
   await page.goto('/settings/delete-account');
   await expect(page.getByText('Workspaces you own')).toBeVisible();

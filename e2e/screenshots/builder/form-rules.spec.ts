@@ -4,13 +4,13 @@ import { expect, type Page } from '@playwright/test';
 
 import type { FieldDef } from '@/lib/api/generated';
 
-import { createProcess } from '../support/api/processes';
-import { submitRecord } from '../support/api/records';
-import { createWorkspace } from '../support/api/workspaces';
-import { captureScreen } from '../support/capture-screen';
-import { dismissSheet, getButton } from '../support/controls';
-import { enterWorkspace, test } from '../support/devices';
-import { addPhoto } from '../support/screens/field-inputs';
+import { createProcess } from '../../support/api/processes';
+import { submitRecord } from '../../support/api/records';
+import { createWorkspace } from '../../support/api/workspaces';
+import { captureScreen } from '../../support/capture-screen';
+import { dismissSheet, getButton } from '../../support/controls';
+import { enterWorkspace, test } from '../../support/devices';
+import { addPhoto } from '../../support/screens/field-inputs';
 
 const MONEY = { type: 'number', currency: 'EUR', decimalCount: 2, min: 0 } as const;
 const TRIP_FIELDS: FieldDef[] = [

@@ -1,13 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 
-import { createFaultProcess } from '../support/api/fault-reports';
-import { createWorkspace } from '../support/api/workspaces';
-import { capturePdf, readPdf } from '../support/browser/pdf';
-import { captureScreen } from '../support/capture-screen';
-import { getButton } from '../support/controls';
-import { enterWorkspace, test } from '../support/devices';
-import { addPhoto, drawSignature } from '../support/screens/field-inputs';
-import { chooseRecordMenuItem, takeAction } from '../support/screens/records';
+import { createFaultProcess } from '../../support/api/fault-reports';
+import { createWorkspace } from '../../support/api/workspaces';
+import { capturePdf, readPdf } from '../../support/browser/pdf';
+import { captureScreen } from '../../support/capture-screen';
+import { getButton } from '../../support/controls';
+import { enterWorkspace, test } from '../../support/devices';
+import { addPhoto, drawSignature } from '../../support/screens/field-inputs';
+import { chooseRecordMenuItem, takeAction } from '../../support/screens/records';
 
 test('public form, its poster and its printed record', async ({ page, openDevice }) => {
   test.slow();

@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { createProcess } from '../support/api/processes';
-import { actOnRecord, submitRecord } from '../support/api/records';
-import { addWidgets } from '../support/api/widgets';
-import { addMember, createWorkspace } from '../support/api/workspaces';
-import { captureScreen } from '../support/capture-screen';
-import { enterWorkspace, test } from '../support/devices';
+import { createProcess } from '../../support/api/processes';
+import { actOnRecord, submitRecord } from '../../support/api/records';
+import { addWidgets } from '../../support/api/widgets';
+import { addMember, createWorkspace } from '../../support/api/workspaces';
+import { captureScreen } from '../../support/capture-screen';
+import { enterWorkspace, test } from '../../support/devices';
 
 test('empty dashboards', async ({ page, openDevice }) => {
   const workspace = await createWorkspace();

@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 
 import * as api from '@/lib/api/generated';
 
-import { addMember, createWorkspace, type TestWorkspace } from '../support/api/workspaces';
-import { getCenter, startDrag } from '../support/browser/drag';
-import { captureScreen, captureThemes } from '../support/capture-screen';
-import { getButton } from '../support/controls';
-import { enterWorkspace, test } from '../support/devices';
+import { addMember, createWorkspace, type TestWorkspace } from '../../support/api/workspaces';
+import { getCenter, startDrag } from '../../support/browser/drag';
+import { captureScreen, captureThemes } from '../../support/capture-screen';
+import { getButton } from '../../support/controls';
+import { enterWorkspace, test } from '../../support/devices';
 
 /** Publishes three templates and leaves a fourth as a draft. Returns the request options for the expense claim. */
 async function createProcesses({ id: workspaceId, owner: { client } }: TestWorkspace) {

@@ -1,8 +1,8 @@
-import { createWorkspace } from '../support/api/workspaces';
-import { captureScreen } from '../support/capture-screen';
-import { getButton } from '../support/controls';
-import { enterWorkspace, test } from '../support/devices';
-import { chooseImportFile, EXTINGUISHER_FILE, EXTINGUISHER_SPELLING } from '../support/screens/imports';
+import { createWorkspace } from '../../support/api/workspaces';
+import { captureScreen } from '../../support/capture-screen';
+import { getButton } from '../../support/controls';
+import { enterWorkspace, test } from '../../support/devices';
+import { chooseImportFile, EXTINGUISHER_FILE, EXTINGUISHER_SPELLING } from '../../support/screens/imports';
 
 test('import and export', async ({ page }) => {
   const workspace = await createWorkspace();

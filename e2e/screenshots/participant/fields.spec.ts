@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 
 import type { FieldDef } from '@/lib/api/generated';
 
-import { buildReviewWorkflow, createProcess } from '../support/api/processes';
-import { addMember, createWorkspace } from '../support/api/workspaces';
-import { captureScreen } from '../support/capture-screen';
-import { enterWorkspace, test } from '../support/devices';
-import { addPhoto, drawSignature } from '../support/screens/field-inputs';
+import { buildReviewWorkflow, createProcess } from '../../support/api/processes';
+import { addMember, createWorkspace } from '../../support/api/workspaces';
+import { captureScreen, captureSheet } from '../../support/capture-screen';
+import { enterWorkspace, test } from '../../support/devices';
+import { addPhoto, drawSignature } from '../../support/screens/field-inputs';
 
 const FIELDS: FieldDef[] = [
   { key: 'asset', label: 'Asset code', type: 'qrValue', defaultValue: '00B-14' },
@@ -36,20 +36,14 @@ test('every field type, filled in and displayed', async ({ page }) => {
   await enterWorkspace(page, workspace.owner, workspace);
   await page.goto(`/records/new?processId=${process.id}`);
 
-  async function captureDialog(buttonName: string, screenName: string) {
-    await page.getByRole('button', { name: buttonName }).click();
-    await captureScreen(page, screenName);
-    await page.keyboard.press('Escape');
-  }
-
   await page.getByRole('button', { name: 'Submit' }).click();
   await captureScreen(page, 'fields-required');
-  await captureDialog('Scan', 'fields-camera-denied');
-  await captureDialog('Inspector', 'fields-user-sheet');
+  await captureSheet(page.getByRole('button', { name: 'Scan' }), 'fields-camera-denied');
+  await captureSheet(page.getByRole('button', { name: 'Inspector' }), 'fields-user-sheet');
 
   await addPhoto(page, 'Photos');
   await addPhoto(page, 'Photos');
-  await captureDialog('Photo 1 of 2', 'fields-photo-viewer');
+  await captureSheet(page.getByRole('button', { name: 'Photo 1 of 2' }), 'fields-photo-viewer');
   await drawSignature(page, 'Signature');
   await captureScreen(page, 'fields-signature-sheet');
   await page.getByRole('button', { name: 'Done' }).click();

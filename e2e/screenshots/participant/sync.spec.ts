@@ -2,14 +2,14 @@ import { expect } from '@playwright/test';
 
 import { leaveWorkspace } from '@/lib/api/generated';
 
-import { EXPENSE_FIELDS } from '../support/api/processes';
-import { actOnRecord, submitRecord, updateRecord } from '../support/api/records';
-import { createSharedClaim } from '../support/api/shared-claim';
-import { captureScreen } from '../support/capture-screen';
-import { pressButton } from '../support/controls';
-import { enterWorkspace, test } from '../support/devices';
-import { approveClaim, editAmount, fillClaim, openRecordsTab, submitOffline } from '../support/screens/claims';
-import { addPhoto } from '../support/screens/field-inputs';
+import { EXPENSE_FIELDS } from '../../support/api/processes';
+import { actOnRecord, submitRecord, updateRecord } from '../../support/api/records';
+import { createSharedClaim } from '../../support/api/shared-claim';
+import { captureScreen } from '../../support/capture-screen';
+import { pressButton } from '../../support/controls';
+import { enterWorkspace, test } from '../../support/devices';
+import { approveClaim, editAmount, fillClaim, openRecordsTab, submitOffline } from '../../support/screens/claims';
+import { addPhoto } from '../../support/screens/field-inputs';
 
 const FIELDS = [...EXPENSE_FIELDS, { key: 'receipt', label: 'Receipt', type: 'photo' } as const];
 

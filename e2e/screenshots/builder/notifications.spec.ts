@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { createProcess } from '../support/api/processes';
-import { actOnRecord, submitRecord } from '../support/api/records';
-import { addMember, createWorkspace } from '../support/api/workspaces';
-import { captureScreen } from '../support/capture-screen';
-import { enterWorkspace, test } from '../support/devices';
+import { createProcess } from '../../support/api/processes';
+import { actOnRecord, submitRecord } from '../../support/api/records';
+import { addMember, createWorkspace } from '../../support/api/workspaces';
+import { captureScreen } from '../../support/capture-screen';
+import { enterWorkspace, test } from '../../support/devices';
 
 test('inbox and notification rules', async ({ page }) => {
   const workspace = await createWorkspace();

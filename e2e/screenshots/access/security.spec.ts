@@ -1,13 +1,12 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import * as api from '@/lib/api/generated';
 
-import { createProcess, setPermission } from '../support/api/processes';
-import { submitRecord } from '../support/api/records';
-import { addMember, createWorkspace } from '../support/api/workspaces';
-import { captureScreen } from '../support/capture-screen';
-import { dismissSheet } from '../support/controls';
-import { enterWorkspace, test } from '../support/devices';
+import { createProcess, setPermission } from '../../support/api/processes';
+import { submitRecord } from '../../support/api/records';
+import { addMember, createWorkspace } from '../../support/api/workspaces';
+import { captureScreen, captureSheet } from '../../support/capture-screen';
+import { enterWorkspace, test } from '../../support/devices';
 
 async function createPopulatedWorkspace() {
   const workspace = await createWorkspace();
@@ -27,26 +26,20 @@ async function createPopulatedWorkspace() {
   return workspace;
 }
 
-async function captureSheet(page: Page, buttonName: string, name: string) {
-  await page.getByRole('button', { name: buttonName }).click();
-  await captureScreen(page, name);
-  await dismissSheet(page);
-}
-
 test('security', async ({ page }) => {
   const workspace = await createPopulatedWorkspace();
   await enterWorkspace(page, workspace.owner, workspace);
   await page.goto('/security');
   await expect(page.getByRole('button', { name: /Viewer.*process/ })).toBeVisible();
   await captureScreen(page, 'security-roles');
-  await captureSheet(page, 'New role', 'security-new-role');
+  await captureSheet(page.getByRole('button', { name: 'New role' }), 'security-new-role');
 
   await page.getByRole('tab', { name: 'Members' }).click();
   await expect(page.getByText('Ana Ruiz')).toBeVisible();
   await captureScreen(page, 'security-members');
-  await captureSheet(page, 'Ana Ruiz', 'security-member');
-  await captureSheet(page, 'Invite someone', 'security-new-invite');
-  await captureSheet(page, 'sam.carter@example.com', 'security-invite');
+  await captureSheet(page.getByRole('button', { name: 'Ana Ruiz' }), 'security-member');
+  await captureSheet(page.getByRole('button', { name: 'Invite someone' }), 'security-new-invite');
+  await captureSheet(page.getByRole('button', { name: 'sam.carter@example.com' }), 'security-invite');
 
   await page.getByRole('tab', { name: 'Log' }).click();
   await expect(page.getByText('Ana Ruiz joined as Viewer.')).toBeVisible();
@@ -59,8 +52,8 @@ test('security', async ({ page }) => {
   await page.getByRole('button', { name: 'Viewer' }).click();
   await expect(page.getByText('They never see Amount.')).toBeVisible();
   await captureScreen(page, 'security-role');
-  await captureSheet(page, 'Hidden fields', 'security-hidden-fields');
-  await captureSheet(page, 'Delete role', 'security-delete-role');
+  await captureSheet(page.getByRole('button', { name: 'Hidden fields' }), 'security-hidden-fields');
+  await captureSheet(page.getByRole('button', { name: 'Delete role' }), 'security-delete-role');
 
   await page.getByRole('button', { name: 'View as this role' }).click();
   await expect(page.getByLabel('What was it for?')).toBeVisible();

@@ -1,14 +1,14 @@
 import { expect } from '@playwright/test';
 import { range } from 'es-toolkit';
 
-import { buildAssetValues, createAssetTable, createInspectionProcesses, TABLE_NAME } from '../support/api/assets';
-import { createDraftProcess } from '../support/api/processes';
-import { actOnRecord, submitRecord } from '../support/api/records';
-import { addWidgets } from '../support/api/widgets';
-import { createWorkspace } from '../support/api/workspaces';
-import { captureScreen } from '../support/capture-screen';
-import { getButton } from '../support/controls';
-import { enterWorkspace, test } from '../support/devices';
+import { buildAssetValues, createAssetTable, createInspectionProcesses, TABLE_NAME } from '../../support/api/assets';
+import { createDraftProcess } from '../../support/api/processes';
+import { actOnRecord, submitRecord } from '../../support/api/records';
+import { addWidgets } from '../../support/api/widgets';
+import { createWorkspace } from '../../support/api/workspaces';
+import { captureScreen } from '../../support/capture-screen';
+import { getButton } from '../../support/controls';
+import { enterWorkspace, test } from '../../support/devices';
 
 /** Nine assets, of which the first has failed its inspection and the last two have had none. */
 async function createInspectedAssets() {

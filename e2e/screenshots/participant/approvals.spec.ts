@@ -5,15 +5,15 @@ import { addDays } from 'date-fns/addDays';
 
 import { serializeCalendarDate } from '@/lib/formatting/calendar-dates';
 
-import { publishTemplate } from '../support/api/approvals';
-import { actOnRecord, submitRecord } from '../support/api/records';
-import { addMember, createWorkspace } from '../support/api/workspaces';
-import { captureScreen } from '../support/capture-screen';
-import { getButton } from '../support/controls';
-import { enterWorkspace, test } from '../support/devices';
-import { openDelegationSheet, selectMember } from '../support/screens/approvals';
-import { chooseRecordMenuItem, openRecordFromList } from '../support/screens/records';
-import { openWorkflowEditor } from '../support/screens/workflow-editor';
+import { publishTemplate } from '../../support/api/approvals';
+import { actOnRecord, submitRecord } from '../../support/api/records';
+import { addMember, createWorkspace } from '../../support/api/workspaces';
+import { captureScreen } from '../../support/capture-screen';
+import { getButton } from '../../support/controls';
+import { enterWorkspace, test } from '../../support/devices';
+import { openDelegationSheet, selectMember } from '../../support/screens/approvals';
+import { chooseRecordMenuItem, openRecordFromList } from '../../support/screens/records';
+import { openWorkflowEditor } from '../../support/screens/workflow-editor';
 
 function buildClaim(purpose: string, costByDescription: Record<string, number>) {
   const items = Object.entries(costByDescription).map(([description, cost]) => ({

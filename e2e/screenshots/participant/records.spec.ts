@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { createProcess, EXPENSE_FIELDS } from '../support/api/processes';
-import { actOnRecord, submitRecord } from '../support/api/records';
-import { addMember, createWorkspace } from '../support/api/workspaces';
-import { captureScreen } from '../support/capture-screen';
-import { enterWorkspace, test } from '../support/devices';
-import { chooseRecordMenuItem, openRecordFromList } from '../support/screens/records';
+import { createProcess, EXPENSE_FIELDS } from '../../support/api/processes';
+import { actOnRecord, submitRecord } from '../../support/api/records';
+import { addMember, createWorkspace } from '../../support/api/workspaces';
+import { captureScreen } from '../../support/capture-screen';
+import { enterWorkspace, test } from '../../support/devices';
+import { chooseRecordMenuItem, openRecordFromList } from '../../support/screens/records';
 
 test('record screens', async ({ page }) => {
   const workspace = await createWorkspace();
