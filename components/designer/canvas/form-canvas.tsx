@@ -102,6 +102,7 @@ export function FormCanvas({ editor, viewport, dropIndex, footer }: FormCanvasPr
         <SortableList
           ref={attachList}
           items={draft.fields}
+          isDeferred={Boolean(selectedField)}
           getKey={(field) => field.id}
           renderItem={renderField}
           renderPlaceholder={() => <View className={mergeClassNames(DROP_INDICATOR_CLASS_NAME, 'mx-4 flex-1')} />}

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import {
   createContext,
   memo,
@@ -133,14 +133,16 @@ function DraggableList<Item>({
 
 const MemoizedList = memo(DraggableList) as typeof DraggableList;
 
-/**
- * A scrolling list whose rows can be reordered, for the body of a Screen with `isScrollable={false}`. A new order is
- * rendered at once, and any other change in the background, so that 100 rows do not delay typing in a sheet above them.
- */
-export function SortableList<Item>(props: SortableListProps<Item>) {
+type DeferralProps = {
+  /** Renders changes other than a new order in the background, so that the rows do not delay typing in a sheet. */
+  isDeferred?: boolean;
+};
+
+/** A scrolling list whose rows can be reordered, for the body of a Screen with `isScrollable={false}`. */
+export function SortableList<Item>(props: SortableListProps<Item> & DeferralProps) {
   const deferredProps = useDeferredValue(props);
   const isSameOrder = isEqual(props.items.map(props.getKey), deferredProps.items.map(props.getKey));
-  return <MemoizedList {...(isSameOrder ? deferredProps : props)} />;
+  return <MemoizedList {...omit(props.isDeferred && isSameOrder ? deferredProps : props, ['isDeferred'])} />;
 }
 
 /**

@@ -22,7 +22,7 @@ export type StepHighlight = { stepId: string | undefined };
 type StepListProps = { issues: DescribedIssue[]; highlight: StepHighlight | null; header: ReactElement };
 
 export function StepList({ issues, highlight, header }: StepListProps) {
-  const { definition, fields, workflow, openSheet } = useEditorContext();
+  const { definition, fields, workflow, sheet, openSheet } = useEditorContext();
   const { steps } = definition;
   const insets = useSafeAreaInsets();
   const animated = !useReducedMotion();
@@ -71,6 +71,7 @@ export function StepList({ issues, highlight, header }: StepListProps) {
       getKey={(step) => step.id}
       renderItem={renderStep}
       rowGap={0}
+      isDeferred={sheet.isOpen}
       // `scrollToIndex` needs the row to have been measured.
       initialNumToRender={stepLimit}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
