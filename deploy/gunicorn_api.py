@@ -1,6 +1,9 @@
 """gunicorn settings of an API process. Command-line options override them."""
 
 import gc
+import os
+import sys
+from typing import Any
 
 wsgi_app = "formlane.production.api:app"
 bind = "127.0.0.1:8001"
@@ -18,3 +21,14 @@ def when_ready(_server: object) -> None:
     """Runs before the workers fork. With Python's defaults, garbage collection takes a third of a feed page."""
     gc.freeze()
     gc.set_threshold(50_000)
+
+
+if sys.platform == "linux":
+
+    def pre_fork(server: Any, worker: Any) -> None:
+        used_cores = [other_worker.core for other_worker in server.WORKERS.values()]
+        worker.core = min(os.sched_getaffinity(0), key=used_cores.count)
+
+    def post_fork(_server: Any, worker: Any) -> None:
+        """Keep a worker's threads on one core. Passing the GIL between cores costs a quarter of the throughput."""
+        os.sched_setaffinity(0, {worker.core})
