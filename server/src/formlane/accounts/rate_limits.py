@@ -6,7 +6,7 @@ from flask import request
 
 from formlane.accounts.authentication import get_current_user_id
 from formlane.accounts.schemas import normalize_email
-from formlane.core.rate_limits import is_failed_attempt, limiter
+from formlane.core.rate_limits import build_rate_limit, is_failed_attempt
 
 
 def get_email_key() -> str:
@@ -23,15 +23,15 @@ def get_user_key() -> str:
     return str(get_current_user_id())
 
 
-limit_requests_by_address = limiter.limit("2000 per hour")
-limit_failures_by_address = limiter.limit("300 per 15 minutes", deduct_when=is_failed_attempt)
-limit_password_failures_by_email = limiter.limit(
+limit_requests_by_address = build_rate_limit("2000 per hour")
+limit_failures_by_address = build_rate_limit("300 per 15 minutes", deduct_when=is_failed_attempt)
+limit_password_failures_by_email = build_rate_limit(
     "10 per 15 minutes", key_func=get_email_key, deduct_when=is_failed_attempt
 )
-limit_password_failures_by_user = limiter.limit(
+limit_password_failures_by_user = build_rate_limit(
     "10 per 15 minutes", key_func=get_user_key, deduct_when=is_failed_attempt
 )
-limit_reset_requests_by_email = limiter.limit("5 per hour", key_func=get_email_key)
-limit_reset_failures_by_email = limiter.limit(
+limit_reset_requests_by_email = build_rate_limit("5 per hour", key_func=get_email_key)
+limit_reset_failures_by_email = build_rate_limit(
     "10 per 15 minutes; 30 per day", key_func=get_email_key, deduct_when=is_failed_attempt
 )

@@ -17,7 +17,7 @@ from formlane.accounts.authentication import get_current_user_id
 from formlane.accounts.rate_limits import get_user_key
 from formlane.core.api import Blueprint
 from formlane.core.languages import get_request_language
-from formlane.core.rate_limits import is_failed_attempt, limiter
+from formlane.core.rate_limits import build_rate_limit, is_failed_attempt
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.members import delegation, invites, schemas, service
 from formlane.members.models import Membership
@@ -95,7 +95,7 @@ def list_invites(workspace_id: UUID) -> Sequence[Membership]:
 
 
 @blueprint.post("/invites")
-@limiter.limit("500 per hour", key_func=get_user_key)
+@build_rate_limit("500 per hour", key_func=get_user_key)
 @blueprint.arguments(schemas.CreateInviteSchema, as_kwargs=True)
 @blueprint.response(201, schemas.InviteSchema)
 def create_invite(workspace_id: UUID, role_id: UUID, email: str | None = None) -> Membership:
@@ -114,8 +114,8 @@ def revoke_invite(invite_id: UUID) -> None:
 
 
 @blueprint.post("/invites/accept")
-@limiter.limit("10 per 15 minutes", key_func=get_user_key, deduct_when=is_failed_attempt)
-@limiter.limit("300 per 15 minutes", deduct_when=is_failed_attempt)
+@build_rate_limit("10 per 15 minutes", key_func=get_user_key, deduct_when=is_failed_attempt)
+@build_rate_limit("300 per 15 minutes", deduct_when=is_failed_attempt)
 @blueprint.arguments(schemas.AcceptInviteSchema, as_kwargs=True)
 @blueprint.response(200, WorkspaceSchema)
 def accept_invite(invite_code: str) -> Workspace:

@@ -3,7 +3,7 @@
 from flask import request
 from werkzeug import Response
 
-from formlane.core.rate_limits import limiter
+from formlane.core.rate_limits import build_rate_limit
 
 
 def get_link_key() -> str:
@@ -14,8 +14,8 @@ def is_success(response: Response) -> bool:
     return response.status_code < 400
 
 
-limit_views_by_address = limiter.limit("600 per 10 minutes")
-limit_submissions_by_address = limiter.limit("60 per minute; 300 per hour")
-limit_submissions_by_link = limiter.limit("1000 per hour", key_func=get_link_key, deduct_when=is_success)
-limit_uploads_by_address = limiter.limit("120 per minute; 600 per hour")
-limit_uploads_by_link = limiter.limit("2000 per hour", key_func=get_link_key, deduct_when=is_success)
+limit_views_by_address = build_rate_limit("600 per 10 minutes")
+limit_submissions_by_address = build_rate_limit("60 per minute; 300 per hour")
+limit_submissions_by_link = build_rate_limit("1000 per hour", key_func=get_link_key, deduct_when=is_success)
+limit_uploads_by_address = build_rate_limit("120 per minute; 600 per hour")
+limit_uploads_by_link = build_rate_limit("2000 per hour", key_func=get_link_key, deduct_when=is_success)
