@@ -60,3 +60,11 @@ def test_action_on_the_revision_of_an_earlier_restore_is_applied(factory, team):
     restore_and_sign_in(factory, team.manager)
 
     assert act_on_record(team.manager, restored_record)["currentStepId"] == "paid"
+
+
+def test_feed_carries_the_revision_that_the_restore_assigned(factory, team):
+    record = submit_record(team.submitter, team.process)
+
+    restore_and_sign_in(factory, team.manager)
+
+    assert get_feed(team.manager)["records"] == [get_record(team.manager, record)]

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.api.records import act_on_record, get_feed, get_ids, query_records, submit_record
+from tests.support.api.records import act_on_record, get_feed, get_ids, get_record, query_records, submit_record
 from tests.support.api.responses import get_snapshot
 from tests.support.api.workflows import build_workflow_body, get_workflow, save_workflow
 
@@ -100,3 +100,11 @@ def test_role_cannot_replace_itself(owner):
     response = delete_role(owner, owner.role, owner.role)
 
     assert (response.status_code, list(response.json["details"]["fields"])) == (422, ["replacementRoleId"])
+
+
+def test_list_shows_the_replacement_as_the_record_does(owner, team, successor):
+    record = submit_record(team.submitter, team.process)
+
+    delete_role(owner, team.manager.role, successor.role)
+
+    assert query_records(owner) == [get_record(owner, record)]

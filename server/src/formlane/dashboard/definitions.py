@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from formlane.records.outgoing import OutgoingRecord
+from formlane.records.definitions import SerializedRecord
 from formlane.records.queries.definitions import RecordFilter
 
 
@@ -71,7 +71,7 @@ class WidgetResult:
 
     count: int
     record_filter: RecordFilter
-    records: list[OutgoingRecord] = field(default_factory=list)
+    records: list[SerializedRecord] = field(default_factory=list)
     groups: list[RecordGroup] = field(default_factory=list)
     has_more_groups: bool = False
     # For coverage, whose `count` has only the records that are not covered.

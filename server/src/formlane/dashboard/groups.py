@@ -49,8 +49,8 @@ HISTORY_ENTRIES = (
     func.json_to_recordset(Record.history)
     .table_valued(
         column("at", DateTime(timezone=True)),
-        column("from_step_id", Text),
-        column("from_step_entered_at", DateTime(timezone=True)),
+        column("fromStepId", Text),
+        column("fromStepEnteredAt", DateTime(timezone=True)),
     )
     .render_derived(with_types=True)
 )
@@ -127,8 +127,8 @@ def measure_step_times(member: Member, open_filter: RecordFilter) -> list[Record
     ended_entries = (
         select(
             Record.process_id,
-            HISTORY_ENTRIES.c.from_step_id,
-            HISTORY_ENTRIES.c.at - HISTORY_ENTRIES.c.from_step_entered_at,
+            HISTORY_ENTRIES.c.fromStepId,
+            HISTORY_ENTRIES.c.at - HISTORY_ENTRIES.c.fromStepEnteredAt,
             literal(0),
         )
         .join_from(Record, HISTORY_ENTRIES, true())
@@ -137,11 +137,11 @@ def measure_step_times(member: Member, open_filter: RecordFilter) -> list[Record
             # Implied by the next condition, but indexed.
             Record.updated_at >= period_start,
             HISTORY_ENTRIES.c.at >= period_start,
-            HISTORY_ENTRIES.c.from_step_entered_at.is_not(None),
+            HISTORY_ENTRIES.c.fromStepEnteredAt.is_not(None),
         )
     )
     if open_filter.step_ids:
-        ended_entries = ended_entries.where(HISTORY_ENTRIES.c.from_step_id.in_(open_filter.step_ids))
+        ended_entries = ended_entries.where(HISTORY_ENTRIES.c.fromStepId.in_(open_filter.step_ids))
     entries = union_all(open_entries, ended_entries).subquery().c
     average_duration = func.avg(entries.duration)
     statement = (

@@ -2,7 +2,8 @@
 
 import click
 from flask.cli import with_appcontext
-from sqlalchemy import delete, func, update
+from sqlalchemy import Text, cast, delete, func, update
+from sqlalchemy.dialects.postgresql import JSONB
 
 from formlane.accounts.models import AuthSession, PasswordResetCode
 from formlane.core.database import commit_transaction, db
@@ -20,8 +21,9 @@ def replace_feed_epochs() -> None:
 def skip_lost_revisions() -> None:
     """Keep the numbers of lost revisions unused, so that `is_lost_revision` recognizes an action based on one."""
     next_block_start = (Record.revision // REVISION_BLOCK_SIZE + 1) * REVISION_BLOCK_SIZE
+    new_state = cast(Record.state_json, JSONB).concat(func.jsonb_build_object("revision", next_block_start))
     statement = update(Record).where(Record.status == RecordStatus.OPEN)
-    db.session.execute(statement.values(revision=next_block_start, updated_at=Record.updated_at))
+    db.session.execute(statement.values(revision=next_block_start, state_json=cast(new_state, Text)))
 
 
 def revoke_all_credentials() -> None:

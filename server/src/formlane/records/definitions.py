@@ -31,8 +31,7 @@ class HistoryAction(StrEnum):
     ESCALATE = "escalate"
 
 
-@dataclass(slots=True)
-class ValueChange:
+class ValueChange(msgspec.Struct, rename="camel"):
     """A blank value is None."""
 
     key: str
@@ -40,8 +39,8 @@ class ValueChange:
     new_value: Any
 
 
-class HistoryEntryData(msgspec.Struct, omit_defaults=True):
-    """Stored as JSON in its record, so a new attribute needs a default."""
+class HistoryEntryData(msgspec.Struct, rename="camel"):
+    """Stored in its record as the JSON of HistoryEntrySchema."""
 
     record_id: UUID
     # The revision of the record that this entry produced.
@@ -98,3 +97,13 @@ class RecordData:
     sequence_number: int = 0
     deleted: bool = False
     history: list[HistoryEntryData] = field(default_factory=list)
+
+
+class SerializedRecord(msgspec.Struct):
+    """A record as stored JSON, hidden fields included. Lists and the feed send it on without decoding all of it."""
+
+    id: str
+    process_id: str
+    state_json: str
+    values_json: str
+    history_json: str

@@ -1,45 +1,26 @@
 """Every record leaves the server through ProcessRecordSchema, which strips the reader's hidden fields."""
 
-from collections.abc import Callable, Sequence
-from functools import cached_property
 from operator import attrgetter
 from typing import Any
+from uuid import UUID
 
 import msgspec
 from marshmallow import fields
 
-from formlane.access.reader import get_reader
-from formlane.access.rules import Member
+from formlane.access.reader import get_hidden_field_keys
 from formlane.core.schemas import ResponseSchema
-from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
-from formlane.records.outgoing import OutgoingHistoryEntry, OutgoingRecord
+from formlane.records.definitions import HistoryAction, RecordData, SerializedRecord
+from formlane.records.stripping import encode_visible_record
 from formlane.workflows.definitions import RecordStatus
 
 
-class AttributeSchema(ResponseSchema):
-    """For objects that are dumped by the hundred, where a call to each field would take most of the request's time."""
-
-    @cached_property
-    def output_type(self) -> type[Any]:
-        key_by_name = {name: field.data_key or name for name, field in self.dump_fields.items()}
-        return msgspec.defstruct(type(self).__name__, list(key_by_name), rename=key_by_name)
-
-    @cached_property
-    def attribute_getter(self) -> Callable[[object], tuple[Any, ...]]:
-        return attrgetter(*self.dump_fields)
-
-    def copy_attributes(self, source: object) -> Any:
-        """Return a struct of the declared attributes, unconverted. The JSON encoder handles UUIDs and datetimes."""
-        return self.output_type(*self.attribute_getter(source))
-
-
-class ValueChangeSchema(AttributeSchema):
+class ValueChangeSchema(ResponseSchema):
     key = fields.String()
     old_value = fields.Raw(allow_none=True)
     new_value = fields.Raw(allow_none=True)
 
 
-class HistoryEntrySchema(AttributeSchema):
+class HistoryEntrySchema(ResponseSchema):
     id = fields.UUID()
     record_id = fields.UUID()
     user_id = fields.UUID()
@@ -58,35 +39,17 @@ class HistoryEntrySchema(AttributeSchema):
     )
     automatic_step_ids = fields.List(fields.String())
     change_id = fields.UUID(allow_none=True, metadata={"description": "The PendingChange that produced the entry."})
+    revision = fields.Integer(metadata={"description": "The revision of the record that the entry produced."})
+    from_step_entered_at = fields.DateTime(allow_none=True)
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        super().on_bind_field(field_name, field_obj)
+        # The app uses this type for the entries of queued changes too, which lack both.
+        field_obj.required = field_name not in ("revision", "from_step_entered_at")
 
 
-VALUE_CHANGE_SCHEMA = ValueChangeSchema()
-HISTORY_ENTRY_SCHEMA = HistoryEntrySchema()
-
-
-def dump_visible_history(
-    history: Sequence[HistoryEntryData | OutgoingHistoryEntry], hidden_keys: frozenset[str]
-) -> list[Any]:
-    visible_entries = []
-    for entry in history:
-        output = HISTORY_ENTRY_SCHEMA.copy_attributes(entry)
-        if entry.value_changes:
-            output.value_changes = [
-                VALUE_CHANGE_SCHEMA.copy_attributes(change)
-                for change in entry.value_changes
-                if change.key not in hidden_keys
-            ]
-        if output.value_changes or entry.action != HistoryAction.UPDATE:
-            visible_entries.append(output)
-    return visible_entries
-
-
-def omit_keys(keys: Sequence[str], hidden_keys: frozenset[str]) -> Sequence[str]:
-    return [key for key in keys if key not in hidden_keys] if keys else keys
-
-
-class ProcessRecordSchema(AttributeSchema):
-    """A record. The name avoids TypeScript's built-in `Record`."""
+class RecordStateSchema(ResponseSchema):
+    """A record without its values and history. `Record.state_json` stores it, so a change needs a migration."""
 
     id = fields.UUID()
     workspace_id = fields.UUID()
@@ -96,7 +59,6 @@ class ProcessRecordSchema(AttributeSchema):
     record_number = fields.String()
     submitter_id = fields.UUID()
     source_record_id = fields.UUID(allow_none=True, metadata={"description": "The record whose transition created it."})
-    values = fields.Dict(keys=fields.String())
     status = fields.Enum(RecordStatus, by_value=fields.String)
     current_step_id = fields.String()
     step_entry_number = fields.Integer()
@@ -115,19 +77,37 @@ class ProcessRecordSchema(AttributeSchema):
     created_at = fields.DateTime()
     updated_at = fields.DateTime()
     deleted = fields.Boolean()
+
+
+STATE_KEY_BY_NAME = {name: field.data_key for name, field in RecordStateSchema().fields.items()}
+StateStruct = msgspec.defstruct("StateStruct", list(STATE_KEY_BY_NAME), rename=STATE_KEY_BY_NAME.get)
+get_state_attributes = attrgetter(*STATE_KEY_BY_NAME)
+
+
+def encode_json(value: object) -> str:
+    return msgspec.json.encode(value).decode()
+
+
+def encode_record_state(record: RecordData) -> str:
+    """A batch encodes hundreds of records, for which a call to each Marshmallow field is too slow."""
+    return encode_json(StateStruct(*get_state_attributes(record)))
+
+
+def serialize_record(record: RecordData) -> SerializedRecord:
+    parts = encode_record_state(record), encode_json(record.values), encode_json(record.history)
+    return SerializedRecord(str(record.id), str(record.process_id), *parts)
+
+
+class ProcessRecordSchema(RecordStateSchema):
+    """A record. The name avoids TypeScript's built-in `Record`."""
+
+    values = fields.Dict(keys=fields.String())
     history = fields.List(fields.Nested(HistoryEntrySchema), metadata={"description": "Oldest first."})
 
     def dump(self, obj: Any, *, many: bool | None = None) -> Any:
-        reader = get_reader()
-        if many or self.many:
-            return [self.dump_record(reader, record) for record in obj]
-        return self.dump_record(reader, obj)
-
-    def dump_record(self, reader: Member, record: RecordData | OutgoingRecord) -> Any:
-        hidden_keys = reader.get_access(record.process_id).hidden_field_keys
-        output = self.copy_attributes(record)
-        output.values = {key: value for key, value in record.values.items() if key not in hidden_keys}
-        output.locked_field_keys = omit_keys(record.locked_field_keys, hidden_keys)
-        output.changed_after_approval_keys = omit_keys(record.changed_after_approval_keys, hidden_keys)
-        output.history = dump_visible_history(record.history, hidden_keys)
-        return output
+        """`obj` is one RecordData or, with `many`, a list of SerializedRecord."""
+        if not (many or self.many):
+            return encode_visible_record(serialize_record(obj), get_hidden_field_keys(obj.process_id))
+        process_ids = {record.process_id for record in obj}
+        keys_by_process_id = {process_id: get_hidden_field_keys(UUID(process_id)) for process_id in process_ids}
+        return [encode_visible_record(record, keys_by_process_id[record.process_id]) for record in obj]

@@ -3,6 +3,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import Executable, Row, select
 
@@ -12,9 +13,9 @@ from formlane.core.database import db, fetch_rows
 from formlane.members.models import MembershipStatus
 from formlane.members.profiles import list_member_profiles
 from formlane.processes.models import Process
+from formlane.records.definitions import SerializedRecord
 from formlane.records.models import Record
-from formlane.records.outgoing import OutgoingRecord
-from formlane.records.queries.loading import RECORDS_STATEMENT, build_outgoing_json, decode_outgoing_record
+from formlane.records.queries.loading import SERIALIZED_ROWS_STATEMENT, select_serialized_records
 from formlane.search.documents import LINE_SEPARATOR, RECORD_ID_KEY, RECORD_NUMBER_KEY
 from formlane.search.normalization import normalize_text
 from formlane.search.predicates import build_like_pattern, build_search_predicate
@@ -40,7 +41,7 @@ class SearchMatch:
 
 @dataclass(frozen=True)
 class SearchResults:
-    records: list[OutgoingRecord]
+    records: list[SerializedRecord]
     match_by_record_id: dict[str, SearchMatch]
     has_more_records: bool
     processes: list[Process]
@@ -49,14 +50,14 @@ class SearchResults:
 
 def build_matches_statement(member: Member, predicate: Predicate, limit: int) -> Executable:
     matches = (
-        RECORDS_STATEMENT.add_columns(Record.search_keys, Record.search_text)
+        SERIALIZED_ROWS_STATEMENT.add_columns(Record.updated_at, Record.search_keys, Record.search_text)
         .where(build_readable_predicate(member), predicate)
         .order_by(Record.updated_at.desc(), Record.id.desc())
         .limit(limit)
         .subquery()
     )
-    columns = [build_outgoing_json(matches), matches.c.search_keys, matches.c.search_text]
-    return select(*columns).order_by(matches.c.updated_at.desc(), matches.c.id.desc())
+    statement = select_serialized_records(matches, matches.c.search_keys, matches.c.search_text)
+    return statement.order_by(matches.c.updated_at.desc(), matches.c.id.desc())
 
 
 @cache_sql
@@ -80,14 +81,14 @@ def get_first_match(line_by_key: dict[str, str], hidden_keys: frozenset[str], se
     return SearchMatch(source, key if source == MatchSource.FIELD else None)
 
 
-def find_records(member: Member, query: str, limit: int) -> list[tuple[OutgoingRecord, SearchMatch]]:
+def find_records(member: Member, query: str, limit: int) -> list[tuple[SerializedRecord, SearchMatch]]:
     search_text = normalize_text(query)
     result_by_id = {}
     for statement in build_ranked_statements(member, query, limit):
-        for record_json, keys, text in fetch_rows(statement, {"pattern": build_like_pattern(query)}):
-            record = decode_outgoing_record(record_json)
+        for keys, text, *columns in fetch_rows(statement, {"pattern": build_like_pattern(query)}):
+            record = SerializedRecord(*columns)
             line_by_key = dict(zip(keys, text.split(LINE_SEPARATOR), strict=True))
-            hidden_keys = member.get_access(record.process_id).hidden_field_keys
+            hidden_keys = member.get_access(UUID(record.process_id)).hidden_field_keys
             result_by_id[record.id] = (record, get_first_match(line_by_key, hidden_keys, search_text))
         if len(result_by_id) >= limit:
             break

@@ -20,9 +20,9 @@ from formlane.core.clock import get_current_time
 from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import fetch_rows
 from formlane.core.models import build_in_predicate
+from formlane.records.definitions import SerializedRecord
 from formlane.records.models import Record
-from formlane.records.outgoing import OutgoingRecord
-from formlane.records.queries.loading import RECORDS_STATEMENT, build_outgoing_json, decode_outgoing_record
+from formlane.records.queries.loading import SERIALIZED_ROWS_STATEMENT, select_serialized_records
 from formlane.workflows.definitions import RecordStatus
 from formlane.workspaces.models import ChangeCounter
 
@@ -49,7 +49,7 @@ class FeedCursor(NamedTuple):
 
 @dataclass(frozen=True)
 class FeedPage:
-    records: list[OutgoingRecord]
+    records: list[SerializedRecord]
     removed_record_ids: list[str]
     cursor: str
     has_more: bool
@@ -102,14 +102,13 @@ def build_feed_statement(member: Member, limit: int, is_sparse: bool) -> Executa
     order = Record.sequence_number + 0 if is_sparse else Record.sequence_number
     is_readable = or_(build_readable_predicate(member), build_deleted_predicate(member))
     page = (
-        RECORDS_STATEMENT.add_columns(is_readable.label("is_readable"))
+        SERIALIZED_ROWS_STATEMENT.add_columns(Record.sequence_number, is_readable.label("is_readable"))
         .where(IS_UNSEEN, build_feed_predicate(member))
         .order_by(order)
         .limit(limit)
         .subquery()
     )
-    columns = [build_outgoing_json(page), page.c.is_readable, page.c.sequence_number]
-    return select(*columns).order_by(page.c.sequence_number)
+    return select_serialized_records(page, page.c.sequence_number, page.c.is_readable).order_by(page.c.sequence_number)
 
 
 def load_unseen_page(member: Member, cursor: FeedCursor, latest_number: int, limit: int) -> FeedPage:
@@ -123,8 +122,8 @@ def load_unseen_page(member: Member, cursor: FeedCursor, latest_number: int, lim
     has_more = len(rows) > limit
     next_number = rows[limit - 1].sequence_number if has_more else latest_number
     page = FeedPage([], [], encode_cursor(cursor._replace(sequence_number=next_number)), has_more)
-    for record_json, is_readable, _ in rows[:limit]:
-        record = decode_outgoing_record(record_json)
+    for _, is_readable, *columns in rows[:limit]:
+        record = SerializedRecord(*columns)
         if is_readable:
             page.records.append(record)
         else:

@@ -6,7 +6,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from formlane.records.outgoing import OutgoingRecord
+from formlane.records.definitions import SerializedRecord
 from formlane.workflows.definitions import RecordStatus
 
 
@@ -80,5 +80,5 @@ class RecordSort:
 
 @dataclass(frozen=True)
 class RecordPage:
-    records: list[OutgoingRecord]
+    records: list[SerializedRecord]
     next_cursor: str | None

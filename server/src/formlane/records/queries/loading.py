@@ -5,20 +5,17 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-import msgspec
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
-    DateTime,
     Executable,
+    Select,
     Subquery,
     Text,
     any_,
     bindparam,
     cast,
-    func,
     select,
-    text,
     type_coerce,
 )
 from sqlalchemy.types import NullType
@@ -27,7 +24,6 @@ from formlane.core.database import fetch_rows
 from formlane.core.models import get_table
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record
-from formlane.records.outgoing import OutgoingRecord
 
 RECORD_TABLE = get_table(Record)
 RECORD_COLUMN_NAMES = [field.name for field in dataclasses.fields(RecordData)]
@@ -42,20 +38,18 @@ def get_result_column(name: str) -> ColumnElement[Any]:
 # The columns are in the order of RecordData's attributes.
 RECORDS_STATEMENT = select(*map(get_result_column, RECORD_COLUMN_NAMES))
 RECORDS_BY_ID_STATEMENT = RECORDS_STATEMENT.where(RECORD_TABLE.c.id == any_(bindparam("record_ids")))
-# As in every other response. The session's time zone is UTC, which PostgreSQL's JSON would spell "+00:00".
-TIME_FORMAT = text("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""")
 
-decode_outgoing_record = msgspec.json.Decoder(OutgoingRecord).decode
-
-
-def build_json_value(column: ColumnElement[Any]) -> ColumnElement[Any]:
-    return func.to_char(column, TIME_FORMAT) if isinstance(column.type, DateTime) else column
+# In the order of SerializedRecord's attributes.
+SERIALIZED_COLUMN_NAMES = ["id", "process_id", "state_json", "values", "history"]
+SERIALIZED_ROWS_STATEMENT = select(*(RECORD_TABLE.c[name] for name in SERIALIZED_COLUMN_NAMES))
 
 
-def build_outgoing_json(records: Subquery) -> ColumnElement[str]:
-    """The input of `decode_outgoing_record`. With the limit inside `records`, only the returned rows are encoded."""
-    values = [build_json_value(records.c[name]) for name in OutgoingRecord.__struct_fields__]
-    return cast(func.json_build_array(*values), Text)
+def select_serialized_records(rows: Subquery, *leading_columns: ColumnElement[Any]) -> Select[*tuple[Any, ...]]:
+    """Select `leading_columns`, followed by the arguments of SerializedRecord.
+
+    `rows` is SERIALIZED_ROWS_STATEMENT with a limit, so that only the returned rows are converted to text.
+    """
+    return select(*leading_columns, *(cast(rows.c[name], Text) for name in SERIALIZED_COLUMN_NAMES))
 
 
 def load_records(statement: Executable, parameters: dict[str, Any] | None = None) -> list[RecordData]:

@@ -6,22 +6,18 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, and_, case, func, literal, or_, select, tuple_
+from sqlalchemy import ColumnElement, Executable, and_, case, func, literal, or_, tuple_
 from sqlalchemy.dialects.postgresql import JSONB
 
 from formlane.access.predicates import Predicate, cache_sql
 from formlane.access.rules import Member
 from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import fetch_rows
+from formlane.records.definitions import SerializedRecord
 from formlane.records.models import Record
 from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort, SortDirection, SortKey
 from formlane.records.queries.filters import build_filter_predicate
-from formlane.records.queries.loading import (
-    RECORD_TABLE,
-    RECORDS_STATEMENT,
-    build_outgoing_json,
-    decode_outgoing_record,
-)
+from formlane.records.queries.loading import RECORD_TABLE, SERIALIZED_ROWS_STATEMENT, select_serialized_records
 from formlane.records.queries.task_plans import build_task_lookup
 from formlane.records.queries.visible_fields import require_visible_field
 from formlane.search.predicates import build_like_pattern, build_normalized_value
@@ -73,14 +69,14 @@ def build_page_statement(
     sort_value: ColumnElement[Any], sort: RecordSort, limit: int, *predicates: Predicate
 ) -> Executable:
     page = (
-        RECORDS_STATEMENT.add_columns(sort_value.label("sort_value"))
+        SERIALIZED_ROWS_STATEMENT.add_columns(sort_value.label("sort_value"))
         .where(*predicates)
         .order_by(*build_order(sort_value, sort))
         .limit(limit)
         .subquery()
     )
     order = build_order(page.c.sort_value, sort, page.c.id)
-    return select(build_outgoing_json(page), page.c.sort_value).order_by(*order)
+    return select_serialized_records(page, page.c.sort_value).order_by(*order)
 
 
 def load_record_page(
@@ -98,7 +94,7 @@ def load_record_page(
     if cursor:
         predicates.append(build_cursor_predicate(sort_value, sort, cursor))
     rows = fetch_rows(build_page_statement(sort_value, sort, limit + 1, *predicates), parameters)
-    records = [decode_outgoing_record(record_json) for record_json, _ in rows[:limit]]
+    records = [SerializedRecord(*row[1:]) for row in rows[:limit]]
     if len(rows) <= limit:
         return RecordPage(records, next_cursor=None)
     return RecordPage(records, encode_cursor((rows[limit - 1].sort_value, records[-1].id)))

@@ -26,6 +26,7 @@ def replace_assignee_role(counter: LockedCounter, role_id: UUID, replacement_id:
             pending_role_ids=func.array_replace(Record.pending_role_ids, role_id, replacement_id),
             assignee_ids=func.array_replace(Record.assignee_ids, role_id, replacement_id),
             all_assignee_ids=func.array_replace(Record.all_assignee_ids, role_id, replacement_id),
+            state_json=func.replace(Record.state_json, str(role_id), str(replacement_id)),
             sequence_number=assigned_records.c.row_number + counter.sequence_number,
         )
         .returning(Record.id)

@@ -17,6 +17,7 @@ from formlane.outbox.service import EventData
 from formlane.processes.models import Process
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record, RecordCount
+from formlane.records.schemas import encode_record_state
 from formlane.search.documents import LINE_SEPARATOR, build_search_document
 from formlane.sync.models import AppliedChange
 from formlane.workspaces.change_counter import SAVE_SEQUENCE_NUMBER_STATEMENT, LockedCounter, build_counter_parameters
@@ -57,6 +58,7 @@ def build_record_row(record: RecordData, form_fields: Sequence[FieldDef]) -> Tab
     document = build_search_document(record, form_fields)
     return dict(
         zip(RECORD_ATTRIBUTE_NAMES, get_record_attributes(record), strict=True),
+        state_json=encode_record_state(record),
         search_keys=list(document),
         search_text=LINE_SEPARATOR.join(document.values()),
     )
