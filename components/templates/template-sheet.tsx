@@ -65,7 +65,7 @@ export function TemplateSheet({ template, rolesByKey, onClose }: TemplateSheetPr
         <ListGroup caption={t('dashboard:title')}>
           <SwitchRow
             title={t('dashboard:templateWidgets')}
-            subtitle={template.widgets.map((widget) => widget.title).join(', ')}
+            subtitle={[t('dashboard:types.myTasks.name'), ...template.widgets.map(({ title }) => title)].join(', ')}
             value={addWidgets}
             onChange={setAddWidgets}
           />

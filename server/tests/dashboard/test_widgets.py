@@ -88,7 +88,17 @@ def test_template_adds_its_widgets_on_request(owner, workspace, template_id):
 
     process = owner.client.post("/api/processes/from-template", json=body).json
 
-    assert [item["widget"]["processId"] for item in get_dashboard(owner)] == [process["id"]] * 3
+    process_ids = [item["widget"]["processId"] for item in get_dashboard(owner)]
+    assert process_ids == [process["id"], process["id"], None, process["id"]]
+
+
+def test_only_the_first_template_adds_a_task_list(owner, workspace):
+    for template_id in ("expense_claim", "leave_request"):
+        body = {"workspaceId": workspace.id, "templateId": template_id, "addWidgets": True}
+        owner.client.post("/api/processes/from-template", json=body)
+
+    widget_types = [item["widget"]["type"] for item in get_dashboard(owner)]
+    assert widget_types == ["count", "count", "myTasks", "bar", "count", "count", "bar"]
 
 
 def test_template_adds_no_widgets_by_default(owner, workspace):

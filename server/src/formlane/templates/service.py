@@ -7,7 +7,8 @@ from formlane.access.members import reload_member
 from formlane.access.rules import Member
 from formlane.core.database import db
 from formlane.core.languages import Language
-from formlane.dashboard.service import save_widget
+from formlane.dashboard.definitions import WidgetDefinition, WidgetType
+from formlane.dashboard.service import list_widgets, save_widget
 from formlane.forms.service import create_form_version
 from formlane.notifications.rules import create_initial_rules
 from formlane.processes.models import Process
@@ -78,6 +79,16 @@ def build_step(step: TemplateStep, role_ids_by_key: Mapping[str, UUID]) -> Step:
     )
 
 
+def add_template_widgets(member: Member, template: Template, process_id: UUID) -> None:
+    """A dashboard without a task list also gets one for all processes, below the template's counts."""
+    definitions = [replace(definition, process_id=process_id) for definition in template.widgets]
+    if all(widget.definition.type != WidgetType.MY_TASKS for widget in list_widgets(member.workspace_id)):
+        index = sum(definition.type == WidgetType.COUNT for definition in definitions)
+        definitions.insert(index, WidgetDefinition(WidgetType.MY_TASKS))
+    for definition in definitions:
+        save_widget(member, uuid4(), definition)
+
+
 def create_process_from_template(member: Member, template_id: str, language: Language, add_widgets: bool) -> Process:
     template = load_template(template_id, language)
     role_ids_by_key = {
@@ -101,7 +112,5 @@ def create_process_from_template(member: Member, template_id: str, language: Lan
         save_permission(member, process, grant)
     create_initial_rules(process, language, template.rules)
     if add_widgets:
-        member = reload_member(member)
-        for widget in template.widgets:
-            save_widget(member, uuid4(), replace(widget, process_id=process.id))
+        add_template_widgets(reload_member(member), template, process.id)
     return process
