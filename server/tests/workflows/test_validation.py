@@ -111,6 +111,22 @@ def test_role_without_members_is_advisory():
     assert (issue.code, issue.severity) == ("roleWithoutMembers", "advisory")
 
 
+def test_escalation_role_without_members_is_reported():
+    (issue,) = validate_changes(steps=[build_step("review", due_hours=8, escalation_role_id=EMPTY_ROLE_ID), END])
+
+    assert (issue.code, issue.step_id) == ("roleWithoutMembers", "review")
+
+
+def test_escalation_role_with_a_step_is_reported_only_at_that_step():
+    review = build_step("review", due_hours=8, escalation_role_id=EMPTY_ROLE_ID)
+    director = build_step("director", assignee_role_id=EMPTY_ROLE_ID)
+    transitions = [build_transition("review", "director"), build_transition("director", "end")]
+
+    (issue,) = validate_changes(steps=[review, director, END], transitions=transitions)
+
+    assert (issue.code, issue.step_id) == ("roleWithoutMembers", "director")
+
+
 @pytest.mark.parametrize("conditions", [["amount > 500"], ["amount > 500", "amount < 500"], ['type = "Travel"']])
 def test_missing_default_transition_is_advisory(conditions):
     assert validate_conditions(*conditions) == [("missingDefaultTransition", "advisory", None)]

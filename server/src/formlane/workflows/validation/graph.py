@@ -53,7 +53,9 @@ def validate_step(
         return
     if step.assignee_role_id is None or step.assignee_role_id not in member_count_by_role_id:
         yield ValidationIssue(IssueCode.MISSING_ASSIGNEE, step.id)
-    for role_id in step.role_ids:
+    # An escalation role that handles a step of its own is reported at that step.
+    has_own_step = any(step.escalation_role_id in other.required_role_ids for other in workflow.steps)
+    for role_id in step.required_role_ids if has_own_step else step.role_ids:
         if member_count_by_role_id.get(role_id) == 0:
             yield ValidationIssue(IssueCode.ROLE_WITHOUT_MEMBERS, step.id, parameters={"role_id": role_id})
     yield from validate_step_options(step)
