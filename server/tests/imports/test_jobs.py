@@ -11,6 +11,7 @@ from formlane.outbox.service import claim_events
 from formlane.security.models import Role
 from tests.support.api.lookup_tables import create_lookup_table
 from tests.support.api.records import query_records, submit_record
+from tests.support.api.responses import get_snapshot
 from tests.support.api.spreadsheets import (
     build_csv,
     get_import,
@@ -68,6 +69,13 @@ def test_byte_order_mark_and_leading_zeros_give_the_text_007(owner):
     import_file(owner, build_csv("tag,name", "007,Pump", encoding="utf-8-sig"))
 
     assert list_values(owner) == [{"tag": "007", "name": "Pump"}]
+
+
+def test_title_of_a_new_process_skips_a_column_that_repeats_one_text(owner):
+    import_file(owner, build_csv("Site,Tag,Room", "North,A1,Hall", "North,A2,Store", "North,A3,Yard"))
+
+    (form_version,) = get_snapshot(owner)["formVersions"]
+    assert form_version["titleFieldKey"] == "tag"
 
 
 def test_dates_of_one_column_share_their_order(owner):

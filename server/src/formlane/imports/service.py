@@ -23,6 +23,7 @@ from formlane.forms.service import save_form
 from formlane.imports import staging
 from formlane.imports.definitions import ImportOptions, RowIssueCode
 from formlane.imports.models import ImportJob, ImportStatus
+from formlane.imports.planning.mapping import suggest_title_key
 from formlane.imports.planning.plan import ImportPlan, build_plan
 from formlane.imports.reading.encodings import LegacyEncoding
 from formlane.imports.reading.files import read_sheets
@@ -108,13 +109,17 @@ def check_plan(plan: ImportPlan) -> None:
 
 
 def create_target(
-    member: Member, new_process: NewProcess | None, fields: Sequence[FieldDef], language: Language
+    member: Member,
+    new_process: NewProcess | None,
+    fields: Sequence[FieldDef],
+    title_field_key: str | None,
+    language: Language,
 ) -> FormVersion:
     if new_process is None:
         raise build_field_error({"newProcess": ["Required for a file that was uploaded without processId."]})
     create_draft = create_draft_lookup_table if new_process.is_lookup_table else create_process
     process = create_draft(member, uuid4(), language, new_process.name)
-    save_form(member, process, fields)
+    save_form(member, process, fields, title_field_key=title_field_key)
     publish_draft(member, process, permissions=[] if new_process.is_private else None)
     return get_published_form(process)
 
@@ -128,9 +133,10 @@ def stage_import(
     staging.stage_rows(job, plan.table.rows)
     staging.reject_rows(job, [(row, [build_row_issue(row, RowIssueCode.FOOTER_ROW)]) for row in plan.table.footer_rows])
     if form_version is None:
+        title_field_key = suggest_title_key(plan.table, plan.columns)
         # Taken after the slow steps. No holder of this lock waits for a job that has not started.
         lock_change_counter(job.workspace_id)
-        form_version = create_target(member, new_process, plan.form_fields, language)
+        form_version = create_target(member, new_process, plan.form_fields, title_field_key, language)
     job.process_id = form_version.process_id
     job.form_version_id = form_version.id
     job.header = plan.table.header

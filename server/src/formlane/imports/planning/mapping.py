@@ -14,6 +14,7 @@ from formlane.imports.reading.tables import Table
 from formlane.search.normalization import normalize_text
 
 UNIT_SUFFIX_PATTERN = re.compile(r"[(\[].*")
+MIN_DISTINCT_TITLE_RATIO = 0.5
 
 
 def normalize_header(header: str) -> str:
@@ -52,6 +53,17 @@ def assign_field(
     if isinstance(detection, Ambiguity):
         return replace(column, notation=chosen_notation, ambiguity=detection)
     return replace(column, notation=chosen_notation or detection)
+
+
+def suggest_title_key(table: Table, columns: Sequence[ImportColumn]) -> str | None:
+    """Return the key of the first single-line text column that distinguishes the rows."""
+    for column in columns:
+        field = column.field
+        if field and field.type == FieldType.TEXT and not field.multiline:
+            distinct_count = len(table.count_cells(column.index))
+            if distinct_count > len(table.rows) * MIN_DISTINCT_TITLE_RATIO:
+                return field.key
+    return None
 
 
 def map_columns(
