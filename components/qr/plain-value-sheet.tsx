@@ -1,3 +1,4 @@
+import { unionBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,19 +13,29 @@ import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { Text } from '@/components/ui/text';
+import { useLocalRecords } from '@/hooks/records/use-local-records';
 import { useRecordList } from '@/hooks/records/use-record-list';
 import { useRecordNavigation } from '@/hooks/records/use-record-navigation';
+import { MAX_SEARCH_TEXT_LENGTH } from '@/hooks/search/use-search-text';
 import { useClipboard } from '@/hooks/ui/use-clipboard';
+import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorMessage } from '@/lib/api/errors';
+import { findEntriesByCode } from '@/lib/lookup-tables/entries';
 
 const MAX_RECORD_COUNT = 5;
 
 function MatchingRecords({ value }: { value: string }) {
-  const { t } = useTranslation(['qr', 'search']);
+  const { t } = useTranslation(['qr', 'search', 'common']);
   const { openRecordList } = useRecordNavigation();
   const filter = useMemo(() => ({ qrValue: value }), [value]);
-  const { records, isLoading, isOffline, error, refetch } = useRecordList(filter);
+  const { records: qrRecords, isLoading, isOffline, error, refetch } = useRecordList(filter);
+  const snapshot = useSnapshot();
+  const recordsById = useLocalRecords();
   if (isLoading) return <SkeletonList rowCount={2} />;
+
+  // An imported asset has its existing tag in a text field.
+  const records = unionBy(findEntriesByCode(snapshot, recordsById.values(), value), qrRecords, ({ id }) => id);
+  const searchText = value.slice(0, MAX_SEARCH_TEXT_LENGTH);
 
   return (
     <>
@@ -40,15 +51,24 @@ function MatchingRecords({ value }: { value: string }) {
         </ListGroup>
       )}
       {records.length === 0 && !error && (
-        <Text variant="secondary" tone="muted" className="px-4 py-2 text-center">
-          {t(isOffline ? 'value.emptyOffline' : 'value.empty')}
-        </Text>
+        <>
+          {' '}
+          <Text variant="secondary" tone="muted" className="px-4 pt-2 text-center">
+            {t(isOffline ? 'value.emptyOffline' : 'value.empty')}
+          </Text>
+          <Button
+            variant="plain"
+            icon="search"
+            label={t('value.search')}
+            onPress={() => openRecordList(t('common:tabs.records'), { searchText })}
+          />
+        </>
       )}
     </>
   );
 }
 
-/** Shows a code that is no link, and the readable records that hold it in a QR field. Null closes the sheet. */
+/** Shows a code that is no link, and the readable records that have it. Null closes the sheet. */
 export function PlainValueSheet({ value, onClose }: { value: string | null; onClose: () => void }) {
   const { t } = useTranslation(['qr', 'common']);
   const text = value ?? '';

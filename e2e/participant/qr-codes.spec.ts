@@ -1,5 +1,6 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { buildAssetValues, createAssetTable } from '../support/api/assets';
 import { createProcess } from '../support/api/processes';
 import { submitRecord } from '../support/api/records';
 import { addMember, createWorkspace } from '../support/api/workspaces';
@@ -17,6 +18,13 @@ async function createClaim(title = TITLE) {
   const workspace = await createWorkspace();
   const record = await submitRecord(workspace.owner, await createProcess(workspace), { title, amount: 800 });
   return { workspace, record, linkPath: `record/${workspace.id}/${record.id}` };
+}
+
+async function typeCode(page: Page, code: string) {
+  await page.context().grantPermissions([]);
+  await page.getByRole('tab', { name: 'Scan' }).click();
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await pressButton(page, 'Continue');
 }
 
 test("acceptance 9: another member scans a record's shared QR code and the same record opens", async ({
@@ -122,4 +130,25 @@ test('after a code from another workspace, Back stays in that workspace', async 
   await page.getByRole('tab', { name: 'Home' }).click();
 
   await expect(page.getByRole('button', { name: 'Facilities, switch workspace' })).toBeVisible();
+});
+
+test("a code that is an asset's text value opens the asset", async ({ page }) => {
+  const workspace = await createWorkspace();
+  await submitRecord(workspace.owner, await createAssetTable(workspace), buildAssetValues(0));
+  await enterWorkspace(page, await addMember(workspace, 'Ana Ruiz', 'Participant'), workspace);
+
+  await typeCode(page, 'FE-001');
+  await page.getByRole('dialog').getByRole('button', { name: 'FE-001' }).click();
+
+  await expect(page.getByRole('heading', { name: 'FE-001' })).toBeVisible();
+});
+
+test('a code without a match can be searched for', async ({ page }) => {
+  const { workspace } = await createClaim();
+  await enterWorkspace(page, workspace.owner, workspace);
+
+  await typeCode(page, 'Lisbon');
+  await pressButton(page, 'Search for this text');
+
+  await expect(page.getByRole('button', { name: TITLE })).toBeVisible();
 });

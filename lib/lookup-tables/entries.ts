@@ -45,3 +45,15 @@ export function matchesCode(snapshot: WorkspaceSnapshot, record: ProcessRecord, 
   const texts = fields.map((field) => getSearchText(field, record.values[field.key]));
   return [record.id, record.recordNumber, ...texts].some((text) => text && normalizeText(text) === normalizeText(code));
 }
+
+/** Returns those of `records` that are in a lookup table and match `code`. */
+export function findEntriesByCode<Entry extends ProcessRecord>(
+  snapshot: WorkspaceSnapshot,
+  records: Iterable<Entry>,
+  code: string,
+): Entry[] {
+  const tableIds = listLookupTables(snapshot).map(({ id }) => id);
+  return [...records].filter(
+    (record) => tableIds.includes(record.processId) && !record.deleted && matchesCode(snapshot, record, code),
+  );
+}
