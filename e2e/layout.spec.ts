@@ -53,6 +53,52 @@ test('a column sheet stays open when the layout becomes wide', async ({ page }) 
   await expect(page.getByRole('dialog', { name: 'Number' }).getByLabel('Label')).toHaveValue('Amount');
 });
 
+test.describe('More options scrolls its content into the viewport', () => {
+  test.beforeEach(async ({ page }) => {
+    const workspace = await createWorkspace();
+    const process = await publishTemplate(workspace, 'expense_claim');
+    await openPath(page, workspace.owner, workspace, `/processes/${process.id}`);
+  });
+
+  test('in a sheet', async ({ page }) => {
+    await getButton(page, 'Edit Category').click();
+
+    await page.getByRole('dialog').getByRole('button', { name: 'More options' }).click();
+
+    await expect(getButton(page, 'Add a condition')).toBeInViewport();
+  });
+
+  test('in the properties panel', async ({ page }) => {
+    await page.setViewportSize(WIDE_VIEWPORT);
+    await getButton(page, 'Edit Category').click();
+
+    await page.getByRole('region', { name: 'Properties' }).getByRole('button', { name: 'More options' }).click();
+
+    await expect(getButton(page, 'Add a condition')).toBeInViewport();
+  });
+
+  test('below the steps', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Workflow' }).click();
+
+    await getButton(page, 'More options').click();
+
+    await expect(page.getByRole('switch', { name: 'Allow Withdraw' })).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('selecting a choice chip does not move the others', async ({ page }) => {
+  const workspace = await createWorkspace();
+  await publishTemplate(workspace, 'expense_claim');
+  await openPath(page, workspace.owner, workspace, '/processes');
+  await getButton(page, 'Start Expense claim').click();
+  const nextChip = page.getByRole('radio', { name: 'Meals' });
+  const expectedBox = await nextChip.boundingBox();
+
+  await page.getByRole('radio', { name: 'Travel' }).check();
+
+  expect(await nextChip.boundingBox()).toEqual(expectedBox);
+});
+
 test.describe("the browser's font size at 200%", () => {
   test.beforeEach(async ({ page }) => {
     const workspace = await createWorkspace();

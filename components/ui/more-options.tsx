@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { InlineIcon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { ScrollToViewContext } from '@/hooks/ui/scrolling/use-scroll-container';
 
 type MoreOptionsProps = {
   /** Pass true if the user can already see the effect of an option, and so expects to find it. */
@@ -20,14 +21,28 @@ type MoreOptionsProps = {
 export function MoreOptions({ isInitiallyExpanded = false, isInUse = false, children }: MoreOptionsProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const scrollToView = useContext(ScrollToViewContext);
+  const containerRef = useRef<View>(null);
+  const isScrollPendingRef = useRef(false);
+
+  function toggleOptions() {
+    isScrollPendingRef.current = !isExpanded;
+    setIsExpanded(!isExpanded);
+  }
+
+  // The disclosure is the last item of its scroll view, so the options would otherwise open outside the viewport.
+  function revealOptions() {
+    if (isScrollPendingRef.current && containerRef.current) scrollToView?.(containerRef.current);
+    isScrollPendingRef.current = false;
+  }
 
   return (
-    <View className="gap-2">
+    <View ref={containerRef} collapsable={false} className="gap-2">
       <Pressable
         aria-label={t('actions.more')}
         accessibilityHint={isInUse ? t('actions.inUse') : undefined}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggleOptions}
         className="min-h-11 max-w-full flex-row items-center gap-1 self-start rounded-field"
       >
         <Text variant="bodyMedium" tone="accent" className="shrink">
@@ -36,7 +51,11 @@ export function MoreOptions({ isInitiallyExpanded = false, isInUse = false, chil
         <InlineIcon name={isExpanded ? 'expand-less' : 'expand-more'} size={20} tone="accent" />
         {isInUse && !isExpanded && <Badge label={t('actions.inUse')} />}
       </Pressable>
-      {isExpanded && <View className="gap-4">{children}</View>}
+      {isExpanded && (
+        <View onLayout={revealOptions} className="gap-4">
+          {children}
+        </View>
+      )}
     </View>
   );
 }

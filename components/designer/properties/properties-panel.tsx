@@ -1,6 +1,7 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { FieldActions } from '@/components/designer/properties/field-actions';
 import { FieldProperties } from '@/components/designer/properties/field-properties';
@@ -10,6 +11,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/constants/layout';
 import type { FormEditor } from '@/hooks/designer/use-form-editor';
+import { ScrollToViewContext, useScrollContainer } from '@/hooks/ui/scrolling/use-scroll-container';
 import { IsOnCardContext } from '@/hooks/ui/use-surface-class-name';
 import type { Process } from '@/lib/api/generated';
 import { getFieldTypeName } from '@/lib/fields/definitions';
@@ -18,6 +20,9 @@ import { getFieldTypeName } from '@/lib/fields/definitions';
 export function PropertiesPanel({ process, editor }: { process: Process; editor: FormEditor }) {
   const { t } = useTranslation('designer');
   const field = editor.selectedField;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const scrollToView = useScrollContainer(scrollViewRef, contentRef);
 
   return (
     <Card role="region" aria-label={t('properties.caption')} className="mb-4 w-[36%] min-w-[320px] overflow-hidden p-0">
@@ -32,11 +37,15 @@ export function PropertiesPanel({ process, editor }: { process: Process; editor:
           <Divider />
           <KeyboardAwareScrollView
             key={field.id}
+            ref={scrollViewRef}
             bottomOffset={3 * GUTTER}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ padding: GUTTER }}
           >
-            <FieldProperties process={process} editor={editor} field={field} />
+            <View ref={contentRef} collapsable={false} className="p-4">
+              <ScrollToViewContext value={scrollToView}>
+                <FieldProperties process={process} editor={editor} field={field} />
+              </ScrollToViewContext>
+            </View>
           </KeyboardAwareScrollView>
         </IsOnCardContext>
       ) : (

@@ -61,7 +61,7 @@ function ChoiceChips({ field, value, onChange, error }: FieldInputProps<ChoiceVa
               key={index}
               role={field.multiple ? 'checkbox' : 'radio'}
               label={option}
-              icon={selectedOptions.includes(option) ? 'check' : undefined}
+              hasCheckMark
               isSelected={selectedOptions.includes(option)}
               onPress={() => toggleOption(option)}
             />

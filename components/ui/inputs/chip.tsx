@@ -8,10 +8,17 @@ import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import { triggerHaptic } from '@/lib/platform/haptics';
 import { mergeClassNames } from '@/lib/ui/class-names';
 
-type ChipContentProps = { label: string; isSelected?: boolean; icon?: IconName; trailingIcon?: IconName };
+type ChipContentProps = {
+  label: string;
+  isSelected?: boolean;
+  /** Shows a check mark while selected. The padding absorbs its width, so that a row of chips does not wrap anew. */
+  hasCheckMark?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+};
 
 /** A chip without behaviour, for the child of a SelectTrigger or a DateTrigger. */
-export function ChipContent({ label, isSelected = false, icon, trailingIcon }: ChipContentProps) {
+export function ChipContent({ label, isSelected = false, hasCheckMark = false, icon, trailingIcon }: ChipContentProps) {
   const iconTone = isSelected ? 'accent' : 'muted';
 
   return (
@@ -19,10 +26,12 @@ export function ChipContent({ label, isSelected = false, icon, trailingIcon }: C
       className={mergeClassNames(
         'min-h-10 flex-row items-center gap-1 rounded-[20px] border px-3.5 py-1',
         isSelected ? 'border-primary bg-accent-tint' : 'border-border bg-card',
+        hasCheckMark && (isSelected ? 'gap-0.5 pl-2 pr-3' : 'px-5'),
         icon && 'pl-3',
         trailingIcon && 'pr-2.5',
       )}
     >
+      {hasCheckMark && isSelected && <InlineIcon name="check" size={18} tone={iconTone} />}
       {icon && <InlineIcon name={icon} size={18} tone={iconTone} />}
       <Text variant="secondary" tone={isSelected ? 'accent' : 'foreground'} className="shrink font-medium">
         {label}

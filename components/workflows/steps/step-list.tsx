@@ -10,6 +10,7 @@ import { StepCard } from '@/components/workflows/steps/step-card';
 import { StepMarker } from '@/components/workflows/steps/step-marker';
 import { FLOATING_BUTTON_CLEARANCE } from '@/constants/layout';
 import { useRenderLimit } from '@/hooks/ui/scrolling/use-render-limit';
+import { ScrollToViewContext } from '@/hooks/ui/scrolling/use-scroll-container';
 import type { Step } from '@/lib/api/generated';
 import { getStepName, listTransitions, MAX_STEP_COUNT } from '@/lib/workflows/definition';
 import { isBlocking, type DescribedIssue } from '@/lib/workflows/issues';
@@ -37,6 +38,10 @@ export function StepList({ issues, highlight, header }: StepListProps) {
   useEffect(() => {
     if (highlight) scrollToStep(highlight.stepId);
   }, [highlight]);
+
+  function scrollToFooter() {
+    if (steps.length > 0) listRef.current?.scrollToIndex({ index: steps.length - 1, animated });
+  }
 
   function renderStep({ item: step, isDragging }: SortableItemInfo<Step>) {
     const stepIssues = issues.filter(({ stepId }) => stepId === step.id);
@@ -79,7 +84,11 @@ export function StepList({ issues, highlight, header }: StepListProps) {
       }
       onReorder={(reorderedSteps) => workflow.editDefinition({ ...definition, steps: reorderedSteps })}
       ListHeaderComponent={header}
-      ListFooterComponent={<WorkflowOptionInputs />}
+      ListFooterComponent={
+        <ScrollToViewContext value={scrollToFooter}>
+          <WorkflowOptionInputs />
+        </ScrollToViewContext>
+      }
       contentContainerStyle={{ paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }}
     />
   );
