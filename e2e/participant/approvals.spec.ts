@@ -77,6 +77,8 @@ test('scenario: expense claim', async ({ page, openDevice }) => {
   await test.step('the submitter corrects and resubmits it', async () => {
     await expect(getVisibleText(page, 'The minibar is private.')).toBeVisible();
     await getButton(page, 'Correct').click();
+    await getButton(page, 'Resubmit').waitFor({ state: 'hidden' });
+    await expect(getVisibleText(page, 'The minibar is private.')).toBeVisible();
     await page.getByRole('button', { name: 'Hotel' }).click();
     await saveExpenseAmount(page, '280');
     await getButton(page, 'Save').click();

@@ -2,6 +2,7 @@ import { difference, pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReturnNotice } from '@/components/approvals/task-notices';
 import type { LoadedDraft } from '@/components/records/form/draft-loader';
 import { RecordForm } from '@/components/records/form/record-form';
 import { ForbiddenScreen } from '@/components/ui/feedback/forbidden-screen';
@@ -50,6 +51,7 @@ export function EditRecordForm({ record, failedEntry, storedDraft, ...formProps 
       {...formProps}
       overline={t('form.editing')}
       title={title}
+      notice={record.isReturned && <ReturnNotice record={record} />}
       initialDraft={{ recordId: record.id, formVersionId: record.formVersionId, values: edit.values, baseValues }}
       fields={fields}
       readOnlyKeys={difference(visibleKeys, editableKeys)}
