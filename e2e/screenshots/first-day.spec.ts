@@ -32,15 +32,13 @@ test('first day of a manager and a field worker', async ({ page, openDevice }) =
   await page.getByRole('tab', { name: 'Home' }).click();
   await captureScreen(page, 'first-day-4-dashboard');
   await page.getByText('Invite your team').click();
-  await pressButton(page, 'Invite someone');
   await page.getByLabel('Role', { exact: true }).selectOption({ label: 'Participant' });
   await pressButton(page, 'Create invite');
   const inviteCode = await page
     .getByRole('dialog')
     .getByText(/^[A-Z\d]{5} [A-Z\d]{5}$/)
     .innerText();
-  await page.keyboard.press('Escape');
-  await pressButton(page, 'Home');
+  await dismissSheet(page);
 
   const workerPage = await openDevice();
   await signIn(workerPage, await createAccount('Priya Nair'));

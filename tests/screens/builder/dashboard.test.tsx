@@ -134,3 +134,13 @@ it('restores a removed widget with Undo', async () => {
 
   expect(await screen.findByText('All records')).toBeOnTheScreen();
 });
+
+describe('setup checklist', () => {
+  it('opens the invite form on the dashboard', async () => {
+    await openDashboard([], { ...buildSnapshot(), members: buildSnapshot().members.slice(0, 1) });
+
+    await pressButton(/Invite your team/);
+
+    expect(await screen.findByRole('button', { name: 'Create invite' })).toBeOnTheScreen();
+  });
+});
