@@ -18,7 +18,12 @@ export function EncodingQuestion({ samples, onChoose }: EncodingQuestionProps) {
         subtitle={t('encoding.source')}
       />
       {samples.map(({ encoding, text }) => (
-        <ListRow key={encoding} title={text} onPress={() => onChoose(encoding)} />
+        <ListRow
+          key={encoding}
+          title={text}
+          subtitle={t(`encoding.names.${encoding}`)}
+          onPress={() => onChoose(encoding)}
+        />
       ))}
     </ListGroup>
   );

@@ -31,7 +31,7 @@ export function EntryValue({ field, value, members, isEmphasized = false }: Entr
   }
 
   const text = formatFieldValue(field, value, { formatter, snapshot: { members }, titlesByRecordId });
-  const isLarge = isEmphasized && text !== '' && text.length <= MAX_EMPHASIZED_LENGTH;
+  const isLarge = isEmphasized && typeof value === 'number' && text.length <= MAX_EMPHASIZED_LENGTH;
   return (
     <Text
       selectable

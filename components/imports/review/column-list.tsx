@@ -33,7 +33,7 @@ function ColumnRow<Value extends string>({ column: { header, field }, ...trigger
             size="small"
           />
         }
-        title={header}
+        title={header.replaceAll('_', ' ')}
         value={selectedOption?.label ?? t('columns.skip')}
         hasChevron
       />

@@ -17,6 +17,7 @@ export function ValueChanges({ fields, changes }: { fields: FieldDef[]; changes:
     const [oldValue, newValue] = omitEqualRows(field, change.oldValue, change.newValue);
     const oldText = formatFieldValue(field, oldValue, context);
     const newText = formatFieldValue(field, newValue, context) || '–';
+    const addedText = field.columns ? `+ ${newText}` : newText;
 
     return (
       <View key={field.key} className="mt-1 rounded-field bg-inset px-2.5 py-2">
@@ -27,7 +28,7 @@ export function ValueChanges({ fields, changes }: { fields: FieldDef[]; changes:
           <Text variant="label" tone="muted" className="font-normal line-through">
             {oldText}
           </Text>
-          {oldText ? ` → ${newText}` : `+ ${newText}`}
+          {oldText ? ` → ${newText}` : addedText}
         </Text>
       </View>
     );

@@ -19,7 +19,7 @@ export function FieldConflictCard({ snapshot, entry, title }: FieldConflictCardP
   const conflictingFields = listConflictingFields(snapshot, entry);
   const subtitle = t('conflict.sameField', {
     name: getMemberName(snapshot, entry.conflict?.changedBy),
-    fields: conflictingFields.map(({ field }) => field.label).join(', '),
+    fields: conflictingFields.map(({ field }) => t('conflict.fieldName', { label: field.label })).join(', '),
   });
 
   return (

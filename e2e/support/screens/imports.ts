@@ -22,7 +22,7 @@ export const EXTINGUISHER_FILE = {
   ),
 };
 
-export const EXTINGUISHER_SPELLING = 'Café, £1.089';
+export const EXTINGUISHER_SPELLING = 'Café, £1.089 Western European';
 
 /** Starts on the import screen. */
 export async function chooseImportFile(page: Page, file: { name: string; buffer: Buffer }) {

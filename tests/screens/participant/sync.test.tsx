@@ -113,7 +113,7 @@ describe('sync status', () => {
   it('names the author and the field of a conflicting edit', async () => {
     await renderFieldConflict();
 
-    expect(await screen.findByText('You and Tom Weber both changed Amount')).toBeOnTheScreen();
+    expect(await screen.findByText('You and Tom Weber both changed “Amount”')).toBeOnTheScreen();
   });
 
   it("saves the member's value with the local resolution", async () => {
