@@ -16,10 +16,10 @@ export function useOptimisticMutation<Data>(queryKey: QueryKey): (change: Optimi
     mutationKey: queryKey,
     // Sends the requests in order.
     scope: { id: JSON.stringify(queryKey) },
-    mutationFn: ({ sendRequest }: OptimisticChange<Data> & { previousData?: Data }) => sendRequest(),
+    mutationFn: ({ sendRequest }: OptimisticChange<Data> & { revertData: () => void }) => sendRequest(),
     onSuccess: (_, { onSuccess }) => onSuccess?.(),
-    onError(error, { previousData }) {
-      queryClient.setQueryData(queryKey, previousData);
+    onError(error, { revertData }) {
+      revertData();
       showErrorToast(error);
     },
     onSettled() {
@@ -30,7 +30,13 @@ export function useOptimisticMutation<Data>(queryKey: QueryKey): (change: Optimi
   return (change) => {
     void queryClient.cancelQueries({ queryKey });
     const previousData = queryClient.getQueryData<Data>(queryKey);
-    if (previousData) queryClient.setQueryData(queryKey, change.updateData(previousData));
-    mutate({ ...change, previousData });
+    const changedData = queryClient.setQueryData<Data>(queryKey, (data) => data && change.updateData(data));
+
+    // A sign-out or a permission change drops the data, and `previousData` must not bring it back.
+    function revertData() {
+      if (queryClient.getQueryData(queryKey) === changedData) queryClient.setQueryData(queryKey, previousData);
+    }
+
+    mutate({ ...change, revertData });
   };
 }

@@ -2,8 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import HomeRoute from '@/app/(workspace)/(tabs)';
 import FilteredRecordsRoute from '@/app/(workspace)/records/list';
-import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import { FakeApiError, FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import { getDashboardKey } from '@/hooks/dashboard/use-dashboard';
+import { getErrorCodeMessage } from '@/lib/api/errors';
 import type { DashboardItem, Widget, WidgetResult } from '@/lib/api/generated';
+import { queryClient } from '@/lib/api/query-client';
 import { actOnRecord } from '@/stores/pending-change-store';
 import { syncClient } from '@/stores/sync/sync-client';
 import { pressButton } from '@/tests/controls';
@@ -113,11 +116,15 @@ it('saves a chart that is grouped by a field', async () => {
   );
 });
 
-async function removeWidget() {
-  await openDashboard([buildItem()]);
+async function pressRemove() {
   await pressButton('Edit');
   await pressButton('Options for All records');
   await pressButton('Remove');
+}
+
+async function removeWidget() {
+  await openDashboard([buildItem()]);
+  await pressRemove();
   await screen.findByText('Widget removed');
 }
 
@@ -142,5 +149,30 @@ describe('setup checklist', () => {
     await pressButton(/Invite your team/);
 
     expect(await screen.findByRole('button', { name: 'Create invite' })).toBeOnTheScreen();
+  });
+});
+
+describe('a removal that fails', () => {
+  async function failRemoval(error: FakeApiError) {
+    const { server } = await openDashboard([buildItem()]);
+    server.addRoute('DELETE', '/api/widgets/{widgetId}', () => {
+      // No refetch can then replace the cached dashboard.
+      server.isOffline = true;
+      throw error;
+    });
+    await pressRemove();
+    await screen.findByText(getErrorCodeMessage(error.body.code));
+  }
+
+  it('shows the widget again', async () => {
+    await failRemoval(new FakeApiError(500, 'internal_error'));
+
+    expect(await screen.findByText('All records')).toBeOnTheScreen();
+  });
+
+  it('leaves no dashboard for the next account if the session has ended', async () => {
+    await failRemoval(new FakeApiError(401, 'unauthorized'));
+
+    expect(queryClient.getQueryData(getDashboardKey(WORKSPACE_ID))).toBeUndefined();
   });
 });
