@@ -61,6 +61,8 @@ export interface FieldHandler<Value = unknown> extends FieldTraits {
   formatValue(field: FieldDef, value: Value, context: FormatContext): string;
   /** Returns the value for the summary of a table row, which has no column headings. Defaults to `formatValue`. */
   summarizeCell?(column: FieldDef, value: Value, context: FormatContext): string;
+  /** Whether the text of a table puts the column's label before a value that means nothing alone. */
+  needsCellLabel?(column: FieldDef): boolean;
   /** Returns the value for a printed page. Defaults to the text of `formatValue`. */
   renderValue?(field: FieldDef, value: Value, context: PrintContext): Markup;
   /** The printed value takes the width of the page, under its label. */

@@ -4,7 +4,7 @@ import { summarizeField } from '@/lib/fields/definitions';
 import { parseOptionList } from '@/lib/fields/field-types/choice';
 import { formatFieldValue, getAttachmentIds, getDefaultValues, type FieldValues } from '@/lib/fields/values';
 import { createFormatter } from '@/lib/formatting/formatter';
-import { buildField, buildSnapshot, OTHER_USER_ID, USER_ID } from '@/tests/factories';
+import { buildField, buildId, buildSnapshot, OTHER_USER_ID, USER_ID } from '@/tests/factories';
 
 const formatter = createFormatter('en-GB');
 
@@ -40,6 +40,18 @@ it.each<[Partial<FieldDef>, unknown, string]>([
   expect(formatFieldValue(buildField(attributes), value, { formatter, snapshot: buildSnapshot() })).toBe(expected);
 });
 
+it.each<[Partial<FieldDef>, unknown, string]>([
+  [{ type: 'text' }, 'Taxi', 'Taxi'],
+  [{ type: 'number', currency: 'EUR' }, 12.5, '€12.50'],
+  [{ type: 'number' }, 3, 'Answer: 3'],
+  [{ type: 'checkbox' }, true, 'Answer: Yes'],
+])('formats a table cell of %j, %j, as %j', (attributes, cell, expected) => {
+  const table = buildField({ type: 'table', columns: [buildField(attributes)] });
+  const rows = [{ id: buildId(1), values: { answer: cell } }];
+
+  expect(formatFieldValue(table, rows, { formatter, snapshot: buildSnapshot() })).toBe(expected);
+});
+
 it.each(['constructor', '__proto__'])('treats the absent key %s as blank', (key) => {
   const values: FieldValues = {};
 
@@ -47,7 +59,8 @@ it.each(['constructor', '__proto__'])('treats the absent key %s as blank', (key)
 });
 
 it('collects the attachment ids of photos and signatures', () => {
-  const fields = (['photo', 'signature', 'user'] as const).map((type) => buildField({ key: type, type }));
+  const types = ['photo', 'signature', 'user'] as const;
+  const fields = types.map((type) => buildField({ key: type, type }));
 
   expect(getAttachmentIds(fields, { photo: ['a', 'b'], signature: 'c', user: 'd' })).toEqual(['a', 'b', 'c']);
 });

@@ -13,6 +13,7 @@ export const checkboxHandler: FieldHandler<boolean> = {
   // An untouched checkbox is stored as `false`, because every comparison with a blank value is false in a condition.
   resolveDefault: (field) => field.defaultValue ?? false,
   summarizeCell: (column, value) => (value ? column.label : ''),
+  needsCellLabel: () => true,
   conditionRules: { getComparatorNames: () => ['isChecked', 'isUnchecked'], priority: 1 },
   getExampleText: () => i18n.t('fields:values.yes'),
 };

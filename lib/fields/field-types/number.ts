@@ -49,6 +49,7 @@ export const numberHandler: FieldHandler<number | string> = {
   },
   formatValue: formatNumberValue,
   summarizeCell: (column, value, context) => `${column.label}: ${formatNumberValue(column, value, context)}`,
+  needsCellLabel: ({ currency }) => !currency,
   summarizeProperties: (field, formatter) => compact([field.currency ?? field.unit, summarizeRange(field, formatter)]),
   conditionRules: {
     getComparatorNames: () => ['isGreater', 'isGreaterOrEqual', 'isLess', 'isLessOrEqual', ...EQUALITY_NAMES],

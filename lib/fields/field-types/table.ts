@@ -39,8 +39,7 @@ export function createTableHandler(columnHandlers: Partial<Record<FieldType, Fie
     return listFilledCells(field, [row])
       .map(({ handler, column, cell }) => {
         const text = handler.formatValue(column, cell, context);
-        const needsLabel = column.type === 'checkbox' || (column.type === 'number' && !column.currency);
-        return needsLabel ? `${column.label}: ${text}` : text;
+        return handler.needsCellLabel?.(column) ? `${column.label}: ${text}` : text;
       })
       .join(' · ');
   }
