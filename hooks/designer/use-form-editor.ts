@@ -82,7 +82,7 @@ export function useFormEditor(design: FormDesign, { initialDraft, storeDraft }: 
       insertAndSelectField(buildNewField('number', draft, design, properties), draft.fields.length);
     },
     moveField(fromIndex: number, toIndex: number) {
-      setDraft(moveField(draft, fromIndex, toIndex));
+      setDraft((current) => moveField(current, fromIndex, toIndex));
     },
     duplicateField(field: DraftField) {
       const isInserted = insertAndSelectField(buildFieldCopy(field, draft, design), draft.fields.indexOf(field) + 1);
