@@ -1,10 +1,13 @@
-import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import { FakeApiError, FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { saveLocalAttachment } from '@/lib/attachments/attachments';
 import { localImages } from '@/lib/attachments/device-images';
+import { formDraftStorage } from '@/lib/designer/draft-storage';
+import { createFormDraft } from '@/lib/designer/form-draft';
 import { endSession } from '@/stores/auth-store';
 import { deleteDraft, loadDraft, saveDraft } from '@/stores/draft-store';
 import { createRecord } from '@/stores/pending-change-store';
 import { syncNow } from '@/stores/sync/sync-client';
+import { closeWorkspace, openWorkspace } from '@/stores/workspace-store';
 import {
   buildFormVersion,
   buildId,
@@ -13,6 +16,7 @@ import {
   FORM_VERSION_ID,
   OTHER_USER_ID,
   PROCESS_ID,
+  USER_ID,
 } from '@/tests/factories';
 import { signInToWorkspace } from '@/tests/sync/sign-in';
 
@@ -83,4 +87,20 @@ it('deletes the photo of a discarded draft although the form no longer has its f
   await deleteDraft(PROCESS_ID);
 
   expect(await localImages.listNames()).toEqual([]);
+});
+
+it('keeps the designer draft of a workspace that opens while the cache of a closed one is dropped', async () => {
+  const owner = { userId: USER_ID, workspaceId: buildId(101) };
+  await formDraftStorage.storeDraft(owner, PROCESS_ID, createFormDraft(null));
+  await closeWorkspace();
+  server.addRoute('GET', '/api/workspaces/{workspaceId}/snapshot', async () => {
+    // The workspace that opens gets no snapshot.
+    server.isOffline = true;
+    await openWorkspace(owner.workspaceId);
+    throw new FakeApiError(403, 'forbidden');
+  });
+
+  await syncNow();
+
+  expect(await formDraftStorage.loadDraft(owner, PROCESS_ID)).not.toBeNull();
 });

@@ -12,8 +12,10 @@ import { FieldTypeProperties } from '@/components/fields/field-type-properties';
 import { FieldValueList } from '@/components/fields/field-value-list';
 import { BASIC_FIELD_TYPES, FIELD_VIEWS } from '@/components/fields/field-views';
 import { useFieldForm } from '@/hooks/fields/use-field-form';
+import { ScrollToViewContext } from '@/hooks/ui/scrolling/use-scroll-container';
 import type { FieldDef } from '@/lib/api/generated';
 import { localImages } from '@/lib/attachments/device-images';
+import type { FieldValues } from '@/lib/fields/values';
 import { pressButton, pressControl } from '@/tests/controls';
 import { buildField, OTHER_USER_ID } from '@/tests/factories';
 import { onChange, onSubmit, renderField, submitValues, TestForm, typeText } from '@/tests/field-form';
@@ -32,8 +34,8 @@ function TestProperties({ initialField }: { initialField: FieldDef }) {
   return <FieldTypeProperties field={field} onChange={handleChange} />;
 }
 
-function SelfSubmittingForm({ fields }: { fields: FieldDef[] }) {
-  const form = useFieldForm({ fields, initialValues: {} });
+function SelfSubmittingForm({ fields, initialValues = {} }: { fields: FieldDef[]; initialValues?: FieldValues }) {
+  const form = useFieldForm({ fields, initialValues });
   const submitForm = useEffectEvent(() => form.submit(onSubmit));
   useEffect(() => void submitForm(), []);
   return <FieldForm form={form} fields={fields} />;
@@ -79,15 +81,6 @@ describe('form', () => {
     const renderedKeys = new Set(renderInput.mock.calls.map(([props]) => props.field.key));
     renderInput.mockRestore();
     expect(renderedKeys).toEqual(new Set(['42']));
-  });
-
-  it('validates the last of 100 fields in a submission that starts before it is mounted', async () => {
-    const fields = range(100).map((index) => buildField({ key: `${index}`, required: index === 99 }));
-
-    await renderInWorkspace(<SelfSubmittingForm fields={fields} />);
-
-    expect(await screen.findByText('Required')).toBeOnTheScreen();
-    expect(onSubmit).not.toHaveBeenCalled();
   });
 
   it.each(['root', 'constructor'])('submits a field whose key is %s', async (key) => {
@@ -150,6 +143,35 @@ describe('form', () => {
 
     expect(screen.getByLabelText('Answer')).toHaveDisplayValue('123,.,123');
     expect(screen.getByRole('alert')).toHaveTextContent(/Enter a number/);
+  });
+});
+
+describe('a submission that starts before the last field is mounted', () => {
+  const fields = range(30).map((index) => buildField({ key: `${index}`, required: index === 29 }));
+
+  it('validates that field', async () => {
+    await renderInWorkspace(<SelfSubmittingForm fields={fields} />);
+
+    expect(await screen.findByText('Required')).toBeOnTheScreen();
+    expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  it('scrolls to its error', async () => {
+    const scrollToView = jest.fn();
+
+    await renderInWorkspace(
+      <ScrollToViewContext value={scrollToView}>
+        <SelfSubmittingForm fields={fields} />
+      </ScrollToViewContext>,
+    );
+
+    await waitFor(() => expect(scrollToView).toHaveBeenCalledTimes(1));
+  });
+
+  it('includes its initial value', async () => {
+    await renderInWorkspace(<SelfSubmittingForm fields={fields} initialValues={{ 29: 'Taxi' }} />);
+
+    await waitFor(() => expect(onSubmit).toHaveBeenCalledWith({ 29: 'Taxi' }));
   });
 });
 
