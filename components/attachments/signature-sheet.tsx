@@ -7,7 +7,7 @@ import type { SignaturePadHandle } from '@/components/attachments/signature-pad-
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { Sheet } from '@/components/ui/sheets/sheet';
-import { confirmDiscardChanges } from '@/hooks/navigation/use-unsaved-changes-guard';
+import { useGuardedClose } from '@/hooks/ui/sheets/use-guarded-close';
 
 type SignatureSheetProps = {
   title: string;
@@ -22,14 +22,11 @@ export function SignatureSheet({ title, isOpen, onClose, onSave }: SignatureShee
   const { t } = useTranslation(['fields', 'common']);
   const padRef = useRef<SignaturePadHandle>(null);
   const [status, setStatus] = useState<'empty' | 'drawn' | 'saving' | 'failed'>('empty');
+  const requestClose = useGuardedClose(status !== 'empty', closeSheet);
 
   function closeSheet() {
     onClose();
     setStatus('empty');
-  }
-
-  async function requestClose() {
-    if (status === 'empty' || (await confirmDiscardChanges())) closeSheet();
   }
 
   function clearStrokes() {

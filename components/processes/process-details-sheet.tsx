@@ -10,9 +10,9 @@ import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { FormTextField } from '@/components/ui/inputs/form-text-field';
 import { Sheet } from '@/components/ui/sheets/sheet';
-import { confirmDiscardChanges } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { useProcessMutation } from '@/hooks/processes/use-process-mutation';
 import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
+import { useGuardedClose } from '@/hooks/ui/sheets/use-guarded-close';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorMessage } from '@/lib/api/errors';
 import { saveProcess, type Process } from '@/lib/api/generated';
@@ -54,6 +54,7 @@ export function ProcessDetailsSheet({ process, onClose }: { process: ProcessDeta
     handleSubmit,
     reset,
   } = useForm({ resolver: zodResolver(detailsSchema), defaultValues: getFormValues(process) });
+  const requestClose = useGuardedClose(process !== null && isDirty, onClose);
   const isNew = !process?.name;
   const createLabelKey = useWatch({ control, name: 'settings' }).isLookupTable
     ? 'lists:settings.create'
@@ -75,10 +76,6 @@ export function ProcessDetailsSheet({ process, onClose }: { process: ProcessDeta
       },
     });
   });
-
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscardChanges())) onClose();
-  }
 
   return (
     <Sheet

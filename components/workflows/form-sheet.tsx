@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheets/sheet';
 import { useEditorContext } from '@/components/workflows/editor-context';
-import { confirmDiscardChanges } from '@/hooks/navigation/use-unsaved-changes-guard';
+import { useGuardedClose } from '@/hooks/ui/sheets/use-guarded-close';
 
 type FormSheetProps = {
   title: string;
@@ -21,10 +21,7 @@ type FormSheetProps = {
 export function FormSheet({ title, submitLabel, isDirty, isSubmitting, onSubmit, onDelete, children }: FormSheetProps) {
   const { t } = useTranslation();
   const { sheet, closeSheet } = useEditorContext();
-
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscardChanges())) closeSheet();
-  }
+  const requestClose = useGuardedClose(sheet.isOpen && isDirty, closeSheet);
 
   return (
     <Sheet

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorCodeMessage } from '@/lib/api/errors';
 import { listSelectableRoleIds } from '@/lib/approvals/assignment';
@@ -31,6 +32,7 @@ export function useActionSheet(record: LocalRecord) {
   const [request, setRequest] = useState<ActionRequest>();
   const [isOpen, setIsOpen] = useState(false);
   const [comment, setComment] = useState('');
+  useUnsavedChangesGuard(comment.trim() !== '');
 
   async function startAction(action: RecordAction) {
     const fieldKeys = getActionFields(snapshot, record, action).map(({ key }) => key);

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
@@ -17,6 +17,15 @@ export function confirmDiscardChanges(): Promise<boolean> {
   });
 }
 
+const confirmationsByAction = new WeakMap<NavigationAction, Promise<boolean>>();
+
+/** Every guard of a screen receives the same `action`, and one answer applies to all of them. */
+function confirmRemoval(action: NavigationAction): Promise<boolean> {
+  const confirmation = confirmationsByAction.get(action) ?? confirmDiscardChanges();
+  confirmationsByAction.set(action, confirmation);
+  return confirmation;
+}
+
 /**
  * Asks for confirmation before the screen is removed, or the browser tab unloads, while `hasUnsavedChanges` is true.
  * Call `allowNavigation` before navigating in the same tick as a save, when `hasUnsavedChanges` is still stale.
@@ -28,12 +37,12 @@ export function useUnsavedChangesGuard(
   const navigation = useNavigation();
   const isNavigationAllowedRef = useRef(false);
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (!isNavigationAllowedRef.current) {
-      if (!(await confirmDiscardChanges())) return;
-      onDiscard?.();
-    }
-    navigation.dispatch(data.action);
+  usePreventRemove(hasUnsavedChanges, async ({ data: { action } }) => {
+    if (isNavigationAllowedRef.current) return navigation.dispatch(action);
+    const isFirstGuard = !confirmationsByAction.has(action);
+    if (!(await confirmRemoval(action))) return;
+    onDiscard?.();
+    if (isFirstGuard) navigation.dispatch(action);
   });
 
   useEffect(() => {

@@ -10,9 +10,11 @@ import { useInterruptedForm } from '@/hooks/attachments/use-camera-recovery';
 import type { FieldDef } from '@/lib/api/generated';
 import { localImages } from '@/lib/attachments/device-images';
 import { formDraftStorage, workflowDraftStorage } from '@/lib/designer/draft-storage';
+import { storage } from '@/lib/platform/storage/device-storage';
+import { getDraftPrefix } from '@/lib/sync/storage-keys';
 import { loadDraft } from '@/stores/draft-store';
 import { syncNow } from '@/stores/sync/sync-client';
-import { pressButton } from '@/tests/controls';
+import { pressButton, pressControl } from '@/tests/controls';
 import {
   buildFormDesign,
   buildFormVersion,
@@ -28,6 +30,7 @@ import { renderRoutesInWorkspace } from '@/tests/render-in-workspace';
 
 const DESIGNER_URL = `/processes/${PROCESS_ID}`;
 const WORKFLOW_URL = `${DESIGNER_URL}?tab=workflow`;
+const WORKFLOW_PATH = `/api/workflows/${PROCESS_ID}`;
 const OWNER = { userId: USER_ID, workspaceId: WORKSPACE_ID };
 const FORM_URL = `/records/new?processId=${PROCESS_ID}`;
 const PHOTO_FIELD: FieldDef = { key: 'receipt', label: 'Receipt', type: 'photo' };
@@ -85,17 +88,41 @@ describe("the form designer's unsaved changes", () => {
   });
 });
 
-describe('a workflow edit whose save has failed', () => {
-  const WORKFLOW_PATH = `/api/workflows/${PROCESS_ID}`;
+async function typeStepName() {
+  const server = new FakeApiServer({ snapshot: buildSnapshot() });
+  server.addRoute('GET', WORKFLOW_PATH, () => buildWorkflowDraft());
+  await launchApp(server, '/');
+  act(() => router.push(WORKFLOW_URL));
+  await pressButton(/^Edit Review/);
+  fireEvent.changeText(await screen.findByLabelText('Step name'), 'Triage');
+  return server;
+}
 
+describe('text in an open step sheet', () => {
+  it('stays if the Builder goes back and then keeps editing', async () => {
+    await typeStepName();
+
+    act(() => router.back());
+    await pressButton('Keep editing');
+
+    expect(await screen.findByDisplayValue('Triage')).toBeOnTheScreen();
+  });
+
+  it('needs no confirmation once it is saved', async () => {
+    const server = await typeStepName();
+    server.addRoute('PUT', WORKFLOW_PATH, () => buildWorkflowDraft({ revision: 2 }));
+    await pressButton('Save step');
+
+    act(() => router.back());
+
+    expect(screen).toHavePathname('/');
+  });
+});
+
+describe('a workflow edit whose save has failed', () => {
   async function renameStep() {
-    const server = new FakeApiServer({ snapshot: buildSnapshot() });
-    server.addRoute('GET', WORKFLOW_PATH, () => buildWorkflowDraft());
+    const server = await typeStepName();
     server.addRoute('PUT', WORKFLOW_PATH, () => Promise.reject(new FakeApiError(500, 'internal_error')));
-    await launchApp(server, '/');
-    act(() => router.push(WORKFLOW_URL));
-    await pressButton(/^Edit Review/);
-    fireEvent.changeText(await screen.findByLabelText('Step name'), 'Triage');
     await pressButton('Save step');
     await screen.findByText(/^Not saved/);
     return server;
@@ -136,6 +163,20 @@ describe('a workflow edit whose save has failed', () => {
 
     await waitFor(() => expect(screen).toHavePathname('/'));
     expect(await workflowDraftStorage.loadDraft(OWNER, PROCESS_ID)).toBeNull();
+  });
+
+  it('is deleted when the Builder discards it together with an unsaved form', async () => {
+    const server = await renameStep();
+    server.addRoute('GET', `/api/forms/${PROCESS_ID}/design`, () => buildFormDesign());
+    await pressControl('Form', 'tab');
+    await pressButton('Add Date field');
+    await pressButton('Done');
+
+    await pressButton('Processes');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(screen).toHavePathname('/'));
+    expect(await storage.listKeys(getDraftPrefix(OWNER))).toEqual([]);
   });
 
   it('is deleted when the Builder becomes a Participant', async () => {

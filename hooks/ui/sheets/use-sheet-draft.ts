@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 
-import { confirmDiscardChanges } from '@/hooks/navigation/use-unsaved-changes-guard';
+import { useGuardedClose } from '@/hooks/ui/sheets/use-guarded-close';
 import { getErrorMessage } from '@/lib/api/errors';
 import { triggerHaptic } from '@/lib/platform/haptics';
 
@@ -19,6 +19,7 @@ export function useSheetDraft<Draft extends object>({ saveDraft, isValid = () =>
   const [draft, setDraft] = useState<Draft | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const closeDraft = () => setDraft(null);
+  const requestClose = useGuardedClose(draft !== null && !isEqual(draft, initialDraft), closeDraft);
 
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: saveDraft,
@@ -32,6 +33,7 @@ export function useSheetDraft<Draft extends object>({ saveDraft, isValid = () =>
     isPending,
     errorMessage: error && getErrorMessage(error),
     closeDraft,
+    requestClose,
     openDraft(newDraft: Draft) {
       reset();
       setIsSubmitted(false);
@@ -40,9 +42,6 @@ export function useSheetDraft<Draft extends object>({ saveDraft, isValid = () =>
     },
     changeDraft(changes: Partial<Draft>) {
       setDraft((currentDraft) => currentDraft && { ...currentDraft, ...changes });
-    },
-    async requestClose() {
-      if (isEqual(draft, initialDraft) || (await confirmDiscardChanges())) closeDraft();
     },
     submitForm() {
       setIsSubmitted(true);

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import RecordsRoute from '@/app/(workspace)/(tabs)/records';
 import RecordRoute from '@/app/(workspace)/records/[recordId]';
@@ -118,6 +119,19 @@ describe('record form', () => {
     expect(screen.getByDisplayValue('Flights to Porto')).toBeOnTheScreen();
   });
 
+  it('opens the submitted record if the device cannot delete its draft', async () => {
+    const server = await openUrl(NEW_RECORD_URL, { records: [] });
+    server.isOffline = true;
+    fireEvent.changeText(await screen.findByLabelText(/Title/), 'Taxi');
+    fireEvent.changeText(screen.getByLabelText(/Amount/), '18.5');
+    jest.spyOn(storage, 'removeKeys').mockRejectedValue(new Error('Disk I/O error'));
+    jest.spyOn(console, 'warn').mockImplementation();
+
+    await pressButton('Submit');
+
+    expect(await screen.findByRole('heading', { name: 'Taxi' })).toBeOnTheScreen();
+  });
+
   it('has no input for a locked field', async () => {
     const snapshot = buildParticipantSnapshot({ read: 'all', edit: 'all' });
     await openUrl(`/records/${record.id}/edit`, { snapshot, records: [{ ...record, lockedFieldKeys: ['amount'] }] });
@@ -140,6 +154,16 @@ describe('record detail', () => {
     await waitFor(() =>
       expect(server.records.listRecords()[0].history.at(-1)).toMatchObject({ action: 'approve', comment: 'Agreed' }),
     );
+  });
+
+  it('asks before leaving with the comment of an unconfirmed action', async () => {
+    await openUrl(`/records/${record.id}`);
+    await pressButton('Reject');
+    fireEvent.changeText(await screen.findByLabelText('Comment (optional)'), 'The receipt is missing');
+
+    act(() => router.replace('/records'));
+
+    expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });
 
   it('refuses an action that matches no transition', async () => {
