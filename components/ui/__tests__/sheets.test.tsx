@@ -170,6 +170,17 @@ describe('showToast', () => {
     expect(toast).not.toBeOnTheScreen();
   });
 
+  it('keeps its timeout when a sheet opens', () => {
+    renderWithProviders(<Text>Form</Text>);
+    act(() => showToast({ message: 'Saved' }));
+    act(() => jest.advanceTimersByTime(2000));
+
+    act(() => void confirmAction({ title: 'Delete it?', confirmLabel: 'Delete' }));
+    act(() => jest.advanceTimersByTime(1000));
+
+    expect(screen.queryAllByText('Saved', { includeHiddenElements: true }).length).toBe(0);
+  });
+
   it('renders in the modal of an open sheet', () => {
     renderWithProviders(<OpenSheet />);
 

@@ -32,15 +32,6 @@ function ToastMessage({ toast, isInSheet }: { toast: Toast; isInSheet: boolean }
   const position =
     isInSheet || isKeyboardVisible ? { top: insets.top + ROW_GAP } : { bottom: insets.bottom + BOTTOM_OFFSET };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      dismissToast,
-      toast.onUndo || toast.onOpen || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
-
   function handleAction() {
     dismissToast();
     onAction?.();
@@ -73,6 +64,17 @@ export function ToastHost() {
   const parentId = useContext(ParentModalIdContext);
   const toast = useToastStore((state) => state.toast);
   const isTopmostHost = useModalStack((state) => (getVisibleModalIds(state.requests).at(-1) ?? null) === parentId);
+
+  // The root host owns the timer, so that opening or closing a sheet neither restarts it nor repeats the announcement.
+  useEffect(() => {
+    if (!toast || parentId !== null) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      dismissToast,
+      toast.onUndo || toast.onOpen || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, parentId]);
 
   if (!toast || !isTopmostHost) return null;
   return (
