@@ -28,7 +28,10 @@ export function WorkflowEditor() {
   const designer = useContext(DesignerContext);
   const { process, fields, workflow, draft, definition, sheet, openSheet, closeSheet } = useEditorContext();
   const [highlight, setHighlight] = useState<(StepHighlight & { operation: BlockedOperation }) | null>(null);
-  const issues = describeIssues(draft, fields, useSnapshot());
+  // The first fields of a new form may be unsaved, which the designer's own banner already reports.
+  const issues = describeIssues(draft, fields, useSnapshot()).filter(
+    ({ code }) => code !== 'emptyForm' || !designer?.hasUnsavedForm,
+  );
   const blockingCount = issues.filter(isBlocking).length;
   if (highlight && blockingCount === 0) setHighlight(null);
 

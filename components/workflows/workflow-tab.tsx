@@ -34,8 +34,8 @@ function WorkflowTabContent({ process, storedDraft }: { process: Process; stored
   const openSheet = useCallback(
     async (request: SheetRequest) => {
       // Conditions can use only saved fields, and saving the form of an unpublished process affects no member.
-      const editsConditions = request.type === 'step' || request.type === 'transition';
-      const needsFormSave = editsConditions && process.status === 'draft' && designer?.hasUnsavedForm;
+      const usesConditions = ['step', 'transition', 'simulation'].includes(request.type);
+      const needsFormSave = usesConditions && process.status === 'draft' && designer?.hasUnsavedForm;
       if (needsFormSave && !(await designer.saveForm())) return;
       setSheet(({ key }) => ({ key: key + 1, isOpen: true, request }));
     },

@@ -179,6 +179,27 @@ test('an unsaved field survives a visit to the Workflow tab', async ({ page }) =
   await expect(getButton(page, 'Edit Date')).toBeVisible();
 });
 
+test.describe('the Workflow tab of a form that has never been saved', () => {
+  test.beforeEach(async ({ page }) => {
+    await createBlankProcess(page, 'Key request');
+    await getButton(page, 'Add Date field').tap();
+    await getButton(page, 'Done').tap();
+    await page.getByRole('tab', { name: 'Workflow' }).tap();
+    await getButton(page, 'Test run').waitFor();
+  });
+
+  test('reports no blocking issue', async ({ page }) => {
+    await expect(page.getByText(/problem|at least one saved field/)).toHaveCount(0);
+  });
+
+  test('saves the form for a simulation', async ({ page }) => {
+    await getButton(page, 'Test run').tap();
+
+    await expect(page.getByRole('dialog').getByText('Waiting for Builder')).toBeVisible();
+    await expect(page.getByText('The form has unsaved changes.')).toHaveCount(0);
+  });
+});
+
 test('Undo restores an archived process', async ({ page }) => {
   const { workspace } = await createProcess(await createWorkspace());
   await enterWorkspace(page, workspace.owner, workspace);
