@@ -21,6 +21,8 @@ import { useSheetDraft } from '@/hooks/ui/sheets/use-sheet-draft';
 import { useFormatter } from '@/hooks/ui/use-formatter';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { listStartableProcesses } from '@/lib/access/process-access';
+import type { WidgetDraft } from '@/lib/dashboard/widget-drafts';
+import { showToast } from '@/stores/toast-store';
 
 type OverviewScreenProps = { query: ReturnType<typeof useDashboard>; onEdit: () => void; onAddWidget: () => void };
 
@@ -81,9 +83,16 @@ function OverviewScreen({ query, onEdit, onAddWidget }: OverviewScreenProps) {
 }
 
 export function DashboardScreen() {
+  const { t } = useTranslation('dashboard');
   const { isAdmin } = useSnapshot().currentMember;
   const query = useDashboard();
-  const editor = useSheetDraft({ saveDraft: useWidgetCommands().saveWidget });
+  const { saveWidget } = useWidgetCommands();
+  const editor = useSheetDraft({
+    async saveDraft(widget: WidgetDraft) {
+      await saveWidget(widget);
+      showToast({ message: t('editor.saved') });
+    },
+  });
   const [isEditing, setIsEditing] = useState(false);
   const [isTypeMenuOpen, setIsTypeMenuOpen] = useState(false);
   const openTypeMenu = () => setIsTypeMenuOpen(true);

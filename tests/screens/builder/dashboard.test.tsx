@@ -143,6 +143,16 @@ it('restores a removed widget with Undo', async () => {
 });
 
 describe('setup checklist', () => {
+  it('confirms an added widget', async () => {
+    await openDashboard([]);
+    await pressButton(/Add a widget/);
+    await pressButton(/^Count/);
+
+    await pressButton('Add to dashboard');
+
+    expect(await screen.findByText('Widget saved')).toBeOnTheScreen();
+  });
+
   it('opens the invite form on the dashboard', async () => {
     await openDashboard([], { ...buildSnapshot(), members: buildSnapshot().members.slice(0, 1) });
 
