@@ -9,7 +9,7 @@ wsgi_app = "formlane.production.api:app"
 bind = "127.0.0.1:8001"
 # About one worker per core. Threads cover the time that a request waits for PostgreSQL.
 workers = 2
-threads = 4
+threads = 8
 # The workers share the memory of the imported code, and an invalid setting stops the process at once.
 preload_app = True
 # Longer than the proxy's 60 seconds, so that the proxy is the one to close an idle connection.

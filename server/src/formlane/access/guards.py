@@ -17,7 +17,7 @@ from formlane.accounts.authentication import (
     get_current_user_id,
 )
 from formlane.attachments.models import Attachment
-from formlane.core.database import db, fetch_rows
+from formlane.core.database import db, execute_statement, fetch_rows
 from formlane.core.errors import ForbiddenError
 from formlane.core.models import get_table
 from formlane.members.models import Membership, MembershipStatus
@@ -74,7 +74,7 @@ def require_memberships() -> list[Member]:
 def require_locked_counter(workspace_id: UUID) -> LockedCounter:
     """Lock the change counter if the caller is a member of the workspace."""
     parameters = {"counter_workspace_id": workspace_id, "user_id": get_current_user_id()}
-    row = db.session.execute(MEMBER_COUNTER_LOCK_STATEMENT, parameters).first()
+    row = execute_statement(MEMBER_COUNTER_LOCK_STATEMENT, parameters).first()
     if row is None:
         raise build_unavailable_error("Workspace", workspace_id)
     return LockedCounter(*row)

@@ -10,7 +10,7 @@ import psycopg
 from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import Executable, Row, make_url
+from sqlalchemy import Executable, Result, Row, make_url
 from sqlalchemy.exc import DisconnectionError
 
 from formlane.core.models import Base
@@ -28,6 +28,14 @@ def has_transaction() -> bool:
     return db.session.registry.has() and db.session().in_transaction()
 
 
+def execute_statement(statement: Executable, parameters: Mapping[str, Any] | None) -> Result[*tuple[Any, ...]]:
+    """Run a statement without entities in the session's transaction. The ORM layer would add a third to a short one."""
+    session = db.session()
+    if session.autoflush:
+        session.flush()
+    return session.connection().execute(statement, parameters)
+
+
 def fetch_rows(statement: Executable, parameters: Mapping[str, Any] | None = None) -> Sequence[Row[*tuple[Any, ...]]]:
     """Run a statement that selects columns, not entities.
 
@@ -37,9 +45,7 @@ def fetch_rows(statement: Executable, parameters: Mapping[str, Any] | None = Non
     if not has_transaction():
         with db.engines[READ_ONLY_BIND_KEY].connect() as connection:
             return connection.execute(statement, parameters).all()
-    if db.session.autoflush:
-        db.session.flush()
-    return db.session.connection().execute(statement, parameters).all()
+    return execute_statement(statement, parameters).all()
 
 
 def run_after_commit(callback: Callable[..., None], *arguments: Hashable) -> None:
@@ -88,6 +94,9 @@ def build_engine_options(settings: Settings, session_options: str) -> dict[str, 
         "json_deserializer": msgspec.json.decode,
         # Without the timeouts (seconds and milliseconds), an unreachable host blocks a thread for minutes.
         "connect_args": {"options": session_options, "connect_timeout": 10, "tcp_user_timeout": 30_000},
+        # One for each thread. The most recently used connection has the warmest caches.
+        "pool_size": 8,
+        "pool_use_lifo": True,
         "pool_events": [(check_pooled_connection, "checkout")],
         # Statement parameters hold field values, which must stay out of the logs.
         "hide_parameters": True,

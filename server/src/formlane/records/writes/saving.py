@@ -9,7 +9,7 @@ from typing import Any
 from sqlalchemy import Executable, UpdateBase
 
 from formlane.core.bulk_statements import build_bulk_insert, build_bulk_replace, build_bulk_update
-from formlane.core.database import db
+from formlane.core.database import execute_statement
 from formlane.core.models import get_table
 from formlane.forms.definitions import FieldDef
 from formlane.outbox.models import OutboxEvent
@@ -73,4 +73,4 @@ def build_save_statement(parameter_names: tuple[str, ...]) -> Executable:
 
 def save_rows(counter: LockedCounter, rows: BatchRows) -> None:
     parameters = {name: table_rows for name, table_rows in vars(rows).items() if table_rows}
-    db.session.execute(build_save_statement(tuple(parameters)), parameters | build_counter_parameters(counter))
+    execute_statement(build_save_statement(tuple(parameters)), parameters | build_counter_parameters(counter))
