@@ -9,8 +9,8 @@ from dev.server.storage import connect_to_postgres, get_database_name, reset_sto
 from formlane.accounts import secret_hashes
 from formlane.app import create_app
 from formlane.core.database import close_connections, db
+from formlane.core.http.rate_limits import limiter
 from formlane.core.models import Base
-from formlane.core.rate_limits import limiter
 from tests.support.factory import Factory
 from tests.support.immediate_throttle import ImmediateThrottle
 from tests.support.recording_mailer import RecordingMailer

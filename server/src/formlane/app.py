@@ -5,11 +5,11 @@ from flask import Flask
 from formlane.accounts import routes as account_routes
 from formlane.accounts.authentication import init_authentication
 from formlane.attachments import routes as attachment_routes
-from formlane.core.api import init_api
 from formlane.core.database import init_database
+from formlane.core.http.api import init_api
+from formlane.core.http.rate_limits import init_rate_limits
+from formlane.core.http.response_headers import init_response_headers
 from formlane.core.logs import init_request_logging
-from formlane.core.rate_limits import init_rate_limits
-from formlane.core.response_headers import init_response_headers
 from formlane.core.settings import Settings
 from formlane.core.task_queue import init_task_queue
 from formlane.core.throttling import init_throttling

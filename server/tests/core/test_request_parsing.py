@@ -2,8 +2,8 @@ import pytest
 from flask import Flask
 from marshmallow import fields
 
-from formlane.core.api import Blueprint, init_api
-from formlane.core.request_parsing import MAX_JSON_BYTE_COUNT
+from formlane.core.http.api import Blueprint, init_api
+from formlane.core.http.request_parsing import MAX_JSON_BYTE_COUNT
 from formlane.core.schemas import BaseSchema, NameField
 from tests.support.api.responses import get_error
 

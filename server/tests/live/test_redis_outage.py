@@ -7,7 +7,7 @@ from flask import Flask
 
 from formlane.app import create_app
 from formlane.core.database import close_connections
-from formlane.core.rate_limits import init_rate_limits
+from formlane.core.http.rate_limits import init_rate_limits
 from formlane.core.task_queue import publish_task
 from formlane.mail.tasks import send_pending_emails
 from tests.support.api.records import get_record, submit_record

@@ -6,7 +6,7 @@ import pytest
 from flask_limiter.util import get_remote_address
 
 from formlane.core.database import close_connections
-from formlane.core.rate_limits import limiter
+from formlane.core.http.rate_limits import limiter
 from formlane.core.settings import SettingsError
 from formlane.production.app import create_production_app
 from tests.support.api.credentials import sign_in

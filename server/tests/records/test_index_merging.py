@@ -1,7 +1,7 @@
 from sqlalchemy import text
 
 from formlane.core.database import db
-from formlane.records.writes import index_merging
+from formlane.records.writes.storage import index_merging
 from tests.support.api.records import submit_record
 
 

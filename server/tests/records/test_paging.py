@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from formlane.core.cursors import encode_cursor
+from formlane.core.http.cursors import encode_cursor
 from tests.support.api.records import act_on_record, get_ids, post_query, submit_record, update_record
 
 

@@ -5,8 +5,8 @@ import pytest
 from sqlalchemy import update
 
 from formlane.access.rules import Scope
-from formlane.core.cursors import encode_cursor
 from formlane.core.database import db
+from formlane.core.http.cursors import encode_cursor
 from formlane.workspaces.models import ChangeCounter
 from tests.support.api.records import act_on_record, delete_record, get_feed, get_ids, submit_record, update_record
 from tests.support.clock import advance_clock

@@ -14,10 +14,10 @@ from flask_jwt_extended.exceptions import JWTExtendedException
 from sqlalchemy import bindparam, select, update
 
 from formlane.accounts.models import AuthSession
-from formlane.core.api import Blueprint
 from formlane.core.clock import get_current_time
 from formlane.core.database import db, fetch_rows, run_after_commit
 from formlane.core.errors import UnauthorizedError
+from formlane.core.http.api import Blueprint
 from formlane.core.settings import Settings, get_settings
 
 # The token has no expiry of its own. Its row expires, and each day of use moves that expiry forward.

@@ -6,7 +6,7 @@ from flask import request
 
 from formlane.accounts.authentication import get_current_user_id
 from formlane.accounts.schemas import normalize_email
-from formlane.core.rate_limits import build_rate_limit, is_failed_attempt
+from formlane.core.http.rate_limits import build_rate_limit, is_failed_attempt
 
 
 def get_email_key() -> str:

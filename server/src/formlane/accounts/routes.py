@@ -16,8 +16,8 @@ from formlane.accounts.schemas import (
     UserSchema,
 )
 from formlane.attachments.transfer import IMAGE_REQUEST_BODY, IMAGE_RESPONSES, read_image_body
-from formlane.core.api import Blueprint
 from formlane.core.database import db
+from formlane.core.http.api import Blueprint
 from formlane.core.languages import get_request_language
 
 blueprint = Blueprint("accounts")

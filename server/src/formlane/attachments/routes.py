@@ -7,7 +7,7 @@ from formlane.attachments import service
 from formlane.attachments.models import Attachment
 from formlane.attachments.storage import ImageVariant, get_file_path
 from formlane.attachments.transfer import IMAGE_REQUEST_BODY, IMAGE_RESPONSES, read_image_body
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
 
 blueprint = Blueprint("attachments")

@@ -96,6 +96,7 @@ def build_engine_options(settings: Settings, session_options: str) -> dict[str, 
         "connect_args": {"options": session_options, "connect_timeout": 10, "tcp_user_timeout": 30_000},
         # One for each thread. The most recently used connection has the warmest caches.
         "pool_size": 8,
+        "max_overflow": 2,
         "pool_use_lifo": True,
         "pool_events": [(check_pooled_connection, "checkout")],
         # Statement parameters hold field values, which must stay out of the logs.

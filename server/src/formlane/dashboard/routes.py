@@ -3,7 +3,7 @@ from uuid import UUID
 from formlane.access.guards import require_entity, require_member
 from formlane.access.write_guards import require_locked_admin
 from formlane.accounts.authentication import defer_session_check
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.dashboard import service
 from formlane.dashboard.definitions import WidgetDefinition, WidgetResult

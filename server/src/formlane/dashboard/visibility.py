@@ -5,7 +5,7 @@ from uuid import UUID
 
 from formlane.access.guards import build_unavailable_error
 from formlane.access.rules import Member, ProcessAccess, Scope
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.dashboard.definitions import WidgetDefinition, WidgetResult
 from formlane.dashboard.filters import build_widget_filter
 from formlane.forms.definitions import FieldDef

@@ -4,8 +4,8 @@ from zoneinfo import ZoneInfo
 from flask import Response
 
 from formlane.access.guards import require_member
-from formlane.core.api import Blueprint
 from formlane.core.database import begin_repeatable_read
+from formlane.core.http.api import Blueprint
 from formlane.core.languages import get_request_locale
 from formlane.exports.schemas import RecordExportSchema
 from formlane.exports.service import RecordTable

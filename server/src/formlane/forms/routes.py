@@ -5,7 +5,7 @@ from werkzeug.exceptions import NotFound
 
 from formlane.access.guards import require_process, require_process_admin
 from formlane.access.write_guards import require_locked_process_admin
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.forms import service
 from formlane.forms.models import FormVersion
 from formlane.forms.schemas import FormDesignSchema, FormInputSchema, FormVersionSchema

@@ -6,7 +6,7 @@ from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.core.errors import ConflictError
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.forms.compatibility import check_published_types, check_workflow_dependencies, get_published_types
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.forms.models import FormVersion

@@ -1,7 +1,7 @@
 from marshmallow import fields
 
 from formlane.accounts.authentication import allow_anonymous
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.core.schemas import ResponseSchema
 from formlane.health import service
 

@@ -6,10 +6,10 @@ from flask import Response, request
 
 from formlane.access.guards import require_member, require_process_admin, require_workspace_admin
 from formlane.access.imports import require_import
-from formlane.core.api import Blueprint
 from formlane.core.database import db
+from formlane.core.http.api import Blueprint
+from formlane.core.http.request_parsing import build_field_error
 from formlane.core.languages import get_request_language
-from formlane.core.request_parsing import build_field_error
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.exports.transfer import FILE_CONTENT, TABLE_RESPONSES, send_table
 from formlane.exports.writers import FileFormat

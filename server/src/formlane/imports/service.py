@@ -14,8 +14,8 @@ from formlane.access.imports import can_use_import
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
+from formlane.core.http.request_parsing import build_field_error
 from formlane.core.languages import Language
-from formlane.core.request_parsing import build_field_error
 from formlane.core.task_queue import enqueue_after_commit
 from formlane.forms.definitions import FieldDef
 from formlane.forms.models import FormVersion

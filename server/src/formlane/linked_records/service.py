@@ -20,7 +20,7 @@ from formlane.records.definitions import RecordData
 from formlane.records.models import Record
 from formlane.records.writes.batch import Author, RecordBatch
 from formlane.records.writes.definitions import FormVersionData
-from formlane.records.writes.loading import load_current_definitions
+from formlane.records.writes.storage.loading import load_current_definitions
 from formlane.records.writes.submission import Submission
 from formlane.workflows.definitions import LinkRule
 

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from formlane.access.rules import Member, ProcessAccess, RecordState, Scope, can_read_record
 from formlane.core.database import db
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.processes.models import Process
 from formlane.records.models import Record

@@ -8,7 +8,7 @@ from sqlalchemy import delete
 
 from formlane.access.rules import Member
 from formlane.core.database import db
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.members.models import DelegationPeriod
 from formlane.members.service import check_active_member
 from formlane.security.log import log_security_event

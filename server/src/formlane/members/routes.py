@@ -15,9 +15,9 @@ from formlane.access.write_guards import (
 )
 from formlane.accounts.authentication import get_current_user_id
 from formlane.accounts.rate_limits import get_user_key
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
+from formlane.core.http.rate_limits import build_rate_limit, is_failed_attempt
 from formlane.core.languages import get_request_language
-from formlane.core.rate_limits import build_rate_limit, is_failed_attempt
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.members import delegation, invites, schemas, service
 from formlane.members.models import Membership

@@ -11,7 +11,7 @@ from formlane.access.rules import Member
 from formlane.accounts.models import User
 from formlane.core.database import db
 from formlane.core.errors import ConflictError, ErrorCode
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.members.models import DelegationPeriod, Membership, MembershipStatus
 from formlane.security.log import log_security_event
 from formlane.security.models import SecurityEventType

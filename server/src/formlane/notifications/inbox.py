@@ -11,8 +11,8 @@ from sqlalchemy import Row, and_, false, func, literal, or_, select, tuple_, upd
 
 from formlane.access.predicates import Predicate, build_readable_predicate
 from formlane.access.rules import Member
-from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import db
+from formlane.core.http.cursors import decode_cursor, encode_cursor
 from formlane.forms.format_context import FormatContext
 from formlane.forms.models import FormVersion
 from formlane.live.events import LiveEvent, publish_user_event

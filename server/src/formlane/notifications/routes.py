@@ -10,7 +10,7 @@ from formlane.access.guards import (
     require_process_admin,
 )
 from formlane.access.write_guards import require_locked_process_admin
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.core.languages import get_request_language, get_request_locale
 from formlane.notifications import inbox, rules
 from formlane.notifications.definitions import RuleDefinition

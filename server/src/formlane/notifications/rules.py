@@ -8,8 +8,8 @@ from sqlalchemy import select
 
 from formlane.access.guards import build_unavailable_error
 from formlane.core.database import db
+from formlane.core.http.request_parsing import build_field_error
 from formlane.core.languages import Language
-from formlane.core.request_parsing import build_field_error
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.notifications.definitions import Recipient, RuleDefinition
 from formlane.notifications.models import NotificationRule

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from formlane.core.database import db
 from formlane.core.errors import ErrorCode, ValidationError
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process, ProcessStatus

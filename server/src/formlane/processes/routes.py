@@ -4,10 +4,10 @@ from uuid import UUID
 
 from formlane.access.guards import check_workspace_admin, require_member, require_process_admin
 from formlane.access.write_guards import require_locked_member, require_locked_process_admin
-from formlane.core.api import Blueprint
 from formlane.core.database import db
+from formlane.core.http.api import Blueprint
+from formlane.core.http.request_parsing import build_field_error
 from formlane.core.languages import get_request_language
-from formlane.core.request_parsing import build_field_error
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.lookup_tables.service import create_draft_lookup_table
 from formlane.processes import service

@@ -6,7 +6,7 @@ from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import get_attachment_ids, get_record_ids, get_user_ids, is_blank
 from formlane.forms.validation import validate_value
 from formlane.lookup_tables.references import is_valid_reference
-from formlane.records.writes.loading import load_active_user_ids
+from formlane.records.writes.storage.loading import load_active_user_ids
 
 
 def is_valid_preset(member: Member, field: FieldDef, value: Any) -> bool:

@@ -3,7 +3,7 @@
 from flask import request
 from werkzeug import Response
 
-from formlane.core.rate_limits import build_rate_limit
+from formlane.core.http.rate_limits import build_rate_limit
 
 
 def get_link_key() -> str:

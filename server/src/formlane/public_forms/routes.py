@@ -4,7 +4,7 @@ from formlane.access.guards import require_process_admin
 from formlane.access.write_guards import require_locked_process_admin
 from formlane.accounts.authentication import allow_anonymous
 from formlane.attachments.transfer import IMAGE_REQUEST_BODY, read_image_body
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.forms.definitions import FieldValues
 from formlane.public_forms import rate_limits, schemas, service, submissions
 from formlane.public_forms.models import PublicLink

@@ -11,7 +11,7 @@ from formlane.access.guards import build_unavailable_error
 from formlane.access.rules import Member
 from formlane.access.visitors import get_private_field_keys
 from formlane.core.database import db
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.processes.models import Process
 from formlane.processes.publication import get_published_form, list_submission_fields, load_step_only_keys

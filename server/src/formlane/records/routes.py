@@ -2,7 +2,7 @@ from uuid import UUID
 
 from formlane.access.guards import require_locked_counter, require_member, require_record
 from formlane.accounts.authentication import defer_session_check
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.records.definitions import RecordData
 from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort
 from formlane.records.queries.paging import load_record_page

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from formlane.access.guards import require_member
 from formlane.accounts.authentication import defer_session_check
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.search import service
 from formlane.search.schemas import SearchQuerySchema, SearchResultsSchema
 

@@ -9,13 +9,13 @@ from sqlalchemy import func, select, update
 from formlane.access.roles import load_access_by_role_id
 from formlane.access.rules import Member
 from formlane.core.database import db
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.dashboard.models import Widget
 from formlane.members.models import Membership
 from formlane.notifications.models import NotificationRule
 from formlane.outbox.models import OutboxEvent
 from formlane.processes.models import Process
-from formlane.records.writes.role_replacement import replace_assignee_role
+from formlane.records.writes.storage.role_replacement import replace_assignee_role
 from formlane.security.definitions import add_assignee_access
 from formlane.security.log import log_security_event
 from formlane.security.models import Role, SecurityEventType

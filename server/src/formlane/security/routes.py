@@ -9,7 +9,7 @@ from formlane.access.guards import (
 )
 from formlane.access.reader import set_reader
 from formlane.access.write_guards import require_locked_admin, require_locked_entity_admin, require_locked_process_admin
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.security import log, role_deletion, roles, schemas
 from formlane.security.definitions import PermissionGrant

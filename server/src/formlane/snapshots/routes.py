@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from formlane.access.guards import require_member
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.snapshots import service
 from formlane.snapshots.schemas import WorkspaceSnapshotSchema
 

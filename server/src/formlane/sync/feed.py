@@ -17,8 +17,8 @@ from formlane.access.predicates import (
 )
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
-from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import fetch_rows
+from formlane.core.http.cursors import decode_cursor, encode_cursor
 from formlane.core.models import build_in_predicate
 from formlane.records.definitions import SerializedRecord
 from formlane.records.models import Record

@@ -8,7 +8,7 @@ from uuid import UUID
 import marshmallow
 
 from formlane.core.errors import ApiError, InvalidRequestError, PayloadTooLargeError, ValidationError
-from formlane.core.request_parsing import build_field_error, check_storable_value, flatten_messages
+from formlane.core.http.request_parsing import build_field_error, check_storable_value, flatten_messages
 from formlane.sync.definitions import PendingChange
 from formlane.sync.schemas import CHANGE_SCHEMA_BY_OPERATION, MAX_CHANGE_COUNT
 

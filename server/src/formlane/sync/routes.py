@@ -6,7 +6,7 @@ from flask import Flask, request
 
 from formlane.access.guards import require_member
 from formlane.accounts.authentication import defer_session_check
-from formlane.core.api import Api, Blueprint
+from formlane.core.http.api import Api, Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.sync.feed import FeedPage, load_feed_page
 from formlane.sync.group_commit import commit_changes

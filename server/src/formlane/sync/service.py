@@ -11,8 +11,8 @@ from formlane.records.writes.actions import ActionRequest, act_on_record
 from formlane.records.writes.batch import Author, RecordBatch, open_record_batch
 from formlane.records.writes.conflicts import ChangeConflict, ChangeConflictError
 from formlane.records.writes.creation import create_record
-from formlane.records.writes.loading import IdempotencyKey
 from formlane.records.writes.operations import comment_on_record, delete_record, update_record
+from formlane.records.writes.storage.loading import IdempotencyKey
 from formlane.records.writes.submission import Submission
 from formlane.records.writes.task_actions import take_task_action
 from formlane.sync.definitions import ChangeOperation, ChangeStatus, PendingChange

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from formlane.access.guards import require_workspace_admin
 from formlane.access.write_guards import require_locked_admin
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.core.languages import get_request_language
 from formlane.core.schemas import WorkspaceQuerySchema
 from formlane.processes.models import Process

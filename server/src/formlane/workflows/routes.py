@@ -4,7 +4,7 @@ from uuid import UUID
 
 from formlane.access.guards import require_process_admin
 from formlane.access.write_guards import require_locked_process_admin
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.expressions.parser import try_parse_expression
 from formlane.expressions.schemas import CheckConditionSchema, ConditionCheckSchema
 from formlane.expressions.type_checking import validate_expression

@@ -10,7 +10,7 @@ from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.core.errors import ConflictError, ErrorCode, ValidationError
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.expressions.definitions import Expression
 from formlane.expressions.parser import try_parse_expression
 from formlane.linked_records.validation import validate_link_rules

@@ -7,7 +7,7 @@ from sqlalchemy import Row
 from formlane.access.write_guards import require_locked_admin, require_locked_owner
 from formlane.accounts.authentication import get_current_user_id
 from formlane.accounts.service import lock_user
-from formlane.core.api import Blueprint
+from formlane.core.http.api import Blueprint
 from formlane.core.languages import get_request_language
 from formlane.workspaces import service
 from formlane.workspaces.models import Workspace

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 import msgspec
 
 from formlane.core.errors import ConflictError
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef
 from formlane.forms.models import FormVersion
 from formlane.imports.cells.values import is_importable

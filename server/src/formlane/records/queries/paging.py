@@ -11,8 +11,8 @@ from sqlalchemy.dialects.postgresql import JSONB
 
 from formlane.access.predicates import Predicate, cache_sql
 from formlane.access.rules import Member
-from formlane.core.cursors import decode_cursor, encode_cursor
 from formlane.core.database import fetch_rows
+from formlane.core.http.cursors import decode_cursor, encode_cursor
 from formlane.records.definitions import SerializedRecord
 from formlane.records.models import Record
 from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort, SortDirection, SortKey

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import array
 
 from formlane.access.predicates import Predicate, build_readable_predicate
 from formlane.access.rules import Member
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.records.models import Record
 from formlane.records.queries.definitions import ReferrerFilter
 from formlane.records.queries.visible_fields import list_visible_fields

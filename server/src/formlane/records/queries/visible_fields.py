@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from formlane.access.rules import Member, ProcessSummary
 from formlane.core.database import fetch_rows
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef
 from formlane.forms.models import FormVersion
 

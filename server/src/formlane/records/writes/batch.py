@@ -22,12 +22,12 @@ from formlane.notifications.tasks import drain_outbox
 from formlane.outbox.service import EVENT_TYPES_BY_HISTORY_ACTION, build_history_event
 from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
 from formlane.records.models import Record
-from formlane.records.writes import loading
-from formlane.records.writes.counts import CountChanges
 from formlane.records.writes.definitions import FormVersionData, ProcessData, WorkflowVersionData
-from formlane.records.writes.index_merging import schedule_index_merge
 from formlane.records.writes.member_forms import MemberForm, build_member_form
-from formlane.records.writes.saving import BatchRows, build_record_row, save_rows
+from formlane.records.writes.storage import loading
+from formlane.records.writes.storage.counts import CountChanges
+from formlane.records.writes.storage.index_merging import schedule_index_merge
+from formlane.records.writes.storage.saving import BatchRows, build_record_row, save_rows
 from formlane.sync.definitions import ChangeStatus
 from formlane.workflows.definitions import get_step_only_keys
 from formlane.workspaces.change_counter import LockedCounter

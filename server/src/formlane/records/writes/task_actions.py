@@ -5,7 +5,7 @@ from uuid import UUID
 
 from formlane.access.rules import Member, can_act_on_record, can_reassign_task, can_resubmit_record, can_withdraw_record
 from formlane.core.errors import ErrorCode, ValidationError
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.records.definitions import HistoryEntryData, RecordData
 from formlane.records.writes.actions import (
     ActionRequest,

@@ -7,7 +7,7 @@ import msgspec
 from formlane.access.rules import Member, can_edit_record, get_editable_field_keys
 from formlane.attachments.service import link_attachments
 from formlane.core.errors import ErrorCode, ForbiddenError, PayloadTooLargeError, ValidationError
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.forms.definitions import FieldDef, FieldValues
 from formlane.forms.field_types import HANDLERS_BY_TYPE
 from formlane.forms.issues import ValueIssue

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from formlane.access.members import build_process_access
 from formlane.access.rules import NO_ACCESS, Member, ProcessAccess
 from formlane.core.database import db
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.forms.models import FormVersion
 from formlane.linked_records.field_copies import load_target_keys
 from formlane.processes.models import Process

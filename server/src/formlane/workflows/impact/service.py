@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Row, and_, func, select
 
 from formlane.access.rules import Member
 from formlane.core.database import db
-from formlane.core.request_parsing import build_field_error
+from formlane.core.http.request_parsing import build_field_error
 from formlane.forms.models import FormVersion
 from formlane.processes.models import Process
 from formlane.processes.versions import find_published_version

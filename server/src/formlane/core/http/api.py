@@ -8,8 +8,8 @@ import flask_smorest
 from flask import Flask
 from marshmallow import Schema
 
-from formlane.core.error_handlers import register_error_handlers
-from formlane.core.request_parsing import MAX_JSON_BYTE_COUNT, MsgspecJsonProvider, RequestParser
+from formlane.core.http.error_handlers import register_error_handlers
+from formlane.core.http.request_parsing import MAX_JSON_BYTE_COUNT, MsgspecJsonProvider, RequestParser
 from formlane.core.schemas import ErrorBodySchema, convert_to_camel_case
 
 

@@ -5,7 +5,7 @@ from typing import TypeVar
 
 import msgspec
 
-from formlane.core.request_parsing import build_field_error, check_storable_value
+from formlane.core.http.request_parsing import build_field_error, check_storable_value
 
 Position = TypeVar("Position")
 

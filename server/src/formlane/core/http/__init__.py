@@ -1,0 +1,1 @@
+"""The HTTP boundary: blueprints, request parsing, error responses, headers and rate limits."""

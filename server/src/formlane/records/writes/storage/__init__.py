@@ -1,0 +1,1 @@
+"""The SQL of record writes."""
