@@ -3,6 +3,7 @@
 import gc
 import os
 import sys
+from collections import deque
 from typing import Any
 
 wsgi_app = "formlane.production.api:app"
@@ -26,8 +27,11 @@ def when_ready(_server: object) -> None:
 if sys.platform == "linux":
 
     def pre_fork(server: Any, worker: Any) -> None:
+        """Choose the least used core. Instances with consecutive numbers start from different ones."""
+        cores = deque(sorted(os.sched_getaffinity(0)))
+        cores.rotate(int(os.environ.get("API_INSTANCE_NUMBER", 0)) * server.num_workers)
         used_cores = [other_worker.core for other_worker in server.WORKERS.values()]
-        worker.core = min(os.sched_getaffinity(0), key=used_cores.count)
+        worker.core = min(cores, key=used_cores.count)
 
     def post_fork(_server: Any, worker: Any) -> None:
         """Keep a worker's threads on one core. Passing the GIL between cores costs a quarter of the throughput."""
