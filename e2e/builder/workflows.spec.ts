@@ -6,7 +6,9 @@ import { createDraftProcess, createProcess, type TestProcess } from '../support/
 import { actOnRecord, fetchRecords, submitRecord } from '../support/api/records';
 import { createWorkspace } from '../support/api/workspaces';
 import { dragTo, getCenter } from '../support/browser/drag';
-import { test } from '../support/devices';
+import { pressBrowserBack } from '../support/browser/history';
+import { pressButton } from '../support/controls';
+import { openPath, test } from '../support/devices';
 import {
   changeThreshold,
   createProcessWithUnreachableStep,
@@ -156,4 +158,28 @@ test('an edit whose save has failed is saved after a reload', async ({ page }) =
   await page.reload();
 
   await expect.poll(() => fetchConditions(process)).toEqual(['amount > 900']);
+});
+
+test.describe("the browser's Back with text in the step sheet", () => {
+  test.beforeEach(async ({ page }) => {
+    const { workspace, name } = await createProcess(await createWorkspace());
+    await openPath(page, workspace.owner, workspace, '/processes');
+    await page.getByText(name).first().click();
+    await page.getByRole('tab', { name: 'Workflow' }).click();
+    await pressButton(page, 'Add a step');
+    await page.getByLabel('Step name').fill('Finance');
+    await pressBrowserBack(page);
+  });
+
+  test('keeps the text after Keep editing', async ({ page }) => {
+    await pressButton(page, 'Keep editing');
+
+    await expect(page.getByLabel('Step name')).toHaveValue('Finance');
+  });
+
+  test('leaves the designer after Discard', async ({ page }) => {
+    await pressButton(page, 'Discard');
+
+    await expect(page.getByRole('heading', { name: 'Processes', exact: true })).toBeVisible();
+  });
 });

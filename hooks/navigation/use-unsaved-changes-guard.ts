@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useCallback, useEffect, useRef } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { i18n } from '@/lib/i18n/i18n';
@@ -17,13 +17,12 @@ export function confirmDiscardChanges(): Promise<boolean> {
   });
 }
 
-const confirmationsByAction = new WeakMap<NavigationAction, Promise<boolean>>();
+/** Every guard of a screen receives the same action or event, and one answer applies to all of them. */
+const confirmationsByTrigger = new WeakMap<object, Promise<boolean>>();
 
-/** Every guard of a screen receives the same `action`, and one answer applies to all of them. */
-function confirmRemoval(action: NavigationAction): Promise<boolean> {
-  const confirmation = confirmationsByAction.get(action) ?? confirmDiscardChanges();
-  confirmationsByAction.set(action, confirmation);
-  return confirmation;
+function isCancelableBrowserBack({ userInitiated, cancelable, navigationType, destination }: NavigateEvent): boolean {
+  const currentIndex = window.navigation.currentEntry?.index ?? 0;
+  return userInitiated && cancelable && navigationType === 'traverse' && destination.index < currentIndex;
 }
 
 /**
@@ -37,12 +36,25 @@ export function useUnsavedChangesGuard(
   const navigation = useNavigation();
   const isNavigationAllowedRef = useRef(false);
 
-  usePreventRemove(hasUnsavedChanges, async ({ data: { action } }) => {
-    if (isNavigationAllowedRef.current) return navigation.dispatch(action);
-    const isFirstGuard = !confirmationsByAction.has(action);
-    if (!(await confirmRemoval(action))) return;
+  async function confirmNavigation(trigger: object, resumeNavigation: () => void): Promise<void> {
+    if (isNavigationAllowedRef.current) return resumeNavigation();
+    const isFirstGuard = !confirmationsByTrigger.has(trigger);
+    if (isFirstGuard) confirmationsByTrigger.set(trigger, confirmDiscardChanges());
+    if (!(await confirmationsByTrigger.get(trigger))) return;
     onDiscard?.();
-    if (isFirstGuard) navigation.dispatch(action);
+    if (isFirstGuard) resumeNavigation();
+  }
+
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) =>
+    confirmNavigation(action, () => navigation.dispatch(action)),
+  );
+
+  // The router handles the browser's Back by resetting its root, which `usePreventRemove` does not report.
+  const handleNavigateEvent = useEffectEvent((event: NavigateEvent) => {
+    if (!navigation.isFocused() || !isCancelableBrowserBack(event)) return;
+    event.preventDefault();
+    const { key } = event.destination;
+    void confirmNavigation(event, () => window.navigation.traverseTo(key));
   });
 
   useEffect(() => {
@@ -51,9 +63,12 @@ export function useUnsavedChangesGuard(
 
   useEffect(() => {
     if (Platform.OS !== 'web' || !hasUnsavedChanges) return;
-    const preventUnload = (event: BeforeUnloadEvent) => event.preventDefault();
-    window.addEventListener('beforeunload', preventUnload);
-    return () => window.removeEventListener('beforeunload', preventUnload);
+    const controller = new AbortController();
+    const { signal } = controller;
+    window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+    // Older browsers have no Navigation API.
+    window.navigation?.addEventListener('navigate', (event) => handleNavigateEvent(event), { signal });
+    return () => controller.abort();
   }, [hasUnsavedChanges]);
 
   const allowNavigation = useCallback(() => {

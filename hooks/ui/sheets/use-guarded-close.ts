@@ -5,7 +5,7 @@ import { confirmDiscardChanges, useUnsavedChangesGuard } from '@/hooks/navigatio
  * the browser's Back or Reload, asks too.
  */
 export function useGuardedClose(hasUnsavedChanges: boolean, closeSheet: () => void): () => Promise<void> {
-  useUnsavedChangesGuard(hasUnsavedChanges);
+  useUnsavedChangesGuard(hasUnsavedChanges, closeSheet);
 
   return async () => {
     if (!hasUnsavedChanges || (await confirmDiscardChanges())) closeSheet();
