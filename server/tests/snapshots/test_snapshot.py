@@ -1,5 +1,6 @@
 from formlane.access.rules import Scope
 from tests.support.api.responses import get_snapshot
+from tests.support.statements import run_before_statement
 
 
 def test_snapshot_omits_a_process_that_is_not_granted(factory, workspace):
@@ -39,3 +40,16 @@ def test_access_version_changes_with_a_permission(factory, workspace):
     factory.create_permission(member.role, factory.create_process(workspace), read=Scope.ALL)
 
     assert get_snapshot(member)["currentMember"]["accessVersion"] != previous_version
+
+
+def test_snapshot_omits_a_hidden_field_that_is_added_during_the_request(owner, team):
+    def add_hidden_field():
+        path = f"/api/forms/{team.process.id}"
+        fields = [*owner.client.get(path).json["fields"], {"key": "salary", "label": "Salary", "type": "number"}]
+        form = {"baseVersion": 1, "fields": fields, "hiddenRoleIdsByFieldKey": {"salary": [team.submitter.role.id]}}
+        assert owner.client.put(path, json=form).status_code == 200
+
+    with run_before_statement("FROM form_versions", add_hidden_field):
+        snapshot = get_snapshot(team.submitter)
+
+    assert "salary" not in str(snapshot["formVersions"])
