@@ -4,6 +4,7 @@ import pytest
 
 from formlane.core.clock import get_current_time
 from tests.support.api.credentials import EMAIL, PASSWORD, sign_in
+from tests.support.api.records import post_query
 from tests.support.api.responses import get_error
 
 
@@ -93,3 +94,12 @@ def test_session_in_use_does_not_expire(factory, user, time_machine):
     time_machine.shift(timedelta(days=80))
 
     assert phone.get("/api/account").status_code == 200
+
+
+def test_request_without_a_transaction_restarts_the_idle_timeout(owner, time_machine):
+    time_machine.move_to(get_current_time() + timedelta(days=80))
+    post_query(owner)
+
+    time_machine.shift(timedelta(days=80))
+
+    assert post_query(owner).status_code == 200

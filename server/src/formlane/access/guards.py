@@ -19,7 +19,7 @@ from formlane.accounts.authentication import (
 from formlane.attachments.models import Attachment
 from formlane.core.database import db, execute_statement, fetch_rows
 from formlane.core.errors import ForbiddenError
-from formlane.core.models import get_table
+from formlane.core.models import CURRENT_TIME, get_table
 from formlane.members.models import Membership, MembershipStatus
 from formlane.notifications.models import Notification
 from formlane.processes.models import Process
@@ -30,10 +30,14 @@ from formlane.workspaces.change_counter import COUNTERS, LOCK_COUNTER_STATEMENT,
 
 CALLER_STATEMENT = MEMBER_STATEMENT.add_columns(SESSION_EXPIRY)
 MEMBERSHIPS = get_table(Membership)
-# Because of the join, a caller outside the workspace cannot block its writers.
+# Because of the conditions, a caller without a membership or a session cannot block the workspace's writers.
 MEMBER_COUNTER_LOCK_STATEMENT = LOCK_COUNTER_STATEMENT.join(
     MEMBERSHIPS, MEMBERSHIPS.c.workspace_id == COUNTERS.c.workspace_id
-).where(MEMBERSHIPS.c.user_id == bindparam("user_id"), MEMBERSHIPS.c.status == MembershipStatus.ACTIVE)
+).where(
+    MEMBERSHIPS.c.user_id == bindparam("user_id"),
+    MEMBERSHIPS.c.status == MembershipStatus.ACTIVE,
+    SESSION_EXPIRY > CURRENT_TIME,
+)
 
 
 class WorkspaceEntity(Protocol):
@@ -72,10 +76,12 @@ def require_memberships() -> list[Member]:
 
 
 def require_locked_counter(workspace_id: UUID) -> LockedCounter:
-    """Lock the change counter if the caller is a member of the workspace."""
-    parameters = {"counter_workspace_id": workspace_id, "user_id": get_current_user_id()}
+    """Lock the change counter if the caller is signed in and a member of the workspace."""
+    claims = get_current_claims()
+    parameters = {"counter_workspace_id": workspace_id, "user_id": claims.user_id, "session_id": claims.session_id}
     row = execute_statement(MEMBER_COUNTER_LOCK_STATEMENT, parameters).first()
     if row is None:
+        check_session(claims.session_id, find_session_expiry(claims.session_id))
         raise build_unavailable_error("Workspace", workspace_id)
     return LockedCounter(*row)
 

@@ -103,7 +103,7 @@ def allow_anonymous(view: View) -> View:
 
 
 def defer_session_check(view: View) -> View:
-    """Saves a statement in a frequent view that starts with `require_member`, which also checks the session."""
+    """Saves a statement in a frequent view whose guard calls `load_caller`, which also checks the session."""
     view.defers_session_check = True  # type: ignore[attr-defined]
     return view
 

@@ -1,0 +1,34 @@
+"""POST /sync checks the session in its own statements, not before the view."""
+
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
+
+from formlane.workspaces.change_counter import lock_change_counter
+from tests.support.api.records import post_changes
+from tests.support.api.responses import get_error
+from tests.support.clock import advance_clock
+
+
+def test_revoked_token_is_refused_without_the_lock(app, workspace, team):
+    team.submitter.client.post("/api/auth/signout")
+
+    with ThreadPoolExecutor(1) as executor, app.app_context():
+        lock_change_counter(workspace.id)
+        response = executor.submit(post_changes, team.submitter, []).result(timeout=5)
+
+    assert get_error(response) == (401, "unauthorized")
+
+
+def test_revoked_token_of_a_non_member_is_unauthorized(factory, workspace):
+    client = factory.create_client(factory.create_user())
+    client.post("/api/auth/signout")
+
+    assert get_error(client.post(f"/api/sync?workspaceId={workspace.id}", json=[])) == (401, "unauthorized")
+
+
+def test_sync_restarts_the_idle_timeout(team):
+    with advance_clock(timedelta(days=80)):
+        post_changes(team.submitter, [])
+
+    with advance_clock(timedelta(days=160)):
+        assert post_changes(team.submitter, []).status_code == 200
