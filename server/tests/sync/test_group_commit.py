@@ -94,17 +94,19 @@ def test_revoked_access_fails_only_its_own_request(app, team, requests, revoked_
     assert get_ids(query_records(team.manager)) == [other_change["entityId"]]
 
 
-def test_request_is_applied_alone_after_its_leader_has_raised(app, team, monkeypatch):
+@pytest.mark.parametrize("failing_index", [0, 1], ids=["leader", "follower"])
+def test_exception_fails_only_its_own_request(app, team, monkeypatch, failing_index):
     def raise_error(*_arguments, **_payload):
         raise RuntimeError("The comment operation failed")
 
     monkeypatch.setattr(service, "comment_on_record", raise_error)
     record = submit_record(team.submitter, team.process)
-    changes = [build_comment_change(record["id"]), build_update_change(record, title="Taxi")]
+    changes = [build_update_change(record, title="Taxi")]
+    changes.insert(failing_index, build_comment_change(record["id"]))
 
-    with block_changes(app, *((team.submitter, change) for change in changes)) as (leader, follower):
+    with block_changes(app, *((team.submitter, change) for change in changes)) as futures:
         pass
 
-    assert isinstance(leader.exception(), RuntimeError)
-    assert follower.result().json[0]["status"] == "applied"
+    assert isinstance(futures[failing_index].exception(), RuntimeError)
+    assert futures[1 - failing_index].result().json[0]["status"] == "applied"
     assert [stored["values"] for stored in query_records(team.manager)] == [{"title": "Taxi"}]

@@ -59,6 +59,11 @@ def commit_transaction() -> None:
         callback(*arguments)
 
 
+def roll_back_transaction() -> None:
+    db.session.rollback()
+    db.session.info.pop("commit_callbacks", None)
+
+
 def begin_repeatable_read() -> None:
     """Make every further statement of the request see one snapshot. The request has not written anything yet."""
     db.session.rollback()

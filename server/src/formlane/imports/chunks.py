@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from formlane.access.members import find_member
 from formlane.access.rules import Member
-from formlane.core.database import db
+from formlane.core.database import db, roll_back_transaction
 from formlane.core.errors import ApiError, ErrorCode, ForbiddenError
 from formlane.forms.models import FormVersion
 from formlane.imports import staging
@@ -81,7 +81,7 @@ def import_next_chunk(import_id: UUID) -> bool:
     try:
         return bool(rows) and write_chunk(job, rows) and job.status == ImportStatus.RUNNING
     except ApiError as error:
-        db.session.rollback()
+        roll_back_transaction()
         job.status = ImportStatus.FAILED
         job.error_code = error.code
         return False

@@ -3,6 +3,7 @@
 A workspace's writes are serial, so the round trips and the disk flush of each transaction limit their rate.
 """
 
+import logging
 from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import dataclass, field
@@ -13,12 +14,14 @@ from formlane.access.guards import load_caller, require_locked_counter
 from formlane.access.reader import set_reader
 from formlane.access.rules import Member
 from formlane.accounts.authentication import TokenClaims, get_current_claims
-from formlane.core.database import commit_transaction
+from formlane.core.database import commit_transaction, roll_back_transaction
 from formlane.core.errors import ForbiddenError, UnauthorizedError
 from formlane.sync.parsing import ParsedChange
 from formlane.sync.service import ChangeResult, MemberChanges, sync_changes
 
 MAX_GROUP_SIZE = 16
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(eq=False)
@@ -74,15 +77,25 @@ def write_group(group: RequestGroup) -> None:
         group.outcome_by_request[request] = (member, results)
 
 
+def lead_group(group: RequestGroup) -> None:
+    """Any request of a group can cause an exception, so it is raised only if there is one request."""
+    try:
+        write_group(group)
+    except Exception:
+        if len(group.requests) == 1:
+            raise
+        logger.warning("The group commit of request_count=%d failed", len(group.requests), exc_info=True)
+        roll_back_transaction()
+    finally:
+        group.has_ended.set()
+
+
 def commit_changes(workspace_id: UUID, changes: Sequence[ParsedChange]) -> list[ChangeResult]:
     """Check the caller's session and membership under the workspace's lock, then apply `changes` and commit."""
     request = SyncRequest(get_current_claims(), changes)
     group = join_group(workspace_id, request)
     if group.requests[0] is request:
-        try:
-            write_group(group)
-        finally:
-            group.has_ended.set()
+        lead_group(group)
     group.has_ended.wait()
     if request not in group.outcome_by_request:
         # Alone, the request gets its own result or error. If the group did commit, its changes count as replays.
