@@ -2,16 +2,15 @@
 
 from collections.abc import Sequence
 
-from formlane.forms.definitions import FieldDef, FieldType, FieldValues
-from formlane.forms.field_types import format_value
+from formlane.forms.definitions import FieldDef, FieldValues
+from formlane.forms.field_types import HANDLERS_BY_TYPE, format_value
 from formlane.forms.format_context import FormatContext
-
-DEFAULT_TITLE_TYPES = (FieldType.TEXT, FieldType.REFERENCE)
 
 
 def list_title_keys(fields: Sequence[FieldDef], title_field_key: str | None) -> list[str]:
     """Return the keys that can supply the record's title, in order of preference."""
-    default_keys = [field.key for field_type in DEFAULT_TITLE_TYPES for field in fields if field.type == field_type]
+    default_keys = [field.key for field in fields if HANDLERS_BY_TYPE[field.type].is_default_title]
+    default_keys += [field.key for field in fields if HANDLERS_BY_TYPE[field.type].is_reference]
     return [title_field_key, *default_keys] if title_field_key else default_keys
 
 

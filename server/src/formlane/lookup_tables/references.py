@@ -9,7 +9,8 @@ from sqlalchemy import select
 from formlane.access.rules import Member, ProcessAccess, RecordState, Scope, can_read_record
 from formlane.core.database import db
 from formlane.core.http.request_parsing import build_field_error
-from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.definitions import FieldDef
+from formlane.forms.field_types import HANDLERS_BY_TYPE
 from formlane.processes.models import Process
 from formlane.records.models import Record
 
@@ -21,7 +22,8 @@ def check_lookup_table_ids(workspace_id: UUID, fields: Sequence[FieldDef]) -> No
         db.session.scalars(select(Process.id).where(Process.workspace_id == workspace_id, Process.is_lookup_table))
     )
     for index, field in enumerate(fields):
-        if field.lookup_table_id and (field.type != FieldType.REFERENCE or field.lookup_table_id not in table_ids):
+        is_reference = HANDLERS_BY_TYPE[field.type].is_reference
+        if field.lookup_table_id and (not is_reference or field.lookup_table_id not in table_ids):
             message = "Must be null or, for a reference field, a lookup table of the workspace."
             raise build_field_error({f"fields.{index}.lookupTableId": [message]})
 

@@ -3,6 +3,7 @@ from abc import ABC, abstractmethod
 from collections.abc import Iterator, Set
 from dataclasses import dataclass
 from datetime import date
+from enum import Enum, auto
 from typing import Any, ClassVar
 from uuid import UUID
 
@@ -21,6 +22,11 @@ def is_canonical_uuid(value: Any) -> bool:
 
 def is_unique_string_list(value: Any) -> bool:
     return isinstance(value, list) and all(isinstance(item, str) for item in value) and len(set(value)) == len(value)
+
+
+class OperandKind(Enum):
+    NUMBER = auto()
+    DATE = auto()
 
 
 @dataclass(frozen=True)
@@ -47,6 +53,16 @@ class FieldHandler(ABC):
     accepts_uploads: ClassVar[bool] = False
     # For a type with few distinct values. A chart of any other type reads the records.
     has_stored_counts: ClassVar[bool] = False
+    # Checks compare values of one kind, and calculations read them.
+    operand_kind: ClassVar[OperandKind | None] = None
+    # The first field of such a type is the title of a record without a title field.
+    is_default_title: ClassVar[bool] = False
+    # The value is the id of a record in the field's lookup table.
+    is_reference: ClassVar[bool] = False
+    # A step can be assigned to the user whom the value names.
+    is_assignable: ClassVar[bool] = False
+    # The filter `qrValue` finds a record by the value.
+    is_scannable: ClassVar[bool] = False
 
     @abstractmethod
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None: ...

@@ -6,7 +6,7 @@ from babel.dates import format_skeleton
 
 from formlane.expressions.definitions import EQUALITY_OPERATORS, ORDER_OPERATORS, LiteralValue, Operator
 from formlane.forms.definitions import FieldDef
-from formlane.forms.field_types.base import FieldHandler
+from formlane.forms.field_types.base import FieldHandler, OperandKind
 from formlane.forms.format_context import FormatContext
 from formlane.forms.issues import ValueIssue, ValueIssueCode
 
@@ -24,6 +24,7 @@ class DateHandler(FieldHandler):
 
     dynamic_default = "today"
     is_public = True
+    operand_kind = OperandKind.DATE
 
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         return None if is_calendar_date(value) else ValueIssue(field.key, ValueIssueCode.INVALID_DATE)

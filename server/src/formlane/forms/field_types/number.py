@@ -7,7 +7,7 @@ from babel import Locale
 
 from formlane.expressions.definitions import EQUALITY_OPERATORS, ORDER_OPERATORS, LiteralValue, Operator
 from formlane.forms.definitions import FieldDef
-from formlane.forms.field_types.base import FieldHandler
+from formlane.forms.field_types.base import FieldHandler, OperandKind
 from formlane.forms.format_context import FormatContext
 from formlane.forms.issues import ValueIssue, ValueIssueCode
 
@@ -27,6 +27,7 @@ def format_number(value: float, locale: Locale, currency: str | None, decimal_co
 
 class NumberHandler(FieldHandler):
     is_public = True
+    operand_kind = OperandKind.NUMBER
 
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         if isinstance(value, bool) or not isinstance(value, int | float):

@@ -12,6 +12,7 @@ class ReferenceHandler(FieldHandler):
     """The id of a record in the field's lookup table. The caller checks that the writer may read that record."""
 
     supports_default = False
+    is_reference = True
 
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         return None if is_canonical_uuid(value) else ValueIssue(field.key, ValueIssueCode.INVALID_TYPE)

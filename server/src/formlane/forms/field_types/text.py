@@ -13,6 +13,7 @@ class TextHandler(FieldHandler):
     """A string. `min` and `max` bound its length in code points."""
 
     is_public = True
+    is_default_title = True
 
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         if not isinstance(value, str):

@@ -13,6 +13,7 @@ class UserHandler(FieldHandler):
     """A user id. The caller checks `get_user_ids` against the workspace's members."""
 
     dynamic_default = "me"
+    is_assignable = True
 
     def validate_value(self, field: FieldDef, value: Any) -> ValueIssue | None:
         return None if is_canonical_uuid(value) else ValueIssue(field.key, ValueIssueCode.INVALID_TYPE)

@@ -7,6 +7,7 @@ from dataclasses import replace
 from openpyxl.utils import get_column_letter
 
 from formlane.forms.definitions import MAX_FIELD_COUNT, FieldDef, FieldType
+from formlane.forms.field_types import HANDLERS_BY_TYPE
 from formlane.imports.cells.notations import NOTATION_PAIR_BY_FIELD_TYPE, detect_notation
 from formlane.imports.cells.suggestions import CellCounts, detect_unit, suggest_field
 from formlane.imports.definitions import Ambiguity, ColumnOverride, ImportColumn
@@ -59,7 +60,7 @@ def suggest_title_key(table: Table, columns: Sequence[ImportColumn]) -> str | No
     """Return the key of the first single-line text column that distinguishes the rows."""
     for column in columns:
         field = column.field
-        if field and field.type == FieldType.TEXT and not field.multiline:
+        if field and HANDLERS_BY_TYPE[field.type].is_default_title and not field.multiline:
             distinct_count = len(table.count_cells(column.index))
             if distinct_count > len(table.rows) * MIN_DISTINCT_TITLE_RATIO:
                 return field.key

@@ -15,7 +15,7 @@ from formlane.access.predicates import (
 )
 from formlane.access.rules import Member
 from formlane.core.models import CURRENT_TIME, build_in_predicate
-from formlane.forms.definitions import FieldType
+from formlane.forms.field_types import HANDLERS_BY_TYPE
 from formlane.records.models import Record, RecordCount
 from formlane.records.queries.definitions import FieldValueFilter, RecordFilter
 from formlane.records.queries.relations import build_related_predicate, build_unreferenced_predicate
@@ -85,8 +85,6 @@ def build_work_predicates(member: Member, record_filter: RecordFilter) -> Iterat
     if record_filter.overdue:
         # A closed record has no due date.
         yield Record.due_at < CURRENT_TIME
-    if record_filter.unassigned:
-        yield build_unassigned_predicate(member)
 
 
 def build_value_predicates(
@@ -106,7 +104,7 @@ def build_qr_value_predicate(member: Member, process_ids: Collection[UUID], qr_v
     qr_fields = {
         (process_id, field.key)
         for process_id, field in list_visible_fields(member, process_ids)
-        if field.type == FieldType.QR_VALUE
+        if HANDLERS_BY_TYPE[field.type].is_scannable
     }
     matches = [
         and_(Record.process_id == process_id, Record.values.contains({key: qr_value})) for process_id, key in qr_fields

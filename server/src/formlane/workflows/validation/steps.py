@@ -3,13 +3,14 @@
 from collections.abc import Collection, Iterator, Mapping, Sequence
 from uuid import UUID
 
-from formlane.forms.definitions import FieldDef, FieldType
+from formlane.forms.definitions import FieldDef
+from formlane.forms.field_types import HANDLERS_BY_TYPE
 from formlane.workflows.definitions import Action, AssigneeType, Step
 from formlane.workflows.validation.issues import IssueCode, ValidationIssue
 
 
 def validate_field_references(step: Step, fields: Sequence[FieldDef]) -> Iterator[ValidationIssue]:
-    user_keys = {field.key for field in fields if field.type == FieldType.USER}
+    user_keys = {field.key for field in fields if HANDLERS_BY_TYPE[field.type].is_assignable}
     if step.assignee_type == AssigneeType.USER_FIELD and step.assignee_field_key not in user_keys:
         field_key = step.assignee_field_key or ""
         yield ValidationIssue(IssueCode.INVALID_ASSIGNEE_FIELD, step.id, parameters={"field_key": field_key})
