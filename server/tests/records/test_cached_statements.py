@@ -2,6 +2,8 @@
 
 from datetime import timedelta
 
+import pytest
+
 from formlane.access.rules import Scope
 from tests.support.api.records import post_query, query_records, submit_record
 from tests.support.clock import advance_clock
@@ -63,3 +65,19 @@ def test_sort_accepts_a_field_once_a_new_form_version_has_it(owner, team):
     owner.client.put(form_path, json={"baseVersion": 1, "fields": fields})
 
     assert post_query(team.manager, sort=sort).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("record_filter", "expected_path"),
+    [
+        ({"stepIds": ["x" * 10_001]}, "filter.stepIds.0"),
+        ({"recordNumber": "x" * 10_001}, "filter.recordNumber"),
+        ({"qrValue": "x" * 10_001}, "filter.qrValue"),
+        ({"fieldValue": {"key": "title", "value": "x" * 10_001}}, "filter.fieldValue.value"),
+    ],
+)
+def test_filter_text_that_is_longer_than_any_value_is_refused(team, record_filter, expected_path):
+    response = post_query(team.manager, filter=record_filter)
+
+    assert response.status_code == 422
+    assert list(response.json["details"]["fields"]) == [expected_path]

@@ -64,7 +64,6 @@ def build_cursor_predicate(sort_value: ColumnElement[Any], sort: RecordSort, cur
     return or_(is_later, sort_value.is_(None)) if sort.by in NULLABLE_SORT_KEYS else is_later
 
 
-@cache_sql
 def build_page_statement(
     sort_value: ColumnElement[Any], sort: RecordSort, limit: int, *predicates: Predicate
 ) -> Executable:
@@ -77,6 +76,10 @@ def build_page_statement(
     )
     order = build_order(page.c.sort_value, sort, page.c.id)
     return select_serialized_records(page, page.c.sort_value).order_by(*order)
+
+
+# A cursor is used once and has no size limit, so later pages stay out of the cache.
+build_first_page_statement = cache_sql(build_page_statement)
 
 
 def load_record_page(
@@ -93,7 +96,8 @@ def load_record_page(
         predicates.append(build_task_lookup(member, limit))
     if cursor:
         predicates.append(build_cursor_predicate(sort_value, sort, cursor))
-    rows = fetch_rows(build_page_statement(sort_value, sort, limit + 1, *predicates), parameters)
+    build_statement = build_page_statement if cursor else build_first_page_statement
+    rows = fetch_rows(build_statement(sort_value, sort, limit + 1, *predicates), parameters)
     records = [SerializedRecord(*row[1:]) for row in rows[:limit]]
     if len(rows) <= limit:
         return RecordPage(records, next_cursor=None)

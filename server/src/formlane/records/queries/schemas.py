@@ -2,7 +2,8 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validate
 
-from formlane.core.schemas import BaseSchema, ResponseSchema
+from formlane.core.schemas import MAX_NAME_LENGTH, BaseSchema, ResponseSchema
+from formlane.forms.field_types.text import MAX_TEXT_LENGTH
 from formlane.forms.schemas import FieldKeyField
 from formlane.records.queries.definitions import (
     FieldValueFilter,
@@ -20,6 +21,9 @@ MAX_PAGE_SIZE = 200
 MAX_FILTER_ITEM_COUNT = 200
 MAX_SEARCH_TEXT_LENGTH = 500
 
+# `cache_sql` keeps filters in memory, so each text in one needs a limit.
+validate_text_length = validate.Length(max=MAX_TEXT_LENGTH)
+
 
 def build_list_field(item_field: fields.Field[Any]) -> fields.List[Any]:
     return fields.List(item_field, validate=validate.Length(max=MAX_FILTER_ITEM_COUNT))
@@ -28,6 +32,8 @@ def build_list_field(item_field: fields.Field[Any]) -> fields.List[Any]:
 def validate_scalar(value: Any) -> None:
     if isinstance(value, dict | list):
         raise ValidationError("Must be a string, a number, a boolean or null.")
+    if isinstance(value, str):
+        validate_text_length(value)
 
 
 class FieldValueFilterSchema(BaseSchema):
@@ -50,7 +56,7 @@ class ReferrerFilterSchema(BaseSchema):
 
 class RecordFilterSchema(BaseSchema):
     process_ids = build_list_field(fields.UUID())
-    step_ids = build_list_field(fields.String())
+    step_ids = build_list_field(fields.String(validate=validate.Length(max=MAX_NAME_LENGTH)))
     statuses = build_list_field(fields.Enum(RecordStatus, by_value=fields.String))
     assignee_role_ids = build_list_field(fields.UUID())
     submitter_ids = build_list_field(fields.UUID())
@@ -62,8 +68,14 @@ class RecordFilterSchema(BaseSchema):
     unassigned = fields.Boolean(metadata={"description": "Open records on which no assignee may act. For admins."})
     deleted = fields.Boolean(metadata={"description": "Deleted records instead of the others. For admins."})
     search_text = fields.String(allow_none=True, validate=validate.Length(max=MAX_SEARCH_TEXT_LENGTH))
-    record_number = fields.String(allow_none=True, metadata={"description": "A whole record number, in any case."})
-    qr_value = fields.String(allow_none=True, metadata={"description": "The exact value of any visible QR field."})
+    record_number = fields.String(
+        allow_none=True, validate=validate_text_length, metadata={"description": "A whole record number, in any case."}
+    )
+    qr_value = fields.String(
+        allow_none=True,
+        validate=validate_text_length,
+        metadata={"description": "The exact value of any visible QR field."},
+    )
     field_value = fields.Nested(FieldValueFilterSchema, allow_none=True)
     related_record_id = fields.UUID(
         allow_none=True,
