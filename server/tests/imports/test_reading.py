@@ -42,6 +42,8 @@ CONTENT_BY_VARIANT = {
     "empty columns": build_csv(*(f",{line},," for line in [HEADER, *ROWS])),
     "total row": build_csv(HEADER, *ROWS, "Total,,1323.5,"),
     "footnote": build_csv(HEADER, *ROWS, "", "Prices exclude VAT"),
+    "labelled note without an empty row": build_csv(HEADER, *ROWS, "Note: prices exclude VAT"),
+    "starred note without an empty row": build_csv(HEADER, *ROWS, "* Prices exclude VAT,,,"),
     "currency signs": build_variant(prices=("£1,234.50", "£89.00")),
     "decimal commas": build_variant(prices=("1.234,50 €", "89,00 €")),
     "grouping spaces": build_variant(prices=("1\u00a0234,5", "89")),
@@ -102,3 +104,26 @@ def test_hidden_sheet_is_not_read():
     workbook.copy_worksheet(workbook.active).sheet_state = "hidden"
 
     assert [sheet.name for sheet in read_sheets(encode_workbook(workbook))] == ["Sheet"]
+
+
+@pytest.mark.parametrize("name", ["Spare pump in the boiler room", "Notebook", "*007*"])
+def test_last_row_with_one_cell_is_a_record(name):
+    assert read_values(build_csv("Name,Room", "Fan,Lobby", f"{name},"))[-1] == {"name": name}
+
+
+@pytest.mark.parametrize("header", ["Date", "due_date", "Date of purchase", "Prüfdatum", "Fecha de compra"])
+def test_serial_numbers_under_a_date_header_are_dates(header):
+    (values,) = read_values(encode_workbook(build_workbook([[header], [45672]])))
+
+    assert list(values.values()) == ["2025-01-15"]
+
+
+@pytest.mark.parametrize("header", ["Mileage", "Sales to date", "To date", "Salary at hire date", "Update"])
+def test_five_digit_numbers_under_another_header_are_numbers(header):
+    (values,) = read_values(encode_workbook(build_workbook([[header], [45672]])))
+
+    assert list(values.values()) == [45672]
+
+
+def test_digits_of_a_date_are_not_a_serial_number():
+    assert read_values(build_csv("Date", "11525", "41525")) == [{"date": 11525}, {"date": 41525}]

@@ -6,6 +6,7 @@ from collections.abc import Callable, Container
 from dataclasses import replace
 
 from formlane.forms.definitions import MAX_OPTION_COUNT, FieldDef, FieldType
+from formlane.imports.cells.dates import parse_serial_date
 from formlane.imports.cells.notations import NOTATION_PAIR_BY_FIELD_TYPE
 from formlane.imports.cells.numbers import get_currency_code, get_unit
 from formlane.imports.cells.values import CHECKBOX_VALUE_BY_TEXT, is_blank_marker
@@ -37,6 +38,10 @@ IDENTIFIER_PATTERN = re.compile(r"0\d.*|\+[\d ]{7,}|\d{16,}|\d+[eE]\d+")
 # What a failed formula leaves, such as "#DIV/0!", "#N/A", "#NV", "#WERT!" or "#¡VALOR!".
 FORMULA_ERROR_PATTERN = re.compile(r"#(N/?[ADV]|[¡¿]?[A-Z/0]+[!?])")
 FRACTION_PATTERN = re.compile(r"\d[.,]\d")
+# "Due date", "Kaufdatum" or "Fecha de compra", but not "Sales to date" or "Salary at hire date".
+DATE_LABEL_PATTERN = re.compile(r"((?!to )\w+ )?date|date of \w+|\w*datum|fecha( de \w+)?")
+MIN_SERIAL_DATE = "2000-01-01"
+MAX_SERIAL_DATE = "2049-12-31"
 
 
 def is_mostly_valid(cell_counts: CellCounts, is_valid: Callable[[Cell], bool], max_invalid_ratio: float) -> bool:
@@ -73,9 +78,17 @@ def is_value(cell: Cell) -> bool:
     return not is_blank_marker(cell) and not FORMULA_ERROR_PATTERN.fullmatch(str(cell))
 
 
-def suggest_field_type(cell_counts: CellCounts) -> FieldType:
+def is_plausible_serial_date(cell: Cell) -> bool:
+    iso_date = parse_serial_date(cell)
+    return iso_date is not None and MIN_SERIAL_DATE <= iso_date <= MAX_SERIAL_DATE
+
+
+def suggest_field_type(label: str, cell_counts: CellCounts) -> FieldType:
     value_counts = Counter({cell: count for cell, count in cell_counts.items() if is_value(cell)})
     if is_mostly_valid(value_counts, NOTATION_PAIR_BY_FIELD_TYPE[FieldType.DATE].can_parse, MAX_INVALID_RATIO):
+        return FieldType.DATE
+    has_date_label = DATE_LABEL_PATTERN.fullmatch(normalize_text(label)) is not None
+    if has_date_label and is_mostly_valid(value_counts, is_plausible_serial_date, 0):
         return FieldType.DATE
     if is_number_column(value_counts):
         return FieldType.NUMBER
@@ -117,7 +130,7 @@ def suggest_field(
     header: str, cell_counts: CellCounts, used_keys: Container[str], field_type: FieldType | None
 ) -> FieldDef:
     label = header.replace("_", " ")[:MAX_LABEL_LENGTH].strip() or header[:MAX_LABEL_LENGTH]
-    field = FieldDef(suggest_field_key(label, used_keys), label, field_type or suggest_field_type(cell_counts))
+    field = FieldDef(suggest_field_key(label, used_keys), label, field_type or suggest_field_type(label, cell_counts))
     match field.type:
         case FieldType.NUMBER:
             unit = detect_unit(cell_counts)

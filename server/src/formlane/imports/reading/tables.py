@@ -10,6 +10,7 @@ from formlane.imports.definitions import Cell, Sheet, SheetRow
 HEADER_CANDIDATE_COUNT = 30
 MIN_HEADER_COVERAGE = 0.75
 TOTAL_LABEL_PATTERN = re.compile(r"((grand |sub)?total(e?s)?|sum|suma|(gesamt|zwischen)?summe|gesamt):?", re.IGNORECASE)
+NOTE_PREFIX_PATTERN = re.compile(r"\*+ |(notes?|source|hinweis|anmerkung|quelle|notas?|fuente):", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -47,7 +48,7 @@ def suggest_header(sheet: Sheet) -> SheetRow:
 
 
 def find_footer_index(header: SheetRow, rows: Sequence[SheetRow]) -> int:
-    """A footer has only totals and single-cell notes. It starts with a total or after an empty row."""
+    """A footer has only totals and single-cell notes. It starts with a total, a marked note or after an empty row."""
     has_several_columns = len(get_filled_cells(header)) > 1
     footer_index = len(rows)
     for index in range(len(rows) - 1, 0, -1):
@@ -55,7 +56,8 @@ def find_footer_index(header: SheetRow, rows: Sequence[SheetRow]) -> int:
         is_total = TOTAL_LABEL_PATTERN.fullmatch(str(cells[0])) is not None
         if not is_total and not (has_several_columns and len(cells) == 1):
             break
-        if is_total or rows[index].number > rows[index - 1].number + 1:
+        is_marked_note = NOTE_PREFIX_PATTERN.match(str(cells[0])) is not None
+        if is_total or is_marked_note or rows[index].number > rows[index - 1].number + 1:
             footer_index = index
     return footer_index
 
