@@ -3,6 +3,7 @@ from sqlalchemy import update
 
 from formlane.access.rules import Scope
 from formlane.core.database import db
+from formlane.forms.definitions import FieldDef, FieldType
 from formlane.security.models import Permission
 from tests.support.api.records import (
     act_on_record,
@@ -21,6 +22,7 @@ from tests.support.api.records import (
     submit_record,
     update_record,
 )
+from tests.support.factory import EXPENSE_FIELDS
 
 
 @pytest.fixture
@@ -135,3 +137,13 @@ def test_sort_treats_a_hidden_value_as_blank(team, owner, manager, unrestricted_
     page = post_query(manager, sort={"by": "field", "direction": "asc", "fieldKey": "amount"}).json
 
     assert get_ids(page["records"]) == get_ids(records)
+
+
+@pytest.mark.parametrize("key", ["id", "comment", "status", "key", "values", "history"])
+def test_hidden_key_that_names_a_property_removes_only_the_value(factory, workspace, owner, key):
+    process = factory.create_process(workspace, fields=[*EXPENSE_FIELDS, FieldDef(key, "Secret", FieldType.TEXT)])
+    reader = factory.create_member(workspace)
+    factory.create_permission(reader.role, process, read=Scope.ALL, hidden_field_keys=[key])
+    record = update_record(owner, submit_record(owner, process, **{key: "Zebra"}), title=key)
+
+    assert query_records(reader) == [record | {"values": {"title": key}}]

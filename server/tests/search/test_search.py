@@ -16,6 +16,7 @@ from tests.support.api.records import (
 from tests.support.vectors import load_vectors
 
 VECTORS = load_vectors("search")
+SQL_SYNTAX_QUERIES = ["%", "_", "\\", "'", "\\'", "%(name)s", "%s", "$1", ":name", "__[postcompile_x]"]
 
 
 def submit_titles(actor, process, titles):
@@ -45,12 +46,20 @@ def test_search_ignores_case_and_accents(team, title, query):
     assert search_titles(team.submitter, query) == [title]
 
 
-@pytest.mark.parametrize("query", ["%", "_", "\\", "'", "%(name)s", ":name", "__[postcompile_x]"])
+@pytest.mark.parametrize("query", SQL_SYNTAX_QUERIES)
 def test_pattern_and_quote_characters_are_text(team, query):
     reader = team.add_member(read=Scope.ALL, hidden_field_keys=["amount"])
     submit_titles(team.submitter, team.process, [f"x{query}y", "xzy"])
 
     assert search_titles(reader, query) == [f"x{query}y"]
+
+
+@pytest.mark.parametrize("query", SQL_SYNTAX_QUERIES)
+def test_pattern_and_quote_characters_are_text_in_a_filter(team, query):
+    record = submit_record(team.submitter, team.process, title=f"x{query}y")
+    submit_record(team.submitter, team.process, title="xzy")
+
+    assert query_records(team.submitter, searchText=query) == [record]
 
 
 def test_search_does_not_match_a_hidden_field(team):
