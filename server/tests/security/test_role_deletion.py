@@ -1,6 +1,15 @@
 import pytest
 
-from tests.support.api.records import act_on_record, get_feed, get_ids, get_record, query_records, submit_record
+from tests.support.api.records import (
+    act_on_record,
+    apply_change,
+    build_create_change,
+    get_feed,
+    get_ids,
+    get_record,
+    query_records,
+    submit_record,
+)
 from tests.support.api.responses import get_snapshot
 from tests.support.api.workflows import build_workflow_body, get_workflow, save_workflow
 
@@ -108,3 +117,12 @@ def test_list_shows_the_replacement_as_the_record_does(owner, team, successor):
     delete_role(owner, team.manager.role, successor.role)
 
     assert query_records(owner) == [get_record(owner, record)]
+
+
+def test_record_that_has_the_id_of_the_role_keeps_it(owner, team, successor):
+    record_id = str(team.manager.role.id)
+    apply_change(team.submitter, build_create_change(team.process) | {"entityId": record_id})
+
+    delete_role(owner, team.manager.role, successor.role)
+
+    assert get_ids(query_records(owner)) == [record_id]

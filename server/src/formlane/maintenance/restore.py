@@ -2,13 +2,13 @@
 
 import click
 from flask.cli import with_appcontext
-from sqlalchemy import Text, cast, delete, func, update
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import delete, func, update
 
 from formlane.accounts.models import AuthSession, PasswordResetCode
 from formlane.core.database import commit_transaction, db
 from formlane.records.models import Record
 from formlane.records.writes.conflicts import REVISION_BLOCK_SIZE
+from formlane.records.writes.storage.state_updates import build_state_update
 from formlane.workflows.definitions import RecordStatus
 from formlane.workspaces.models import ChangeCounter
 
@@ -21,9 +21,7 @@ def replace_feed_epochs() -> None:
 def skip_lost_revisions() -> None:
     """Keep the numbers of lost revisions unused, so that `is_lost_revision` recognizes an action based on one."""
     next_block_start = (Record.revision // REVISION_BLOCK_SIZE + 1) * REVISION_BLOCK_SIZE
-    new_state = cast(Record.state_json, JSONB).concat(func.jsonb_build_object("revision", next_block_start))
-    statement = update(Record).where(Record.status == RecordStatus.OPEN)
-    db.session.execute(statement.values(revision=next_block_start, state_json=cast(new_state, Text)))
+    db.session.execute(build_state_update(revision=next_block_start).where(Record.status == RecordStatus.OPEN))
 
 
 def revoke_all_credentials() -> None:

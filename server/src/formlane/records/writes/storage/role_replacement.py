@@ -1,12 +1,13 @@
-"""The one write without a RecordBatch. It can affect every open record, and changes no value, count or revision."""
+"""A write without a RecordBatch. It can affect every open record, and changes no value, count or revision."""
 
 from uuid import UUID
 
-from sqlalchemy import case, func, or_, select, update
+from sqlalchemy import case, func, or_, select
 
 from formlane.core.database import db
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.records.models import Record
+from formlane.records.writes.storage.state_updates import build_state_update
 from formlane.workspaces.change_counter import LockedCounter, advance_counter
 
 
@@ -19,16 +20,14 @@ def replace_assignee_role(counter: LockedCounter, role_id: UUID, replacement_id:
         .subquery()
     )
     statement = (
-        update(Record)
-        .where(Record.id == assigned_records.c.id)
-        .values(
+        build_state_update(
             assignee_role_id=case((is_step_role, replacement_id), else_=Record.assignee_role_id),
             pending_role_ids=func.array_replace(Record.pending_role_ids, role_id, replacement_id),
             assignee_ids=func.array_replace(Record.assignee_ids, role_id, replacement_id),
             all_assignee_ids=func.array_replace(Record.all_assignee_ids, role_id, replacement_id),
-            state_json=func.replace(Record.state_json, str(role_id), str(replacement_id)),
-            sequence_number=assigned_records.c.row_number + counter.sequence_number,
         )
+        .values(sequence_number=assigned_records.c.row_number + counter.sequence_number)
+        .where(Record.id == assigned_records.c.id)
         .returning(Record.id)
         .execution_options(synchronize_session=False)
     )
