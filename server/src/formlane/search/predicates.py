@@ -52,6 +52,15 @@ def build_like_pattern(search_text: str) -> str:
     return f"%{normalize_text(search_text).translate(LIKE_ESCAPES)}%"
 
 
+def has_trigram(search_text: str) -> bool:
+    return len(normalize_text(search_text)) >= 3
+
+
+def get_representative_text(search_text: str) -> str:
+    """Return a text whose predicate has the same SQL, so that searches share cached statements."""
+    return "xxx" if has_trigram(search_text) else "x"
+
+
 def build_search_predicate(
     member: Member, search_text: str, parameter_name: str | None = None, excluded_keys: frozenset[str] = frozenset()
 ) -> Predicate:
@@ -62,11 +71,13 @@ def build_search_predicate(
     # A rare term needs the trigram index and a common one the sort index. The pattern is sent as an escaped literal,
     # because PostgreSQL would reuse one plan for every value of a prepared statement's parameter.
     pattern = bindparam(parameter_name, build_like_pattern(search_text), Text, literal_execute=True)
+    # Another collation rules the index out. For a pattern without a trigram, PostgreSQL might read all of it.
+    has_text = (Record.search_text if has_trigram(search_text) else Record.search_text.collate("C")).like(pattern)
     visible_text = build_visible_text(member, excluded_keys)
     if visible_text is Record.search_text:
-        return Record.search_text.like(pattern)
+        return has_text
     # Without `coalesce`, PostgreSQL multiplies the selectivity of both conditions and takes every term for rare.
-    return and_(Record.search_text.like(pattern), func.coalesce(visible_text.like(pattern), false()))
+    return and_(has_text, func.coalesce(visible_text.like(pattern), false()))
 
 
 def build_normalized_value(field_key: str) -> ColumnElement[str]:

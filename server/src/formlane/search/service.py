@@ -18,7 +18,7 @@ from formlane.records.models import Record
 from formlane.records.queries.loading import SERIALIZED_ROWS_STATEMENT, select_serialized_records
 from formlane.search.documents import LINE_SEPARATOR, RECORD_ID_KEY, RECORD_NUMBER_KEY
 from formlane.search.normalization import normalize_text
-from formlane.search.predicates import build_like_pattern, build_search_predicate
+from formlane.search.predicates import build_like_pattern, build_search_predicate, get_representative_text
 
 RECORD_NUMBER_PATTERN = re.compile(r"\w+-\d+")
 ID_FRAGMENT_PATTERN = re.compile(r"[0-9a-f-]+")
@@ -61,8 +61,8 @@ def build_matches_statement(member: Member, predicate: Predicate, limit: int) ->
 
 
 @cache_sql
-def build_text_statement(member: Member, excluded_keys: frozenset[str], limit: int) -> Executable:
-    return build_matches_statement(member, build_search_predicate(member, "", "pattern", excluded_keys), limit)
+def build_text_statement(member: Member, search_text: str, excluded_keys: frozenset[str], limit: int) -> Executable:
+    return build_matches_statement(member, build_search_predicate(member, search_text, "pattern", excluded_keys), limit)
 
 
 def build_ranked_statements(member: Member, query: str, limit: int) -> Iterator[Executable]:
@@ -71,8 +71,8 @@ def build_ranked_statements(member: Member, query: str, limit: int) -> Iterator[
     if RECORD_NUMBER_PATTERN.fullmatch(search_text):
         yield build_matches_statement(member, Record.record_number == query.strip().upper(), limit)
     if ID_FRAGMENT_PATTERN.fullmatch(search_text):
-        yield build_text_statement(member, frozenset([RECORD_ID_KEY]), limit)
-    yield build_text_statement(member, frozenset(), limit)
+        yield build_text_statement(member, get_representative_text(query), frozenset([RECORD_ID_KEY]), limit)
+    yield build_text_statement(member, get_representative_text(query), frozenset(), limit)
 
 
 def get_first_match(line_by_key: dict[str, str], hidden_keys: frozenset[str], search_text: str) -> SearchMatch:

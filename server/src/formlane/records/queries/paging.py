@@ -20,7 +20,7 @@ from formlane.records.queries.filters import build_filter_predicate
 from formlane.records.queries.loading import RECORD_TABLE, SERIALIZED_ROWS_STATEMENT, select_serialized_records
 from formlane.records.queries.task_plans import build_task_lookup
 from formlane.records.queries.visible_fields import require_visible_field
-from formlane.search.predicates import build_like_pattern, build_normalized_value
+from formlane.search.predicates import build_like_pattern, build_normalized_value, get_representative_text
 
 COLUMN_BY_SORT_KEY = {
     SortKey.UPDATED_AT: RECORD_TABLE.c.updated_at,
@@ -87,9 +87,8 @@ def load_record_page(
 ) -> RecordPage:
     parameters = {}
     if record_filter.search_text:
-        # The searches for all texts share one statement.
         parameters[PATTERN_NAME] = build_like_pattern(record_filter.search_text)
-        record_filter = replace(record_filter, search_text=PATTERN_NAME)
+        record_filter = replace(record_filter, search_text=get_representative_text(record_filter.search_text))
     sort_value = build_sort_value(member, record_filter.process_ids, sort)
     predicates = [build_filter_predicate(member, record_filter, PATTERN_NAME)]
     if record_filter.my_tasks:
