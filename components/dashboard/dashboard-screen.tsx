@@ -34,6 +34,7 @@ function OverviewScreen({ query, onEdit, onAddWidget }: OverviewScreenProps) {
   const isOnline = useIsOnline();
   const { formatShortDateTime } = useFormatter();
   const hasWidgets = Boolean(query.data?.length);
+  const hasRecords = Boolean(query.data?.some(({ count }) => count > 0));
   const isOutdated = hasWidgets && (!isOnline || query.isError);
 
   return (
@@ -63,9 +64,8 @@ function OverviewScreen({ query, onEdit, onAddWidget }: OverviewScreenProps) {
       <QueryContent query={query} skeleton={<DashboardSkeleton />} isAvailableOffline>
         {(items) => (
           <>
-            {hasWidgets ? (
-              <WidgetGrid items={items} />
-            ) : (
+            {hasRecords && <WidgetGrid items={items} />}
+            {!hasWidgets && (
               <EmptyState
                 icon="dashboard"
                 title={t('empty.title')}
@@ -74,6 +74,8 @@ function OverviewScreen({ query, onEdit, onAddWidget }: OverviewScreenProps) {
               />
             )}
             {isAdmin && <SetupChecklist hasWidgets={hasWidgets} onAddWidget={onAddWidget} />}
+            {/* Empty widgets would push the checklist out of the viewport. */}
+            {hasWidgets && !hasRecords && <WidgetGrid items={items} />}
             {!isAdmin && !hasWidgets && <MemberShortcuts />}
           </>
         )}

@@ -143,6 +143,19 @@ it('restores a removed widget with Undo', async () => {
 });
 
 describe('setup checklist', () => {
+  const singleMemberSnapshot = { ...buildSnapshot(), members: buildSnapshot().members.slice(0, 1) };
+
+  it.each([
+    [0, 'Get started'],
+    [1, 'Claims'],
+  ])('with a count of %i, the dashboard starts with "%s"', async (count, expectedTitle) => {
+    await openDashboard([buildItem({ title: 'Claims' }, { count })], singleMemberSnapshot);
+
+    const [firstTitle] = await screen.findAllByText(/^(Get started|Claims)$/);
+
+    expect(firstTitle).toHaveTextContent(expectedTitle);
+  });
+
   it('confirms an added widget', async () => {
     await openDashboard([]);
     await pressButton(/Add a widget/);
@@ -154,7 +167,7 @@ describe('setup checklist', () => {
   });
 
   it('opens the invite form on the dashboard', async () => {
-    await openDashboard([], { ...buildSnapshot(), members: buildSnapshot().members.slice(0, 1) });
+    await openDashboard([], singleMemberSnapshot);
 
     await pressButton(/Invite your team/);
 
