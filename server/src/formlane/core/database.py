@@ -10,7 +10,7 @@ import psycopg
 from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import Executable, Result, Row, make_url
+from sqlalchemy import Engine, Executable, ExecutionContext, Result, Row, event, make_url
 from sqlalchemy.exc import DisconnectionError
 
 from formlane.core.models import Base
@@ -85,6 +85,18 @@ def check_pooled_connection(connection: psycopg.Connection[Any], *_pool_entries:
     poller.register(connection.fileno(), select.POLLIN)
     if poller.poll(0):
         raise DisconnectionError("PostgreSQL has closed the pooled connection")
+
+
+@event.listens_for(Engine, "do_execute")
+def execute_unprepared(cursor: psycopg.Cursor[Any], statement: Any, parameters: Any, context: ExecutionContext) -> bool:
+    """Implement the execution option `prepare=False`, for a statement whose best plan depends on its parameters.
+
+    psycopg prepares a statement after five executions, and PostgreSQL may then keep one plan for all parameters.
+    """
+    if context.execution_options.get("prepare", True):
+        return False
+    cursor.execute(statement, parameters, prepare=False)
+    return True
 
 
 def close_connections() -> None:

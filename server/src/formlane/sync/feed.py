@@ -108,7 +108,8 @@ def build_feed_statement(member: Member, limit: int, is_sparse: bool) -> Executa
         .limit(limit)
         .subquery()
     )
-    return select_serialized_records(page, page.c.sequence_number, page.c.is_readable).order_by(page.c.sequence_number)
+    statement = select_serialized_records(page, page.c.sequence_number, page.c.is_readable)
+    return statement.order_by(page.c.sequence_number).execution_options(prepare=False)
 
 
 def load_unseen_page(member: Member, cursor: FeedCursor, latest_number: int, limit: int) -> FeedPage:

@@ -96,7 +96,10 @@ def load_record_page(
     if cursor:
         predicates.append(build_cursor_predicate(sort_value, sort, cursor))
     build_statement = build_page_statement if cursor else build_first_page_statement
-    rows = fetch_rows(build_statement(sort_value, sort, limit + 1, *predicates), parameters)
+    statement = build_statement(sort_value, sort, limit + 1, *predicates)
+    if record_filter.field_value:
+        statement = statement.execution_options(prepare=False)
+    rows = fetch_rows(statement, parameters)
     records = [SerializedRecord(*row[1:]) for row in rows[:limit]]
     if len(rows) <= limit:
         return RecordPage(records, next_cursor=None)
