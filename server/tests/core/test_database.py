@@ -1,5 +1,11 @@
+import pytest
+from sqlalchemy import func, select, text
+from sqlalchemy.exc import InternalError
+
 from dev.server.storage import connect_to_postgres, get_database_name
 from formlane.core import database
+from formlane.core.database import db, fetch_rows
+from formlane.workspaces.models import ChangeCounter
 from tests.support.api.responses import get_error
 
 
@@ -26,3 +32,20 @@ def test_connection_loss_during_the_commit_is_a_503(app, owner, settings, monkey
     response = owner.client.patch("/api/account", json={"displayName": "Maya"})
 
     assert get_error(response) == (503, "service_unavailable")
+
+
+@pytest.mark.parametrize(("prepare", "expected_count"), [(True, 1), (False, 0)])
+def test_prepare_option_decides_whether_a_repeated_statement_is_prepared(app, prepare, expected_count):
+    sql = f"SELECT {prepare}"
+    count_statement = select(func.count()).select_from(text("pg_prepared_statements")).where(text("statement = :sql"))
+
+    with app.app_context():
+        for _ in range(10):
+            db.session.execute(text(sql).execution_options(prepare=prepare))
+
+        assert db.session.scalar(count_statement, {"sql": sql}) == expected_count
+
+
+def test_lock_outside_a_transaction_is_refused(app):
+    with app.app_context(), pytest.raises(InternalError, match="read-only"):
+        fetch_rows(select(ChangeCounter.workspace_id).with_for_update())
