@@ -73,12 +73,15 @@ export function TemplateGallery({ isExpanded, onStartFromScratch }: TemplateGall
   const cards = (
     <>
       {renderTemplateCards()}
-      <Card aria-label={t('templates.blank')} onPress={onStartFromScratch} className={cardClassName}>
-        <IconTile icon="add" />
-        <Text variant="label" tone="accent" className="shrink">
-          {t('templates.blank')}
-        </Text>
-      </Card>
+      {/* Among the skeletons, this card would move when the templates arrive, and a tap would hit one of them. */}
+      {(gallery || error) && (
+        <Card aria-label={t('templates.blank')} onPress={onStartFromScratch} className={cardClassName}>
+          <IconTile icon="add" />
+          <Text variant="label" tone="accent" className="shrink">
+            {t('templates.blank')}
+          </Text>
+        </Card>
+      )}
     </>
   );
 
