@@ -42,7 +42,7 @@ export function TemplateGallery({ isExpanded, onStartFromScratch }: TemplateGall
   function renderTemplateCards() {
     if (error && !gallery) return null;
     if (!gallery) {
-      return range(3).map((index) => (
+      return range(4).map((index) => (
         <Skeleton key={index} className={mergeClassNames('h-[93px] rounded-card', cardClassName)} />
       ));
     }
