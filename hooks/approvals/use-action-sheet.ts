@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
+import { useCommentDraft } from '@/hooks/records/use-comment-draft';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getErrorCodeMessage } from '@/lib/api/errors';
 import { listSelectableRoleIds } from '@/lib/approvals/assignment';
@@ -19,20 +19,24 @@ export type ActionRequest = {
   action: RecordAction;
   /** The record as it was on screen at the press. If it changes behind the sheet, the action conflicts. */
   record: LocalRecord;
-  /** The step's fields have one draft for each step entry. */
+  /** The step's fields and the comment have their own drafts for each step entry. */
   draftId: string;
   edit: ValueEdit;
 };
 
 export type ActionSheetState = ReturnType<typeof useActionSheet>;
 
-/** The state of an ActionSheet. Its input survives closing the sheet and choosing another action. */
+function getStepDraftId({ id, stepEntryNumber }: LocalRecord): string {
+  return `${id}:${stepEntryNumber}`;
+}
+
+/** The state of an ActionSheet. Its input survives closing the sheet, choosing another action and a restart. */
 export function useActionSheet(record: LocalRecord) {
   const snapshot = useSnapshot();
   const [request, setRequest] = useState<ActionRequest>();
   const [isOpen, setIsOpen] = useState(false);
-  const [comment, setComment] = useState('');
-  useUnsavedChangesGuard(comment.trim() !== '');
+  // An open sheet keeps its comment if the record enters another step behind it.
+  const [comment, setComment] = useCommentDraft(isOpen && request ? request.draftId : getStepDraftId(record));
 
   async function startAction(action: RecordAction) {
     const fieldKeys = getActionFields(snapshot, record, action).map(({ key }) => key);
@@ -40,7 +44,7 @@ export function useActionSheet(record: LocalRecord) {
     if (fieldKeys.length === 0 && !describeActionOutcome(snapshot, record, { action, assigneeId })) {
       return showToast({ tone: 'danger', message: getErrorCodeMessage('no_matching_transition') });
     }
-    const draftId = `${record.id}:${record.stepEntryNumber}`;
+    const draftId = getStepDraftId(record);
     const draft = fieldKeys.length > 0 ? await loadRecoveredDraft(draftId).catch(() => null) : null;
     const edit = startEdit(record.values, fieldKeys, draft ?? undefined);
     const values = { ...getActionDefaults(snapshot, record, action), ...edit.values };

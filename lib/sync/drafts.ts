@@ -15,3 +15,4 @@ export const draftSchema = z.object({
 export type Draft = z.infer<typeof draftSchema>;
 
 export const draftFormat = defineStorageFormat(1, draftSchema);
+export const commentDraftFormat = defineStorageFormat(1, z.string());

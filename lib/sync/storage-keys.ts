@@ -23,5 +23,6 @@ export const getQueuePrefix = (userId: string) => `${QUEUE_PREFIX}${userId}/`;
 export const getAccountDraftPrefix = (userId: string) => `${DRAFT_PREFIX}${userId}/`;
 export const getDraftPrefix = ({ userId, workspaceId }: WorkspaceOwner) =>
   `${getAccountDraftPrefix(userId)}${workspaceId}/`;
+export const getCommentDraftPrefix = (owner: WorkspaceOwner) => `${getDraftPrefix(owner)}comments/`;
 export const getFormDraftPrefix = (owner: WorkspaceOwner) => `${getDraftPrefix(owner)}forms/`;
 export const getWorkflowDraftPrefix = (owner: WorkspaceOwner) => `${getDraftPrefix(owner)}workflows/`;

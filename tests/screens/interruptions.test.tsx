@@ -1,9 +1,10 @@
-import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 
 import ProcessDesignerRoute from '@/app/(workspace)/processes/[processId]';
+import RecordRoute from '@/app/(workspace)/records/[recordId]';
 import NewRecordRoute from '@/app/(workspace)/records/new';
 import { FakeApiError, FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { useInterruptedForm } from '@/hooks/attachments/use-camera-recovery';
@@ -19,6 +20,7 @@ import {
   buildFormDesign,
   buildFormVersion,
   buildParticipantSnapshot,
+  buildRecord,
   buildSnapshot,
   buildWorkflowDraft,
   OTHER_USER_ID,
@@ -45,9 +47,107 @@ function HomeRoute() {
 /** Ends a running app without navigation, as a kill does. */
 function launchApp(server: FakeApiServer, initialUrl: string) {
   cleanup();
-  const routes = { index: HomeRoute, 'records/new': NewRecordRoute, 'processes/[processId]': ProcessDesignerRoute };
+  const routes = {
+    index: HomeRoute,
+    'records/new': NewRecordRoute,
+    'records/[recordId]/index': RecordRoute,
+    'processes/[processId]': ProcessDesignerRoute,
+  };
   return renderRoutesInWorkspace(routes, { server, initialUrl });
 }
+
+function listDraftKeys(): Promise<string[]> {
+  return storage.listKeys(getDraftPrefix(OWNER));
+}
+
+describe('an unsent comment', () => {
+  const record = buildRecord();
+  const recordUrl = `/records/${record.id}`;
+
+  async function typeComment(buttonName: string): Promise<FakeApiServer> {
+    const server = new FakeApiServer({ snapshot: buildSnapshot(), records: [record] });
+    await launchApp(server, '/');
+    act(() => router.push(recordUrl));
+    await pressButton(buttonName);
+    fireEvent.changeText(await screen.findByLabelText(/^Comment/), 'Receipt checked');
+    return server;
+  }
+
+  describe.each([
+    { buttonName: 'Approve', sheetTitle: 'Approve this record?', submitLabel: 'Approve' },
+    { buttonName: 'Add a comment', sheetTitle: 'Add a comment', submitLabel: 'Send' },
+  ])('in the sheet "$sheetTitle"', ({ buttonName, sheetTitle, submitLabel }) => {
+    it('is restored after a kill', async () => {
+      const server = await typeComment(buttonName);
+
+      await launchApp(server, recordUrl);
+      await pressButton(buttonName);
+
+      expect(await screen.findByDisplayValue('Receipt checked')).toBeOnTheScreen();
+    });
+
+    it('is hidden from another account', async () => {
+      const server = await typeComment(buttonName);
+      server.snapshot.currentMember.userId = OTHER_USER_ID;
+
+      await launchApp(server, recordUrl);
+      await pressButton(buttonName);
+
+      expect(await screen.findByLabelText(/^Comment/)).toHaveDisplayValue('');
+    });
+
+    it('is deleted when it is sent', async () => {
+      const server = await typeComment(buttonName);
+      const sheet = within(screen.getAllByLabelText(sheetTitle).at(-1));
+
+      await userEvent.press(sheet.getByRole('button', { name: submitLabel }));
+
+      await waitFor(() => expect(server.records.findRecord(record.id).history.at(-1).comment).toBe('Receipt checked'));
+      expect(await listDraftKeys()).toEqual([]);
+    });
+
+    it('is deleted when the member discards it', async () => {
+      await typeComment(buttonName);
+
+      act(() => router.back());
+      await pressButton('Discard');
+
+      await waitFor(() => expect(screen).toHavePathname('/'));
+      expect(await listDraftKeys()).toEqual([]);
+    });
+  });
+
+  it('of an action is not restored for another step entry', async () => {
+    const server = await typeComment('Approve');
+    server.records.saveRecord({ ...record, version: 2, stepEntryNumber: 2 });
+
+    await launchApp(server, recordUrl);
+    await pressButton('Approve');
+
+    expect(await screen.findByLabelText(/^Comment/)).toHaveDisplayValue('');
+  });
+
+  it('of an action stays in the open sheet when the step entry changes', async () => {
+    const server = await typeComment('Approve');
+    server.records.saveRecord({ ...record, version: 2, stepEntryNumber: 2 });
+
+    await act(syncNow);
+
+    expect(screen.getByDisplayValue('Receipt checked')).toBeOnTheScreen();
+  });
+
+  it('is kept without a confirmation by a visit that does not edit it', async () => {
+    const server = await typeComment('Approve');
+    await launchApp(server, '/');
+    await act(async () => router.push(recordUrl));
+    await screen.findByRole('button', { name: 'Approve' });
+
+    act(() => router.back());
+
+    expect(screen).toHavePathname('/');
+    expect(await listDraftKeys()).toHaveLength(1);
+  });
+});
 
 describe("the form designer's unsaved changes", () => {
   async function addDateField() {
@@ -176,7 +276,7 @@ describe('a workflow edit whose save has failed', () => {
     await pressButton('Discard');
 
     await waitFor(() => expect(screen).toHavePathname('/'));
-    expect(await storage.listKeys(getDraftPrefix(OWNER))).toEqual([]);
+    expect(await listDraftKeys()).toEqual([]);
   });
 
   it('is deleted when the Builder becomes a Participant', async () => {

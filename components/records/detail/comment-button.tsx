@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CommentField } from '@/components/records/detail/comment-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheets/sheet';
-import { useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
+import { useCommentDraft } from '@/hooks/records/use-comment-draft';
 import { useRecordCommand } from '@/hooks/records/use-record-command';
 import type { LocalRecord } from '@/lib/records/local-record';
 import { commentOnRecord } from '@/stores/pending-change-store';
@@ -12,8 +12,7 @@ import { commentOnRecord } from '@/stores/pending-change-store';
 export function CommentButton({ record }: { record: LocalRecord }) {
   const { t } = useTranslation('records');
   const [isOpen, setIsOpen] = useState(false);
-  const [text, setText] = useState('');
-  useUnsavedChangesGuard(text.trim() !== '');
+  const [text, setText] = useCommentDraft(record.id);
   const command = useRecordCommand(
     () => commentOnRecord(record, text.trim()),
     () => {
