@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { fireEvent, screen, userEvent, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, userEvent, waitFor } from 'expo-router/testing-library';
 
 import ProcessesRoute from '@/app/(workspace)/(tabs)/processes';
 import ProcessDesignerRoute from '@/app/(workspace)/processes/[processId]';
@@ -40,9 +40,9 @@ const GALLERY: TemplateGallery = {
 };
 
 describe('process list', () => {
-  function renderList(snapshot = buildSnapshot()) {
+  function renderList(snapshot = buildSnapshot(), loadGallery = async (): Promise<TemplateGallery> => GALLERY) {
     const server = new FakeApiServer({ snapshot });
-    server.addRoute('GET', '/api/templates', () => GALLERY);
+    server.addRoute('GET', '/api/templates', loadGallery);
     server.addRoute('GET', '/api/processes/open-record-counts', () => ({ countByProcessId: { [PROCESS_ID]: 12 } }));
     return renderRoutesInWorkspace({ index: ProcessesRoute }, { server });
   }
@@ -51,6 +51,24 @@ describe('process list', () => {
     await renderList();
 
     expect(await screen.findByText('1 step · 12 open')).toBeOnTheScreen();
+  });
+
+  it('shows "Start from scratch" only once the templates have loaded', async () => {
+    let resolveGallery: (gallery: TemplateGallery) => void;
+    const pendingGallery = new Promise<TemplateGallery>((resolve) => (resolveGallery = resolve));
+    const { server } = await renderList(buildSnapshot(), () => pendingGallery);
+    await waitFor(() => expect(server.findRequests('GET', '/api/templates')).toHaveLength(1));
+    expect(screen.queryByText('Start from scratch')).toBeNull();
+
+    act(() => resolveGallery(GALLERY));
+
+    expect(await screen.findByText('Start from scratch')).toBeOnTheScreen();
+  });
+
+  it('shows "Start from scratch" if the templates fail to load', async () => {
+    await renderList(buildSnapshot(), () => Promise.reject(new FakeApiError(403, 'forbidden')));
+
+    expect(await screen.findByText('Start from scratch')).toBeOnTheScreen();
   });
 
   it('gives a Participant only the process and its Start button', async () => {
