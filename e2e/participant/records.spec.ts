@@ -45,6 +45,20 @@ test('a double press on Approve makes one transition', async ({ page }) => {
   expect(await fetchRecords(workspace.owner, workspace.id)).toMatchObject([{ currentStepId: 'director' }]);
 });
 
+test("an action's comment survives a reload right after the last keystroke", async ({ page }) => {
+  const workspace = await createWorkspace();
+  await submitRecord(workspace.owner, await createProcess(workspace), { title: 'Hotel in Porto', amount: 240 });
+  await enterWorkspace(page, workspace.owner, workspace);
+  await openRecordFromList(page, 'Hotel in Porto');
+  await page.getByRole('button', { name: 'Approve', exact: true }).click();
+  await page.getByLabel('Comment (optional)').pressSequentially('Receipt checked');
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Approve', exact: true }).click();
+
+  await expect(page.getByLabel('Comment (optional)')).toHaveValue('Receipt checked');
+});
+
 test('an admin restores a deleted record from the Deleted list', async ({ page }) => {
   const workspace = await createWorkspace();
   await submitRecord(workspace.owner, await createProcess(workspace), { title: 'Team lunch', amount: 64 });

@@ -1,6 +1,6 @@
 // In a browser, AsyncStorage uses localStorage, which holds only 5 MB.
 import { once, zip } from 'es-toolkit';
-import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
+import { createStore, delMany, getMany, promisifyRequest } from 'idb-keyval';
 
 import { createExclusiveRunner } from '@/lib/platform/storage/exclusive-runner';
 import type { KeyValueStorage } from '@/lib/platform/storage/key-value-storage';
@@ -35,7 +35,12 @@ export const storage: KeyValueStorage = {
     }),
   writeEntries(entries) {
     if (!navigator.onLine) requestPersistence();
-    return setMany(entries, withStore);
+    return withStore('readwrite', (store) => {
+      for (const [key, value] of entries) store.put(value, key);
+      // An automatic commit waits until the page has handled each request's result, so a reload would abort it.
+      store.transaction.commit();
+      return promisifyRequest(store.transaction);
+    });
   },
   removeKeys: (keys) => delMany(keys, withStore),
   removeByPrefix: (prefix) =>
