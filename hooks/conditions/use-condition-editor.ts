@@ -11,6 +11,7 @@ import {
 } from '@/lib/expressions/condition-rows';
 import { serializeExpression } from '@/lib/expressions/serialize-expression';
 import type { Condition } from '@/lib/workflows/definition';
+import type { ConditionDraft } from '@/lib/workflows/sheet-draft';
 
 const CHECK_DELAY_MS = 350;
 const MAX_CONDITION_LENGTH = 1000;
@@ -26,16 +27,21 @@ function getCheckOptions(processId: string, text: string) {
 }
 
 /** The state of a ConditionEditor. `rows` is null while the condition is edited as text, which the server parses. */
-export function useConditionEditor(processId: string, fields: readonly FieldDef[], initial: Condition = {}) {
+export function useConditionEditor(
+  processId: string,
+  fields: readonly FieldDef[],
+  initial: Condition = {},
+  draft: ConditionDraft | null = null,
+) {
   function findRows(conditionText: string, tree: Expression | null | undefined): ConditionRows | null {
     if (conditionText.trim() === '') return { operator: 'and', rows: [] };
     return tree ? convertToRows(tree, fields) : null;
   }
 
   const queryClient = useQueryClient();
-  const [text, setText] = useState(initial.condition ?? '');
-  const [rows, setRows] = useState(() => findRows(text, initial.expression));
-  const [isDirty, setIsDirty] = useState(false);
+  const [text, setText] = useState(draft?.text ?? initial.condition ?? '');
+  const [rows, setRows] = useState(() => (draft ? draft.rows : findRows(text, initial.expression)));
+  const [isDirty, setIsDirty] = useState(draft !== null);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const hasCondition = rows ? rows.rows.length > 0 : text.trim() !== '';

@@ -16,8 +16,8 @@ function reportStorageError(): void {
   showToast({ tone: 'danger', message: i18n.t('records:notStored') });
 }
 
-/** Keeps a designer tab's unsaved changes on the device. Returns undefined while they load. */
-export function useStoredDraft<Draft>(storage: DraftStorage<Draft>, processId: string): StoredDraft<Draft> | undefined {
+/** Keeps the unsaved changes of a designer tab or sheet on the device. Returns undefined while they load. */
+export function useStoredDraft<Draft>(storage: DraftStorage<Draft>, draftId: string): StoredDraft<Draft> | undefined {
   const { currentMember, workspace } = useSnapshot();
   const [storedDraft, setStoredDraft] = useState<StoredDraft<Draft>>();
 
@@ -29,12 +29,12 @@ export function useStoredDraft<Draft>(storage: DraftStorage<Draft>, processId: s
       if (initialDraft) showToast({ tone: 'info', message: i18n.t('records:form.draftRestored') });
       setStoredDraft({
         initialDraft,
-        storeDraft: (draft) => void storage.storeDraft(owner, processId, draft).catch(reportStorageError),
+        storeDraft: (draft) => void storage.storeDraft(owner, draftId, draft).catch(reportStorageError),
       });
     }
 
-    storage.loadDraft(owner, processId).then(finishLoading, () => finishLoading(null));
-  }, [storage, processId, currentMember.userId, workspace.id]);
+    storage.loadDraft(owner, draftId).then(finishLoading, () => finishLoading(null));
+  }, [storage, draftId, currentMember.userId, workspace.id]);
 
   return storedDraft;
 }

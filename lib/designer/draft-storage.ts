@@ -3,18 +3,22 @@ import { z } from 'zod';
 
 import type { FieldDef, Step, WorkflowOptions } from '@/lib/api/generated';
 import { zFieldDef, zFormVersion, zWorkflowDraft } from '@/lib/api/generated/zod.gen';
+import type { ConditionRows } from '@/lib/expressions/condition-rows';
 import { storage } from '@/lib/platform/storage/device-storage';
 import { defineStorageFormat, type StorageFormat } from '@/lib/platform/storage/storage-format';
 import { getFormDraftPrefix, getWorkflowDraftPrefix, type WorkspaceOwner } from '@/lib/sync/storage-keys';
 import type { EditableTransition, UnsavedWorkflow } from '@/lib/workflows/definition';
+import type { WorkflowSheetDraft } from '@/lib/workflows/sheet-draft';
+import type { StepFormValues } from '@/lib/workflows/step-form';
+import type { TransitionFormValues } from '@/lib/workflows/transition-form';
 
 import type { FormDraft } from './form-draft';
 
-/** The unsaved changes of one designer tab, by account and process. */
+/** The unsaved changes of one designer tab or sheet. A `draftId` is a path that starts with the process id. */
 export type DraftStorage<Draft> = {
-  loadDraft: (owner: WorkspaceOwner, processId: string) => Promise<Draft | null>;
+  loadDraft: (owner: WorkspaceOwner, draftId: string) => Promise<Draft | null>;
   /** Null deletes the stored draft. */
-  storeDraft: (owner: WorkspaceOwner, processId: string, draft: Draft | null) => Promise<void>;
+  storeDraft: (owner: WorkspaceOwner, draftId: string, draft: Draft | null) => Promise<void>;
 };
 
 function createDraftStorage<Draft>(
@@ -22,12 +26,12 @@ function createDraftStorage<Draft>(
   format: StorageFormat<Draft>,
 ): DraftStorage<Draft> {
   return {
-    async loadDraft(owner, processId) {
-      const [text] = await storage.readValues([getPrefix(owner) + processId]);
+    async loadDraft(owner, draftId) {
+      const [text] = await storage.readValues([getPrefix(owner) + draftId]);
       return format.parse(text) ?? null;
     },
-    storeDraft(owner, processId, draft) {
-      const key = getPrefix(owner) + processId;
+    storeDraft(owner, draftId, draft) {
+      const key = getPrefix(owner) + draftId;
       return draft ? storage.writeEntries([[key, format.serialize(draft)]]) : storage.removeKeys([key]);
     },
   };
@@ -71,5 +75,16 @@ const workflowDraftFormat = defineStorageFormat<UnsavedWorkflow>(
   }),
 );
 
+function createSheetDraftStorage<Values>(): DraftStorage<WorkflowSheetDraft<Values>> {
+  const schema = z.object({
+    values: z.custom<Values>(isPlainObject),
+    baseValues: z.custom<Values>(isPlainObject),
+    condition: z.object({ text: z.string(), rows: z.custom<ConditionRows>(isPlainObject).nullable() }).nullable(),
+  });
+  return createDraftStorage(getWorkflowDraftPrefix, defineStorageFormat<WorkflowSheetDraft<Values>>(1, schema));
+}
+
 export const formDraftStorage = createDraftStorage(getFormDraftPrefix, formDraftFormat);
 export const workflowDraftStorage = createDraftStorage(getWorkflowDraftPrefix, workflowDraftFormat);
+export const stepDraftStorage = createSheetDraftStorage<StepFormValues>();
+export const transitionDraftStorage = createSheetDraftStorage<TransitionFormValues>();

@@ -12,7 +12,7 @@ import {
   type WorkspaceOwner,
 } from '@/lib/sync/storage-keys';
 
-/** A designer's draft holds the whole form or workflow, which only an admin of the process may see. */
+/** A designer's draft holds a form, a workflow or a part of one, which only an admin of the process may see. */
 async function deleteForbiddenDesignerDrafts(
   storage: KeyValueStorage,
   owner: WorkspaceOwner,
@@ -20,9 +20,8 @@ async function deleteForbiddenDesignerDrafts(
 ): Promise<void> {
   for (const prefix of [getFormDraftPrefix(owner), getWorkflowDraftPrefix(owner)]) {
     const keys = await storage.listKeys(prefix);
-    await storage.removeKeys(
-      keys.filter((key) => !snapshot || !getProcessAccess(snapshot, key.slice(prefix.length)).admin),
-    );
+    const getProcessId = (key: string): string => key.slice(prefix.length).split('/')[0] ?? '';
+    await storage.removeKeys(keys.filter((key) => !snapshot || !getProcessAccess(snapshot, getProcessId(key)).admin));
   }
 }
 

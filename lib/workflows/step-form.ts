@@ -6,6 +6,7 @@ import { i18n } from '@/lib/i18n/i18n';
 import { ACTIONS } from '@/lib/workflows/actions';
 import type { Condition, WorkflowDefinition } from '@/lib/workflows/definition';
 import { addStartStep, addStep, updateStep } from '@/lib/workflows/edit-steps';
+import { rebaseValues, type WorkflowSheetDraft } from '@/lib/workflows/sheet-draft';
 
 export const MAX_STEP_NAME_LENGTH = 60;
 const MAX_DUE_HOURS = 24 * 365;
@@ -86,6 +87,14 @@ export function getStepFormValues(definition: WorkflowDefinition, step: Step | u
     options: getStepOptions(step),
     predecessorId: definition.steps.findLast(({ terminal }) => !terminal)?.id ?? null,
   };
+}
+
+export function restoreStepFormValues(
+  savedValues: StepFormValues,
+  { baseValues, values }: WorkflowSheetDraft<StepFormValues>,
+): StepFormValues {
+  const options = rebaseValues(savedValues.options, baseValues.options, values.options);
+  return { ...rebaseValues(savedValues, baseValues, values), options };
 }
 
 function buildStep(

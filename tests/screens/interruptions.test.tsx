@@ -188,17 +188,32 @@ describe("the form designer's unsaved changes", () => {
   });
 });
 
-async function typeStepName() {
+async function openWorkflowSheet(buttonName: RegExp): Promise<FakeApiServer> {
   const server = new FakeApiServer({ snapshot: buildSnapshot() });
   server.addRoute('GET', WORKFLOW_PATH, () => buildWorkflowDraft());
   await launchApp(server, '/');
   act(() => router.push(WORKFLOW_URL));
-  await pressButton(/^Edit Review/);
+  await pressButton(buttonName);
+  return server;
+}
+
+async function reopenWorkflowSheet(server: FakeApiServer, buttonName: RegExp): Promise<void> {
+  await launchApp(server, WORKFLOW_URL);
+  await pressButton(buttonName);
+}
+
+async function typeStepName() {
+  const server = await openWorkflowSheet(/^Edit Review/);
   fireEvent.changeText(await screen.findByLabelText('Step name'), 'Triage');
   return server;
 }
 
 describe('text in an open step sheet', () => {
+  async function confirmDiscard(): Promise<void> {
+    const confirmation = within(await screen.findByLabelText('Discard your changes?'));
+    await userEvent.press(confirmation.getByRole('button', { name: 'Discard' }));
+  }
+
   it('stays if the Builder goes back and then keeps editing', async () => {
     await typeStepName();
 
@@ -216,6 +231,133 @@ describe('text in an open step sheet', () => {
     act(() => router.back());
 
     expect(screen).toHavePathname('/');
+  });
+
+  it('is restored after a kill', async () => {
+    const server = await typeStepName();
+
+    await reopenWorkflowSheet(server, /^Edit Review/);
+
+    expect(await screen.findByDisplayValue('Triage')).toBeOnTheScreen();
+  });
+
+  it('is not restored for another step', async () => {
+    const server = await typeStepName();
+
+    await reopenWorkflowSheet(server, /^Edit Approved/);
+
+    expect(await screen.findByLabelText('Step name')).toHaveDisplayValue('Approved');
+  });
+
+  it('is hidden from another account', async () => {
+    const server = await typeStepName();
+    server.snapshot.currentMember.userId = OTHER_USER_ID;
+
+    await reopenWorkflowSheet(server, /^Edit Review/);
+
+    expect(await screen.findByLabelText('Step name')).toHaveDisplayValue('Review');
+  });
+
+  it("does not revert another Builder's newer change to the step", async () => {
+    const server = await typeStepName();
+    const newerDraft = buildWorkflowDraft({ revision: 2 });
+    Object.assign(newerDraft.steps[0], { dueHours: 48, preventSelfApproval: true });
+    server.addRoute('GET', WORKFLOW_PATH, () => newerDraft);
+    server.addRoute('PUT', WORKFLOW_PATH, () => buildWorkflowDraft({ revision: 3 }));
+
+    await reopenWorkflowSheet(server, /^Edit Review/);
+    await pressButton('Save step');
+
+    expect(server.findRequests('PUT', WORKFLOW_PATH).at(-1)?.body).toMatchObject({
+      steps: [{ name: 'Triage', dueHours: 48, preventSelfApproval: true }, {}, {}],
+    });
+  });
+
+  it.each(['Save step', 'Delete'])('is deleted by "%s"', async (buttonName) => {
+    const server = await typeStepName();
+    server.addRoute('PUT', WORKFLOW_PATH, () => buildWorkflowDraft({ revision: 2 }));
+
+    await pressButton(buttonName);
+
+    await waitFor(async () => expect(await listDraftKeys()).toEqual([]));
+  });
+
+  it('is deleted when the Builder discards it after a kill', async () => {
+    const server = await typeStepName();
+    await reopenWorkflowSheet(server, /^Edit Review/);
+
+    await pressButton('Close');
+    await confirmDiscard();
+
+    await waitFor(async () => expect(await listDraftKeys()).toEqual([]));
+  });
+
+  it('is deleted when the Builder goes back and discards it', async () => {
+    await typeStepName();
+
+    act(() => router.back());
+    await confirmDiscard();
+
+    await waitFor(() => expect(screen).toHavePathname('/'));
+    expect(await listDraftKeys()).toEqual([]);
+  });
+
+  it('is kept by a permission change after which the Builder still manages the process', async () => {
+    const server = await typeStepName();
+    server.snapshot.currentMember.accessVersion = '2';
+
+    await act(syncNow);
+
+    expect(await listDraftKeys()).toHaveLength(1);
+  });
+
+  it('is deleted when the Builder becomes a Participant', async () => {
+    const server = await typeStepName();
+    server.snapshot = buildParticipantSnapshot({});
+
+    await act(syncNow);
+
+    expect(await listDraftKeys()).toEqual([]);
+  });
+});
+
+describe('a condition in an open transition sheet', () => {
+  async function typeConditionValue(): Promise<FakeApiServer> {
+    const server = await openWorkflowSheet(/^Approve\b/);
+    await pressButton('Add a condition');
+    fireEvent.changeText(screen.getByLabelText('Value of condition 1'), '500');
+    return server;
+  }
+
+  it('is saved after a kill', async () => {
+    const server = await typeConditionValue();
+    server.addRoute('PUT', WORKFLOW_PATH, () => buildWorkflowDraft({ revision: 2 }));
+
+    await reopenWorkflowSheet(server, /^Approve\b/);
+    await pressButton('Save route');
+
+    const body = server.findRequests('PUT', WORKFLOW_PATH).at(-1)?.body;
+    expect(body).toHaveProperty('transitions.0.condition', 'amount > 500');
+  });
+
+  it('is restored after a kill as incomplete text', async () => {
+    const server = await openWorkflowSheet(/^Approve\b/);
+    server.addRoute('POST', `${WORKFLOW_PATH}/check-condition`, () => ({ expression: null, issues: [] }));
+    await pressButton('Edit as text');
+    fireEvent.changeText(screen.getByLabelText('Condition as text'), 'amount >');
+
+    await reopenWorkflowSheet(server, /^Approve\b/);
+
+    expect(await screen.findByLabelText('Condition as text')).toHaveDisplayValue('amount >');
+  });
+
+  it('is not restored for another transition', async () => {
+    const server = await typeConditionValue();
+
+    await reopenWorkflowSheet(server, /^Reject\b/);
+
+    await screen.findByRole('button', { name: 'Save route' });
+    expect(screen.queryByLabelText('Value of condition 1')).toBeNull();
   });
 });
 

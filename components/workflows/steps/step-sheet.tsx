@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,27 +16,43 @@ import { StepOptionInputs } from '@/components/workflows/options/step-options';
 import { StepIndexRow } from '@/components/workflows/steps/step-index-row';
 import { TaskFields } from '@/components/workflows/steps/task-fields';
 import { useConditionEditor } from '@/hooks/conditions/use-condition-editor';
+import { useStoredDraft, type StoredDraft } from '@/hooks/designer/use-stored-draft';
 import type { Step } from '@/lib/api/generated';
+import { stepDraftStorage } from '@/lib/designer/draft-storage';
 import { createId } from '@/lib/platform/ids';
 import { buildSelectOption } from '@/lib/ui/select-options';
 import { removeStep } from '@/lib/workflows/edit-steps';
+import type { WorkflowSheetDraft } from '@/lib/workflows/sheet-draft';
 import {
   applyStepForm,
   getStepFormValues,
   hasStepOptions,
   MAX_STEP_NAME_LENGTH,
+  restoreStepFormValues,
   stepFormSchema,
   type StepFormValues,
 } from '@/lib/workflows/step-form';
 
-export function StepSheet({ step }: { step: Step | undefined }) {
+type StepSheetProps = { step: Step | undefined };
+type StepFormProps = StepSheetProps & { storedDraft: StoredDraft<WorkflowSheetDraft<StepFormValues>> };
+
+export function StepSheet({ step }: StepSheetProps) {
+  const { process } = useEditorContext();
+  const storedDraft = useStoredDraft(stepDraftStorage, `${process.id}/steps/${step?.id ?? ''}`);
+  return storedDraft && <StepForm step={step} storedDraft={storedDraft} />;
+}
+
+function StepForm({ step, storedDraft }: StepFormProps) {
+  const { initialDraft } = storedDraft;
   const { t } = useTranslation('workflows', { keyPrefix: 'steps' });
   const { process, fields, workflow, definition, closeSheet } = useEditorContext();
-  const conditionEditor = useConditionEditor(process.id, fields);
-  const { control, handleSubmit, formState } = useForm({
+  const conditionEditor = useConditionEditor(process.id, fields, {}, initialDraft?.condition);
+  const [savedValues] = useState(() => getStepFormValues(definition, step));
+  const form = useForm({
     resolver: zodResolver(stepFormSchema),
-    defaultValues: getStepFormValues(definition, step),
+    defaultValues: initialDraft ? restoreStepFormValues(savedValues, initialDraft) : savedValues,
   });
+  const { control, handleSubmit } = form;
   const [terminal, isStart, predecessorId] = useWatch({ control, name: ['terminal', 'isStart', 'predecessorId'] });
   const { automatic } = useWatch({ control, name: 'options' });
   const canHavePredecessor = !step && !terminal && !isStart;
@@ -59,8 +76,10 @@ export function StepSheet({ step }: { step: Step | undefined }) {
     <FormSheet
       title={t(step ? 'editTitle' : 'newTitle')}
       submitLabel={t(step ? 'save' : 'create')}
-      isDirty={formState.isDirty || conditionEditor.isDirty}
-      isSubmitting={formState.isSubmitting}
+      form={form}
+      savedValues={savedValues}
+      conditionEditor={conditionEditor}
+      storedDraft={storedDraft}
       onSubmit={handleSubmit(saveStep)}
       onDelete={step && (() => deleteStep(step))}
     >
@@ -118,7 +137,7 @@ export function StepSheet({ step }: { step: Step | undefined }) {
                   title={t('isStart')}
                   value={field.value}
                   // The start moves by being switched on at another step, so that there is always exactly one.
-                  isDisabled={formState.defaultValues?.isStart}
+                  isDisabled={savedValues.isStart}
                   onChange={field.onChange}
                 />
               )}

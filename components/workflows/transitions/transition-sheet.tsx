@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,20 +11,43 @@ import { useEditorContext } from '@/components/workflows/editor-context';
 import { FormSheet } from '@/components/workflows/form-sheet';
 import { LinkRuleEditor } from '@/components/workflows/transitions/link-rule-editor';
 import { useConditionEditor } from '@/hooks/conditions/use-condition-editor';
+import { useStoredDraft, type StoredDraft } from '@/hooks/designer/use-stored-draft';
 import type { Step } from '@/lib/api/generated';
+import { transitionDraftStorage } from '@/lib/designer/draft-storage';
 import { buildSelectOption } from '@/lib/ui/select-options';
-import { haveSameTrigger, type EditableTransition } from '@/lib/workflows/definition';
+import { getTransitionKey, haveSameTrigger, type EditableTransition } from '@/lib/workflows/definition';
 import { addTransition, removeTransition, replaceTransition } from '@/lib/workflows/edit-transitions';
-import { getTransitionFormValues, suggestDefaultStepId, transitionFormSchema } from '@/lib/workflows/transition-form';
+import { rebaseValues, type WorkflowSheetDraft } from '@/lib/workflows/sheet-draft';
+import {
+  getTransitionFormValues,
+  suggestDefaultStepId,
+  transitionFormSchema,
+  type TransitionFormValues,
+} from '@/lib/workflows/transition-form';
 
-export function TransitionSheet({ step, transition }: { step: Step; transition: EditableTransition | undefined }) {
+type TransitionSheetProps = { step: Step; transition: EditableTransition | undefined };
+type TransitionFormProps = TransitionSheetProps & {
+  storedDraft: StoredDraft<WorkflowSheetDraft<TransitionFormValues>>;
+};
+
+export function TransitionSheet({ step, transition }: TransitionSheetProps) {
+  const { process } = useEditorContext();
+  const draftId = `${process.id}/transitions/${transition ? getTransitionKey(transition) : step.id}`;
+  const storedDraft = useStoredDraft(transitionDraftStorage, draftId);
+  return storedDraft && <TransitionForm step={step} transition={transition} storedDraft={storedDraft} />;
+}
+
+function TransitionForm({ step, transition, storedDraft }: TransitionFormProps) {
+  const { initialDraft } = storedDraft;
   const { t } = useTranslation('workflows', { keyPrefix: 'transitions' });
   const { process, fields, workflow, definition, closeSheet } = useEditorContext();
-  const conditionEditor = useConditionEditor(process.id, fields, transition);
-  const { control, handleSubmit, formState } = useForm({
+  const conditionEditor = useConditionEditor(process.id, fields, transition, initialDraft?.condition);
+  const [savedValues] = useState(() => getTransitionFormValues(definition, step, transition));
+  const form = useForm({
     resolver: zodResolver(transitionFormSchema),
-    defaultValues: getTransitionFormValues(definition, step, transition),
+    defaultValues: initialDraft ? rebaseValues(savedValues, initialDraft.baseValues, initialDraft.values) : savedValues,
   });
+  const { control, handleSubmit, formState } = form;
   const action = useController({ control, name: 'action' }).field;
   const target = useController({ control, name: 'toStepId' }).field;
   const defaultTarget = useController({ control, name: 'defaultStepId' }).field;
@@ -55,8 +79,10 @@ export function TransitionSheet({ step, transition }: { step: Step; transition: 
     <FormSheet
       title={t('title', { name: step.name })}
       submitLabel={t('save')}
-      isDirty={formState.isDirty || conditionEditor.isDirty}
-      isSubmitting={formState.isSubmitting}
+      form={form}
+      savedValues={savedValues}
+      conditionEditor={conditionEditor}
+      storedDraft={storedDraft}
       onSubmit={handleSubmit(saveTransition)}
       onDelete={transition && (() => deleteTransition(transition))}
     >
