@@ -121,6 +121,16 @@ def test_notification_of_a_deleted_record_is_gone(owner, team):
 
 
 @pytest.mark.usefixtures("notifications")
+@pytest.mark.parametrize("read", ["all", "own"])
+def test_unread_count_omits_a_deleted_record(owner, team, read):
+    set_manager_permission(owner, team, read=read, edit="none", act=True)
+
+    delete_record(owner, submit_record(team.submitter, team.process))
+
+    assert get_inbox(team.manager)["unreadCount"] == 3
+
+
+@pytest.mark.usefixtures("notifications")
 def test_pages_run_from_newest_to_oldest(team):
     cursor = get_inbox(team.manager, limit=2)["nextCursor"]
 

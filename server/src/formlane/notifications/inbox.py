@@ -7,11 +7,11 @@ from typing import Any
 from uuid import UUID
 
 from babel import Locale
-from sqlalchemy import Row, and_, false, func, literal, or_, select, tuple_, update
+from sqlalchemy import Executable, Row, and_, case, exists, false, func, literal, or_, select, tuple_, update
 
-from formlane.access.predicates import Predicate, build_readable_predicate
-from formlane.access.rules import Member
-from formlane.core.database import db
+from formlane.access.predicates import Predicate, build_readable_predicate, cache_sql
+from formlane.access.rules import Member, Scope
+from formlane.core.database import db, fetch_rows
 from formlane.core.http.cursors import decode_cursor, encode_cursor
 from formlane.forms.format_context import FormatContext
 from formlane.forms.models import FormVersion
@@ -31,12 +31,6 @@ NOTIFICATIONS_STATEMENT = (
     .join(Process, Process.id == Notification.process_id)
     .order_by(Notification.created_at.desc(), Notification.id.desc())
 )
-UNREAD_COUNT_STATEMENT = (
-    select(func.count())
-    .select_from(Notification)
-    .join(Record, Record.id == Notification.record_id)
-    .where(~Notification.read)
-)
 
 
 @dataclass(frozen=True)
@@ -55,6 +49,22 @@ class InboxPage:
 
 def build_recipient_predicate(member: Member) -> Predicate:
     return and_(Notification.user_id == member.user_id, Notification.workspace_id == member.workspace_id)
+
+
+@cache_sql
+def build_unread_count_statement(member: Member) -> Executable:
+    has_record = exists().where(Record.id == Notification.record_id, Record.workspace_id == member.workspace_id)
+    read_all_process_ids = [
+        process.id for process in member.visible_processes if member.get_access(process.id).read == Scope.ALL
+    ]
+    # With `read: all`, only deleted records are unreadable. Their small index replaces a lookup of each record.
+    is_readable = case(
+        (Notification.process_id.in_(read_all_process_ids), ~has_record.where(Record.deleted)),
+        else_=has_record.where(build_readable_predicate(member)),
+    )
+    return select(func.count().label("unread_count")).where(
+        build_recipient_predicate(member), ~Notification.read, is_readable
+    )
 
 
 def render_item(row: Row[*tuple[Any, ...]], member: Member, format_context: FormatContext) -> InboxItem:
@@ -104,7 +114,8 @@ def load_inbox_page(
     next_cursor = None
     if len(rows) > limit:
         next_cursor = encode_cursor((items[-1].notification.created_at, items[-1].notification.id))
-    return InboxPage(items, next_cursor, db.session.scalars(UNREAD_COUNT_STATEMENT.where(is_visible)).one())
+    unread_count = sum(fetch_rows(build_unread_count_statement(member))[0].unread_count for member in members)
+    return InboxPage(items, next_cursor, unread_count)
 
 
 def mark_read(notification: Notification) -> None:
