@@ -118,17 +118,24 @@ def measure_step_times(member: Member, open_filter: RecordFilter) -> list[Record
     """Average the step entries that are still open or ended within STEP_TIME_PERIOD. `count` has the open ones."""
     now = get_current_time()
     period_start = now - STEP_TIME_PERIOD
-    open_entries = select(
-        Record.process_id,
-        Record.current_step_id.label("step_id"),
-        (literal(now) - Record.step_entered_at).label("duration"),
-        literal(1).label("open_count"),
-    ).where(build_filter_predicate(member, open_filter))
+    # Grouped in advance, because PostgreSQL would sort all rows of the union.
+    open_entries = (
+        select(
+            Record.process_id,
+            Record.current_step_id.label("step_id"),
+            func.sum(literal(now) - Record.step_entered_at).label("duration"),
+            func.count().label("entry_count"),
+            func.count().label("open_count"),
+        )
+        .where(build_filter_predicate(member, open_filter))
+        .group_by(Record.process_id, Record.current_step_id)
+    )
     ended_entries = (
         select(
             Record.process_id,
             HISTORY_ENTRIES.c.fromStepId,
             HISTORY_ENTRIES.c.at - HISTORY_ENTRIES.c.fromStepEnteredAt,
+            literal(1),
             literal(0),
         )
         .join_from(Record, HISTORY_ENTRIES, true())
@@ -143,7 +150,7 @@ def measure_step_times(member: Member, open_filter: RecordFilter) -> list[Record
     if open_filter.step_ids:
         ended_entries = ended_entries.where(HISTORY_ENTRIES.c.fromStepId.in_(open_filter.step_ids))
     entries = union_all(open_entries, ended_entries).subquery().c
-    average_duration = func.avg(entries.duration)
+    average_duration = func.sum(entries.duration).op("/")(func.sum(entries.entry_count))
     statement = (
         select(entries.process_id, entries.step_id, func.sum(entries.open_count), average_duration)
         .group_by(entries.process_id, entries.step_id)
@@ -153,7 +160,7 @@ def measure_step_times(member: Member, open_filter: RecordFilter) -> list[Record
     return [
         RecordGroup(
             step_id,
-            open_count,
+            int(open_count),
             replace(open_filter, process_ids=(process_id,), step_ids=(step_id,)),
             round(duration.total_seconds()),
         )
