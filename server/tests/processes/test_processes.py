@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from formlane.core.database import db
 from formlane.processes.models import Process
+from tests.support.api.records import submit_record
 
 
 def put_process(actor, process_id=None, **body):
@@ -68,13 +69,12 @@ def test_concurrent_processes_with_one_name_get_distinct_prefixes(app, factory, 
     assert list_prefixes(app) == ["EXP", "EXP2", "EXP3"]
 
 
-@pytest.mark.parametrize(("record_counter", "expected_prefix"), [(0, "TRA"), (1, "EXP")])
-def test_prefix_follows_the_name_until_the_first_record(
-    app, factory, workspace, owner, record_counter, expected_prefix
-):
-    process = factory.create_process(workspace, record_number_prefix="EXP", record_counter=record_counter)
+@pytest.mark.parametrize(("record_count", "expected_prefix"), [(0, "TRA"), (1, "EXP")])
+def test_prefix_follows_the_name_until_the_first_record(app, team, owner, record_count, expected_prefix):
+    for _ in range(record_count):
+        submit_record(team.submitter, team.process)
 
-    put_process(owner, process.id, name="Travel")
+    put_process(owner, team.process.id, name="Travel")
 
     assert list_prefixes(app) == [expected_prefix]
 

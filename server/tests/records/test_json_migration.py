@@ -4,13 +4,9 @@ from datetime import datetime
 
 import msgspec
 import pytest
-from alembic.migration import MigrationContext
-from alembic.operations import Operations
-from alembic.script import ScriptDirectory
 from sqlalchemy import select, update
 
 from formlane.access.rules import Scope
-from formlane.core.database import MIGRATION_DIRECTORY, db
 from formlane.records.models import Record
 from tests.support.api.records import (
     act_on_record,
@@ -21,6 +17,7 @@ from tests.support.api.records import (
     submit_record,
     update_record,
 )
+from tests.support.migrations import open_migration
 
 TIMESTAMP_KEYS = ["stepEnteredAt", "dueAt", "createdAt", "updatedAt"]
 
@@ -49,12 +46,9 @@ def revert_records(connection):
 
 
 def repeat_migration(app):
-    """In one transaction, so that a failure leaves the schema intact for other tests."""
-    migration = ScriptDirectory(MIGRATION_DIRECTORY).get_revision("0004").module
-    with app.app_context(), db.engine.begin() as connection:
+    with open_migration(app, "0004") as (migration, connection):
         revert_records(connection)
-        with Operations.context(MigrationContext.configure(connection)):
-            migration.upgrade()
+        migration.upgrade()
 
 
 def parse_timestamps(record):

@@ -5,19 +5,20 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from formlane.access.members import MEMBER_STATEMENT, find_member, parse_member
+from formlane.access.callers import find_caller
+from formlane.access.members import find_member
 from formlane.access.reader import set_reader
 from formlane.access.rules import Member, can_read_record
 from formlane.accounts.authentication import (
-    SESSION_EXPIRY,
     TokenClaims,
     check_session,
     find_session_expiry,
     get_current_claims,
     get_current_user_id,
 )
+from formlane.accounts.models import AuthSession
 from formlane.attachments.models import Attachment
-from formlane.core.database import db, execute_statement, fetch_rows
+from formlane.core.database import db, execute_statement
 from formlane.core.errors import ForbiddenError
 from formlane.core.models import CURRENT_TIME, get_table
 from formlane.members.models import Membership, MembershipStatus
@@ -28,15 +29,18 @@ from formlane.records.models import Record
 from formlane.records.queries.loading import load_records_by_id
 from formlane.workspaces.change_counter import COUNTERS, LOCK_COUNTER_STATEMENT, LockedCounter
 
-CALLER_STATEMENT = MEMBER_STATEMENT.add_columns(SESSION_EXPIRY)
-MEMBERSHIPS = get_table(Membership)
+MEMBERSHIPS, SESSIONS = get_table(Membership), get_table(AuthSession)
 # Because of the conditions, a caller without a membership or a session cannot block the workspace's writers.
-MEMBER_COUNTER_LOCK_STATEMENT = LOCK_COUNTER_STATEMENT.join(
-    MEMBERSHIPS, MEMBERSHIPS.c.workspace_id == COUNTERS.c.workspace_id
-).where(
-    MEMBERSHIPS.c.user_id == bindparam("user_id"),
-    MEMBERSHIPS.c.status == MembershipStatus.ACTIVE,
-    SESSION_EXPIRY > CURRENT_TIME,
+# PostgreSQL checks each locked row again after a wait, so it also notices a session that was revoked meanwhile.
+MEMBER_COUNTER_LOCK_STATEMENT = (
+    LOCK_COUNTER_STATEMENT.join(MEMBERSHIPS, MEMBERSHIPS.c.workspace_id == COUNTERS.c.workspace_id)
+    .join(SESSIONS, SESSIONS.c.user_id == MEMBERSHIPS.c.user_id)
+    .where(
+        MEMBERSHIPS.c.status == MembershipStatus.ACTIVE,
+        SESSIONS.c.id == bindparam("session_id"),
+        SESSIONS.c.expires_at > CURRENT_TIME,
+    )
+    .with_for_update(of=[COUNTERS, SESSIONS])
 )
 
 
@@ -53,13 +57,10 @@ def build_unavailable_error(entity_name: str, entity_id: UUID) -> ForbiddenError
 
 
 def load_caller(workspace_id: UUID, claims: TokenClaims) -> Member:
-    """Check the session of `claims`, and load its user as a member of the workspace."""
-    parameters = {"workspace_id": workspace_id, "user_id": claims.user_id, "session_id": claims.session_id}
-    rows = fetch_rows(CALLER_STATEMENT, parameters)
-    check_session(claims.session_id, rows[0].expires_at if rows else find_session_expiry(claims.session_id))
-    if not rows:
+    caller = find_caller(workspace_id, claims)
+    if caller is None:
         raise build_unavailable_error("Workspace", workspace_id)
-    return parse_member(rows[0].member_json, rows[0].processes_json)
+    return caller.member
 
 
 def require_member(workspace_id: UUID) -> Member:
@@ -76,9 +77,9 @@ def require_memberships() -> list[Member]:
 
 
 def require_locked_counter(workspace_id: UUID) -> LockedCounter:
-    """Lock the change counter if the caller is signed in and a member of the workspace."""
+    """Lock the change counter and the session, if the caller is signed in and a member of the workspace."""
     claims = get_current_claims()
-    parameters = {"counter_workspace_id": workspace_id, "user_id": claims.user_id, "session_id": claims.session_id}
+    parameters = {"counter_workspace_id": workspace_id, "session_id": claims.session_id}
     row = execute_statement(MEMBER_COUNTER_LOCK_STATEMENT, parameters).first()
     if row is None:
         check_session(claims.session_id, find_session_expiry(claims.session_id))

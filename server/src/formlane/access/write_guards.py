@@ -2,18 +2,30 @@
 
 from uuid import UUID
 
+from formlane.access.callers import find_cached_caller
 from formlane.access.guards import (
     Entity,
     check_workspace_admin,
     check_workspace_owner,
+    load_caller,
     require_entity,
     require_locked_counter,
     require_member,
     require_process_admin,
 )
 from formlane.access.rules import Member
+from formlane.accounts.authentication import TokenClaims
 from formlane.core.database import db
 from formlane.processes.models import Process
+from formlane.workspaces.change_counter import LockedCounter
+
+
+def load_locked_caller(counter: LockedCounter, claims: TokenClaims) -> Member:
+    """Like `load_caller`, but usually cached. The session must have been checked after `counter` was locked."""
+    caller = find_cached_caller(counter.workspace_id, claims)
+    if caller and caller.configuration_id == counter.configuration_id:
+        return caller.member
+    return load_caller(counter.workspace_id, claims)
 
 
 def require_locked_member(workspace_id: UUID) -> Member:

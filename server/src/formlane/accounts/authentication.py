@@ -1,6 +1,6 @@
 """Bearer tokens. Every API route requires one unless it is marked with `allow_anonymous`."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import lru_cache
@@ -11,9 +11,10 @@ import jwt
 from flask import Flask, current_app, g, request
 from flask_jwt_extended import JWTManager, create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import any_, bindparam, select, update
 
 from formlane.accounts.models import AuthSession
+from formlane.core.bulk_statements import build_id_array
 from formlane.core.clock import get_current_time
 from formlane.core.database import db, fetch_rows, run_after_commit
 from formlane.core.errors import UnauthorizedError
@@ -26,6 +27,7 @@ SESSION_RENEWAL_INTERVAL = timedelta(days=1)
 
 SESSION_EXPIRY = select(AuthSession.expires_at).where(AuthSession.id == bindparam("session_id")).label("expires_at")
 SESSION_EXPIRY_STATEMENT = select(SESSION_EXPIRY)
+SESSION_IDS_STATEMENT = select(AuthSession.id).where(AuthSession.id == any_(build_id_array("session_ids")))
 
 View = Callable[..., Any]
 
@@ -52,10 +54,18 @@ def find_session_expiry(session_id: UUID) -> datetime | None:
     return expires_at
 
 
+def find_unrevoked_session_ids(session_ids: Collection[UUID]) -> set[UUID]:
+    return {row.id for row in fetch_rows(SESSION_IDS_STATEMENT, {"session_ids": list(session_ids)})}
+
+
 def renew_session(session_id: UUID) -> None:
     expires_at = get_current_time() + SESSION_IDLE_TIMEOUT
     db.session.execute(update(AuthSession).where(AuthSession.id == session_id).values(expires_at=expires_at))
     db.session.commit()
+
+
+def get_renewal_time(expires_at: datetime) -> datetime:
+    return expires_at - SESSION_IDLE_TIMEOUT + SESSION_RENEWAL_INTERVAL
 
 
 def check_session(session_id: UUID, expires_at: datetime | None) -> None:
@@ -63,14 +73,14 @@ def check_session(session_id: UUID, expires_at: datetime | None) -> None:
     current_time = get_current_time()
     if expires_at is None or expires_at <= current_time:
         raise UnauthorizedError("The session of the bearer token has expired or was revoked")
-    if current_time + SESSION_IDLE_TIMEOUT - expires_at >= SESSION_RENEWAL_INTERVAL:
+    if current_time >= get_renewal_time(expires_at):
         # In a transaction of its own, the update holds no other lock and cannot deadlock.
         run_after_commit(renew_session, session_id)
 
 
 @lru_cache(maxsize=1024)
 def verify_signature(_secret_key: str, token: str) -> TokenClaims:
-    """The result for one secret key never changes. Revocation and expiry are in the session's row, never cached."""
+    """The result for one secret key never changes. Revocation and expiry are in the session's row."""
     try:
         claims = decode_token(token)
     except (jwt.PyJWTError, JWTExtendedException) as error:
@@ -103,7 +113,7 @@ def allow_anonymous(view: View) -> View:
 
 
 def defer_session_check(view: View) -> View:
-    """Saves a statement in a frequent view whose guard calls `load_caller`, which also checks the session."""
+    """Saves a statement in a frequent view whose guard loads or verifies a Caller, which covers the session."""
     view.defers_session_check = True  # type: ignore[attr-defined]
     return view
 

@@ -8,7 +8,6 @@ from sqlalchemy import (
     ColumnElement,
     Select,
     TableValuedAlias,
-    Update,
     Uuid,
     bindparam,
     cast,
@@ -18,7 +17,6 @@ from sqlalchemy import (
     select,
     true,
     type_coerce,
-    update,
 )
 from sqlalchemy.dialects.postgresql import JSON, JSONB, Insert, insert
 
@@ -56,12 +54,6 @@ def build_bulk_replace(model: type[Base], parameter_name: str) -> Insert:
     statement = build_bulk_insert(model, parameter_name)
     new_values = {new_value.name: new_value for new_value in statement.excluded if new_value.name != "id"}
     return statement.on_conflict_do_update(index_elements=["id"], set_=new_values)
-
-
-def build_bulk_update(model: type[Base], parameter_name: str, column_name: str) -> Update:
-    """Replace `column_name` in the rows that have the given ids."""
-    table, rows = get_table(model), build_row_source(model, parameter_name, "id", column_name)
-    return update(table).where(table.c.id == rows.c.id).values({column_name: rows.c[column_name]})
 
 
 def select_attributes(model: type[Base], data_type: type[Any]) -> Select[*tuple[Any, ...]]:

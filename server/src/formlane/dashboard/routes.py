@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from formlane.access.guards import require_entity, require_member
+from formlane.access.guards import require_entity
+from formlane.access.read_guards import read_as_member
 from formlane.access.write_guards import require_locked_admin
 from formlane.accounts.authentication import defer_session_check
 from formlane.core.http.api import Blueprint
@@ -25,7 +26,7 @@ blueprint = Blueprint("dashboard")
 @blueprint.response(200, DashboardItemSchema(many=True))
 def get_dashboard(workspace_id: UUID) -> list[service.DashboardItem]:
     """List the widgets that the caller may see, computed over the records that the caller may read."""
-    return service.build_dashboard(require_member(workspace_id))
+    return read_as_member(workspace_id, service.build_dashboard)
 
 
 @blueprint.post("/widgets/preview")
@@ -34,7 +35,7 @@ def get_dashboard(workspace_id: UUID) -> list[service.DashboardItem]:
 @blueprint.response(200, WidgetResultSchema)
 def preview_widget(workspace_id: UUID, definition: WidgetDefinition, **_position: object) -> WidgetResult:
     """Compute a widget for the caller without saving it."""
-    return service.preview_widget(require_member(workspace_id), definition)
+    return read_as_member(workspace_id, lambda member: service.preview_widget(member, definition))
 
 
 @blueprint.put("/widgets/order")

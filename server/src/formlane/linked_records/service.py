@@ -20,7 +20,6 @@ from formlane.records.definitions import RecordData
 from formlane.records.models import Record
 from formlane.records.writes.batch import Author, RecordBatch
 from formlane.records.writes.definitions import FormVersionData
-from formlane.records.writes.storage.loading import load_current_definitions
 from formlane.records.writes.submission import Submission
 from formlane.workflows.definitions import LinkRule
 
@@ -35,14 +34,12 @@ def has_linked_record(batch: RecordBatch, source_id: UUID, process_id: UUID) -> 
 
 
 def load_target_form(batch: RecordBatch, process_id: UUID) -> FormVersionData | None:
-    """Add the process and its current versions to `batch`. Return None if it takes no new records."""
-    process = batch.process_by_id.get(process_id)
-    if process is None or process.current_form_version_id not in batch.form_version_by_id:
-        batch.add_definitions(load_current_definitions(batch.counter.workspace_id, process_id))
-        process = batch.process_by_id.get(process_id)
+    """Return None if the process takes no new records."""
+    process = batch.configuration.process_by_id.get(process_id)
     if process is None or process.status != ProcessStatus.PUBLISHED:
         return None
-    return batch.form_version_by_id[process.current_form_version_id]
+    batch.configuration.load_form_versions({process.current_form_version_id})
+    return batch.configuration.form_version_by_id[process.current_form_version_id]
 
 
 def get_unfilled_keys(fields: Sequence[FieldDef], values: FieldValues) -> frozenset[str]:
@@ -59,7 +56,9 @@ def build_writer(actor: Member, form: FormVersionData, values: FieldValues) -> M
 def has_stale_id(batch: RecordBatch, writer: Member, field: FieldDef, value: Any) -> bool:
     records = [batch.find_referenced_record(record_id) for record_id in get_record_ids(field, value)]
     has_stale_record = not all(can_reference_record(writer, field, record) for record in records)
-    return has_stale_record or any(user_id not in batch.active_user_ids for user_id in get_user_ids(field, value))
+    return has_stale_record or any(
+        user_id not in batch.configuration.active_user_ids for user_id in get_user_ids(field, value)
+    )
 
 
 def omit_invalid_values(batch: RecordBatch, actor: Member, form: FormVersionData, values: FieldValues) -> FieldValues:
@@ -80,7 +79,7 @@ def build_linked_submission(
     if form is None or has_linked_record(batch, source.id, rule.process_id):
         return None
     # Forms and permissions can change after Publish.
-    refused_copies = find_copy_issues(source.process_id, rule, batch.get_fields(source), form.fields)
+    refused_copies = find_copy_issues(source.process_id, rule, batch.configuration.get_fields(source), form.fields)
     copied_values = {
         field_copy.target_key: source.values[field_copy.source_key]
         for field_copy in rule.field_copies

@@ -39,9 +39,7 @@ class Process(Base):
     is_available_offline: Mapped[bool] = mapped_column(default=False)
     current_form_version_id: Mapped[UUID | None]
     current_workflow_version_id: Mapped[UUID | None]
-    # The record number EXP-142 is the prefix and the value of the counter when the record was created.
     record_number_prefix: Mapped[str]
-    record_counter: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreationTime]
     # The last change to the name, the form or the workflow.
     edited_at: Mapped[CreationTime]

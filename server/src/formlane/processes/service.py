@@ -23,6 +23,7 @@ from formlane.workflows.defaults import create_default_workflow
 from formlane.workflows.definitions import RecordStatus
 from formlane.workflows.models import Workflow
 from formlane.workspaces.change_counter import replace_epoch
+from formlane.workspaces.models import ChangeCounter
 
 
 def list_processes(member: Member) -> Sequence[Process]:
@@ -81,9 +82,14 @@ def create_process(
     return process
 
 
+def has_records(process: Process) -> bool:
+    statement = select(ChangeCounter.record_counters).filter_by(workspace_id=process.workspace_id)
+    return process.id in db.session.scalars(statement).one()
+
+
 def update_process(process: Process, name: str, icon: str | None = None, color: ProcessColor | None = None) -> Process:
     # Record numbers are quoted and printed, so the prefix follows the name only until the first one is issued.
-    if name != process.name and process.record_counter == 0:
+    if name != process.name and not has_records(process):
         process.record_number_prefix = choose_prefix(process.workspace_id, process.id, name)
     process.name = name
     process.icon = icon or process.icon
@@ -95,7 +101,7 @@ def update_process(process: Process, name: str, icon: str | None = None, color: 
 
 def set_offline_availability(process: Process, is_available_offline: bool) -> None:
     # Existing records enter or leave the sync scope without a new revision, so the access version must change.
-    if is_available_offline != process.is_available_offline and process.record_counter > 0:
+    if is_available_offline != process.is_available_offline and has_records(process):
         replace_epoch(process.workspace_id)
     process.is_available_offline = is_available_offline
 

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from formlane.access.guards import require_locked_counter, require_member, require_record
+from formlane.access.read_guards import read_as_member
 from formlane.accounts.authentication import defer_session_check
 from formlane.core.http.api import Blueprint
 from formlane.records.definitions import RecordData
@@ -22,7 +23,7 @@ def query_records(
     workspace_id: UUID, record_filter: RecordFilter, sort: RecordSort, limit: int, cursor: str | None
 ) -> RecordPage:
     """Get one page of the readable records that match a filter."""
-    return load_record_page(require_member(workspace_id), record_filter, sort, limit, cursor)
+    return read_as_member(workspace_id, lambda member: load_record_page(member, record_filter, sort, limit, cursor))
 
 
 @blueprint.get("/records/<uuid:record_id>")

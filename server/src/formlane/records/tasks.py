@@ -22,7 +22,7 @@ SYSTEM_USER_ID = UUID(int=0)
 
 def escalate_record(batch: RecordBatch, record: RecordData) -> None:
     """The current assignees keep the task."""
-    role_id = get_step(batch.get_workflow(record), record.current_step_id).escalation_role_id
+    role_id = get_step(batch.configuration.get_workflow(record), record.current_step_id).escalation_role_id
     entry = HistoryEntryData(record.id, record.revision + 1, SYSTEM_USER_ID, HistoryAction.ESCALATE, get_current_time())
     entry.from_step_id = record.current_step_id
     entry.assignee_id = role_id

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from formlane.access.guards import require_member
+from formlane.access.read_guards import read_as_member
 from formlane.accounts.authentication import defer_session_check
 from formlane.core.http.api import Blueprint
 from formlane.search import service
@@ -15,4 +15,4 @@ blueprint = Blueprint("search")
 @blueprint.response(200, SearchResultsSchema)
 def search_workspace(workspace_id: UUID, query: str, limit: int) -> service.SearchResults:
     """Find the readable records, processes and members that contain a text."""
-    return service.search_workspace(require_member(workspace_id), query, limit)
+    return read_as_member(workspace_id, lambda member: service.search_workspace(member, query, limit))

@@ -5,11 +5,12 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, Row, select
+from sqlalchemy import Row, Select, select
 
 from formlane.access.predicates import Predicate, build_readable_predicate, build_visible_process_predicate, cache_sql
+from formlane.access.read_guards import fetch_verified_rows
 from formlane.access.rules import Member
-from formlane.core.database import db, fetch_rows
+from formlane.core.database import db
 from formlane.members.models import MembershipStatus
 from formlane.members.profiles import list_member_profiles
 from formlane.processes.models import Process
@@ -48,7 +49,7 @@ class SearchResults:
     members: list[Row[*tuple[Any, ...]]]
 
 
-def build_matches_statement(member: Member, predicate: Predicate, limit: int) -> Executable:
+def build_matches_statement(member: Member, predicate: Predicate, limit: int) -> Select[*tuple[Any, ...]]:
     matches = (
         SERIALIZED_ROWS_STATEMENT.add_columns(Record.updated_at, Record.search_keys, Record.search_text)
         .where(build_readable_predicate(member), predicate)
@@ -61,11 +62,13 @@ def build_matches_statement(member: Member, predicate: Predicate, limit: int) ->
 
 
 @cache_sql
-def build_text_statement(member: Member, search_text: str, excluded_keys: frozenset[str], limit: int) -> Executable:
+def build_text_statement(
+    member: Member, search_text: str, excluded_keys: frozenset[str], limit: int
+) -> Select[*tuple[Any, ...]]:
     return build_matches_statement(member, build_search_predicate(member, search_text, "pattern", excluded_keys), limit)
 
 
-def build_ranked_statements(member: Member, query: str, limit: int) -> Iterator[Executable]:
+def build_ranked_statements(member: Member, query: str, limit: int) -> Iterator[Select[*tuple[Any, ...]]]:
     """Yield the best kind of match first. Without ranks, the ids that contain "142" would displace EXP-142."""
     search_text = normalize_text(query)
     if RECORD_NUMBER_PATTERN.fullmatch(search_text):
@@ -85,7 +88,7 @@ def find_records(member: Member, query: str, limit: int) -> list[tuple[Serialize
     search_text = normalize_text(query)
     result_by_id = {}
     for statement in build_ranked_statements(member, query, limit):
-        for keys, text, *columns in fetch_rows(statement, {"pattern": build_like_pattern(query)}):
+        for keys, text, *columns in fetch_verified_rows(statement, {"pattern": build_like_pattern(query)}):
             record = SerializedRecord(*columns)
             line_by_key = dict(zip(keys, text.split(LINE_SEPARATOR), strict=True))
             hidden_keys = member.get_access(UUID(record.process_id)).hidden_field_keys

@@ -15,6 +15,7 @@ from formlane.access.predicates import (
     build_temporary_access_predicate,
     cache_sql,
 )
+from formlane.access.read_guards import fetch_verified_rows
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
 from formlane.core.database import fetch_rows
@@ -134,7 +135,7 @@ def load_unseen_page(member: Member, cursor: FeedCursor, latest_number: int, lim
 
 def load_feed_page(member: Member, since: str | None, limit: int) -> FeedPage:
     # The counter commits together with the records, so every change up to this number is visible from here on.
-    latest_number = fetch_rows(LATEST_NUMBER_STATEMENT, {"workspace_id": member.workspace_id})[0].sequence_number
+    ((latest_number,),) = fetch_verified_rows(LATEST_NUMBER_STATEMENT, {"workspace_id": member.workspace_id})
     first_cursor = FeedCursor(member.access_version, sequence_number=0, first_sync_number=latest_number)
     cursor = decode_cursor(since, FeedCursor, "since") if since else first_cursor
     if cursor.access_version != member.access_version or cursor.sequence_number > latest_number:

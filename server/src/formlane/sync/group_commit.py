@@ -10,14 +10,16 @@ from dataclasses import dataclass, field
 from threading import Event, Lock
 from uuid import UUID
 
-from formlane.access.guards import load_caller, require_locked_counter
+from formlane.access.guards import require_locked_counter
 from formlane.access.reader import set_reader
 from formlane.access.rules import Member
-from formlane.accounts.authentication import TokenClaims, get_current_claims
+from formlane.access.write_guards import load_locked_caller
+from formlane.accounts.authentication import TokenClaims, find_unrevoked_session_ids, get_current_claims
 from formlane.core.database import commit_transaction, roll_back_transaction
 from formlane.core.errors import ForbiddenError, UnauthorizedError
 from formlane.sync.parsing import ParsedChange
 from formlane.sync.service import ChangeResult, MemberChanges, sync_changes
+from formlane.workspaces.change_counter import LockedCounter
 
 MAX_GROUP_SIZE = 16
 
@@ -59,17 +61,24 @@ def close_group(group: RequestGroup) -> None:
             del open_group_by_workspace_id[group.workspace_id]
 
 
+def load_members(counter: LockedCounter, leader: SyncRequest, *followers: SyncRequest) -> dict[SyncRequest, Member]:
+    member_by_request = {leader: load_locked_caller(counter, leader.claims)}
+    if followers:
+        session_ids = find_unrevoked_session_ids({request.claims.session_id for request in followers})
+        for request in followers:
+            if request.claims.session_id in session_ids:
+                with suppress(ForbiddenError, UnauthorizedError):
+                    member_by_request[request] = load_locked_caller(counter, request.claims)
+    return member_by_request
+
+
 def write_group(group: RequestGroup) -> None:
     """Raise if the leader has no access, and skip any other request without it."""
     try:
         counter = require_locked_counter(group.workspace_id)
     finally:
         close_group(group)
-    leader, *followers = group.requests
-    member_by_request = {leader: load_caller(group.workspace_id, leader.claims)}
-    for request in followers:
-        with suppress(ForbiddenError, UnauthorizedError):
-            member_by_request[request] = load_caller(group.workspace_id, request.claims)
+    member_by_request = load_members(counter, *group.requests)
     writes = [MemberChanges(member, request.changes) for request, member in member_by_request.items()]
     result_lists = sync_changes(counter, writes)
     commit_transaction()

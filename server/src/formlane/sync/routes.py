@@ -4,7 +4,7 @@ from uuid import UUID
 from apispec import APISpec
 from flask import Flask, request
 
-from formlane.access.guards import require_member
+from formlane.access.read_guards import read_as_member
 from formlane.accounts.authentication import defer_session_check
 from formlane.core.http.api import Api, Blueprint
 from formlane.core.schemas import WorkspaceQuerySchema
@@ -58,4 +58,4 @@ def sync_changes(workspace_id: UUID) -> list[ChangeResult]:
 @blueprint.response(200, FeedPageSchema)
 def get_record_feed(workspace_id: UUID, limit: int, since: str | None = None) -> FeedPage:
     """Get the records in the caller's sync scope that changed after a cursor."""
-    return load_feed_page(require_member(workspace_id), since, limit)
+    return read_as_member(workspace_id, lambda member: load_feed_page(member, since, limit))

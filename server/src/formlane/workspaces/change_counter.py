@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select, update
 
+from formlane.core.bulk_statements import select_attributes
 from formlane.core.database import db
 from formlane.core.errors import ForbiddenError
 from formlane.core.models import get_table
@@ -10,19 +11,28 @@ from formlane.workspaces.models import ChangeCounter
 
 COUNTERS = get_table(ChangeCounter)
 IS_WORKSPACE_COUNTER = COUNTERS.c.workspace_id == bindparam("counter_workspace_id")
-LOCK_COUNTER_STATEMENT = (
-    select(COUNTERS.c.workspace_id, COUNTERS.c.sequence_number).where(IS_WORKSPACE_COUNTER).with_for_update(of=COUNTERS)
+CURRENT_CONFIGURATION_ID = (
+    select(COUNTERS.c.configuration_id).where(IS_WORKSPACE_COUNTER).correlate(None).label("configuration_id")
 )
 UPDATE_COUNTER_STATEMENT = update(COUNTERS).where(IS_WORKSPACE_COUNTER)
-SAVE_SEQUENCE_NUMBER_STATEMENT = UPDATE_COUNTER_STATEMENT.values(sequence_number=bindparam("last_sequence_number"))
+SAVE_COUNTER_STATEMENT = UPDATE_COUNTER_STATEMENT.values(
+    sequence_number=bindparam("last_sequence_number"), record_counters=bindparam("last_record_counters")
+)
 
 
 @dataclass(slots=True)
 class LockedCounter:
-    """The state of a ChangeCounter whose lock the current transaction holds."""
+    """A ChangeCounter as of when the current transaction locked it. After changing the configuration, lock it again."""
 
     workspace_id: UUID
     sequence_number: int
+    record_counters: dict[UUID, int]
+    configuration_id: UUID
+
+
+LOCK_COUNTER_STATEMENT = (
+    select_attributes(ChangeCounter, LockedCounter).where(IS_WORKSPACE_COUNTER).with_for_update(of=COUNTERS)
+)
 
 
 def lock_change_counter(workspace_id: UUID) -> LockedCounter:
@@ -33,14 +43,18 @@ def lock_change_counter(workspace_id: UUID) -> LockedCounter:
     return LockedCounter(*row)
 
 
-def build_counter_parameters(counter: LockedCounter) -> dict[str, UUID | int]:
-    """Return the parameters of SAVE_SEQUENCE_NUMBER_STATEMENT."""
-    return {"counter_workspace_id": counter.workspace_id, "last_sequence_number": counter.sequence_number}
+def build_counter_parameters(counter: LockedCounter) -> dict[str, object]:
+    """Return the parameters of SAVE_COUNTER_STATEMENT."""
+    return {
+        "counter_workspace_id": counter.workspace_id,
+        "last_sequence_number": counter.sequence_number,
+        "last_record_counters": counter.record_counters,
+    }
 
 
 def advance_counter(counter: LockedCounter, change_count: int) -> None:
     counter.sequence_number += change_count
-    db.session.execute(SAVE_SEQUENCE_NUMBER_STATEMENT, build_counter_parameters(counter))
+    db.session.execute(SAVE_COUNTER_STATEMENT, build_counter_parameters(counter))
 
 
 def replace_epoch(workspace_id: UUID) -> None:

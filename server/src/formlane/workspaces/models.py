@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from formlane.core.models import Base, CreationTime, PrimaryKey
+from formlane.core.models import Base, CreationTime, PrimaryKey, TypedJson
 
 
 class Workspace(Base):
@@ -25,3 +25,8 @@ class ChangeCounter(Base):
     sequence_number: Mapped[int] = mapped_column(BigInteger, default=0)
     # Part of every feed cursor. Replacing it, as after restoring a backup, makes every device reset its cache.
     epoch: Mapped[UUID] = mapped_column(default=uuid4)
+    # By process id. The record number EXP-142 is the prefix and the value of the counter when the record was created.
+    record_counters: Mapped[dict[UUID, int]] = mapped_column(TypedJson(dict[UUID, int]), default=dict)
+    # Triggers replace it when a member's session is deleted, and with every change to `epoch` or to the workspace's
+    # own row, members, delegations, roles, permissions, processes, form versions or workflow versions.
+    configuration_id: Mapped[UUID] = mapped_column(default=uuid4)

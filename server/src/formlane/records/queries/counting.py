@@ -2,12 +2,13 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 
-from sqlalchemy import ColumnElement, Executable, and_, func, select
+from sqlalchemy import ColumnElement, Select, and_, func, select
 
 from formlane.access.predicates import Predicate, build_readable_counts_predicate, cache_sql
+from formlane.access.read_guards import fetch_verified_rows
 from formlane.access.rules import Member, Scope
-from formlane.core.database import fetch_rows
 from formlane.core.models import build_in_predicate
 from formlane.records.models import TOTAL_KEY, Record, RecordCount
 from formlane.records.queries.definitions import RecordFilter
@@ -52,7 +53,7 @@ def build_count_source(member: Member, record_filter: RecordFilter) -> CountSour
 
 
 @cache_sql
-def build_counts_statement(*sources: CountSource) -> Executable:
+def build_counts_statement(*sources: CountSource) -> Select[*tuple[Any, ...]]:
     counts = [select(source.aggregate).select_from(source.model).where(source.predicate) for source in sources]
     return select(*(count.scalar_subquery() for count in counts))
 
@@ -60,4 +61,4 @@ def build_counts_statement(*sources: CountSource) -> Executable:
 def count_records(member: Member, record_filters: Sequence[RecordFilter]) -> Sequence[int]:
     """Runs one statement for any number of filters."""
     sources = [build_count_source(member, record_filter) for record_filter in record_filters]
-    return tuple(fetch_rows(build_counts_statement(*sources))[0]) if sources else ()
+    return tuple(fetch_verified_rows(build_counts_statement(*sources))[0]) if sources else ()

@@ -6,12 +6,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, and_, case, func, literal, or_, tuple_
+from sqlalchemy import ColumnElement, Select, and_, case, func, literal, or_, tuple_
 from sqlalchemy.dialects.postgresql import JSONB
 
 from formlane.access.predicates import Predicate, cache_sql
+from formlane.access.read_guards import fetch_verified_rows
 from formlane.access.rules import Member
-from formlane.core.database import fetch_rows
 from formlane.core.http.cursors import decode_cursor, encode_cursor
 from formlane.records.definitions import SerializedRecord
 from formlane.records.models import Record
@@ -66,7 +66,7 @@ def build_cursor_predicate(sort_value: ColumnElement[Any], sort: RecordSort, cur
 
 def build_page_statement(
     sort_value: ColumnElement[Any], sort: RecordSort, limit: int, *predicates: Predicate
-) -> Executable:
+) -> Select[*tuple[Any, ...]]:
     page = (
         SERIALIZED_ROWS_STATEMENT.add_columns(sort_value.label("sort_value"))
         .where(*predicates)
@@ -99,7 +99,7 @@ def load_record_page(
     statement = build_statement(sort_value, sort, limit + 1, *predicates)
     if record_filter.field_value:
         statement = statement.execution_options(prepare=False)
-    rows = fetch_rows(statement, parameters)
+    rows = fetch_verified_rows(statement, parameters)
     records = [SerializedRecord(*row[1:]) for row in rows[:limit]]
     if len(rows) <= limit:
         return RecordPage(records, next_cursor=None)

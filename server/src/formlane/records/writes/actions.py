@@ -88,7 +88,7 @@ def select_parallel_role(member: Member, record: RecordData, request: ActionRequ
 
 def follow_transition(batch: RecordBatch, record: RecordData, entry: HistoryEntryData) -> list[Transition]:
     """Return the selected transition and those of the automatic steps after it."""
-    workflow = batch.get_workflow(record)
+    workflow = batch.configuration.get_workflow(record)
     selection = select_transition(workflow, record.current_step_id, Action(entry.action), record.values)
     if selection.transition is None:
         message = f"No transition matches action={entry.action} at step_id={record.current_step_id}"
@@ -101,10 +101,12 @@ def follow_transition(batch: RecordBatch, record: RecordData, entry: HistoryEntr
 def act_on_record(batch: RecordBatch, author: Author, record_id: UUID, request: ActionRequest) -> RecordData:
     member = author.member
     record = batch.copy_readable_record(member, record_id)
-    step = get_step(batch.get_workflow(record), record.current_step_id)
+    step = get_step(batch.configuration.get_workflow(record), record.current_step_id)
     check_action(member, record, request, can_act_on_record(member, record) and request.action in step.actions)
     hidden_keys = member.get_access(record.process_id).hidden_field_keys
-    step_keys = add_calculated_keys(batch.get_fields(record), (step_field.key for step_field in step.step_fields))
+    step_keys = add_calculated_keys(
+        batch.configuration.get_fields(record), (step_field.key for step_field in step.step_fields)
+    )
     check_seen_values(record, request.base_revision, member.user_id, hidden_keys, step_keys)
 
     entry = build_action_entry(author, record, request)

@@ -27,11 +27,15 @@ def find_step_user_id(batch: RecordBatch, record: RecordData, step: Step) -> UUI
         case AssigneeType.SUBMITTER:
             return record.submitter_id
         case AssigneeType.MANAGER:
-            return batch.manager_id_by_user_id.get(record.submitter_id)
+            return batch.configuration.manager_id_by_user_id.get(record.submitter_id)
         case AssigneeType.USER_FIELD:
             key = step.assignee_field_key
             # Every reader sees the assignee, which would reveal the value of a hidden field.
-            if key is None or key not in record.values or (record.process_id, key) in batch.restricted_fields:
+            if (
+                key is None
+                or key not in record.values
+                or (record.process_id, key) in batch.configuration.restricted_fields
+            ):
                 return None
             return UUID(record.values[key])
 
@@ -51,6 +55,6 @@ def advance_record(
     entry.automatic_step_ids = [transition.from_step_id for transition in transitions]
     entry.to_step_id = record.current_step_id
     # The only member of a workspace could otherwise finish no record.
-    record.prevent_self_approval = record.prevent_self_approval and len(batch.active_user_ids) > 1
+    record.prevent_self_approval = record.prevent_self_approval and len(batch.configuration.active_user_ids) > 1
     assign_step_user(batch, record, get_step(workflow, record.current_step_id))
     return transitions

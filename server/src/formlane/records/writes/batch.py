@@ -15,21 +15,18 @@ from formlane.attachments.service import lock_unlinked_attachments
 from formlane.core.clock import get_current_time
 from formlane.core.database import db
 from formlane.core.task_queue import enqueue_throttled_after_commit
-from formlane.forms.definitions import FieldDef
 from formlane.forms.rules.dependencies import add_input_keys
 from formlane.live.events import LiveEvent, publish_workspace_event
 from formlane.notifications.tasks import drain_outbox
 from formlane.outbox.service import EVENT_TYPES_BY_HISTORY_ACTION, build_history_event
 from formlane.records.definitions import HistoryAction, HistoryEntryData, RecordData
 from formlane.records.models import Record
-from formlane.records.writes.definitions import FormVersionData, ProcessData, WorkflowVersionData
-from formlane.records.writes.member_forms import MemberForm, build_member_form
+from formlane.records.writes.configuration import get_configuration
 from formlane.records.writes.storage import loading
 from formlane.records.writes.storage.counts import CountChanges
 from formlane.records.writes.storage.index_merging import schedule_index_merge
 from formlane.records.writes.storage.saving import BatchRows, build_record_row, save_rows
 from formlane.sync.definitions import ChangeStatus
-from formlane.workflows.definitions import get_step_only_keys
 from formlane.workspaces.change_counter import LockedCounter
 
 
@@ -58,22 +55,14 @@ class RecordBatch:
         self.counter = counter
         # An import turns this off, so that it sends no notification for each row.
         self.emits_events = True
-        self.process_by_id: dict[UUID, ProcessData] = {}
-        self.form_version_by_id: dict[UUID, FormVersionData] = {}
-        self.workflow_version_by_id: dict[UUID, WorkflowVersionData] = {}
-        self.add_definitions(state)
+        self.configuration = get_configuration(counter.workspace_id, counter.configuration_id)
         self.record_by_id = {record.id: record for record in state.records}
         self._status_by_key = {(row.user_id, row.change_id): row.status for row in state.applied_changes}
         self._stored_record_by_id = dict(self.record_by_id)
         self._changed_record_by_id: dict[UUID, RecordData] = {}
         self._rows = BatchRows()
-        self._member_forms: dict[tuple[UUID, UUID, frozenset[str]], MemberForm] = {}
         self._referenced_record_by_id: dict[UUID, Record | None] = {}
         self._uploads_by_user_id: dict[UUID, Collection[Attachment]] = {}
-
-    @cached_property
-    def active_user_ids(self) -> Collection[UUID | None]:
-        return loading.load_active_user_ids(self.counter.workspace_id)
 
     @cached_property
     def member_by_user_id(self) -> dict[UUID, Member]:
@@ -84,41 +73,9 @@ class RecordBatch:
         members = self.member_by_user_id.values()
         return {delegator.user_id: member for member in members for delegator in member.delegators}
 
-    @cached_property
-    def manager_id_by_user_id(self) -> dict[UUID | None, UUID | None]:
-        return loading.load_manager_ids(self.counter.workspace_id)
-
-    @cached_property
-    def restricted_fields(self) -> set[tuple[UUID, str]]:
-        return loading.load_restricted_fields(self.counter.workspace_id)
-
-    def add_definitions(self, state: loading.BatchState) -> None:
-        for process in state.processes:
-            # Replacing a process would discard the record numbers that the batch has issued.
-            self.process_by_id.setdefault(process.id, process)
-        self.form_version_by_id.update((version.id, version) for version in state.form_versions)
-        self.workflow_version_by_id.update((version.id, version) for version in state.workflow_versions)
-
-    def get_workflow(self, record: RecordData) -> WorkflowVersionData:
-        return self.workflow_version_by_id[record.workflow_version_id]
-
     def lock_uploads(self, member: Member) -> None:
         if member.user_id not in self._uploads_by_user_id:
             self._uploads_by_user_id[member.user_id] = lock_unlinked_attachments(member)
-
-    def get_fields(self, record: RecordData) -> list[FieldDef]:
-        return self.form_version_by_id[record.form_version_id].fields
-
-    def get_member_form(self, member: Member, record: RecordData) -> MemberForm:
-        hidden_keys = member.get_access(record.process_id).hidden_field_keys
-        cache_key = (record.form_version_id, record.workflow_version_id, hidden_keys)
-        form = self._member_forms.get(cache_key)
-        if form is None:
-            form = build_member_form(
-                self.get_fields(record), hidden_keys, get_step_only_keys(self.get_workflow(record))
-            )
-            self._member_forms[cache_key] = form
-        return form
 
     def find_referenced_record(self, record_id: UUID) -> RecordData | Record | None:
         """Checks no access and no workspace."""
@@ -141,7 +98,9 @@ class RecordBatch:
 
     def add_revision(self, record: RecordData, entry: HistoryEntryData) -> RecordData:
         # An edit of a locked field's inputs would change its value, so they are locked with it.
-        record.locked_field_keys = sorted(add_input_keys(self.get_fields(record), record.locked_field_keys))
+        record.locked_field_keys = sorted(
+            add_input_keys(self.configuration.get_fields(record), record.locked_field_keys)
+        )
         record.all_assignee_ids = list(dict.fromkeys(record.all_assignee_ids + record.assignee_ids))
         self.counter.sequence_number += 1
         record.sequence_number = self.counter.sequence_number
@@ -166,7 +125,7 @@ class RecordBatch:
     def add_record_rows(self) -> None:
         rows, count_changes = self._rows, CountChanges()
         for record in self._changed_record_by_id.values():
-            fields = self.get_fields(record)
+            fields = self.configuration.get_fields(record)
             count_changes.add_record(record, fields)
             if stored_record := self._stored_record_by_id.get(record.id):
                 count_changes.remove_record(stored_record, fields)
@@ -174,10 +133,6 @@ class RecordBatch:
             else:
                 rows.new_records.append(build_record_row(record, fields))
         rows.count_changes = count_changes.build_rows()
-        rows.record_counters = [
-            {"id": process_id, "record_counter": self.process_by_id[process_id].record_counter}
-            for process_id in {row["process_id"] for row in rows.new_records}
-        ]
 
     def save_changes(self) -> None:
         if self._changed_record_by_id or self._rows.applied_changes:
@@ -201,8 +156,9 @@ def open_record_batch(
     `record_ids` names every record that the block changes or creates, and `form_version_ids` the form versions of
     the new ones. `idempotency_keys` names the changes that the block passes to `find_applied_status`.
     """
-    state = loading.load_batch_state(counter.workspace_id, record_ids, form_version_ids, idempotency_keys)
+    state = loading.load_batch_state(counter.workspace_id, record_ids, idempotency_keys)
     batch = RecordBatch(counter, state)
+    batch.configuration.load_form_versions({*form_version_ids, *(record.form_version_id for record in state.records)})
     # A query inside the block would otherwise write the attachment links of each record separately.
     with db.session.no_autoflush:
         yield batch

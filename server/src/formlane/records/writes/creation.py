@@ -31,8 +31,8 @@ REPLACED_FORM_VERSION_LIFETIME = timedelta(days=30)
 def get_definitions(
     batch: RecordBatch, member: Member, submission: Submission
 ) -> tuple[ProcessData, FormVersionData, WorkflowVersionData]:
-    process = batch.process_by_id.get(submission.process_id)
-    form_version = batch.form_version_by_id.get(submission.form_version_id)
+    process = batch.configuration.process_by_id.get(submission.process_id)
+    form_version = batch.configuration.form_version_by_id.get(submission.form_version_id)
     if (
         process is None
         or form_version is None
@@ -40,7 +40,7 @@ def get_definitions(
         or not member.get_access(process.id).create
     ):
         raise build_unavailable_error("Process", submission.process_id)
-    return process, form_version, batch.workflow_version_by_id[process.current_workflow_version_id]
+    return process, form_version, batch.configuration.get_workflow_version(process.current_workflow_version_id)
 
 
 def check_process_status(process: ProcessData, queued_at: datetime | None) -> None:
@@ -79,7 +79,7 @@ def repeat_submission(batch: RecordBatch, author: Author, record: RecordData, su
     origin = (record.workspace_id, record.process_id, record.submitter_id)
     if origin != (member.workspace_id, submission.process_id, member.user_id):
         raise build_unavailable_error("Record", record.id)
-    fields = get_submission_fields(batch.get_member_form(member, record), record)
+    fields = get_submission_fields(batch.configuration.get_member_form(member, record), record)
     check_values(fields, submission.values)
     first_values = record.values | {
         change.key: change.old_value for entry in reversed(record.history) for change in entry.value_changes
@@ -101,13 +101,14 @@ def create_record(batch: RecordBatch, author: Author, submission: Submission) ->
     check_form_version(form_version, workflow_version)
 
     created_at = get_current_time()
+    record_counter = batch.counter.record_counters.get(process.id, 0) + 1
     record = RecordData(
         id=submission.record_id,
         workspace_id=process.workspace_id,
         process_id=process.id,
         form_version_id=form_version.id,
         workflow_version_id=workflow_version.id,
-        record_number=f"{process.record_number_prefix}-{process.record_counter + 1}",
+        record_number=f"{process.record_number_prefix}-{record_counter}",
         submitter_id=author.member.user_id,
         source_record_id=submission.source_record_id,
         values={},
@@ -116,13 +117,13 @@ def create_record(batch: RecordBatch, author: Author, submission: Submission) ->
         created_at=created_at,
         updated_at=created_at,
     )
-    form = batch.get_member_form(author.member, record)
+    form = batch.configuration.get_member_form(author.member, record)
     check_values(get_submission_fields(form, record), submission.values)
     record.values = form.evaluate_values(submission.values | form.hidden_defaults | submission.hidden_values).values
     check_values_size(record.values)
     resolve_references(batch, author.member, record, record.values)
 
-    process.record_counter += 1
+    batch.counter.record_counters[process.id] = record_counter
     entry = author.build_entry(record, HistoryAction.CREATE)
     entry.at = created_at
     transitions = advance_record(batch, record, workflow_version, workflow_version.start_step_id, entry)

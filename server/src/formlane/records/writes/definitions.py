@@ -1,4 +1,4 @@
-"""The processes, forms and workflows of a RecordBatch, as plain data."""
+"""The processes, forms and workflows of a Configuration, as plain data."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -9,7 +9,7 @@ from formlane.processes.models import ProcessStatus
 from formlane.workflows.definitions import Step, Transition, WorkflowOptions
 
 
-@dataclass
+@dataclass(frozen=True)
 class ProcessData:
     id: UUID
     workspace_id: UUID
@@ -18,7 +18,6 @@ class ProcessData:
     current_form_version_id: UUID
     current_workflow_version_id: UUID
     record_number_prefix: str
-    record_counter: int
     archived_at: datetime | None
 
 

@@ -21,6 +21,6 @@ def check_required_step_fields(batch: RecordBatch, member: Member, record: Recor
     keys = {field.key for field in step.step_fields if field.required} & get_writable_step_keys(member, record, step)
     if not keys:
         return
-    form = batch.get_member_form(member, record)
+    form = batch.configuration.get_member_form(member, record)
     fields = [replace(field, required=True) for field in form.visible_fields if field.key in keys]
     raise_for_issues(validate_state(fields, form.evaluate_values(record.values), keys))

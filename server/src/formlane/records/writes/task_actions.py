@@ -26,7 +26,7 @@ from formlane.workflows.definitions import RecordStatus, TaskAction, Transition
 def return_to_submitter(
     batch: RecordBatch, member: Member, record: RecordData, request: ActionRequest, entry: HistoryEntryData
 ) -> None:
-    workflow = batch.get_workflow(record)
+    workflow = batch.configuration.get_workflow(record)
     check_action(member, record, request, workflow.options.allows_return and can_act_on_record(member, record))
     check_comment(entry)
     submitter = batch.member_by_user_id.get(record.submitter_id)
@@ -49,7 +49,7 @@ def resubmit_record(
     if not can_resubmit_record(member, record):
         raise build_action_error(member, record, request)
     attribute_action(member, record, entry)
-    workflow = batch.get_workflow(record)
+    workflow = batch.configuration.get_workflow(record)
     return advance_record(batch, record, workflow, workflow.start_step_id, entry)
 
 
@@ -59,7 +59,7 @@ def withdraw_record(
     # The submitter's intent does not depend on the step, so only a record that has closed meanwhile conflicts.
     if record.status != RecordStatus.OPEN:
         check_step_entry(record, request.from_step_id, request.step_entry_number)
-    if not (batch.get_workflow(record).options.allows_withdrawal and can_withdraw_record(member, record)):
+    if not (batch.configuration.get_workflow(record).options.allows_withdrawal and can_withdraw_record(member, record)):
         raise build_action_error(member, record, request)
     leave_step(record, entry.at)
     entry.to_step_id = record.current_step_id

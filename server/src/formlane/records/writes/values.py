@@ -41,13 +41,13 @@ def check_values_size(values: FieldValues) -> None:
 
 def resolve_references(batch: RecordBatch, member: Member, record: RecordData, new_values: FieldValues) -> None:
     """Check the users and records that `new_values` name, and link their attachments. Nothing may fail after that."""
-    fields = [field for field in batch.get_fields(record) if new_values.get(field.key) is not None]
+    fields = [field for field in batch.configuration.get_fields(record) if new_values.get(field.key) is not None]
     attachment_ids = []
     for field in fields:
         handler, value = HANDLERS_BY_TYPE[field.type], new_values[field.key]
         attachment_ids += handler.get_attachment_ids(field, value)
         for user_id in handler.get_user_ids(value):
-            if user_id not in batch.active_user_ids:
+            if user_id not in batch.configuration.active_user_ids:
                 raise ValidationError(
                     f"values.{field.key}: user_id={user_id} is not an active member of the workspace",
                     ErrorCode.USER_NOT_MEMBER,
@@ -71,12 +71,12 @@ def apply_form_rules(
     """Return the valid `changes` with their effects on other fields. Only what they affect is validated."""
     if not changes:
         return []
-    form = batch.get_member_form(member, record)
+    form = batch.configuration.get_member_form(member, record)
     old_state = form.evaluate_values(record.values)
     state = form.evaluate_values(apply_value_changes(record.values, changes))
     all_changes = [
         ValueChange(field.key, record.values.get(field.key), state.values.get(field.key))
-        for field in batch.get_fields(record)
+        for field in batch.configuration.get_fields(record)
         if old_state.values.get(field.key) != state.values.get(field.key)
     ]
     # A newly active field is required only of a member who may fill it in.
@@ -101,13 +101,13 @@ def edit_values(
     if not (can_edit_record(member, record) or (step_keys and values.keys() <= step_keys)):
         message = f"role_id={member.role_id} lacks permission 'edit' on record_id={record.id} in its current state"
         raise ForbiddenError(message, ErrorCode.RECORD_NOT_EDITABLE)
-    form = batch.get_member_form(member, record)
+    form = batch.configuration.get_member_form(member, record)
     fields = [field for field in form.visible_fields if field.key in values]
     raise_for_issues(validate_entered_values(fields, values))
 
     merge = merge_values(fields, base_values, values, record.values)
     written_keys = {change.key for change in merge.changes}.union(merge.conflicting_keys)
-    form_keys = [field.key for field in batch.get_fields(record)]
+    form_keys = [field.key for field in batch.configuration.get_fields(record)]
     editable_keys = get_editable_field_keys(member, record, form_keys, form.step_only_keys) | step_keys
     if locked_keys := sorted(written_keys - editable_keys):
         message = f"The fields {locked_keys} of record_id={record.id} were read by a condition or belong to a step"

@@ -8,19 +8,18 @@ from typing import Any
 
 from sqlalchemy import Executable, UpdateBase
 
-from formlane.core.bulk_statements import build_bulk_insert, build_bulk_replace, build_bulk_update
+from formlane.core.bulk_statements import build_bulk_insert, build_bulk_replace
 from formlane.core.database import execute_statement
 from formlane.core.models import get_table
 from formlane.forms.definitions import FieldDef
 from formlane.outbox.models import OutboxEvent
 from formlane.outbox.service import EventData
-from formlane.processes.models import Process
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record, RecordCount
 from formlane.records.schemas import encode_record_state
 from formlane.search.documents import LINE_SEPARATOR, build_search_document
 from formlane.sync.models import AppliedChange
-from formlane.workspaces.change_counter import SAVE_SEQUENCE_NUMBER_STATEMENT, LockedCounter, build_counter_parameters
+from formlane.workspaces.change_counter import SAVE_COUNTER_STATEMENT, LockedCounter, build_counter_parameters
 
 TableRow = dict[str, Any]
 
@@ -38,7 +37,6 @@ STATEMENT_BY_PARAMETER_NAME: dict[str, UpdateBase] = {
     "count_changes": ADD_COUNTS_STATEMENT,
     "outbox_events": build_bulk_insert(OutboxEvent, "outbox_events"),
     "applied_changes": build_bulk_insert(AppliedChange, "applied_changes"),
-    "record_counters": build_bulk_update(Process, "record_counters", "record_counter"),
 }
 
 
@@ -51,7 +49,6 @@ class BatchRows:
     count_changes: list[TableRow] = field(default_factory=list)
     outbox_events: list[EventData] = field(default_factory=list)
     applied_changes: list[TableRow] = field(default_factory=list)
-    record_counters: list[TableRow] = field(default_factory=list)
 
 
 def build_record_row(record: RecordData, form_fields: Sequence[FieldDef]) -> TableRow:
@@ -66,9 +63,7 @@ def build_record_row(record: RecordData, form_fields: Sequence[FieldDef]) -> Tab
 
 @cache
 def build_save_statement(parameter_names: tuple[str, ...]) -> Executable:
-    return SAVE_SEQUENCE_NUMBER_STATEMENT.add_cte(
-        *(STATEMENT_BY_PARAMETER_NAME[name].cte() for name in parameter_names)
-    )
+    return SAVE_COUNTER_STATEMENT.add_cte(*(STATEMENT_BY_PARAMETER_NAME[name].cte() for name in parameter_names))
 
 
 def save_rows(counter: LockedCounter, rows: BatchRows) -> None:
