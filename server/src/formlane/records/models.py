@@ -90,6 +90,8 @@ class Record(Base):
     deleted: Mapped[bool] = mapped_column(default=False)
     # The columns above as the JSON of RecordStateSchema. Converting them for each reader took most of a list's time.
     state_json: Mapped[str] = mapped_column(deferred=True)
+    # `values` again. Converting jsonb to text would be 40% of a page's time in PostgreSQL.
+    values_json: Mapped[str] = mapped_column(deferred=True)
     # Every read and write of a record needs its whole history. As a table, it was most of a read's SQL time.
     history: Mapped[list[HistoryEntryData]] = mapped_column(TypedJsonText(list[HistoryEntryData]), deferred=True)
 

@@ -40,7 +40,7 @@ RECORDS_STATEMENT = select(*map(get_result_column, RECORD_COLUMN_NAMES))
 RECORDS_BY_ID_STATEMENT = RECORDS_STATEMENT.where(RECORD_TABLE.c.id == any_(bindparam("record_ids")))
 
 # In the order of SerializedRecord's attributes.
-SERIALIZED_COLUMN_NAMES = ["id", "process_id", "state_json", "values", "history"]
+SERIALIZED_COLUMN_NAMES = ["id", "process_id", "state_json", "values_json", "history"]
 SERIALIZED_ROWS_STATEMENT = select(*(RECORD_TABLE.c[name] for name in SERIALIZED_COLUMN_NAMES))
 
 

@@ -16,7 +16,7 @@ from formlane.outbox.models import OutboxEvent
 from formlane.outbox.service import EventData
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record, RecordCount
-from formlane.records.schemas import encode_record_state
+from formlane.records.schemas import encode_json, encode_record_state
 from formlane.search.documents import LINE_SEPARATOR, build_search_document
 from formlane.sync.models import AppliedChange
 from formlane.workspaces.change_counter import SAVE_COUNTER_STATEMENT, LockedCounter, build_counter_parameters
@@ -56,6 +56,7 @@ def build_record_row(record: RecordData, form_fields: Sequence[FieldDef]) -> Tab
     return dict(
         zip(RECORD_ATTRIBUTE_NAMES, get_record_attributes(record), strict=True),
         state_json=encode_record_state(record),
+        values_json=encode_json(record.values),
         search_keys=list(document),
         search_text=LINE_SEPARATOR.join(document.values()),
     )
