@@ -3,6 +3,7 @@ import pytest
 from formlane.workflows.definitions import (
     StepField,
 )
+from formlane.workflows.schemas import MAX_PARALLEL_ROLE_COUNT
 from tests.support.api.notifications import list_inbox_texts, save_rule
 from tests.support.api.records import (
     act_on_record,
@@ -25,6 +26,15 @@ def test_step_waits_for_the_remaining_role(team, record):
     record = act_on_record(team.manager, record)
 
     assert (record["currentStepId"], record["pendingRoleIds"]) == ("manager", [str(team.director.role.id)])
+
+
+def test_record_at_the_largest_parallel_step_fits_its_index_row(factory, workspace, team):
+    roles = [factory.create_role(workspace) for _ in range(MAX_PARALLEL_ROLE_COUNT)]
+    team.publish_process(parallel_role_ids=[role.id for role in roles])
+
+    record = team.submit_record(amount=100)
+
+    assert len(record["pendingRoleIds"]) == MAX_PARALLEL_ROLE_COUNT + 1
 
 
 def test_actions_on_the_same_revision_do_not_conflict(team, record):

@@ -32,7 +32,35 @@ class Record(Base):
         Index(None, "workspace_id", "status", "updated_at", "id"),
         Index(None, "workspace_id", "current_step_id", "process_id"),
         Index(None, "process_id", "updated_at", "id"),
-        Index(None, "submitter_id", "updated_at", "id"),
+        # Also covers a read-own member's counts, and finds the end of a page of a sparse feed.
+        Index(
+            "ix_records_submitter",
+            "submitter_id",
+            "updated_at",
+            "id",
+            "sequence_number",
+            postgresql_include=["workspace_id", "process_id", "status", "current_step_id", "deleted"],
+        ),
+        # Covers the time in each step, unassigned records and records on outdated workflows.
+        Index(
+            "ix_records_open",
+            "workspace_id",
+            "process_id",
+            "workflow_version_id",
+            postgresql_include=[
+                "form_version_id",
+                "created_at",
+                "deleted",
+                "current_step_id",
+                "step_entered_at",
+                "submitter_id",
+                "assignee_ids",
+                "pending_role_ids",
+                "prevent_self_approval",
+                "is_returned",
+            ],
+            postgresql_where=text("status = 'open'"),
+        ),
         Index("ix_records_deleted", "workspace_id", "updated_at", "id", postgresql_where=text("deleted")),
         Index("ix_records_due", "due_at", "id", postgresql_where=text("due_at IS NOT NULL")),
         Index(

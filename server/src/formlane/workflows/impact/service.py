@@ -83,12 +83,16 @@ def replay_records(member: Member, process: Process) -> Replay:
 
 
 def build_outdated_predicate(process: Process) -> ColumnElement[bool]:
+    # An index finds the records of a list of versions, but not those of every version other than one.
+    old_versions = select(WorkflowVersion.id).where(
+        WorkflowVersion.process_id == process.id, WorkflowVersion.id != process.current_workflow_version_id
+    )
     return and_(
         Record.workspace_id == process.workspace_id,
         Record.process_id == process.id,
         Record.status == RecordStatus.OPEN,
         ~Record.deleted,
-        Record.workflow_version_id != process.current_workflow_version_id,
+        Record.workflow_version_id.in_(db.session.scalars(old_versions).all()),
     )
 
 
