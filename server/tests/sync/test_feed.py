@@ -10,6 +10,7 @@ from formlane.core.http.cursors import encode_cursor
 from formlane.workspaces.models import ChangeCounter
 from tests.support.api.records import act_on_record, delete_record, get_feed, get_ids, submit_record, update_record
 from tests.support.clock import advance_clock
+from tests.support.statements import run_before_statement
 
 
 def test_feed_carries_a_submitted_record_with_its_history(team):
@@ -143,3 +144,15 @@ def test_sparse_feed_pages_in_commit_order(team, monkeypatch):
     second_page = get_feed(team.submitter, first_page["cursor"], limit=1)
 
     assert first_page["records"] + second_page["records"] == [second_record, updated_record]
+
+
+def test_sparse_feed_continues_after_a_page_that_a_concurrent_edit_shortened(team, monkeypatch):
+    monkeypatch.setattr("formlane.sync.feed.MIN_SPARSE_CHANGE_COUNT", 0)
+    first_record, *other_records = (submit_record(team.submitter, team.process) for _ in range(3))
+
+    with run_before_statement("is_readable", lambda: update_record(team.manager, first_record, title="Taxi")):
+        first_page = get_feed(team.submitter, limit=1)
+    second_page = get_feed(team.submitter, first_page["cursor"])
+
+    assert first_page["hasMore"] is True
+    assert get_ids(first_page["records"] + second_page["records"]) == get_ids([*other_records, first_record])

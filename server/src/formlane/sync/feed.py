@@ -10,13 +10,14 @@ from sqlalchemy import Executable, and_, bindparam, func, or_, select
 from formlane.access.predicates import (
     Predicate,
     build_deleted_predicate,
+    build_process_predicate,
     build_read_scope_predicate,
     build_readable_predicate,
     build_temporary_access_predicate,
     cache_sql,
 )
 from formlane.access.read_guards import fetch_verified_rows
-from formlane.access.rules import Member
+from formlane.access.rules import Member, Scope
 from formlane.core.clock import get_current_time
 from formlane.core.database import fetch_rows
 from formlane.core.http.cursors import decode_cursor, encode_cursor
@@ -33,6 +34,12 @@ SAMPLE_SIZE = 1000
 MAX_SPARSE_SHARE = 0.02
 
 IS_UNSEEN = Record.sequence_number.between(bindparam("first_number"), bindparam("last_number"))
+IS_AFTER_FIRST_SYNC = Record.sequence_number > bindparam("first_sync_number")
+IS_CURRENT = or_(
+    IS_AFTER_FIRST_SYNC, Record.status == RecordStatus.OPEN, Record.updated_at > bindparam("first_sync_period_start")
+)
+# In index order, a sparse feed would read every record. The expression has no index, so the scope's are used.
+SPARSE_ORDER = Record.sequence_number + 0
 LATEST_NUMBER_STATEMENT = select(ChangeCounter.sequence_number).where(
     ChangeCounter.workspace_id == bindparam("workspace_id")
 )
@@ -62,23 +69,17 @@ def build_sync_scope_predicate(member: Member) -> Predicate:
 
 
 def build_feed_predicate(member: Member) -> Predicate:
-    is_after_first_sync = Record.sequence_number > bindparam("first_sync_number")
-    is_current = or_(
-        is_after_first_sync,
-        Record.status == RecordStatus.OPEN,
-        Record.updated_at > bindparam("first_sync_period_start"),
-    )
     # The page lists those of these records that are no longer readable as removed.
     is_temporary = build_temporary_access_predicate(member)
     offline_process_ids = [process.id for process in member.visible_processes if process.is_available_offline]
     return and_(
         Record.workspace_id == member.workspace_id,
-        or_(build_read_scope_predicate(member), and_(is_temporary, is_after_first_sync)),
+        or_(build_read_scope_predicate(member), and_(is_temporary, IS_AFTER_FIRST_SYNC)),
         or_(
-            and_(~Record.deleted, or_(build_sync_scope_predicate(member), is_temporary), is_current),
+            and_(~Record.deleted, or_(build_sync_scope_predicate(member), is_temporary), IS_CURRENT),
             and_(~Record.deleted, build_in_predicate(Record.process_id, offline_process_ids)),
             # A device also caches the readable records that it has listed, so deletions are not limited to the scope.
-            and_(Record.deleted, is_after_first_sync),
+            and_(Record.deleted, IS_AFTER_FIRST_SYNC),
         ),
     )
 
@@ -98,14 +99,26 @@ def is_sparse_feed(member: Member, parameters: dict[str, Any]) -> bool:
 
 
 @cache_sql
+def build_page_end_statement(member: Member, limit: int) -> Executable:
+    """Select the number that follows the first `limit` unseen records that `member` submitted, from an index alone."""
+    statement = select(Record.sequence_number).where(
+        IS_UNSEEN,
+        IS_CURRENT,
+        Record.workspace_id == member.workspace_id,
+        Record.submitter_id == member.user_id,
+        ~Record.deleted,
+        build_process_predicate(member, lambda access: access.read != Scope.NONE),
+    )
+    return statement.order_by(SPARSE_ORDER).offset(limit).limit(1).execution_options(prepare=False)
+
+
+@cache_sql
 def build_feed_statement(member: Member, limit: int, is_sparse: bool) -> Executable:
-    # In index order, a sparse feed would read every record. The expression has no index, so the scope's are used.
-    order = Record.sequence_number + 0 if is_sparse else Record.sequence_number
     is_readable = or_(build_readable_predicate(member), build_deleted_predicate(member))
     page = (
         SERIALIZED_ROWS_STATEMENT.add_columns(Record.sequence_number, is_readable.label("is_readable"))
         .where(IS_UNSEEN, build_feed_predicate(member))
-        .order_by(order)
+        .order_by(SPARSE_ORDER if is_sparse else Record.sequence_number)
         .limit(limit)
         .subquery()
     )
@@ -120,9 +133,13 @@ def load_unseen_page(member: Member, cursor: FeedCursor, latest_number: int, lim
         "first_sync_number": cursor.first_sync_number,
         "first_sync_period_start": get_current_time() - FIRST_SYNC_PERIOD,
     }
-    rows = fetch_rows(build_feed_statement(member, limit + 1, is_sparse_feed(member, parameters)), parameters)
-    has_more = len(rows) > limit
-    next_number = rows[limit - 1].sequence_number if has_more else latest_number
+    last_number, is_sparse = latest_number, is_sparse_feed(member, parameters)
+    # A sparse feed reads all of the member's records up to `last_number` before it sorts them.
+    if is_sparse and (page_ends := fetch_rows(build_page_end_statement(member, limit), parameters)):
+        last_number = page_ends[0].sequence_number
+    rows = fetch_rows(build_feed_statement(member, limit + 1, is_sparse), parameters | {"last_number": last_number})
+    next_number = rows[limit - 1].sequence_number if len(rows) > limit else last_number
+    has_more = next_number < latest_number
     page = FeedPage([], [], encode_cursor(cursor._replace(sequence_number=next_number)), has_more)
     for _, is_readable, *columns in rows[:limit]:
         record = SerializedRecord(*columns)
