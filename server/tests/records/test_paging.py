@@ -3,16 +3,7 @@ from uuid import uuid4
 import pytest
 
 from formlane.core.http.cursors import encode_cursor
-from tests.support.api.records import act_on_record, get_ids, post_query, submit_record, update_record
-
-
-def load_all_pages(actor, **sort):
-    records, cursor = [], None
-    while True:
-        page = post_query(actor, sort=sort, limit=1, cursor=cursor).json
-        records += page["records"]
-        if (cursor := page["nextCursor"]) is None:
-            return records
+from tests.support.api.records import act_on_record, get_ids, load_all_pages, post_query, submit_record, update_record
 
 
 @pytest.mark.parametrize(

@@ -8,23 +8,16 @@ from tests.support.api.records import (
     build_create_change,
     delete_record,
     query_records,
+    search_titles,
     search_workspace,
-    send_changes,
     submit_record,
+    submit_titles,
     update_record,
 )
 from tests.support.vectors import load_vectors
 
 VECTORS = load_vectors("search")
 SQL_SYNTAX_QUERIES = ["%", "_", "\\", "'", "\\'", "%(name)s", "%s", "$1", ":name", "__[postcompile_x]"]
-
-
-def submit_titles(actor, process, titles):
-    send_changes(actor, *(build_create_change(process, title=title) for title in titles))
-
-
-def search_titles(actor, query):
-    return [record["values"]["title"] for record in search_workspace(actor, query)["records"]]
 
 
 @pytest.mark.parametrize("vector", VECTORS, ids=lambda vector: vector["name"])

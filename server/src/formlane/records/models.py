@@ -9,6 +9,8 @@ from formlane.core.models import Base, CreationTime, PrimaryKey, TypedJsonText
 from formlane.records.definitions import HistoryEntryData
 from formlane.workflows.definitions import RecordStatus
 
+HAS_NON_ASCII_TEXT = text("search_text ~ '[^[:ascii:]]'")
+
 
 def build_gin_index(column_name: str, operator_class: str = "array_ops", pending_list_kb: int = 512) -> Index:
     # Each lookup scans the whole pending list, which by default grows to 4,096 kB.
@@ -67,6 +69,8 @@ class Record(Base):
             None, "source_record_id", "process_id", unique=True, postgresql_where=text("source_record_id IS NOT NULL")
         ),
         Index("ix_records_escalation", "escalates_at", postgresql_where=text("escalates_at IS NOT NULL")),
+        # The records in which the trigram index cannot find every pair of characters.
+        Index("ix_records_non_ascii", "workspace_id", postgresql_where=HAS_NON_ASCII_TEXT),
         build_gin_index("assignee_ids"),
         build_gin_index("all_assignee_ids"),
         build_gin_index("values", "jsonb_path_ops"),

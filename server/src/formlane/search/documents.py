@@ -1,5 +1,6 @@
 """The searchable text of a record."""
 
+import re
 from collections.abc import Iterable
 
 from formlane.forms.definitions import FieldDef
@@ -11,6 +12,7 @@ from formlane.search.normalization import normalize_text
 RECORD_NUMBER_KEY = "#number"
 RECORD_ID_KEY = "#id"
 LINE_SEPARATOR = "\n"
+ID_FRAGMENT_PATTERN = re.compile(r"[0-9a-f-]+")
 
 
 def build_search_document(record: RecordData, fields: Iterable[FieldDef]) -> dict[str, str]:

@@ -48,8 +48,12 @@ def build_visible_text(member: Member, excluded_keys: frozenset[str]) -> SQLColu
     return case(*restricted_texts, else_=default_text) if restricted_texts else default_text
 
 
+def build_substring_pattern(text: str) -> str:
+    return f"%{text.translate(LIKE_ESCAPES)}%"
+
+
 def build_like_pattern(search_text: str) -> str:
-    return f"%{normalize_text(search_text).translate(LIKE_ESCAPES)}%"
+    return build_substring_pattern(normalize_text(search_text))
 
 
 def has_trigram(search_text: str) -> bool:
@@ -61,6 +65,24 @@ def get_representative_text(search_text: str) -> str:
     return "xxx" if has_trigram(search_text) else "x"
 
 
+def hide_from_planner(predicate: Predicate) -> Predicate:
+    """PostgreSQL uses no index for the result, and assumes that half of all rows meet it."""
+    return func.coalesce(predicate, false())
+
+
+def bind_like_pattern(search_text: str, parameter_name: str | None) -> ColumnElement[str]:
+    # A rare term needs the trigram index and a common one the sort index. The pattern is sent as an escaped literal,
+    # because PostgreSQL would reuse one plan for every value of a prepared statement's parameter.
+    return bindparam(parameter_name, build_like_pattern(search_text), Text, literal_execute=True)
+
+
+def build_text_predicate(search_text: str, parameter_name: str | None = None) -> Predicate:
+    """Select the records that hold `search_text` under any key, hidden or not."""
+    pattern = bind_like_pattern(search_text, parameter_name)
+    # Another collation rules the index out. For a pattern without a trigram, PostgreSQL might read all of it.
+    return (Record.search_text if has_trigram(search_text) else Record.search_text.collate("C")).like(pattern)
+
+
 def build_search_predicate(
     member: Member, search_text: str, parameter_name: str | None = None, excluded_keys: frozenset[str] = frozenset()
 ) -> Predicate:
@@ -68,16 +90,12 @@ def build_search_predicate(
 
     An execution can search for another text by passing its `build_like_pattern` as `parameter_name`.
     """
-    # A rare term needs the trigram index and a common one the sort index. The pattern is sent as an escaped literal,
-    # because PostgreSQL would reuse one plan for every value of a prepared statement's parameter.
-    pattern = bindparam(parameter_name, build_like_pattern(search_text), Text, literal_execute=True)
-    # Another collation rules the index out. For a pattern without a trigram, PostgreSQL might read all of it.
-    has_text = (Record.search_text if has_trigram(search_text) else Record.search_text.collate("C")).like(pattern)
+    has_text = build_text_predicate(search_text, parameter_name)
     visible_text = build_visible_text(member, excluded_keys)
     if visible_text is Record.search_text:
         return has_text
-    # Without `coalesce`, PostgreSQL multiplies the selectivity of both conditions and takes every term for rare.
-    return and_(has_text, func.coalesce(visible_text.like(pattern), false()))
+    # PostgreSQL would multiply the selectivity of both conditions and take every term for rare.
+    return and_(has_text, hide_from_planner(visible_text.like(bind_like_pattern(search_text, parameter_name))))
 
 
 def build_normalized_value(field_key: str) -> ColumnElement[str]:

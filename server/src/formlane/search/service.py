@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, select
+from sqlalchemy import Row, Select, bindparam, select
 
 from formlane.access.predicates import Predicate, build_readable_predicate, build_visible_process_predicate, cache_sql
 from formlane.access.read_guards import fetch_verified_rows
@@ -17,12 +17,13 @@ from formlane.processes.models import Process
 from formlane.records.definitions import SerializedRecord
 from formlane.records.models import Record
 from formlane.records.queries.loading import SERIALIZED_ROWS_STATEMENT, select_serialized_records
-from formlane.search.documents import LINE_SEPARATOR, RECORD_ID_KEY, RECORD_NUMBER_KEY
+from formlane.search.documents import ID_FRAGMENT_PATTERN, LINE_SEPARATOR, RECORD_ID_KEY, RECORD_NUMBER_KEY
 from formlane.search.normalization import normalize_text
-from formlane.search.predicates import build_like_pattern, build_search_predicate, get_representative_text
+from formlane.search.plans import NEWEST_FIRST, PATTERN_NAME, plan_search
+from formlane.search.predicates import build_like_pattern
 
 RECORD_NUMBER_PATTERN = re.compile(r"\w+-\d+")
-ID_FRAGMENT_PATTERN = re.compile(r"[0-9a-f-]+")
+HAS_RECORD_NUMBER = Record.record_number == bindparam("record_number")
 
 
 class MatchSource(StrEnum):
@@ -49,11 +50,12 @@ class SearchResults:
     members: list[Row[*tuple[Any, ...]]]
 
 
+@cache_sql
 def build_matches_statement(member: Member, predicate: Predicate, limit: int) -> Select[*tuple[Any, ...]]:
     matches = (
         SERIALIZED_ROWS_STATEMENT.add_columns(Record.updated_at, Record.search_keys, Record.search_text)
         .where(build_readable_predicate(member), predicate)
-        .order_by(Record.updated_at.desc(), Record.id.desc())
+        .order_by(*NEWEST_FIRST)
         .limit(limit)
         .subquery()
     )
@@ -61,21 +63,14 @@ def build_matches_statement(member: Member, predicate: Predicate, limit: int) ->
     return statement.order_by(matches.c.updated_at.desc(), matches.c.id.desc())
 
 
-@cache_sql
-def build_text_statement(
-    member: Member, search_text: str, excluded_keys: frozenset[str], limit: int
-) -> Select[*tuple[Any, ...]]:
-    return build_matches_statement(member, build_search_predicate(member, search_text, "pattern", excluded_keys), limit)
-
-
-def build_ranked_statements(member: Member, query: str, limit: int) -> Iterator[Select[*tuple[Any, ...]]]:
+def build_ranked_predicates(member: Member, query: str, limit: int) -> Iterator[Predicate]:
     """Yield the best kind of match first. Without ranks, the ids that contain "142" would displace EXP-142."""
-    search_text = normalize_text(query)
+    search_text, scope = normalize_text(query), [build_readable_predicate(member)]
     if RECORD_NUMBER_PATTERN.fullmatch(search_text):
-        yield build_matches_statement(member, Record.record_number == query.strip().upper(), limit)
+        yield HAS_RECORD_NUMBER
     if ID_FRAGMENT_PATTERN.fullmatch(search_text):
-        yield build_text_statement(member, get_representative_text(query), frozenset([RECORD_ID_KEY]), limit)
-    yield build_text_statement(member, get_representative_text(query), frozenset(), limit)
+        yield plan_search(member, query, scope, limit, excluded_keys=frozenset([RECORD_ID_KEY]))
+    yield plan_search(member, query, scope, limit)
 
 
 def get_first_match(line_by_key: dict[str, str], hidden_keys: frozenset[str], search_text: str) -> SearchMatch:
@@ -86,9 +81,11 @@ def get_first_match(line_by_key: dict[str, str], hidden_keys: frozenset[str], se
 
 def find_records(member: Member, query: str, limit: int) -> list[tuple[SerializedRecord, SearchMatch]]:
     search_text = normalize_text(query)
+    parameters = {PATTERN_NAME: build_like_pattern(query), "record_number": query.strip().upper()}
     result_by_id = {}
-    for statement in build_ranked_statements(member, query, limit):
-        for keys, text, *columns in fetch_verified_rows(statement, {"pattern": build_like_pattern(query)}):
+    for predicate in build_ranked_predicates(member, query, limit):
+        statement = build_matches_statement(member, predicate, limit)
+        for keys, text, *columns in fetch_verified_rows(statement, parameters):
             record = SerializedRecord(*columns)
             line_by_key = dict(zip(keys, text.split(LINE_SEPARATOR), strict=True))
             hidden_keys = member.get_access(UUID(record.process_id)).hidden_field_keys

@@ -52,6 +52,10 @@ def submit_record(actor, process, /, **values):
     return apply_change(actor, build_create_change(process, **values))
 
 
+def submit_titles(actor, process, titles):
+    send_changes(actor, *(build_create_change(process, title=title) for title in titles))
+
+
 def update_record(actor, record, /, **values):
     return apply_change(actor, build_update_change(record, **values))
 
@@ -78,6 +82,15 @@ def query_records(actor, **record_filter):
     return response.json["records"]
 
 
+def load_all_pages(actor, record_filter=None, **sort):
+    records, cursor = [], None
+    while True:
+        page = post_query(actor, filter=record_filter or {}, sort=sort, limit=1, cursor=cursor).json
+        records += page["records"]
+        if (cursor := page["nextCursor"]) is None:
+            return records
+
+
 def get_feed(actor, since=None, **parameters):
     query = {"workspaceId": actor.membership.workspace_id, "since": since, **parameters}
     return actor.client.get("/api/records", query_string=query).json
@@ -86,6 +99,10 @@ def get_feed(actor, since=None, **parameters):
 def search_workspace(actor, query, **parameters):
     query_string = {"workspaceId": actor.membership.workspace_id, "query": query, **parameters}
     return actor.client.get("/api/search", query_string=query_string).json
+
+
+def search_titles(actor, query, **parameters):
+    return [record["values"]["title"] for record in search_workspace(actor, query, **parameters)["records"]]
 
 
 def get_ids(records):

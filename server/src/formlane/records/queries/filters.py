@@ -25,30 +25,40 @@ from formlane.search.predicates import build_search_predicate
 from formlane.workflows.definitions import RecordStatus
 
 
-def build_filter_predicate(member: Member, record_filter: RecordFilter, pattern_name: str | None = None) -> Predicate:
+def build_filter_predicate(member: Member, record_filter: RecordFilter) -> Predicate:
     """Select the records that match `record_filter` and that `member` may read.
 
-    `pattern_name` is the `parameter_name` of `build_search_predicate`. For equal arguments, the result is usually the
-    same object, so a statement that contains it can be cached under it.
+    For equal arguments, the result is usually the same object, so a statement that contains it can be cached under it.
     """
-    # These two criteria stay out of the cache: one reads the database, and the other can hold 1, which equals True.
-    if record_filter.unassigned:
-        others = build_filter_predicate(member, replace(record_filter, unassigned=False), pattern_name)
-        return and_(others, build_unassigned_predicate(member))
-    if record_filter.field_value:
-        others = build_filter_predicate(member, replace(record_filter, field_value=None), pattern_name)
-        return and_(others, build_field_value_predicate(member, record_filter.process_ids, record_filter.field_value))
-    return build_cached_predicate(member, record_filter, pattern_name)
+    scope = build_search_scope(member, record_filter)
+    return add_search_predicate(member, scope, record_filter.search_text) if record_filter.search_text else scope
 
 
 @cache_sql
-def build_cached_predicate(member: Member, record_filter: RecordFilter, pattern_name: str | None) -> Predicate:
+def add_search_predicate(member: Member, scope: Predicate, search_text: str) -> Predicate:
+    return and_(scope, build_search_predicate(member, search_text))
+
+
+def build_search_scope(member: Member, record_filter: RecordFilter) -> Predicate:
+    """Select the readable records that meet every criterion of `record_filter` other than `search_text`."""
+    # These two criteria stay out of the cache: one reads the database, and the other can hold 1, which equals True.
+    if record_filter.unassigned:
+        others = build_search_scope(member, replace(record_filter, unassigned=False))
+        return and_(others, build_unassigned_predicate(member))
+    if record_filter.field_value:
+        others = build_search_scope(member, replace(record_filter, field_value=None))
+        return and_(others, build_field_value_predicate(member, record_filter.process_ids, record_filter.field_value))
+    return build_cached_predicate(member, record_filter)
+
+
+@cache_sql
+def build_cached_predicate(member: Member, record_filter: RecordFilter) -> Predicate:
     return and_(
         build_deleted_predicate(member) if record_filter.deleted else build_readable_predicate(member),
         *build_state_predicates(Record, record_filter),
         *build_column_predicates(record_filter),
         *build_work_predicates(member, record_filter),
-        *build_value_predicates(member, record_filter, pattern_name),
+        *build_value_predicates(member, record_filter),
     )
 
 
@@ -87,11 +97,7 @@ def build_work_predicates(member: Member, record_filter: RecordFilter) -> Iterat
         yield Record.due_at < CURRENT_TIME
 
 
-def build_value_predicates(
-    member: Member, record_filter: RecordFilter, pattern_name: str | None
-) -> Iterator[Predicate]:
-    if record_filter.search_text:
-        yield build_search_predicate(member, record_filter.search_text, pattern_name)
+def build_value_predicates(member: Member, record_filter: RecordFilter) -> Iterator[Predicate]:
     if record_filter.qr_value is not None:
         yield build_qr_value_predicate(member, record_filter.process_ids, record_filter.qr_value)
     if record_filter.related_record_id:

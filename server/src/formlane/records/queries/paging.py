@@ -16,10 +16,11 @@ from formlane.core.http.cursors import decode_cursor, encode_cursor
 from formlane.records.definitions import SerializedRecord
 from formlane.records.models import Record
 from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort, SortDirection, SortKey
-from formlane.records.queries.filters import build_filter_predicate
+from formlane.records.queries.filters import build_search_scope
 from formlane.records.queries.loading import RECORD_TABLE, SERIALIZED_ROWS_STATEMENT, select_serialized_records
 from formlane.records.queries.task_plans import build_task_lookup
 from formlane.records.queries.visible_fields import require_visible_field
+from formlane.search.plans import PATTERN_NAME, plan_search
 from formlane.search.predicates import build_like_pattern, build_normalized_value, get_representative_text
 
 COLUMN_BY_SORT_KEY = {
@@ -27,10 +28,10 @@ COLUMN_BY_SORT_KEY = {
     SortKey.CREATED_AT: RECORD_TABLE.c.created_at,
     SortKey.DUE_AT: RECORD_TABLE.c.due_at,
 }
+NEWEST_FIRST_SORT = RecordSort(SortKey.UPDATED_AT, SortDirection.DESCENDING)
 NULLABLE_SORT_KEYS = {SortKey.DUE_AT, SortKey.FIELD}
 # The cursor holds the sort value, so a long text sorts by its prefix.
 SORT_PREFIX_LENGTH = 100
-PATTERN_NAME = "search_pattern"
 
 
 @cache_sql
@@ -86,15 +87,18 @@ def load_record_page(
     member: Member, record_filter: RecordFilter, sort: RecordSort, limit: int, cursor: str | None = None
 ) -> RecordPage:
     parameters = {}
-    if record_filter.search_text:
-        parameters[PATTERN_NAME] = build_like_pattern(record_filter.search_text)
-        record_filter = replace(record_filter, search_text=get_representative_text(record_filter.search_text))
+    if search_text := record_filter.search_text:
+        parameters[PATTERN_NAME] = build_like_pattern(search_text)
+        record_filter = replace(record_filter, search_text=get_representative_text(search_text))
     sort_value = build_sort_value(member, record_filter.process_ids, sort)
-    predicates = [build_filter_predicate(member, record_filter, PATTERN_NAME)]
+    predicates = [build_search_scope(member, record_filter)]
     if record_filter.my_tasks:
         predicates.append(build_task_lookup(member, limit))
     if cursor:
         predicates.append(build_cursor_predicate(sort_value, sort, cursor))
+    if search_text:
+        match_limit = limit + 1 if sort == NEWEST_FIRST_SORT else None
+        predicates = [*predicates, plan_search(member, search_text, predicates, match_limit)]
     build_statement = build_page_statement if cursor else build_first_page_statement
     statement = build_statement(sort_value, sort, limit + 1, *predicates)
     if record_filter.field_value:
