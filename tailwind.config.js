@@ -37,6 +37,8 @@ module.exports = {
   content: ['./{app,components,constants,hooks}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Tailwind otherwise declares 50 variables on every element, which doubles the time of a style recalculation.
+  experimental: { optimizeUniversalDefaults: !IS_NATIVE },
   corePlugins: {
     // Android selects a bundled font by family name only, so `font-medium` and its siblings set the family.
     fontWeight: false,

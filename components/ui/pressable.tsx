@@ -11,11 +11,7 @@ export function Pressable({ className, disabled, ...props }: PressableProps) {
     <NativePressable
       role="button"
       disabled={disabled}
-      className={mergeClassNames(
-        'active:opacity-60 web:select-none web:transition-opacity',
-        disabled && 'opacity-40',
-        className,
-      )}
+      className={mergeClassNames('active:opacity-60 web:select-none', disabled && 'opacity-40', className)}
       {...props}
     />
   );
