@@ -95,7 +95,7 @@ export function SearchResults({ query, onOpenResult }: { query: string; onOpenRe
               onPress={createPressHandler(() => openRecord(record.id))}
             />
           ))}
-          {hasMoreRecords && (
+          {hasMoreRecords && recordLimit === records.length && (
             <ListRow
               title={t('showAllRecords')}
               onPress={createPressHandler(() => openRecordList(t('resultsFor', { query }), { searchText: query }))}

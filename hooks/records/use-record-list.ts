@@ -28,6 +28,15 @@ async function fetchPage(body: RecordQuery, signal: AbortSignal): Promise<Record
   };
 }
 
+function takeMatches<Item>(items: readonly Item[], isMatch: (item: Item) => boolean, limit: number): Item[] {
+  const matches: Item[] = [];
+  for (const item of items) {
+    if (isMatch(item)) matches.push(item);
+    if (matches.length === limit) break;
+  }
+  return matches;
+}
+
 /**
  * Returns the records that match `filter`, with pending changes applied: the server's pages once they have arrived,
  * and the cache until then and while offline. `filter` and `sort` should keep their identity between renders.
@@ -63,7 +72,10 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
     [pages, recordsById, sort],
   );
 
-  const allRecords = useMemo(() => {
+  // The cache is paged too, so that a list never filters or lays out thousands of matches at once.
+  const [cacheLimit, setCacheLimit] = useState(CACHE_PAGE_SIZE);
+
+  const matchingRecords = useMemo(() => {
     const isMatch = createRecordPredicate(snapshot, filter);
     if (filter.unreferencedBy) {
       const coveredIds = collectCoveredIds(snapshot, recordsById.values(), filter.unreferencedBy);
@@ -71,16 +83,14 @@ export function useRecordList(filter: RecordFilter, sort: RecordSort = DEFAULT_R
       return missingItems.flatMap(({ id }) => recordsById.get(id) ?? []).filter(isMatch);
     }
     if (pages) return mergeRecordPages({ pages, recordsById, isMatch, getReceiptTime, sort });
-    return sortedCache.filter(isMatch);
-  }, [snapshot, filter, sort, pages, recordsById, sortedCache]);
+    return takeMatches(sortedCache, isMatch, cacheLimit + 1);
+  }, [snapshot, filter, sort, pages, recordsById, sortedCache, cacheLimit]);
 
-  // The cache is paged too, so that a list never lays out thousands of rows at once.
-  const [cacheLimit, setCacheLimit] = useState(CACHE_PAGE_SIZE);
   const records = useMemo(
-    () => (pages ? allRecords : allRecords.slice(0, cacheLimit)),
-    [pages, allRecords, cacheLimit],
+    () => (pages ? matchingRecords : matchingRecords.slice(0, cacheLimit)),
+    [pages, matchingRecords, cacheLimit],
   );
-  const hasNextPage = pages ? query.hasNextPage : records.length < allRecords.length;
+  const hasNextPage = pages ? query.hasNextPage : records.length < matchingRecords.length;
 
   function fetchNextPage(): void {
     if (!hasNextPage) return;

@@ -35,7 +35,10 @@ export function useSearchResults(query: string) {
     enabled: isOnline,
   });
   const records = useMemo(() => sortRecords([...recordsById.values()], DEFAULT_RECORD_SORT), [recordsById]);
-  const results = useMemo(() => findResults(snapshot, records, query), [snapshot, records, query]);
+  const results = useMemo(
+    () => findResults(snapshot, records, query, MAX_RECORD_COUNT + 1),
+    [snapshot, records, query],
+  );
   const isOffline = !isOnline || parseApiError(request.error).isNetworkError;
 
   return {

@@ -1,11 +1,11 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
-/** Returns `value` once it has been unchanged for `delayMs`. */
+/** Returns `value` once it has been unchanged for `delayMs`, in a render that the next keystroke can interrupt. */
 export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timerId = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timerId = setTimeout(() => startTransition(() => setDebouncedValue(value)), delayMs);
     return () => clearTimeout(timerId);
   }, [value, delayMs]);
 

@@ -50,6 +50,33 @@ describe('findResults', () => {
     expect(records.map(({ match }) => match.source)).toEqual(['recordNumber', 'id']);
   });
 
+  it('returns the first matches up to recordLimit', () => {
+    const cachedRecords = range(3).map((index) => buildRecord({ id: buildId(index) }));
+
+    const { records } = findResults(buildSnapshot(), cachedRecords, 'lisbon', 2);
+
+    expect(records.map(({ record }) => record)).toEqual(cachedRecords.slice(0, 2));
+  });
+
+  it('finds the exact record number after recordLimit other matches', () => {
+    const exactRecord = buildRecord({ recordNumber: 'EXP-14' });
+
+    const { records } = findResults(
+      buildSnapshot(),
+      [buildRecord({ recordNumber: 'EXP-142' }), exactRecord],
+      'exp-14',
+      1,
+    );
+
+    expect(records.map(({ record }) => record)).toEqual([exactRecord]);
+  });
+
+  it('finds no match that spans two texts of a record', () => {
+    const record = buildRecord({ values: { title: 'Flights' }, recordNumber: 'EXP-14' });
+
+    expect(findResults(buildSnapshot(), [record], 'flights\nexp').records).toEqual([]);
+  });
+
   it('includes a record of a lookup table', () => {
     expect(findResults(buildSnapshot(), [buildRecord({ status: 'listed' })], 'lisbon').records).toHaveLength(1);
   });
