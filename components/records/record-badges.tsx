@@ -19,17 +19,6 @@ const SYNC_STATUS_STYLES = {
   failed: { tone: 'danger', icon: 'error' },
 } as const;
 
-function StepBadge({ record, label }: { record: LocalRecord; label?: string }) {
-  const { t } = useTranslation('records');
-  const step = findStep(useSnapshot(), record.workflowVersionId, record.currentStepId);
-
-  if (record.status === 'listed') return null;
-  if (record.isNextStepUnknown) return <Badge label={t('nextStepUnknown')} />;
-  if (record.status === 'withdrawn') return <Badge icon="block" label={t('statuses.withdrawn')} />;
-  if (record.isReturned) return <Badge tone="warning" icon="undo" label={t('returned')} />;
-  return <Badge label={label ?? step?.name ?? t(`statuses.${record.status}`)} {...STATUS_STYLES[record.status]} />;
-}
-
 type RecordBadgesProps = {
   record: LocalRecord;
   /** Replaces the name of the current step. */
@@ -40,12 +29,23 @@ type RecordBadgesProps = {
 
 export function RecordBadges({ record, stepLabel, isDetailed }: RecordBadgesProps) {
   const { t } = useTranslation('records');
+  const step = findStep(useSnapshot(), record.workflowVersionId, record.currentStepId);
   const { dueAt, syncStatus } = record;
   if (record.status === 'listed' && !syncStatus) return null;
 
+  function renderStepBadge() {
+    if (record.status === 'listed') return null;
+    if (record.isNextStepUnknown) return <Badge label={t('nextStepUnknown')} />;
+    if (record.status === 'withdrawn') return <Badge icon="block" label={t('statuses.withdrawn')} />;
+    if (record.isReturned) return <Badge tone="warning" icon="undo" label={t('returned')} />;
+    return (
+      <Badge label={stepLabel ?? step?.name ?? t(`statuses.${record.status}`)} {...STATUS_STYLES[record.status]} />
+    );
+  }
+
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      <StepBadge record={record} label={stepLabel} />
+      {renderStepBadge()}
       {dueAt && !record.deleted && !syncStatus && <DueBadge hasIcon dueAt={dueAt} isDetailed={isDetailed} />}
       {syncStatus && <Badge label={t(`syncStatuses.${syncStatus}`)} {...SYNC_STATUS_STYLES[syncStatus]} />}
     </View>

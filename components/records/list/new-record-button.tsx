@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProcessIcon } from '@/components/processes/process-icon';
@@ -7,8 +7,10 @@ import { OptionSheet } from '@/components/ui/sheets/option-sheet';
 import { useProcessNavigation } from '@/hooks/processes/use-process-navigation';
 import type { Process } from '@/lib/api/generated';
 
+type NewRecordButtonProps = { label: string; processes: Process[] };
+
 /** Opens the form of one of `processes`, and asks which if there are several. */
-export function NewRecordButton({ label, processes }: { label: string; processes: Process[] }) {
+export const NewRecordButton = memo(function NewRecordButton({ label, processes }: NewRecordButtonProps) {
   const { t } = useTranslation('records');
   const { startRecord } = useProcessNavigation();
   const [isOpen, setIsOpen] = useState(false);
@@ -38,4 +40,4 @@ export function NewRecordButton({ label, processes }: { label: string; processes
       />
     </>
   );
-}
+});

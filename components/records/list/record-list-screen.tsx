@@ -1,15 +1,13 @@
 import { isEqual } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BatchApprovalButton } from '@/components/approvals/batch-approval-button';
-import { ExportButton } from '@/components/exports/export-button';
 import { EmptyList } from '@/components/records/list/empty-list';
 import { FilterChips } from '@/components/records/list/filter-chips';
-import { ListMenu } from '@/components/records/list/list-menu';
+import { ListActions } from '@/components/records/list/list-actions';
 import { NewRecordButton } from '@/components/records/list/new-record-button';
 import { RecordList } from '@/components/records/list/record-list';
-import { SortButton } from '@/components/records/list/sort-button';
 import { SearchField } from '@/components/ui/inputs/search-field';
 import { Screen, type ScreenProps } from '@/components/ui/layout/screen';
 import { useRecordList } from '@/hooks/records/use-record-list';
@@ -34,15 +32,23 @@ export function RecordListScreen({ title, back, initialFilter = {} }: RecordList
     () => ({ ...selectedFilter, ...(searchText && { searchText }) }),
     [selectedFilter, searchText],
   );
-  const sortOptions = listSortOptions(snapshot, filter);
+  // The header's buttons look the same for every search text, so the results are rendered first.
+  const deferredFilter = useDeferredValue(filter);
   // A sort by a field ends when the list is no longer limited to that field's process.
-  const sort = sortOptions.some(({ selection }) => isEqual(selection, selectedSort))
-    ? selectedSort
-    : DEFAULT_RECORD_SORT;
+  const sort = useMemo(() => {
+    const isAvailable = listSortOptions(snapshot, selectedFilter).some(({ selection }) =>
+      isEqual(selection, selectedSort),
+    );
+    return isAvailable ? selectedSort : DEFAULT_RECORD_SORT;
+  }, [snapshot, selectedFilter, selectedSort]);
   const list = useRecordList(filter, sort);
-  const startableProcesses = snapshot.processes.filter(
-    (process) =>
-      canStartProcess(snapshot, process) && (filter.processIds?.includes(process.id) ?? !process.isLookupTable),
+  const startableProcesses = useMemo(
+    () =>
+      snapshot.processes.filter(
+        (process) =>
+          canStartProcess(snapshot, process) && (filter.processIds?.includes(process.id) ?? !process.isLookupTable),
+      ),
+    [snapshot, filter.processIds],
   );
   const canSubmit = startableProcesses.length > 0 && !filter.deleted;
 
@@ -57,11 +63,7 @@ export function RecordListScreen({ title, back, initialFilter = {} }: RecordList
       back={back}
       isScrollable={false}
       actions={
-        <>
-          <SortButton options={sortOptions} sort={sort} onChange={setSelectedSort} />
-          <ExportButton title={title ?? t('list.title')} filter={filter} sort={sort} />
-          {!back && <ListMenu />}
-        </>
+        <ListActions title={title} filter={deferredFilter} sort={sort} onSortChange={setSelectedSort} hasMenu={!back} />
       }
       floatingButton={canSubmit && <NewRecordButton label={t('list.newRecord')} processes={startableProcesses} />}
     >
@@ -78,6 +80,7 @@ export function RecordListScreen({ title, back, initialFilter = {} }: RecordList
         key={JSON.stringify([selectedFilter, sort])}
         list={list}
         sort={sort}
+        searchText={searchText}
         emptyState={
           <EmptyList
             isFiltered={Object.keys(filter).some((property) => property !== 'processIds')}

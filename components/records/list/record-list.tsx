@@ -25,9 +25,14 @@ function ListItem({ item }: { item: RecordListItem }) {
 
 const renderItem = ({ item }: { item: RecordListItem }) => <ListItem item={item} />;
 
-type RecordListProps = { list: ReturnType<typeof useRecordList>; sort: RecordSort; emptyState: ReactElement };
+type RecordListProps = {
+  list: ReturnType<typeof useRecordList>;
+  sort: RecordSort;
+  searchText: string;
+  emptyState: ReactElement;
+};
 
-export function RecordList({ list, sort, emptyState }: RecordListProps) {
+export function RecordList({ list, sort, searchText, emptyState }: RecordListProps) {
   const { t } = useTranslation('records');
   const items = useMemo(() => buildListItems(list.records, sort), [list.records, sort]);
 
@@ -42,6 +47,7 @@ export function RecordList({ list, sort, emptyState }: RecordListProps) {
       {list.error && <Banner tone="danger" message={getErrorMessage(list.error)} onRetry={list.refetch} />}
       <VirtualList
         data={items}
+        contentKey={searchText}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={renderItem}

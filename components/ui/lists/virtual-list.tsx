@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { Activity, type ReactNode, type Ref, useLayoutEffect, useState } from 'react';
+import { Activity, type ReactNode, type Ref, useDeferredValue, useLayoutEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,32 +11,38 @@ type VirtualListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh' | 'refreshi
   ref?: Ref<FlashListRef<Item>>;
   /** Enables pull to refresh, which spins until the returned promise settles. */
   onRefresh?: () => unknown;
+  /** Changes when all of `data` is replaced, as by another search text. */
+  contentKey?: string;
 };
+
+/** How far rows are mounted beyond each end of the viewport. These are FlashList's defaults. */
+const DRAW_DISTANCE = Platform.OS === 'web' ? 500 : 250;
 
 function RowSeparator() {
   return <View className="h-2" />;
 }
 
 /**
- * Returns `value` once React has committed it, before the paint. FlashList mutates its layout while rendering, and
- * crashes if it has received other data in a deferred render that React then discards.
+ * Renders new `children` once React has committed them, before the paint. FlashList mutates its layout while rendering,
+ * and crashes if it has received other data in a deferred render that React then discards.
  */
-function useCommittedValue<Value>(value: Value): Value {
-  const [committedValue, setCommittedValue] = useState(value);
+function RenderAfterCommit({ children }: { children: ReactNode }) {
+  const [committedChildren, setCommittedChildren] = useState(children);
   // eslint-disable-next-line react-hooks/set-state-in-effect -- The render that this causes cannot be interrupted.
-  useLayoutEffect(() => setCommittedValue(value), [value]);
-  return committedValue;
+  useLayoutEffect(() => setCommittedChildren(children), [children]);
+  return committedChildren;
 }
 
-function StyledList<Item>({ data, onRefresh, ...listProps }: VirtualListProps<Item>) {
-  const committedData = useCommittedValue(data);
+function StyledList<Item>({ contentKey = '', onRefresh, ...listProps }: VirtualListProps<Item>) {
+  // New content fills the viewport first, and the rows around it follow in a background render.
+  const drawDistance = useDeferredValue(contentKey, null) === contentKey ? DRAW_DISTANCE : 0;
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <View className="-mx-4 flex-1">
       <FlashList
-        data={committedData}
+        drawDistance={drawDistance}
         ItemSeparatorComponent={RowSeparator}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -63,7 +69,9 @@ function PauseWhileCovered({ children }: { children: ReactNode }) {
 export function VirtualList<Item>(props: VirtualListProps<Item>) {
   return (
     <PauseWhileCovered>
-      <StyledList {...props} />
+      <RenderAfterCommit>
+        <StyledList {...props} />
+      </RenderAfterCommit>
     </PauseWhileCovered>
   );
 }
