@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReassignSheet } from '@/components/approvals/reassign-sheet';
 import { IconButton } from '@/components/ui/icon-button';
+import { LazyMount } from '@/components/ui/sheets/lazy-mount';
 import { MenuSheet, type MenuAction } from '@/components/ui/sheets/menu-sheet';
 import { useRecordPrint } from '@/hooks/exports/use-record-print';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
@@ -18,18 +19,18 @@ import { showToast } from '@/stores/toast-store';
 
 type RecordMenuProps = { record: LocalRecord; title: string; onEdit: () => void; onWithdraw: () => void };
 
-export function RecordMenu({ record, title, onEdit, onWithdraw }: RecordMenuProps) {
+type RecordMenuSheetProps = RecordMenuProps & { isOpen: boolean; onClose: () => void; onPrint: () => void };
+
+function RecordMenuSheet({ record, title, isOpen, onClose, onEdit, onWithdraw, onPrint }: RecordMenuSheetProps) {
   const { t } = useTranslation(['records', 'common', 'exports']);
   const goBack = useGoBack('/records');
   const snapshot = useSnapshot();
-  const [isOpen, setIsOpen] = useState(false);
   const [isReassigning, setIsReassigning] = useState(false);
   const availableActions = listAvailableActions(snapshot, record);
   const claim = useRecordCommand(
     () => actOnRecord(record, 'claimTask'),
     () => showToast({ message: t('actions.claimed') }),
   );
-  const print = useRecordPrint(record, title);
   const deletion = useRecordCommand(
     () => deleteRecord(record),
     () => {
@@ -65,7 +66,7 @@ export function RecordMenu({ record, title, onEdit, onWithdraw }: RecordMenuProp
       icon: 'switch-account',
       onPress: () => setIsReassigning(true),
     },
-    { label: t('exports:record.print'), icon: 'print', onPress: print.mutate },
+    { label: t('exports:record.print'), icon: 'print', onPress: onPrint },
     availableActions.includes('withdraw') && {
       label: t('actions.withdraw'),
       icon: 'block',
@@ -82,14 +83,28 @@ export function RecordMenu({ record, title, onEdit, onWithdraw }: RecordMenuProp
 
   return (
     <>
+      <MenuSheet isOpen={isOpen} onClose={onClose} title={title} actions={actions} />
+      <ReassignSheet record={record} isOpen={isReassigning} onClose={() => setIsReassigning(false)} />
+    </>
+  );
+}
+
+export function RecordMenu(props: RecordMenuProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const print = useRecordPrint(props.record, props.title);
+
+  return (
+    <>
       <IconButton
         icon="more-horiz"
-        label={t('common:actions.more')}
+        label={t('actions.more')}
         isLoading={print.isPending}
         onPress={() => setIsOpen(true)}
       />
-      <MenuSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} actions={actions} />
-      <ReassignSheet record={record} isOpen={isReassigning} onClose={() => setIsReassigning(false)} />
+      <LazyMount isOpen={isOpen}>
+        <RecordMenuSheet {...props} isOpen={isOpen} onClose={() => setIsOpen(false)} onPrint={print.mutate} />
+      </LazyMount>
     </>
   );
 }

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createRef, useState, type ReactNode } from 'react';
 import { Modal, Platform, type TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/inputs/text-field';
+import { LazyMount } from '@/components/ui/sheets/lazy-mount';
 import { MenuSheet } from '@/components/ui/sheets/menu-sheet';
 import { OptionSheet } from '@/components/ui/sheets/option-sheet';
 import { Sheet } from '@/components/ui/sheets/sheet';
@@ -210,4 +211,29 @@ it('focuses the input of a sheet after a delay only on Android', () => {
   act(() => jest.advanceTimersByTime(1000));
 
   expect(inputRef.current?.focus).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
+describe('LazyMount', () => {
+  function LazyMenu({ isOpen }: { isOpen: boolean }) {
+    return (
+      <LazyMount isOpen={isOpen}>
+        <Text>Menu</Text>
+      </LazyMount>
+    );
+  }
+
+  it('renders nothing before it is opened', () => {
+    render(<LazyMenu isOpen={false} />);
+
+    expect(screen.queryByText('Menu')).toBeNull();
+  });
+
+  it('keeps its children after it is closed', () => {
+    render(<LazyMenu isOpen={false} />);
+
+    screen.rerender(<LazyMenu isOpen />);
+    screen.rerender(<LazyMenu isOpen={false} />);
+
+    expect(screen.getByText('Menu')).toBeOnTheScreen();
+  });
 });

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/ui/feedback/toast-host';
 import { DEFAULT_MAX_FONT_SCALE, FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
+import { LazyMount } from '@/components/ui/sheets/lazy-mount';
 import { SheetPanel } from '@/components/ui/sheets/sheet-panel';
 import { useModalPresence } from '@/hooks/ui/sheets/use-modal-presence';
 import { ParentModalIdContext } from '@/hooks/ui/sheets/use-modal-stack';
@@ -27,8 +28,7 @@ type SheetModalProps = {
   children: ReactNode;
 };
 
-/** The native modal under a sheet, mounted when the modal stack allows it. Features use Sheet instead. */
-export function SheetModal({ id, isOpen, onClose, label, header, children }: SheetModalProps) {
+function StackedModal({ id, isOpen, onClose, label, header, children }: SheetModalProps) {
   const { isMounted, isVisible, isAriaHidden } = useModalPresence(id, isOpen);
 
   if (!isMounted) return null;
@@ -61,5 +61,14 @@ export function SheetModal({ id, isOpen, onClose, label, header, children }: She
         </GestureHandlerRootView>
       </ParentModalIdContext>
     </Modal>
+  );
+}
+
+/** The native modal under a sheet, mounted when the modal stack allows it. Features use Sheet instead. */
+export function SheetModal(props: SheetModalProps) {
+  return (
+    <LazyMount isOpen={props.isOpen}>
+      <StackedModal {...props} />
+    </LazyMount>
   );
 }
