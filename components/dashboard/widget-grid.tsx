@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { WIDGET_VIEWS, WidgetCard } from '@/components/dashboard/widgets/widget-card';
@@ -6,7 +7,8 @@ import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import { buildGridRows } from '@/lib/dashboard/grid-rows';
 
-export function WidgetGrid({ items }: { items: ComputedWidget[] }) {
+/** Memoized, because the dashboard renders again whenever it gains or loses the focus. */
+export const WidgetGrid = memo(function WidgetGrid({ items }: { items: ComputedWidget[] }) {
   const isWideLayout = useIsWideLayout();
   const isLargeText = useIsLargeText();
   const columnCounts = isWideLayout ? { small: 4, large: 2 } : { small: isLargeText ? 1 : 2, large: 1 };
@@ -21,4 +23,4 @@ export function WidgetGrid({ items }: { items: ComputedWidget[] }) {
       ))}
     </View>
   ));
-}
+});

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/feedback/banner';
+import { useDeferredQueue } from '@/hooks/sync/use-deferred-queue';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
 import { useDelayedFlag } from '@/hooks/ui/time/use-delayed-flag';
 import { reloadPage } from '@/lib/platform/service-worker';
-import { usePendingChangeStore } from '@/stores/pending-change-store';
 import { useSyncStatusStore } from '@/stores/sync/sync-client';
 
 /** A change that is sent within this time shows no banner. */
@@ -19,7 +19,7 @@ export function SyncBanner({ isUpdateReady }: { isUpdateReady: boolean }) {
   const { t } = useTranslation('sync');
   const isOnline = useIsOnline();
   const hasFailed = useSyncStatusStore((state) => state.error !== null);
-  const { entries, unreadableEntries } = usePendingChangeStore();
+  const { entries, unreadableEntries } = useDeferredQueue();
   const count = entries.filter(({ status }) => status === 'pending').length;
   const attentionCount = entries.length - count + unreadableEntries.length;
   const isSendingSlowly = useDelayedFlag(count > 0, SENDING_BANNER_DELAY_MS);
