@@ -10,7 +10,7 @@ import type { FieldDef } from '@/lib/api/generated';
 import { listRecordSections } from '@/lib/fields/sections';
 import type { FieldValues } from '@/lib/fields/values';
 
-const FIRST_SCREEN_FIELD_COUNT = 12;
+export const FIRST_SCREEN_FIELD_COUNT = 12;
 
 type FieldValueListProps = {
   fields: readonly FieldDef[];

@@ -11,6 +11,8 @@ import { getExpectedSteps } from '@/lib/workflows/expected-steps';
 
 /** With more steps, their names do not fit side by side on a phone. */
 const MAX_LABELLED_STEP_COUNT = 5;
+/** With more steps, the gaps would take most of the bar. */
+const MAX_SEGMENT_COUNT = 20;
 const CURRENT_STEP_CLASS_NAMES = { open: 'bg-brand', done: 'bg-success', rejected: 'bg-danger' };
 
 export function StepProgress({ record }: { record: LocalRecord }) {
@@ -31,6 +33,18 @@ export function StepProgress({ record }: { record: LocalRecord }) {
   function getSegmentClassName(index: number): string {
     if (index === currentIndex) return currentClassName;
     return index < currentIndex ? 'bg-success' : 'bg-border';
+  }
+
+  if (steps.length > MAX_SEGMENT_COUNT) {
+    return (
+      <View accessible role="img" aria-label={summary} className="gap-1.5">
+        <View className="h-[5px] flex-row overflow-hidden rounded-full bg-border">
+          <View style={{ width: `${(100 * currentIndex) / steps.length}%` }} className="bg-success" />
+          <View style={{ width: `${100 / steps.length}%` }} className={currentClassName} />
+        </View>
+        <Text variant="caption">{summary}</Text>
+      </View>
+    );
   }
 
   return (

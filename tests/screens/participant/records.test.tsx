@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { router } from 'expo-router';
 
 import RecordsRoute from '@/app/(workspace)/(tabs)/records';
@@ -7,10 +8,12 @@ import EditRecordRoute from '@/app/(workspace)/records/[recordId]/edit';
 import FilteredRecordsRoute from '@/app/(workspace)/records/list';
 import NewRecordRoute from '@/app/(workspace)/records/new';
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
+import type { FieldDef } from '@/lib/api/generated';
 import { storage } from '@/lib/platform/storage/device-storage';
 import { loadDraft } from '@/stores/draft-store';
 import { pressButton } from '@/tests/controls';
 import {
+  buildFormVersion,
   buildId,
   buildParticipantSnapshot,
   buildRecord,
@@ -180,6 +183,16 @@ describe('record detail', () => {
 
     await screen.findByText('History');
     expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  });
+
+  it('shows the history of a record whose fields exceed the first screen', async () => {
+    const fields = range(20).map((index): FieldDef => ({ key: `note_${index}`, label: `Note ${index}`, type: 'text' }));
+
+    await openUrl(`/records/${record.id}`, {
+      snapshot: buildSnapshot({ formVersions: [buildFormVersion({ fields })] }),
+    });
+
+    expect(await screen.findByText('History')).toBeOnTheScreen();
   });
 
   it('reports an unknown record as unavailable', async () => {
