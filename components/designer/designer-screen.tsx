@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DesignerContext } from '@/components/designer/designer-context';
+import { UnsavedChangesGuard } from '@/components/navigation/unsaved-changes-guard';
 import { ProcessStatusBadge } from '@/components/processes/process-status-badge';
 import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/feedback/banner';
 import { SegmentedControl } from '@/components/ui/inputs/segmented-control';
 import { Screen, type ScreenProps } from '@/components/ui/layout/screen';
-import { useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { useIsWideLayout } from '@/hooks/ui/use-is-wide-layout';
 import type { Process } from '@/lib/api/generated';
 import { mergeClassNames } from '@/lib/ui/class-names';
@@ -32,7 +32,6 @@ export function DesignerScreen({
   const { t } = useTranslation(['designer', 'common']);
   const designer = useContext(DesignerContext);
   const isWideLayout = useIsWideLayout();
-  useUnsavedChangesGuard(hasUnsavedChanges, onDiscard);
 
   const tabs = designer && designer.tabNames.length > 1 && (
     <SegmentedControl
@@ -61,6 +60,7 @@ export function DesignerScreen({
       maxWidth="wide"
       {...screenProps}
     >
+      {hasUnsavedChanges && <UnsavedChangesGuard onDiscard={onDiscard} />}
       {!isWideLayout && tabs}
       <View
         className={mergeClassNames(

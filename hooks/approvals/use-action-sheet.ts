@@ -36,7 +36,11 @@ export function useActionSheet(record: LocalRecord) {
   const [request, setRequest] = useState<ActionRequest>();
   const [isOpen, setIsOpen] = useState(false);
   // An open sheet keeps its comment if the record enters another step behind it.
-  const [comment, setComment] = useCommentDraft(isOpen && request ? request.draftId : getStepDraftId(record));
+  const {
+    text: comment,
+    setText: setComment,
+    needsGuard,
+  } = useCommentDraft(isOpen && request ? request.draftId : getStepDraftId(record));
 
   async function startAction(action: RecordAction) {
     const fieldKeys = getActionFields(snapshot, record, action).map(({ key }) => key);
@@ -63,5 +67,14 @@ export function useActionSheet(record: LocalRecord) {
     setComment('');
   }
 
-  return { request, isOpen, comment, setComment, startAction, finishAction, closeSheet: () => setIsOpen(false) };
+  return {
+    request,
+    isOpen,
+    comment,
+    setComment,
+    needsGuard,
+    startAction,
+    finishAction,
+    closeSheet: () => setIsOpen(false),
+  };
 }

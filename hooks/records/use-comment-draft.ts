@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { useUnsavedChangesGuard } from '@/hooks/navigation/use-unsaved-changes-guard';
 import { i18n } from '@/lib/i18n/i18n';
 import { logCacheError } from '@/lib/platform/storage/log-cache-error';
 import { loadCommentDraft, saveCommentDraft } from '@/stores/draft-store';
@@ -9,7 +8,7 @@ import { showToast } from '@/stores/toast-store';
 type CommentDraft = { id: string; text: string; isEdited: boolean };
 
 /** An unsent comment, which is stored on every keystroke. Setting an empty text deletes it. */
-export function useCommentDraft(draftId: string): [text: string, setText: (text: string) => void] {
+export function useCommentDraft(draftId: string) {
   const [latestDraft, setLatestDraft] = useState<CommentDraft>();
   const draft = latestDraft?.id === draftId ? latestDraft : { text: '', isEdited: false };
 
@@ -30,7 +29,7 @@ export function useCommentDraft(draftId: string): [text: string, setText: (text:
   }
 
   // The member may not have seen a restored comment, so leaving the screen keeps it without a confirmation.
-  useUnsavedChangesGuard(draft.isEdited && draft.text.trim() !== '', () => setText(''));
+  const needsGuard = draft.isEdited && draft.text.trim() !== '';
 
-  return [draft.text, setText];
+  return { text: draft.text, setText, needsGuard };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnsavedChangesGuard } from '@/components/navigation/unsaved-changes-guard';
 import { CommentField } from '@/components/records/detail/comment-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheets/sheet';
@@ -12,7 +13,7 @@ import { commentOnRecord } from '@/stores/pending-change-store';
 export function CommentButton({ record }: { record: LocalRecord }) {
   const { t } = useTranslation('records');
   const [isOpen, setIsOpen] = useState(false);
-  const [text, setText] = useCommentDraft(record.id);
+  const { text, setText, needsGuard } = useCommentDraft(record.id);
   const command = useRecordCommand(
     () => commentOnRecord(record, text.trim()),
     () => {
@@ -23,6 +24,7 @@ export function CommentButton({ record }: { record: LocalRecord }) {
 
   return (
     <>
+      {needsGuard && <UnsavedChangesGuard onDiscard={() => setText('')} />}
       <Button
         variant="plain"
         size="compact"

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { StartButtons } from '@/components/lookup-tables/start-buttons';
+import { UnsavedChangesGuard } from '@/components/navigation/unsaved-changes-guard';
 import { RecordQrButton } from '@/components/qr/codes/record-qr-button';
 import { ActionButtons } from '@/components/records/detail/action-buttons';
 import { ActionSheet } from '@/components/records/detail/action-sheet';
@@ -86,6 +87,7 @@ export function RecordDetailScreen({ record, error, refetch }: LoadedRecord) {
       {error && <Banner tone="danger" message={getErrorMessage(error)} onRetry={refetch} />}
       {record.deleted && <DeletedBanner recordId={record.id} />}
       <RecordContent record={record} title={title} />
+      {actionSheet.needsGuard && <UnsavedChangesGuard onDiscard={() => actionSheet.setComment('')} />}
       {actionSheet.request && (
         <ActionSheet key={actionSheet.request.id} request={actionSheet.request} state={actionSheet} />
       )}
