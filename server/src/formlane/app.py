@@ -1,5 +1,8 @@
 """The application factory."""
 
+from collections.abc import Callable
+from typing import Any
+
 from flask import Flask
 
 from formlane.accounts import routes as account_routes
@@ -72,8 +75,14 @@ INTERVAL_SECONDS_BY_TASK_NAME: dict[str, float] = {
 }
 
 
+class SynchronousFlask(Flask):
+    def ensure_sync(self, func: Callable[..., Any]) -> Callable[..., Any]:
+        """No view or hook is a coroutine. Flask would inspect each of them, and each decorator, for every request."""
+        return func
+
+
 def create_app(settings: Settings, mailer: Mailer, async_mode: AsyncMode = "threading") -> Flask:
-    app = Flask("formlane", static_folder=None)
+    app = SynchronousFlask("formlane", static_folder=None)
     app.extensions["settings"] = settings
     app.extensions["mailer"] = mailer
     app.cli.add_command(finish_restore)
