@@ -9,7 +9,6 @@ from dev.server.storage import connect_to_postgres, get_database_name, reset_sto
 from formlane.accounts import secret_hashes
 from formlane.app import create_app
 from formlane.core.database import close_connections, db
-from formlane.core.http.rate_limits import limiter
 from formlane.core.models import Base
 from tests.support.factory import Factory
 from tests.support.immediate_throttle import ImmediateThrottle
@@ -60,7 +59,7 @@ def app(migrated_app, monkeypatch):
     migrated_app.extensions["celery"].set_default()
     migrated_app.extensions["celery"].set_current()
     yield migrated_app
-    limiter.reset()
+    migrated_app.extensions["request_counters"].shared_limiter.storage.reset()
     with migrated_app.app_context(), db.engine.begin() as connection:
         connection.exec_driver_sql(DELETE_ROWS_SQL)
 

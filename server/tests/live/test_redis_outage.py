@@ -3,11 +3,9 @@ import socket
 import time
 
 import pytest
-from flask import Flask
 
 from formlane.app import create_app
 from formlane.core.database import close_connections
-from formlane.core.http.rate_limits import init_rate_limits
 from formlane.core.task_queue import publish_task
 from formlane.mail.tasks import send_pending_emails
 from tests.support.api.records import get_record, submit_record
@@ -29,8 +27,6 @@ def outage_app(request, app, settings, mailer):
         yield outage_app
     with outage_app.app_context():
         close_connections()
-    # The limiter is a module-level object that keeps the storage of the last application.
-    init_rate_limits(Flask(__name__), settings)
 
 
 def test_record_write_succeeds_promptly_without_redis(outage_app, team):

@@ -1,12 +1,10 @@
 import secrets
 import socket
-from unittest.mock import patch
 
 import pytest
-from flask_limiter.util import get_remote_address
 
 from formlane.core.database import close_connections
-from formlane.core.http.rate_limits import limiter
+from formlane.core.http.rate_limits import get_client_address
 from formlane.core.settings import SettingsError
 from formlane.production.app import create_production_app
 from tests.support.api.credentials import sign_in
@@ -16,18 +14,16 @@ PUBLIC_URL = "https://formlane.example.com"
 
 @pytest.fixture
 def environment(app, settings):
-    # Creating an application rebinds the module-level limiter, which the other tests share.
-    with patch.dict(vars(limiter)):
-        yield {
-            "DATABASE_URL": settings.database_url,
-            "REDIS_URL": settings.redis_url,
-            "REDIS_KEY_PREFIX": settings.redis_key_prefix,
-            "SECRET_KEY": secrets.token_urlsafe(48),
-            "PUBLIC_URL": PUBLIC_URL,
-            "ATTACHMENT_DIRECTORY": str(settings.attachment_directory),
-            "MAIL_SERVER": "127.0.0.1",
-            "MAIL_DEFAULT_SENDER": "formlane@example.com",
-        }
+    return {
+        "DATABASE_URL": settings.database_url,
+        "REDIS_URL": settings.redis_url,
+        "REDIS_KEY_PREFIX": settings.redis_key_prefix,
+        "SECRET_KEY": secrets.token_urlsafe(48),
+        "PUBLIC_URL": PUBLIC_URL,
+        "ATTACHMENT_DIRECTORY": str(settings.attachment_directory),
+        "MAIL_SERVER": "127.0.0.1",
+        "MAIL_DEFAULT_SENDER": "formlane@example.com",
+    }
 
 
 @pytest.fixture
@@ -79,7 +75,7 @@ def test_other_origins_get_no_cors_header(environment):
 
 def test_rate_limit_address_is_the_one_that_the_proxy_appended(environment):
     app = create_production_app(environment)
-    app.add_url_rule("/address", view_func=get_remote_address)
+    app.add_url_rule("/address", view_func=get_client_address)
 
     response = app.test_client().get("/address", headers={"X-Forwarded-For": "192.0.2.1, 192.0.2.2"})
 

@@ -24,14 +24,14 @@ def get_user_key() -> str:
 
 
 limit_requests_by_address = build_rate_limit("2000 per hour")
-limit_failures_by_address = build_rate_limit("300 per 15 minutes", deduct_when=is_failed_attempt)
+limit_failures_by_address = build_rate_limit("300 per 15 minutes", is_counted=is_failed_attempt)
 limit_password_failures_by_email = build_rate_limit(
-    "10 per 15 minutes", key_func=get_email_key, deduct_when=is_failed_attempt
+    "10 per 15 minutes", get_key=get_email_key, is_counted=is_failed_attempt
 )
 limit_password_failures_by_user = build_rate_limit(
-    "10 per 15 minutes", key_func=get_user_key, deduct_when=is_failed_attempt
+    "10 per 15 minutes", get_key=get_user_key, is_counted=is_failed_attempt
 )
-limit_reset_requests_by_email = build_rate_limit("5 per hour", key_func=get_email_key)
+limit_reset_requests_by_email = build_rate_limit("5 per hour", get_key=get_email_key)
 limit_reset_failures_by_email = build_rate_limit(
-    "10 per 15 minutes; 30 per day", key_func=get_email_key, deduct_when=is_failed_attempt
+    "10 per 15 minutes; 30 per day", get_key=get_email_key, is_counted=is_failed_attempt
 )

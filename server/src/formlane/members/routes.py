@@ -95,7 +95,7 @@ def list_invites(workspace_id: UUID) -> Sequence[Membership]:
 
 
 @blueprint.post("/invites")
-@build_rate_limit("500 per hour", key_func=get_user_key)
+@build_rate_limit("500 per hour", get_key=get_user_key)
 @blueprint.arguments(schemas.CreateInviteSchema, as_kwargs=True)
 @blueprint.response(201, schemas.InviteSchema)
 def create_invite(workspace_id: UUID, role_id: UUID, email: str | None = None) -> Membership:
@@ -114,8 +114,8 @@ def revoke_invite(invite_id: UUID) -> None:
 
 
 @blueprint.post("/invites/accept")
-@build_rate_limit("10 per 15 minutes", key_func=get_user_key, deduct_when=is_failed_attempt)
-@build_rate_limit("300 per 15 minutes", deduct_when=is_failed_attempt)
+@build_rate_limit("10 per 15 minutes", get_key=get_user_key, is_counted=is_failed_attempt)
+@build_rate_limit("300 per 15 minutes", is_counted=is_failed_attempt)
 @blueprint.arguments(schemas.AcceptInviteSchema, as_kwargs=True)
 @blueprint.response(200, WorkspaceSchema)
 def accept_invite(invite_code: str) -> Workspace:

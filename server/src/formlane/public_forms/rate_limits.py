@@ -16,6 +16,6 @@ def is_success(response: Response) -> bool:
 
 limit_views_by_address = build_rate_limit("600 per 10 minutes")
 limit_submissions_by_address = build_rate_limit("60 per minute; 300 per hour")
-limit_submissions_by_link = build_rate_limit("1000 per hour", key_func=get_link_key, deduct_when=is_success)
+limit_submissions_by_link = build_rate_limit("1000 per hour", get_key=get_link_key, is_counted=is_success)
 limit_uploads_by_address = build_rate_limit("120 per minute; 600 per hour")
-limit_uploads_by_link = build_rate_limit("2000 per hour", key_func=get_link_key, deduct_when=is_success)
+limit_uploads_by_link = build_rate_limit("2000 per hour", get_key=get_link_key, is_counted=is_success)

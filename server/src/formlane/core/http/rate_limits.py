@@ -1,48 +1,90 @@
-"""Request counters that all API processes share through Redis. A limit is per client address by default."""
+"""Request counters that all API processes share through Redis.
 
+This uses `limits` without Flask-Limiter, whose hooks take 5% of every short request, limited or not.
+"""
+
+import time
 from collections.abc import Callable
+from functools import wraps
 from typing import Any
 
-from flask import Flask, current_app, request
-from flask_limiter import Limiter
-from flask_limiter.util import get_remote_address
-from werkzeug import Response
+from flask import Flask, Response, after_this_request, current_app, request
+from limits import parse_many
+from limits.storage import MemoryStorage, storage_from_string
+from limits.strategies import FixedWindowRateLimiter, RateLimiter
+from redis import RedisError
+from werkzeug.exceptions import TooManyRequests
 
 from formlane.core.settings import Settings
 from formlane.core.task_queue import REDIS_TIMEOUT_OPTIONS
 
+REDIS_RETRY_INTERVAL_SECONDS = 10
+
 View = Callable[..., Any]
 
-limiter = Limiter(key_func=get_remote_address)
+
+class RequestCounters:
+    """While Redis is unavailable, each process enforces the same limits with its own counters."""
+
+    def __init__(self, settings: Settings) -> None:
+        key_prefix = f"{settings.redis_key_prefix}:rate-limits"
+        storage = storage_from_string(settings.redis_url, key_prefix=key_prefix, **REDIS_TIMEOUT_OPTIONS)
+        self.shared_limiter = FixedWindowRateLimiter(storage)
+        self.local_limiter = FixedWindowRateLimiter(MemoryStorage())
+        self.redis_retry_time = 0.0
+
+    def run_operation(self, operation: Callable[[RateLimiter], bool]) -> bool:
+        if time.monotonic() >= self.redis_retry_time:
+            try:
+                return operation(self.shared_limiter)
+            except RedisError:
+                self.redis_retry_time = time.monotonic() + REDIS_RETRY_INTERVAL_SECONDS
+        return operation(self.local_limiter)
 
 
-def build_rate_limit(rate: str, **options: Any) -> Callable[[View], View]:
-    """Return the view decorator for Flask-Limiter's `limit(rate, **options)`."""
+def get_client_address() -> str:
+    return request.remote_addr or ""
+
+
+def build_rate_limit(
+    rate: str, get_key: Callable[[], str] = get_client_address, is_counted: Callable[[Response], bool] | None = None
+) -> Callable[[View], View]:
+    """Return a view decorator. Each view counts the requests of each key: all, or those that `is_counted` accepts."""
+    limits = parse_many(rate)
+
+    def admit_request() -> bool:
+        counters: RequestCounters = current_app.extensions["request_counters"]
+        key = f"{request.endpoint}/{get_key()}"
+
+        def count_request() -> bool:
+            return counters.run_operation(lambda limiter: all(limiter.hit(limit, key) for limit in limits))
+
+        if is_counted is None:
+            return count_request()
+
+        @after_this_request
+        def count_response(response: Response) -> Response:
+            if is_counted(response):
+                count_request()
+            return response
+
+        return counters.run_operation(lambda limiter: all(limiter.test(limit, key) for limit in limits))
 
     def limit_view(view: View) -> View:
-        view.has_rate_limit = True  # type: ignore[attr-defined]
-        return limiter.limit(rate, **options)(view)
+        @wraps(view)
+        def call_view(*args: Any, **kwargs: Any) -> Any:
+            if not admit_request():
+                raise TooManyRequests(f"The request exceeds the limit of {rate}")
+            return view(*args, **kwargs)
+
+        return call_view
 
     return limit_view
 
 
-@limiter.request_filter
-def is_unlimited_request() -> bool:
-    """Otherwise, Flask-Limiter looks for limits in every request, which takes 7% of a short one."""
-    return not hasattr(current_app.view_functions.get(request.endpoint or ""), "has_rate_limit")
-
-
 def is_failed_attempt(response: Response) -> bool:
-    """As `deduct_when`, makes a limit count only refused requests."""
     return 400 <= response.status_code < 500 and response.status_code != 429
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:
-    app.config.update(
-        RATELIMIT_STORAGE_URI=settings.redis_url,
-        RATELIMIT_STORAGE_OPTIONS={"key_prefix": f"{settings.redis_key_prefix}:rate-limits", **REDIS_TIMEOUT_OPTIONS},
-        # While Redis is unavailable, each process enforces the same limits with its own counters.
-        RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
-        RATELIMIT_SWALLOW_ERRORS=True,
-    )
-    limiter.init_app(app)
+    app.extensions["request_counters"] = RequestCounters(settings)
