@@ -18,7 +18,7 @@ from sqlalchemy import (
     true,
     type_coerce,
 )
-from sqlalchemy.dialects.postgresql import JSON, JSONB, Insert, insert
+from sqlalchemy.dialects.postgresql import JSON, Insert, insert
 
 from formlane.core.models import Base, TypedJsonText, get_table
 
@@ -40,7 +40,7 @@ def build_row_source(model: type[Base], parameter_name: str, *column_names: str)
         column(name, Uuid() if table.c[name].foreign_keys else table.c[name].type)
         for name in column_names or table.columns.keys()
     ]
-    rows = func.jsonb_to_recordset(bindparam(parameter_name, type_=JSONB))
+    rows = func.json_to_recordset(bindparam(parameter_name, type_=JSON))
     return rows.table_valued(*columns).render_derived(with_types=True)
 
 
