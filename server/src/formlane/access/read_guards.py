@@ -7,7 +7,7 @@ from uuid import UUID
 from weakref import WeakKeyDictionary
 
 from flask import g
-from sqlalchemy import Row, Select, and_, bindparam, select
+from sqlalchemy import Executable, Row, Select, and_, bindparam, null, select, true, union_all
 
 from formlane.access.callers import Caller, find_cached_caller
 from formlane.access.guards import require_member
@@ -21,46 +21,43 @@ Statement = Select[*tuple[Any, ...]]
 Result = TypeVar("Result")
 
 IS_CALLER_CURRENT = and_(bindparam("configuration_id") == CURRENT_CONFIGURATION_ID, SESSION_EXPIRY.is_not(None))
-VERIFICATION_STATEMENT = select(IS_CALLER_CURRENT.label("is_current"))
+PLACEHOLDER_STATEMENT = select(true())
 
-verifying_statements: WeakKeyDictionary[Statement, Statement] = WeakKeyDictionary()
+# SQLAlchemy finds the compiled form of a statement object that it has seen before much faster.
+marked_statements: WeakKeyDictionary[Statement, Executable] = WeakKeyDictionary()
 
 
 class StaleCallerError(Exception):
     """Since the caller was cached, its session was revoked or the workspace's configuration has changed."""
 
 
-def build_verification_parameters(caller: Caller) -> dict[str, UUID]:
-    return {
-        "counter_workspace_id": caller.member.workspace_id,
-        "configuration_id": caller.configuration_id,
-        "session_id": caller.session_id,
-    }
-
-
-def verify_caller() -> None:
-    caller = g.pop("unverified_caller", None)
-    if caller and not fetch_rows(VERIFICATION_STATEMENT, build_verification_parameters(caller))[0].is_current:
-        raise StaleCallerError
+def append_marker_row(statement: Statement) -> Executable:
+    """After the rows of `statement`, select one row of NULLs if the caller is current."""
+    if statement not in marked_statements:
+        marker = select(*(null() for _ in statement.selected_columns)).where(IS_CALLER_CURRENT)
+        # `where()` makes a copy. A reference to the key itself would keep the entry forever.
+        marked_statements[statement] = union_all(statement.where(), marker).execution_options(
+            **statement.get_execution_options()
+        )
+    return marked_statements[statement]
 
 
 def fetch_verified_rows(
     statement: Statement, parameters: Mapping[str, Any] | None = None
 ) -> Sequence[Row[*tuple[Any, ...]]]:
-    """Like `fetch_rows`, and saves `read_as_member` a statement: there are rows only if its caller is current.
-
-    `statement` must not be an aggregate without GROUP BY, which has a row under any condition.
-    """
-    caller = g.get("unverified_caller")
+    """Like `fetch_rows`, and saves `read_as_member` a statement. Each row must have a column that is not NULL."""
+    caller = g.pop("unverified_caller", None)
     if caller is None:
         return fetch_rows(statement, parameters)
-    if statement not in verifying_statements:
-        verifying_statements[statement] = statement.where(IS_CALLER_CURRENT)
-    rows = fetch_rows(verifying_statements[statement], {**(parameters or {}), **build_verification_parameters(caller)})
-    if rows:
-        g.pop("unverified_caller")
-    verify_caller()
-    return rows
+    caller_parameters = {
+        "counter_workspace_id": caller.member.workspace_id,
+        "configuration_id": caller.configuration_id,
+        "session_id": caller.session_id,
+    }
+    rows = fetch_rows(append_marker_row(statement), {**(parameters or {}), **caller_parameters})
+    if not rows or any(value is not None for value in rows[-1]):
+        raise StaleCallerError
+    return rows[:-1]
 
 
 def read_as_cached_caller(caller: Caller, read_result: Callable[[Member], Result]) -> Result:
@@ -68,8 +65,9 @@ def read_as_cached_caller(caller: Caller, read_result: Callable[[Member], Result
     try:
         result = read_result(caller.member)
     finally:
-        # An error can come from outdated permissions too.
-        verify_caller()
+        # Also after an error, which outdated permissions may have caused.
+        if "unverified_caller" in g:
+            fetch_verified_rows(PLACEHOLDER_STATEMENT)
     set_reader(caller.member)
     return result
 
