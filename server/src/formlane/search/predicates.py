@@ -21,6 +21,8 @@ from formlane.search.documents import LINE_SEPARATOR
 from formlane.search.normalization import normalize_text
 
 LIKE_ESCAPES = str.maketrans({"\\": r"\\", "%": r"\%", "_": r"\_"})
+# Another collation rules the trigram index out.
+UNINDEXED_TEXT = Record.search_text.collate("C")
 LINES = (
     func.unnest(Record.search_keys, func.string_to_array(Record.search_text, LINE_SEPARATOR))
     .table_valued("search_key", "line")
@@ -48,12 +50,8 @@ def build_visible_text(member: Member, excluded_keys: frozenset[str]) -> SQLColu
     return case(*restricted_texts, else_=default_text) if restricted_texts else default_text
 
 
-def build_substring_pattern(text: str) -> str:
-    return f"%{text.translate(LIKE_ESCAPES)}%"
-
-
 def build_like_pattern(search_text: str) -> str:
-    return build_substring_pattern(normalize_text(search_text))
+    return f"%{normalize_text(search_text).translate(LIKE_ESCAPES)}%"
 
 
 def has_trigram(search_text: str) -> bool:
@@ -70,7 +68,7 @@ def hide_from_planner(predicate: Predicate) -> Predicate:
     return func.coalesce(predicate, false())
 
 
-def bind_like_pattern(search_text: str, parameter_name: str | None) -> ColumnElement[str]:
+def bind_like_pattern(search_text: str, parameter_name: str | None = None) -> ColumnElement[str]:
     # A rare term needs the trigram index and a common one the sort index. The pattern is sent as an escaped literal,
     # because PostgreSQL would reuse one plan for every value of a prepared statement's parameter.
     return bindparam(parameter_name, build_like_pattern(search_text), Text, literal_execute=True)
@@ -79,8 +77,8 @@ def bind_like_pattern(search_text: str, parameter_name: str | None) -> ColumnEle
 def build_text_predicate(search_text: str, parameter_name: str | None = None) -> Predicate:
     """Select the records that hold `search_text` under any key, hidden or not."""
     pattern = bind_like_pattern(search_text, parameter_name)
-    # Another collation rules the index out. For a pattern without a trigram, PostgreSQL might read all of it.
-    return (Record.search_text if has_trigram(search_text) else Record.search_text.collate("C")).like(pattern)
+    # For a pattern without a trigram, PostgreSQL might read the whole index.
+    return (Record.search_text if has_trigram(search_text) else UNINDEXED_TEXT).like(pattern)
 
 
 def build_search_predicate(
