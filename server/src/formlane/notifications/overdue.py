@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from sqlalchemy import exists, select
+from sqlalchemy import any_, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from formlane.core.clock import get_current_time
@@ -9,6 +9,7 @@ from formlane.notifications.models import OverdueStepEntry
 from formlane.outbox.models import EventType
 from formlane.outbox.service import EventData, build_record_event
 from formlane.records.models import Record
+from formlane.workspaces.models import Workspace
 
 
 def claim_overdue_events(limit: int) -> Sequence[EventData]:
@@ -16,9 +17,11 @@ def claim_overdue_events(limit: int) -> Sequence[EventData]:
     is_claimed = exists().where(
         OverdueStepEntry.record_id == Record.id, OverdueStepEntry.step_entry_number == Record.step_entry_number
     )
-    statement = select(Record).where(Record.due_at < get_current_time(), ~Record.deleted, ~is_claimed)
+    # True for every record. The index of due dates starts with the workspace.
+    has_workspace = Record.workspace_id == any_(func.array(select(Workspace.id).scalar_subquery()))
+    statement = select(Record).where(has_workspace, Record.due_at < get_current_time(), ~Record.deleted, ~is_claimed)
     # Concurrent workers insert in the same order, so one waits for the other instead of deadlocking.
-    records = db.session.scalars(statement.order_by(Record.due_at, Record.id).limit(limit)).all()
+    records = db.session.scalars(statement.order_by(Record.workspace_id, Record.due_at, Record.id).limit(limit)).all()
     if not records:
         return []
     entries = [

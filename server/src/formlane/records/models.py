@@ -64,7 +64,6 @@ class Record(Base):
             postgresql_where=text("status = 'open'"),
         ),
         Index("ix_records_deleted", "workspace_id", "updated_at", "id", postgresql_where=text("deleted")),
-        Index("ix_records_due", "due_at", "id", postgresql_where=text("due_at IS NOT NULL")),
         Index(
             None, "source_record_id", "process_id", unique=True, postgresql_where=text("source_record_id IS NOT NULL")
         ),
