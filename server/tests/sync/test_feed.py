@@ -136,7 +136,7 @@ def test_malformed_cursor_is_refused(team, cursor):
 
 
 def test_sparse_feed_pages_in_commit_order(team, monkeypatch):
-    monkeypatch.setattr("formlane.sync.feed.MIN_SPARSE_CHANGE_COUNT", 0)
+    monkeypatch.setattr("formlane.sync.feed.MAX_SHORT_CHANGE_COUNT", 0)
     first_record, second_record = (submit_record(team.submitter, team.process) for _ in range(2))
     updated_record = update_record(team.submitter, first_record, title="Taxi")
 
@@ -147,7 +147,7 @@ def test_sparse_feed_pages_in_commit_order(team, monkeypatch):
 
 
 def test_sparse_feed_continues_after_a_page_that_a_concurrent_edit_shortened(team, monkeypatch):
-    monkeypatch.setattr("formlane.sync.feed.MIN_SPARSE_CHANGE_COUNT", 0)
+    monkeypatch.setattr("formlane.sync.feed.MAX_SHORT_CHANGE_COUNT", 0)
     first_record, *other_records = (submit_record(team.submitter, team.process) for _ in range(3))
 
     with run_before_statement("is_readable", lambda: update_record(team.manager, first_record, title="Taxi")):

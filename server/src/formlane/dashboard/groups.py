@@ -33,10 +33,9 @@ from formlane.records.queries.counting import (
     build_count_source,
     build_record_source,
     build_stored_source,
-    has_stored_counts,
 )
 from formlane.records.queries.definitions import FieldValueFilter, RecordFilter
-from formlane.records.queries.filters import build_filter_predicate
+from formlane.records.queries.filters import build_filter_predicate, is_state_query
 from formlane.workflows.definitions import RecordStatus
 
 MAX_GROUP_COUNT = 8
@@ -95,7 +94,7 @@ def group_by_step(member: Member, record_filter: RecordFilter) -> list[RecordGro
 
 
 def count_field_values(member: Member, record_filter: RecordFilter, key: str) -> Sequence[Row[*tuple[Any, ...]]]:
-    if has_stored_counts(member, record_filter):
+    if is_state_query(member, record_filter):
         rows = count_groups(build_stored_source(member, record_filter, key), COUNTED_VALUE)
         # A field whose type is not counted appears blank in every record.
         if any(value is not None for value, _ in rows):

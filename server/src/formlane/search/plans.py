@@ -12,6 +12,7 @@ from sqlalchemy import and_, any_, func, literal, or_, select
 
 from formlane.access.predicates import Predicate, cache_sql
 from formlane.access.rules import Member
+from formlane.core.query_plans import hide_from_planner
 from formlane.records.models import HAS_NON_ASCII_TEXT, Record
 from formlane.search.documents import ID_FRAGMENT_PATTERN
 from formlane.search.estimates import estimate_record_count
@@ -22,7 +23,6 @@ from formlane.search.predicates import (
     build_search_predicate,
     build_text_predicate,
     get_representative_text,
-    hide_from_planner,
 )
 
 PATTERN_NAME = "search_pattern"

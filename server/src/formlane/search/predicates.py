@@ -8,7 +8,6 @@ from sqlalchemy import (
     and_,
     bindparam,
     case,
-    false,
     func,
     literal,
     select,
@@ -16,6 +15,7 @@ from sqlalchemy import (
 
 from formlane.access.predicates import Predicate, cache_sql
 from formlane.access.rules import Member
+from formlane.core.query_plans import hide_from_planner
 from formlane.records.models import Record
 from formlane.search.documents import LINE_SEPARATOR
 from formlane.search.normalization import normalize_text
@@ -61,11 +61,6 @@ def has_trigram(search_text: str) -> bool:
 def get_representative_text(search_text: str) -> str:
     """Return a text whose predicate has the same SQL, so that searches share cached statements."""
     return "xxx" if has_trigram(search_text) else "x"
-
-
-def hide_from_planner(predicate: Predicate) -> Predicate:
-    """PostgreSQL uses no index for the result, and assumes that half of all rows meet it."""
-    return func.coalesce(predicate, false())
 
 
 def bind_like_pattern(search_text: str, parameter_name: str | None = None) -> ColumnElement[str]:

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from enum import Enum, auto
 from typing import Annotated, Any, NamedTuple
 
 import msgspec
@@ -22,6 +23,7 @@ from formlane.core.clock import get_current_time
 from formlane.core.database import fetch_rows
 from formlane.core.http.cursors import decode_cursor, encode_cursor
 from formlane.core.models import build_in_predicate
+from formlane.core.query_plans import hide_from_planner
 from formlane.records.definitions import SerializedRecord
 from formlane.records.models import Record
 from formlane.records.queries.loading import SERIALIZED_ROWS_STATEMENT, select_serialized_records
@@ -29,7 +31,7 @@ from formlane.workflows.definitions import RecordStatus
 from formlane.workspaces.models import ChangeCounter
 
 FIRST_SYNC_PERIOD = timedelta(days=30)
-MIN_SPARSE_CHANGE_COUNT = 20_000
+MAX_SHORT_CHANGE_COUNT = 10_000
 SAMPLE_SIZE = 1000
 MAX_SPARSE_SHARE = 0.02
 
@@ -45,6 +47,14 @@ LATEST_NUMBER_STATEMENT = select(ChangeCounter.sequence_number).where(
 )
 
 SequenceNumber = Annotated[int, msgspec.Meta(ge=0, le=2**63 - 1)]
+
+
+class FeedPlan(Enum):
+    # Few changes are unseen.
+    SHORT = auto()
+    # Many are, and many or few of the next ones concern the member.
+    DENSE = auto()
+    SPARSE = auto()
 
 
 class FeedCursor(NamedTuple):
@@ -89,13 +99,12 @@ def build_sample_statement(member: Member) -> Executable:
     return select(func.count().label("match_count")).where(IS_UNSEEN, build_feed_predicate(member))
 
 
-def is_sparse_feed(member: Member, parameters: dict[str, Any]) -> bool:
-    """Whether there are many unseen changes, and few of the next ones concern `member`."""
-    if parameters["last_number"] - parameters["first_number"] < MIN_SPARSE_CHANGE_COUNT:
-        return False
+def choose_feed_plan(member: Member, parameters: dict[str, Any]) -> FeedPlan:
+    if parameters["last_number"] - parameters["first_number"] < MAX_SHORT_CHANGE_COUNT:
+        return FeedPlan.SHORT
     sample_parameters = parameters | {"last_number": parameters["first_number"] + SAMPLE_SIZE}
     match_count: int = fetch_rows(build_sample_statement(member), sample_parameters)[0].match_count
-    return match_count < MAX_SPARSE_SHARE * SAMPLE_SIZE
+    return FeedPlan.SPARSE if match_count < MAX_SPARSE_SHARE * SAMPLE_SIZE else FeedPlan.DENSE
 
 
 @cache_sql
@@ -113,17 +122,21 @@ def build_page_end_statement(member: Member, limit: int) -> Executable:
 
 
 @cache_sql
-def build_feed_statement(member: Member, limit: int, is_sparse: bool) -> Executable:
+def build_feed_statement(member: Member, limit: int, plan: FeedPlan) -> Executable:
     is_readable = or_(build_readable_predicate(member), build_deleted_predicate(member))
+    is_in_feed = build_feed_predicate(member)
+    if plan == FeedPlan.SHORT:
+        # That leaves PostgreSQL only the index of sequence numbers, so it may keep one plan.
+        is_in_feed = and_(Record.workspace_id == member.workspace_id, hide_from_planner(is_in_feed))
     page = (
         SERIALIZED_ROWS_STATEMENT.add_columns(Record.sequence_number, is_readable.label("is_readable"))
-        .where(IS_UNSEEN, build_feed_predicate(member))
-        .order_by(SPARSE_ORDER if is_sparse else Record.sequence_number)
+        .where(IS_UNSEEN, is_in_feed)
+        .order_by(SPARSE_ORDER if plan == FeedPlan.SPARSE else Record.sequence_number)
         .limit(limit)
         .subquery()
     )
     statement = select_serialized_records(page, page.c.sequence_number, page.c.is_readable)
-    return statement.order_by(page.c.sequence_number).execution_options(prepare=False)
+    return statement.order_by(page.c.sequence_number).execution_options(prepare=plan == FeedPlan.SHORT)
 
 
 def load_unseen_page(member: Member, cursor: FeedCursor, latest_number: int, limit: int) -> FeedPage:
@@ -133,11 +146,11 @@ def load_unseen_page(member: Member, cursor: FeedCursor, latest_number: int, lim
         "first_sync_number": cursor.first_sync_number,
         "first_sync_period_start": get_current_time() - FIRST_SYNC_PERIOD,
     }
-    last_number, is_sparse = latest_number, is_sparse_feed(member, parameters)
+    last_number, plan = latest_number, choose_feed_plan(member, parameters)
     # A sparse feed reads all of the member's records up to `last_number` before it sorts them.
-    if is_sparse and (page_ends := fetch_rows(build_page_end_statement(member, limit), parameters)):
+    if plan == FeedPlan.SPARSE and (page_ends := fetch_rows(build_page_end_statement(member, limit), parameters)):
         last_number = page_ends[0].sequence_number
-    rows = fetch_rows(build_feed_statement(member, limit + 1, is_sparse), parameters | {"last_number": last_number})
+    rows = fetch_rows(build_feed_statement(member, limit + 1, plan), parameters | {"last_number": last_number})
     next_number = rows[limit - 1].sequence_number if len(rows) > limit else last_number
     has_more = next_number < latest_number
     page = FeedPage([], [], encode_cursor(cursor._replace(sequence_number=next_number)), has_more)

@@ -8,11 +8,11 @@ from sqlalchemy import ColumnElement, Select, and_, func, select
 
 from formlane.access.predicates import Predicate, build_readable_counts_predicate, cache_sql
 from formlane.access.read_guards import fetch_verified_rows
-from formlane.access.rules import Member, Scope
+from formlane.access.rules import Member
 from formlane.core.models import build_in_predicate
 from formlane.records.models import TOTAL_KEY, Record, RecordCount
 from formlane.records.queries.definitions import RecordFilter
-from formlane.records.queries.filters import build_filter_predicate, build_state_predicates
+from formlane.records.queries.filters import build_filter_predicate, build_state_predicates, is_state_query
 
 STORED_COUNT = func.coalesce(func.sum(RecordCount.record_count), 0)
 ROW_COUNT = func.count()
@@ -25,13 +25,6 @@ class CountSource:
     model: type[Record | RecordCount]
     predicate: Predicate
     aggregate: ColumnElement[int]
-
-
-def has_stored_counts(member: Member, record_filter: RecordFilter) -> bool:
-    """Whether neither the filter nor the member's access depends on more than a record's process, step and status."""
-    state_filter = RecordFilter(record_filter.process_ids, record_filter.step_ids, record_filter.statuses)
-    accesses = map(member.get_access, record_filter.process_ids or member.access_by_process_id)
-    return record_filter == state_filter and all(access.read == Scope.ALL for access in accesses if access.is_granted)
 
 
 @cache_sql
@@ -47,7 +40,7 @@ def build_record_source(member: Member, record_filter: RecordFilter) -> CountSou
 
 
 def build_count_source(member: Member, record_filter: RecordFilter) -> CountSource:
-    if has_stored_counts(member, record_filter):
+    if is_state_query(member, record_filter):
         return build_stored_source(member, record_filter)
     return build_record_source(member, record_filter)
 

@@ -13,7 +13,7 @@ from formlane.access.predicates import (
     build_task_predicate,
     cache_sql,
 )
-from formlane.access.rules import Member
+from formlane.access.rules import Member, Scope
 from formlane.core.models import CURRENT_TIME, build_in_predicate
 from formlane.forms.field_types import HANDLERS_BY_TYPE
 from formlane.records.models import Record, RecordCount
@@ -60,6 +60,13 @@ def build_cached_predicate(member: Member, record_filter: RecordFilter) -> Predi
         *build_work_predicates(member, record_filter),
         *build_value_predicates(member, record_filter),
     )
+
+
+def is_state_query(member: Member, record_filter: RecordFilter) -> bool:
+    """Whether neither the filter nor the member's access depends on more than a record's process, step and status."""
+    state_filter = RecordFilter(record_filter.process_ids, record_filter.step_ids, record_filter.statuses)
+    accesses = map(member.get_access, record_filter.process_ids or member.access_by_process_id)
+    return record_filter == state_filter and all(access.read == Scope.ALL for access in accesses if access.is_granted)
 
 
 def build_state_predicates(model: type[Record | RecordCount], record_filter: RecordFilter) -> Iterator[Predicate]:

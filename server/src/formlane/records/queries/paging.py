@@ -13,10 +13,11 @@ from formlane.access.predicates import Predicate, cache_sql
 from formlane.access.read_guards import fetch_verified_rows
 from formlane.access.rules import Member
 from formlane.core.http.cursors import decode_cursor, encode_cursor
+from formlane.core.query_plans import inline_parameters
 from formlane.records.definitions import SerializedRecord
 from formlane.records.models import Record
 from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort, SortDirection, SortKey
-from formlane.records.queries.filters import build_search_scope
+from formlane.records.queries.filters import build_search_scope, is_state_query
 from formlane.records.queries.loading import RECORD_TABLE, SERIALIZED_ROWS_STATEMENT, select_serialized_records
 from formlane.records.queries.task_plans import build_task_lookup
 from formlane.records.queries.visible_fields import require_visible_field
@@ -81,6 +82,12 @@ def build_page_statement(
 
 # A cursor is used once and has no size limit, so later pages stay out of the cache.
 build_first_page_statement = cache_sql(build_page_statement)
+build_literal_statement = cache_sql(inline_parameters)
+
+
+def is_frequent_query(member: Member, record_filter: RecordFilter) -> bool:
+    """Whether the SQL depends only on a role, processes and statuses, apart from a search text."""
+    return not record_filter.step_ids and is_state_query(member, replace(record_filter, search_text=None))
 
 
 def load_record_page(
@@ -103,6 +110,8 @@ def load_record_page(
     statement = build_statement(sort_value, sort, limit + 1, *predicates)
     if record_filter.field_value:
         statement = statement.execution_options(prepare=False)
+    elif not cursor and is_frequent_query(member, record_filter):
+        statement = build_literal_statement(statement)
     rows = fetch_verified_rows(statement, parameters)
     records = [SerializedRecord(*row[1:]) for row in rows[:limit]]
     if len(rows) <= limit:
