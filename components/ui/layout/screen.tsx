@@ -1,16 +1,13 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { useContext, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider } from '@/components/ui/divider';
 import { BackLink, type BackLinkProps } from '@/components/ui/layout/back-link';
 import { FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/components/ui/layout/keyboard-views';
 import { ScreenHeader } from '@/components/ui/layout/screen-header';
 import { ScreenTitle, type ScreenTitleProps } from '@/components/ui/layout/screen-title';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, TAB_BAR_OVERLAP } from '@/constants/layout';
