@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 
 import { TabButtons } from '@/components/navigation/tab-buttons';
@@ -10,11 +11,14 @@ import { triggerHaptic } from '@/lib/platform/haptics';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const selectedRouteName = state.routes[state.index]?.name;
 
-  function selectTab({ routeName }: Tab) {
-    if (routeName === selectedRouteName) return;
-    triggerHaptic('selection');
-    navigation.navigate(routeName);
-  }
+  const selectTab = useCallback(
+    ({ routeName }: Tab) => {
+      if (routeName === selectedRouteName) return;
+      triggerHaptic('selection');
+      navigation.navigate(routeName);
+    },
+    [navigation, selectedRouteName],
+  );
 
   return (
     <View

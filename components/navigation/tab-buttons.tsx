@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,11 +15,11 @@ type TabButtonProps = {
   tab: Tab;
   badge: number | undefined;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (tab: Tab) => void;
   className: string;
 };
 
-function TabButton({ tab, badge, isSelected, onPress, className }: TabButtonProps) {
+const TabButton = memo(function TabButton({ tab, badge, isSelected, onSelect, className }: TabButtonProps) {
   const { t } = useTranslation();
   const label = t(tab.labelKey);
 
@@ -27,7 +28,7 @@ function TabButton({ tab, badge, isSelected, onPress, className }: TabButtonProp
       role="tab"
       aria-selected={isSelected}
       aria-label={badge ? t('tabs.labelWithBadge', { label, badge }) : label}
-      onPress={onPress}
+      onPress={() => onSelect(tab)}
       className={mergeClassNames('items-center gap-1 rounded-field', className)}
     >
       <View
@@ -55,7 +56,7 @@ function TabButton({ tab, badge, isSelected, onPress, className }: TabButtonProp
       </Text>
     </Pressable>
   );
-}
+});
 
 type TabButtonsProps = { selectedRouteName: string | undefined; onSelect: (tab: Tab) => void; buttonClassName: string };
 
@@ -68,7 +69,7 @@ export function TabButtons({ selectedRouteName, onSelect, buttonClassName }: Tab
       tab={tab}
       badge={tab.routeName === 'inbox' ? inboxBadge : undefined}
       isSelected={tab.routeName === selectedRouteName}
-      onPress={() => onSelect(tab)}
+      onSelect={onSelect}
       className={buttonClassName}
     />
   ));
