@@ -18,6 +18,7 @@ import { PublishButton } from '@/components/lookup-tables/publish-button';
 import { Button } from '@/components/ui/button';
 import { Banner } from '@/components/ui/feedback/banner';
 import { IconButton } from '@/components/ui/icon-button';
+import { DeferredContent } from '@/components/ui/layout/deferred-content';
 import { FontScaleLimit } from '@/components/ui/layout/font-scale-limit';
 import { useCanvasViewport } from '@/hooks/designer/use-canvas-viewport';
 import { useFormEditor } from '@/hooks/designer/use-form-editor';
@@ -77,42 +78,44 @@ export function FormDesigner({ ref, process, design, storedDraft, onUnsavedChang
 
   return (
     <View className="flex-1">
-      <DesignerScreen
-        process={process}
-        hasUnsavedChanges={editor.hasChanges}
-        onDiscard={() => storedDraft.storeDraft(null)}
-        isScrollable={false}
-        maxWidth="wide"
-        actions={
-          <>
-            <IconButton
-              icon="visibility"
-              label={t('preview.title')}
-              isDisabled={editor.draft.fields.length === 0}
-              onPress={() => checkDraft() && setOpenSheet('preview')}
-            />
-            <Button
-              size="pill"
-              label={t('common:actions.save')}
-              isDisabled={!editor.hasChanges || editor.draft.fields.length === 0}
-              isLoading={isSaving}
-              onPress={saveDraft}
-            />
-          </>
-        }
-      >
-        {!isOnline && !saveError && (
-          <FontScaleLimit>
-            <Banner tone="neutral" message={t('offline.cannotSave')} />
-          </FontScaleLimit>
-        )}
-        <SaveError error={saveError} editor={editor} onRetry={saveDraft} onClose={clearSaveError} />
-        <View className={hasColumns ? 'flex-1 flex-row gap-4' : 'flex-1'}>
-          {hasColumns && <PaletteColumn {...paletteProps} />}
-          <FormCanvas editor={editor} viewport={viewport} dropIndex={drag.dropIndex} footer={canvasFooter} />
-          {hasColumns ? <PropertiesPanel process={process} editor={editor} /> : <PaletteDock {...paletteProps} />}
-        </View>
-      </DesignerScreen>
+      <DeferredContent isDeferred={!hasColumns && editor.selectedField !== undefined}>
+        <DesignerScreen
+          process={process}
+          hasUnsavedChanges={editor.hasChanges}
+          onDiscard={() => storedDraft.storeDraft(null)}
+          isScrollable={false}
+          maxWidth="wide"
+          actions={
+            <>
+              <IconButton
+                icon="visibility"
+                label={t('preview.title')}
+                isDisabled={editor.draft.fields.length === 0}
+                onPress={() => checkDraft() && setOpenSheet('preview')}
+              />
+              <Button
+                size="pill"
+                label={t('common:actions.save')}
+                isDisabled={!editor.hasChanges || editor.draft.fields.length === 0}
+                isLoading={isSaving}
+                onPress={saveDraft}
+              />
+            </>
+          }
+        >
+          {!isOnline && !saveError && (
+            <FontScaleLimit>
+              <Banner tone="neutral" message={t('offline.cannotSave')} />
+            </FontScaleLimit>
+          )}
+          <SaveError error={saveError} editor={editor} onRetry={saveDraft} onClose={clearSaveError} />
+          <View className={hasColumns ? 'flex-1 flex-row gap-4' : 'flex-1'}>
+            {hasColumns && <PaletteColumn {...paletteProps} />}
+            <FormCanvas editor={editor} viewport={viewport} dropIndex={drag.dropIndex} footer={canvasFooter} />
+            {hasColumns ? <PropertiesPanel process={process} editor={editor} /> : <PaletteDock {...paletteProps} />}
+          </View>
+        </DesignerScreen>
+      </DeferredContent>
       {drag.draggedType && <DragPreview type={drag.draggedType} pointer={drag.pointer} />}
       {!hasColumns && <PropertiesSheet process={process} editor={editor} />}
       <AdvancedTypesMenu editor={editor} isOpen={openSheet === 'advancedTypes'} onClose={closeSheet} />

@@ -8,6 +8,7 @@ import type { FormDesignerHandle } from '@/components/designer/form-designer';
 import { FormTab } from '@/components/designer/form-tab';
 import { NotificationsTab } from '@/components/notifications/rules/notifications-tab';
 import { ForbiddenScreen } from '@/components/ui/feedback/forbidden-screen';
+import { DeferredContent } from '@/components/ui/layout/deferred-content';
 import { WorkflowTab } from '@/components/workflows/workflow-tab';
 import { useSnapshot } from '@/hooks/workspaces/use-snapshot';
 import { getProcessAccess } from '@/lib/access/process-access';
@@ -55,13 +56,15 @@ export function ProcessDesigner({ processId, tab }: { processId: string; tab: st
     const Component = TABS.find(({ name }) => name === tabName)?.Component;
     return (
       <View key={tabName} style={{ flex: 1, display: tabName === activeTabName ? 'flex' : 'none' }}>
-        <DesignerContext value={{ tabNames, tabName, selectTab, hasUnsavedForm, saveForm }}>
-          {Component ? (
-            <Component process={process} />
-          ) : (
-            <FormTab ref={formRef} process={process} onUnsavedChange={setHasUnsavedForm} />
-          )}
-        </DesignerContext>
+        <DeferredContent isDeferred={tabName !== activeTabName}>
+          <DesignerContext value={{ tabNames, tabName, selectTab, hasUnsavedForm, saveForm }}>
+            {Component ? (
+              <Component process={process} />
+            ) : (
+              <FormTab ref={formRef} process={process} onUnsavedChange={setHasUnsavedForm} />
+            )}
+          </DesignerContext>
+        </DeferredContent>
       </View>
     );
   });

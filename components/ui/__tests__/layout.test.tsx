@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { DeferredContent } from '@/components/ui/layout/deferred-content';
 import { Screen } from '@/components/ui/layout/screen';
 import { ScreenBannerContext } from '@/components/ui/layout/screen-banner-context';
 import { Sheet } from '@/components/ui/sheets/sheet';
@@ -50,6 +51,37 @@ describe('Screen', () => {
     act(() => usePreferencesStore.getState().setLanguage('de'));
 
     expect(await screen.findByRole('button', { name: 'Zurück' })).toBeOnTheScreen();
+  });
+});
+
+describe('DeferredContent', () => {
+  const onCommit = jest.fn();
+
+  function Label({ text }: { text: string }) {
+    useLayoutEffect(() => void onCommit(text), [text]);
+    return null;
+  }
+
+  function Editor({ version, isDeferred }: { version: number; isDeferred: boolean }) {
+    return (
+      <>
+        <DeferredContent isDeferred={isDeferred}>
+          <Label text={`Canvas ${version}`} />
+        </DeferredContent>
+        <Label text={`Sheet ${version}`} />
+      </>
+    );
+  }
+
+  it.each([
+    [true, 'Canvas 2'],
+    [false, 'Sheet 2'],
+  ])('with isDeferred=%s, commits "%s" last', (isDeferred, expectedText) => {
+    render(<Editor version={1} isDeferred={isDeferred} />);
+
+    screen.rerender(<Editor version={2} isDeferred={isDeferred} />);
+
+    expect(onCommit).toHaveBeenLastCalledWith(expectedText);
   });
 });
 
