@@ -34,14 +34,21 @@ class Record(Base):
         Index(None, "workspace_id", "status", "updated_at", "id"),
         Index(None, "workspace_id", "current_step_id", "process_id"),
         Index(None, "process_id", "updated_at", "id"),
-        # Also covers a read-own member's counts, and finds the end of a page of a sparse feed.
+        # Also covers a read-own member's counts and step times, and finds the end of a page of a sparse feed.
         Index(
             "ix_records_submitter",
             "submitter_id",
             "updated_at",
             "id",
             "sequence_number",
-            postgresql_include=["workspace_id", "process_id", "status", "current_step_id", "deleted"],
+            postgresql_include=[
+                "workspace_id",
+                "process_id",
+                "status",
+                "current_step_id",
+                "deleted",
+                "step_entered_at",
+            ],
         ),
         # Covers the time in each step, unassigned records and records on outdated workflows.
         Index(
