@@ -4,9 +4,10 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 from formlane.workspaces.change_counter import lock_change_counter
-from tests.support.api.records import post_changes
+from tests.support.api.records import post_changes, submit_record
 from tests.support.api.responses import get_error
 from tests.support.clock import advance_clock
+from tests.support.statements import run_before_statement
 
 
 def test_revoked_token_is_refused_without_the_lock(app, workspace, team):
@@ -32,3 +33,17 @@ def test_sync_restarts_the_idle_timeout(team):
 
     with advance_clock(timedelta(days=160)):
         assert post_changes(team.submitter, []).status_code == 200
+
+
+def test_write_does_not_block_its_session_in_another_workspace(factory, team):
+    other_workspace = factory.create_workspace()
+    factory.create_member(other_workspace, user=team.submitter.user)
+    path, responses = f"/api/sync?workspaceId={other_workspace.id}", []
+
+    def sync_other_workspace():
+        responses.append(executor.submit(team.submitter.client.post, path, json=[]).result(timeout=5))
+
+    with ThreadPoolExecutor(1) as executor, run_before_statement("INSERT INTO records", sync_other_workspace):
+        submit_record(team.submitter, team.process)
+
+    assert responses[0].status_code == 200

@@ -40,7 +40,8 @@ MEMBER_COUNTER_LOCK_STATEMENT = (
         SESSIONS.c.id == bindparam("session_id"),
         SESSIONS.c.expires_at > CURRENT_TIME,
     )
-    .with_for_update(of=[COUNTERS, SESSIONS])
+    # This lock delays only the session's deletion, not its renewal or its writes in other workspaces.
+    .suffix_with("FOR KEY SHARE OF auth_sessions")
 )
 
 
