@@ -7,6 +7,7 @@ from formlane.core import database
 from formlane.core.database import db, fetch_rows
 from formlane.workspaces.models import ChangeCounter
 from tests.support.api.responses import get_error
+from tests.support.statements import run_before_statement
 
 
 def terminate_connections(settings):
@@ -30,6 +31,16 @@ def test_connection_loss_during_the_commit_is_a_503(app, owner, settings, monkey
     monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
 
     response = owner.client.patch("/api/account", json={"displayName": "Maya"})
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+def test_connection_loss_during_the_read_of_a_cached_caller_is_a_503(owner, workspace, settings):
+    path = f"/api/dashboard?workspaceId={workspace.id}"
+    owner.client.get(path)
+
+    with run_before_statement("FROM widgets", lambda: terminate_connections(settings)):
+        response = owner.client.get(path)
 
     assert get_error(response) == (503, "service_unavailable")
 

@@ -8,6 +8,7 @@ from weakref import WeakKeyDictionary
 
 from flask import g
 from sqlalchemy import Executable, Row, Select, and_, bindparam, null, select, true, union_all
+from sqlalchemy.exc import DBAPIError
 
 from formlane.access.callers import Caller, find_cached_caller
 from formlane.access.guards import require_member
@@ -64,8 +65,12 @@ def read_as_cached_caller(caller: Caller, read_result: Callable[[Member], Result
     g.unverified_caller = caller
     try:
         result = read_result(caller.member)
+    except DBAPIError:
+        # The failed transaction would refuse the verification with an error that hides this one.
+        g.pop("unverified_caller", None)
+        raise
     finally:
-        # Also after an error, which outdated permissions may have caused.
+        # Also after any other error, which outdated permissions may have caused.
         if "unverified_caller" in g:
             fetch_verified_rows(PLACEHOLDER_STATEMENT)
     set_reader(caller.member)
