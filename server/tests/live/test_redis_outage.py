@@ -8,6 +8,7 @@ from formlane.app import create_app
 from formlane.core.database import close_connections
 from formlane.core.task_queue import publish_task
 from formlane.mail.tasks import send_pending_emails
+from tests.support.api.credentials import sign_in
 from tests.support.api.records import get_record, submit_record
 from tests.support.factory import Factory
 
@@ -46,3 +47,17 @@ def test_enqueueing_a_task_fails_promptly_without_raising(outage_app, caplog):
 
     assert time.monotonic() - start_time < MAX_DURATION_SECONDS
     assert "the broker is unavailable" in caplog.text
+
+
+def test_rate_limit_applies_without_redis(outage_app):
+    client = outage_app.test_client()
+
+    status_codes = [sign_in(client, password="incorrect").status_code for _ in range(11)]
+
+    assert status_codes == [401] * 10 + [429]
+
+
+def test_use_of_local_request_counters_is_logged(outage_app, caplog):
+    sign_in(outage_app.test_client())
+
+    assert "Rate limits use this process's counters" in caplog.text

@@ -3,6 +3,7 @@
 This uses `limits` without Flask-Limiter, whose hooks take 5% of every short request, limited or not.
 """
 
+import logging
 import time
 from collections.abc import Callable
 from functools import wraps
@@ -22,6 +23,8 @@ REDIS_RETRY_INTERVAL_SECONDS = 10
 
 View = Callable[..., Any]
 
+logger = logging.getLogger(__name__)
+
 
 class RequestCounters:
     """While Redis is unavailable, each process enforces the same limits with its own counters."""
@@ -38,6 +41,7 @@ class RequestCounters:
             try:
                 return operation(self.shared_limiter)
             except RedisError:
+                logger.warning("Rate limits use this process's counters, because Redis is unavailable")
                 self.redis_retry_time = time.monotonic() + REDIS_RETRY_INTERVAL_SECONDS
         return operation(self.local_limiter)
 
