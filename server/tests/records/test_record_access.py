@@ -119,3 +119,10 @@ def test_comment_on_an_unreadable_record_is_refused_without_the_record(team):
     result = send_change(team.director, build_comment_change(submit_record(team.submitter, team.process)["id"]))
 
     assert (result["error"]["code"], result.get("record")) == ("forbidden", None)
+
+
+def test_member_lists_one_process_while_acting_on_own_records_of_another(factory, workspace, team):
+    factory.create_permission(team.manager.role, factory.create_process(workspace), read=Scope.OWN, act=True)
+    record = submit_record(team.submitter, team.process)
+
+    assert query_records(team.manager, processIds=[team.process.id]) == [record]

@@ -12,8 +12,11 @@ def hide_from_planner(predicate: ColumnElement[bool]) -> ColumnElement[bool]:
 
 
 def inline_parameter(element: Any, **_options: Any) -> Any:
-    is_inlined = isinstance(element, BindParameter) and isinstance(element.type, Uuid | Enum | Integer | ARRAY)
-    return element.render_literal_execute() if is_inlined else None
+    if not (isinstance(element, BindParameter) and isinstance(element.type, Uuid | Enum | Integer | ARRAY)):
+        return None
+    literal = element.render_literal_execute()
+    # SQLAlchemy renders an array without its type, and PostgreSQL would take one of ids for text.
+    return literal.cast(element.type) if isinstance(element.type, ARRAY) else literal
 
 
 def inline_parameters(statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
