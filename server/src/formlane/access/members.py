@@ -1,4 +1,4 @@
-"""Loads members with their permissions. Every request loads them, so a revoked permission ends with the next one."""
+"""Loads members with their permissions. Each call reads the database. `callers.py` has the cache."""
 
 from dataclasses import dataclass, replace
 from datetime import datetime

@@ -14,8 +14,8 @@ from formlane.workflows.definitions import RecordStatus
 
 Predicate = ColumnElement[bool]
 
-# For a function that builds SQL from its arguments alone, which takes longer than running that SQL. Each request
-# loads its Member anew, and members are equal only if all of their permissions are, so no entry outlives a permission.
+# For a function that builds SQL from its arguments alone, which takes longer than running that SQL.
+# Members are equal only if all of their permissions are, so no entry serves a revoked permission.
 # An argument that is itself SQL is compared by identity.
 cache_sql = lru_cache(maxsize=1024)
 

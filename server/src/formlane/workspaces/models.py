@@ -27,6 +27,6 @@ class ChangeCounter(Base):
     epoch: Mapped[UUID] = mapped_column(default=uuid4)
     # By process id. The record number EXP-142 is the prefix and the value of the counter when the record was created.
     record_counters: Mapped[dict[UUID, int]] = mapped_column(TypedJson(dict[UUID, int]), default=dict)
-    # Triggers replace it when a member's session is deleted, and with every change to `epoch` or to the workspace's
-    # own row, members, delegations, roles, permissions, processes, form versions or workflow versions.
+    # Triggers replace it with every change to `epoch` or to the workspace's own row, members, delegations, roles,
+    # permissions, processes, form versions or workflow versions. It does not cover sessions.
     configuration_id: Mapped[UUID] = mapped_column(default=uuid4)

@@ -1,4 +1,4 @@
-"""A form version as it applies to the writes of one member. A batch derives it once for all of its records."""
+"""A form version as it applies to the writes of one member. A Configuration caches it by the hidden keys."""
 
 from collections.abc import Sequence, Set
 from dataclasses import dataclass, replace
