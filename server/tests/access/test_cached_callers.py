@@ -96,6 +96,12 @@ def test_revoked_session_is_unauthorized(repeat_request, execute_sql):
     assert repeat_request().status_code == 401
 
 
+def test_shortened_session_is_unauthorized(repeat_request, execute_sql):
+    execute_sql(update(AuthSession).values(expires_at=get_current_time() - timedelta(hours=1)))
+
+    assert repeat_request().status_code == 401
+
+
 def test_expired_session_is_unauthorized(repeat_request):
     with advance_clock(timedelta(days=91)):
         assert repeat_request().status_code == 401

@@ -7,7 +7,7 @@ from uuid import UUID
 from weakref import WeakKeyDictionary
 
 from flask import g
-from sqlalchemy import Executable, Row, Select, and_, bindparam, null, select, true, union_all
+from sqlalchemy import Executable, Row, Select, and_, bindparam, func, null, select, true, union_all
 from sqlalchemy.exc import DBAPIError
 
 from formlane.access.callers import Caller, find_cached_caller
@@ -21,7 +21,7 @@ from formlane.workspaces.change_counter import CURRENT_CONFIGURATION_ID
 Statement = Select[*tuple[Any, ...]]
 Result = TypeVar("Result")
 
-IS_CALLER_CURRENT = and_(bindparam("configuration_id") == CURRENT_CONFIGURATION_ID, SESSION_EXPIRY.is_not(None))
+IS_CALLER_CURRENT = and_(bindparam("configuration_id") == CURRENT_CONFIGURATION_ID, func.now() < SESSION_EXPIRY)
 PLACEHOLDER_STATEMENT = select(true())
 
 # SQLAlchemy finds the compiled form of a statement object that it has seen before much faster.
