@@ -89,12 +89,17 @@ export function getStepFormValues(definition: WorkflowDefinition, step: Step | u
   };
 }
 
+/** Resets a predecessor that was deleted after the draft was stored. */
 export function restoreStepFormValues(
+  definition: WorkflowDefinition,
   savedValues: StepFormValues,
   { baseValues, values }: WorkflowSheetDraft<StepFormValues>,
 ): StepFormValues {
   const options = rebaseValues(savedValues.options, baseValues.options, values.options);
-  return { ...rebaseValues(savedValues, baseValues, values), options };
+  const restoredValues = { ...rebaseValues(savedValues, baseValues, values), options };
+  const { predecessorId } = restoredValues;
+  const isPredecessorDeleted = predecessorId !== null && !definition.steps.some(({ id }) => id === predecessorId);
+  return isPredecessorDeleted ? { ...restoredValues, predecessorId: savedValues.predecessorId } : restoredValues;
 }
 
 function buildStep(

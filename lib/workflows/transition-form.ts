@@ -4,6 +4,7 @@ import type { LinkRule, Step } from '@/lib/api/generated';
 import { i18n } from '@/lib/i18n/i18n';
 import { ACTIONS } from '@/lib/workflows/actions';
 import type { EditableTransition, WorkflowDefinition } from '@/lib/workflows/definition';
+import { rebaseValues, type WorkflowSheetDraft } from '@/lib/workflows/sheet-draft';
 import { findSuccessorId, findTargetId } from '@/lib/workflows/suggest-target';
 
 export const transitionFormSchema = z.object({
@@ -28,6 +29,19 @@ export function getTransitionFormValues(
     defaultStepId: null,
     linkedRecord: transition?.linkedRecord ?? null,
   };
+}
+
+/** Clears a target whose step was deleted after `draft` was stored. */
+export function restoreTransitionFormValues(
+  definition: WorkflowDefinition,
+  savedValues: TransitionFormValues,
+  draft: WorkflowSheetDraft<TransitionFormValues>,
+): TransitionFormValues {
+  const values = rebaseValues(savedValues, draft.baseValues, draft.values);
+  const hasStep = (stepId: string) => definition.steps.some(({ id }) => id === stepId);
+  if (!hasStep(values.toStepId)) values.toStepId = '';
+  if (values.defaultStepId && !hasStep(values.defaultStepId)) values.defaultStepId = null;
+  return values;
 }
 
 /** Records that fail a new condition keep their previous target or, if that is `toStepId` itself, skip it. */

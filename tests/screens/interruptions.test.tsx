@@ -8,15 +8,23 @@ import RecordRoute from '@/app/(workspace)/records/[recordId]';
 import NewRecordRoute from '@/app/(workspace)/records/new';
 import { FakeApiError, FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { useInterruptedForm } from '@/hooks/attachments/use-camera-recovery';
-import type { FieldDef } from '@/lib/api/generated';
+import type { FieldDef, WorkflowDraft } from '@/lib/api/generated';
 import { localImages } from '@/lib/attachments/device-images';
-import { formDraftStorage, workflowDraftStorage } from '@/lib/designer/draft-storage';
+import {
+  formDraftStorage,
+  stepDraftStorage,
+  transitionDraftStorage,
+  workflowDraftStorage,
+} from '@/lib/designer/draft-storage';
 import { storage } from '@/lib/platform/storage/device-storage';
 import { getDraftPrefix } from '@/lib/sync/storage-keys';
+import { getStepFormValues } from '@/lib/workflows/step-form';
+import type { TransitionFormValues } from '@/lib/workflows/transition-form';
 import { loadDraft } from '@/stores/draft-store';
 import { syncNow } from '@/stores/sync/sync-client';
 import { pressButton, pressControl } from '@/tests/controls';
 import {
+  BUILDER_ROLE_ID,
   buildFormDesign,
   buildFormVersion,
   buildParticipantSnapshot,
@@ -359,6 +367,54 @@ describe('a condition in an open transition sheet', () => {
     await screen.findByRole('button', { name: 'Save route' });
     expect(screen.queryByLabelText('Value of condition 1')).toBeNull();
   });
+});
+
+describe('a restored transition that names a deleted step', () => {
+  async function saveRestoredTransition(changes: Partial<TransitionFormValues>): Promise<FakeApiServer> {
+    const server = new FakeApiServer({ snapshot: buildSnapshot() });
+    server.addRoute('GET', WORKFLOW_PATH, () => buildWorkflowDraft({ transitions: [] }));
+    server.addRoute('PUT', WORKFLOW_PATH, () => buildWorkflowDraft({ revision: 2 }));
+    const baseValues = { action: 'approve', toStepId: '', defaultStepId: null, linkedRecord: null } as const;
+    await transitionDraftStorage.storeDraft(OWNER, `${PROCESS_ID}/transitions/review`, {
+      baseValues,
+      values: { ...baseValues, ...changes },
+      condition: { text: 'amount > 500', rows: null },
+    });
+    server.addRoute('POST', `${WORKFLOW_PATH}/check-condition`, () => ({ expression: null, issues: [] }));
+    await reopenWorkflowSheet(server, /^Add a route/);
+    await pressButton('Save route');
+    return server;
+  }
+
+  it('asks for another target', async () => {
+    await saveRestoredTransition({ toStepId: 'deleted' });
+
+    expect(await screen.findByText('Choose a step.')).toBeOnTheScreen();
+  });
+
+  it('adds no default transition to that step', async () => {
+    const server = await saveRestoredTransition({ toStepId: 'approved', defaultStepId: 'deleted' });
+
+    await waitFor(() => expect(server.findRequests('PUT', WORKFLOW_PATH)).toHaveLength(1));
+    expect(server.findRequests('PUT', WORKFLOW_PATH)[0].body).toMatchObject({
+      transitions: [{ toStepId: 'approved' }],
+    });
+  });
+});
+
+it('connects a restored new step to the last step if its predecessor was deleted', async () => {
+  const server = new FakeApiServer({ snapshot: buildSnapshot() });
+  server.addRoute('GET', WORKFLOW_PATH, () => buildWorkflowDraft());
+  server.addRoute('PUT', WORKFLOW_PATH, () => buildWorkflowDraft({ revision: 2 }));
+  const baseValues = getStepFormValues(buildWorkflowDraft(), undefined);
+  const values = { ...baseValues, name: 'Payment', assigneeRoleId: BUILDER_ROLE_ID, predecessorId: 'deleted' };
+  await stepDraftStorage.storeDraft(OWNER, `${PROCESS_ID}/steps/`, { baseValues, values, condition: null });
+  await reopenWorkflowSheet(server, /^Add a step/);
+
+  await pressButton('Add step');
+
+  const { steps, transitions } = server.findRequests('PUT', WORKFLOW_PATH)[0].body as WorkflowDraft;
+  expect(transitions[0]).toMatchObject({ fromStepId: 'review', toStepId: steps[1].id });
 });
 
 describe('a workflow edit whose save has failed', () => {

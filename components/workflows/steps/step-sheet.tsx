@@ -50,7 +50,7 @@ function StepForm({ step, storedDraft }: StepFormProps) {
   const [savedValues] = useState(() => getStepFormValues(definition, step));
   const form = useForm({
     resolver: zodResolver(stepFormSchema),
-    defaultValues: initialDraft ? restoreStepFormValues(savedValues, initialDraft) : savedValues,
+    defaultValues: initialDraft ? restoreStepFormValues(definition, savedValues, initialDraft) : savedValues,
   });
   const { control, handleSubmit } = form;
   const [terminal, isStart, predecessorId] = useWatch({ control, name: ['terminal', 'isStart', 'predecessorId'] });

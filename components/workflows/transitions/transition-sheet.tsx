@@ -17,9 +17,10 @@ import { transitionDraftStorage } from '@/lib/designer/draft-storage';
 import { buildSelectOption } from '@/lib/ui/select-options';
 import { getTransitionKey, haveSameTrigger, type EditableTransition } from '@/lib/workflows/definition';
 import { addTransition, removeTransition, replaceTransition } from '@/lib/workflows/edit-transitions';
-import { rebaseValues, type WorkflowSheetDraft } from '@/lib/workflows/sheet-draft';
+import type { WorkflowSheetDraft } from '@/lib/workflows/sheet-draft';
 import {
   getTransitionFormValues,
+  restoreTransitionFormValues,
   suggestDefaultStepId,
   transitionFormSchema,
   type TransitionFormValues,
@@ -45,7 +46,7 @@ function TransitionForm({ step, transition, storedDraft }: TransitionFormProps) 
   const [savedValues] = useState(() => getTransitionFormValues(definition, step, transition));
   const form = useForm({
     resolver: zodResolver(transitionFormSchema),
-    defaultValues: initialDraft ? rebaseValues(savedValues, initialDraft.baseValues, initialDraft.values) : savedValues,
+    defaultValues: initialDraft ? restoreTransitionFormValues(definition, savedValues, initialDraft) : savedValues,
   });
   const { control, handleSubmit, formState } = form;
   const action = useController({ control, name: 'action' }).field;
