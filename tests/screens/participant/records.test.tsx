@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { range } from 'es-toolkit';
+import { range, windowed } from 'es-toolkit';
 import { router } from 'expo-router';
 
 import RecordsRoute from '@/app/(workspace)/(tabs)/records';
@@ -62,6 +62,18 @@ describe('record list', () => {
     await selectOption('Status', 'Done');
 
     expect(await screen.findByText('No matching records')).toBeOnTheScreen();
+  });
+
+  it('finds a cached record beyond the first page while offline', async () => {
+    const oldestRecord = buildRecord({ values: { title: 'Taxi' }, updatedAt: '2020-01-01T00:00:00Z' });
+    const newerRecords = range(110).map((index) => buildRecord({ id: buildId(1000 + index) }));
+    const server = await openUrl('/records', { records: [...newerRecords, oldestRecord] });
+    await screen.findAllByText('Flights to Lisbon');
+    server.isOffline = true;
+
+    fireEvent.changeText(screen.getByPlaceholderText(/^Search/), 'taxi');
+
+    expect(await screen.findByText('Taxi')).toBeOnTheScreen();
   });
 
   it('removes the field value of a chart with its chip', async () => {
@@ -193,6 +205,23 @@ describe('record detail', () => {
     });
 
     expect(await screen.findByText('History')).toBeOnTheScreen();
+  });
+
+  it('names the current step of a workflow with too many steps for segments', async () => {
+    const stepIds = ['review', ...range(29).map((index) => `step_${index}`)];
+    const workflowVersion = buildWorkflowVersion();
+    const [firstStep] = workflowVersion.steps;
+    const [firstTransition] = workflowVersion.transitions;
+    workflowVersion.steps = stepIds.map((id) => ({ ...firstStep, id }));
+    workflowVersion.transitions = windowed(stepIds, 2).map(([fromStepId, toStepId]) => ({
+      ...firstTransition,
+      fromStepId,
+      toStepId,
+    }));
+
+    await openUrl(`/records/${record.id}`, { snapshot: buildSnapshot({ workflowVersions: [workflowVersion] }) });
+
+    expect(await screen.findByRole('img', { name: 'Step 1 of 30: Review' })).toBeOnTheScreen();
   });
 
   it('reports an unknown record as unavailable', async () => {
