@@ -19,6 +19,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/components/**/__tests__/**/*.test.ts?(x)', '<rootDir>/tests/screens/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: platform === 'android' ? [] : ['/android\\.test\\.tsx$'],
   };
 }
 

@@ -19,28 +19,20 @@ export type ActionRequest = {
   action: RecordAction;
   /** The record as it was on screen at the press. If it changes behind the sheet, the action conflicts. */
   record: LocalRecord;
-  /** The step's fields and the comment have their own drafts for each step entry. */
+  /** The step's fields have their own draft for each step entry. */
   draftId: string;
   edit: ValueEdit;
 };
 
 export type ActionSheetState = ReturnType<typeof useActionSheet>;
 
-function getStepDraftId({ id, stepEntryNumber }: LocalRecord): string {
-  return `${id}:${stepEntryNumber}`;
-}
-
 /** The state of an ActionSheet. Its input survives closing the sheet, choosing another action and a restart. */
 export function useActionSheet(record: LocalRecord) {
   const snapshot = useSnapshot();
   const [request, setRequest] = useState<ActionRequest>();
   const [isOpen, setIsOpen] = useState(false);
-  // An open sheet keeps its comment if the record enters another step behind it.
-  const {
-    text: comment,
-    setText: setComment,
-    needsGuard,
-  } = useCommentDraft(isOpen && request ? request.draftId : getStepDraftId(record));
+  // The draft belongs to the record, so another member's action does not take the comment away.
+  const { text: comment, setText: setComment, needsGuard } = useCommentDraft(`${record.id}:action`);
 
   async function startAction(action: RecordAction) {
     const fieldKeys = getActionFields(snapshot, record, action).map(({ key }) => key);
@@ -48,7 +40,7 @@ export function useActionSheet(record: LocalRecord) {
     if (fieldKeys.length === 0 && !describeActionOutcome(snapshot, record, { action, assigneeId })) {
       return showToast({ tone: 'danger', message: getErrorCodeMessage('no_matching_transition') });
     }
-    const draftId = getStepDraftId(record);
+    const draftId = `${record.id}:${record.stepEntryNumber}`;
     const draft = fieldKeys.length > 0 ? await loadRecoveredDraft(draftId).catch(() => null) : null;
     const edit = startEdit(record.values, fieldKeys, draft ?? undefined);
     const values = { ...getActionDefaults(snapshot, record, action), ...edit.values };

@@ -1,23 +1,9 @@
-import { act, cleanup, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler, Platform } from 'react-native';
 
-import ProcessDesignerRoute from '@/app/(workspace)/processes/[processId]';
-import RecordRoute from '@/app/(workspace)/records/[recordId]';
-import NewRecordRoute from '@/app/(workspace)/records/new';
 import { FakeApiError, FakeApiServer } from '@/dev/fake-api/fake-api-server';
-import { useInterruptedForm } from '@/hooks/attachments/use-camera-recovery';
-import type { FieldDef, WorkflowDraft } from '@/lib/api/generated';
-import { localImages } from '@/lib/attachments/device-images';
-import {
-  formDraftStorage,
-  stepDraftStorage,
-  transitionDraftStorage,
-  workflowDraftStorage,
-} from '@/lib/designer/draft-storage';
-import { storage } from '@/lib/platform/storage/device-storage';
-import { getDraftPrefix } from '@/lib/sync/storage-keys';
+import type { WorkflowDraft } from '@/lib/api/generated';
+import { stepDraftStorage, transitionDraftStorage, workflowDraftStorage } from '@/lib/designer/draft-storage';
 import { getStepFormValues } from '@/lib/workflows/step-form';
 import type { TransitionFormValues } from '@/lib/workflows/transition-form';
 import { loadDraft } from '@/stores/draft-store';
@@ -26,175 +12,17 @@ import { pressButton, pressControl } from '@/tests/controls';
 import {
   BUILDER_ROLE_ID,
   buildFormDesign,
-  buildFormVersion,
   buildParticipantSnapshot,
-  buildRecord,
   buildSnapshot,
   buildWorkflowDraft,
   OTHER_USER_ID,
   PROCESS_ID,
-  USER_ID,
-  WORKSPACE_ID,
 } from '@/tests/factories';
-import { renderRoutesInWorkspace } from '@/tests/render-in-workspace';
+import { launchApp, listDraftKeys, OWNER } from '@/tests/launch-app';
 
 const DESIGNER_URL = `/processes/${PROCESS_ID}`;
 const WORKFLOW_URL = `${DESIGNER_URL}?tab=workflow`;
 const WORKFLOW_PATH = `/api/workflows/${PROCESS_ID}`;
-const OWNER = { userId: USER_ID, workspaceId: WORKSPACE_ID };
-const FORM_URL = `/records/new?processId=${PROCESS_ID}`;
-const PHOTO_FIELD: FieldDef = { key: 'receipt', label: 'Receipt', type: 'photo' };
-
-const describeOnAndroid = Platform.OS === 'android' ? describe : () => {};
-
-function HomeRoute() {
-  useInterruptedForm();
-  return null;
-}
-
-/** Ends a running app without navigation, as a kill does. */
-function launchApp(server: FakeApiServer, initialUrl: string) {
-  cleanup();
-  const routes = {
-    index: HomeRoute,
-    'records/new': NewRecordRoute,
-    'records/[recordId]/index': RecordRoute,
-    'processes/[processId]': ProcessDesignerRoute,
-  };
-  return renderRoutesInWorkspace(routes, { server, initialUrl });
-}
-
-function listDraftKeys(): Promise<string[]> {
-  return storage.listKeys(getDraftPrefix(OWNER));
-}
-
-describe('an unsent comment', () => {
-  const record = buildRecord();
-  const recordUrl = `/records/${record.id}`;
-
-  async function typeComment(buttonName: string): Promise<FakeApiServer> {
-    const server = new FakeApiServer({ snapshot: buildSnapshot(), records: [record] });
-    await launchApp(server, '/');
-    act(() => router.push(recordUrl));
-    await pressButton(buttonName);
-    fireEvent.changeText(await screen.findByLabelText(/^Comment/), 'Receipt checked');
-    return server;
-  }
-
-  describe.each([
-    { buttonName: 'Approve', sheetTitle: 'Approve this record?', submitLabel: 'Approve' },
-    { buttonName: 'Add a comment', sheetTitle: 'Add a comment', submitLabel: 'Send' },
-  ])('in the sheet "$sheetTitle"', ({ buttonName, sheetTitle, submitLabel }) => {
-    it('is restored after a kill', async () => {
-      const server = await typeComment(buttonName);
-
-      await launchApp(server, recordUrl);
-      await pressButton(buttonName);
-
-      expect(await screen.findByDisplayValue('Receipt checked')).toBeOnTheScreen();
-    });
-
-    it('is hidden from another account', async () => {
-      const server = await typeComment(buttonName);
-      server.snapshot.currentMember.userId = OTHER_USER_ID;
-
-      await launchApp(server, recordUrl);
-      await pressButton(buttonName);
-
-      expect(await screen.findByLabelText(/^Comment/)).toHaveDisplayValue('');
-    });
-
-    it('is deleted when it is sent', async () => {
-      const server = await typeComment(buttonName);
-      const sheet = within(screen.getAllByLabelText(sheetTitle).at(-1));
-
-      await userEvent.press(sheet.getByRole('button', { name: submitLabel }));
-
-      await waitFor(() => expect(server.records.findRecord(record.id).history.at(-1).comment).toBe('Receipt checked'));
-      expect(await listDraftKeys()).toEqual([]);
-    });
-
-    it('is deleted when the member discards it', async () => {
-      await typeComment(buttonName);
-
-      act(() => router.back());
-      await pressButton('Discard');
-
-      await waitFor(() => expect(screen).toHavePathname('/'));
-      expect(await listDraftKeys()).toEqual([]);
-    });
-  });
-
-  it('of an action is not restored for another step entry', async () => {
-    const server = await typeComment('Approve');
-    server.records.saveRecord({ ...record, version: 2, stepEntryNumber: 2 });
-
-    await launchApp(server, recordUrl);
-    await pressButton('Approve');
-
-    expect(await screen.findByLabelText(/^Comment/)).toHaveDisplayValue('');
-  });
-
-  it('of an action stays in the open sheet when the step entry changes', async () => {
-    const server = await typeComment('Approve');
-    server.records.saveRecord({ ...record, version: 2, stepEntryNumber: 2 });
-
-    await act(syncNow);
-
-    expect(screen.getByDisplayValue('Receipt checked')).toBeOnTheScreen();
-  });
-
-  it('is kept without a confirmation by a visit that does not edit it', async () => {
-    const server = await typeComment('Approve');
-    await launchApp(server, '/');
-    await act(async () => router.push(recordUrl));
-    await screen.findByRole('button', { name: 'Approve' });
-
-    act(() => router.back());
-
-    expect(screen).toHavePathname('/');
-    expect(await listDraftKeys()).toHaveLength(1);
-  });
-});
-
-describe("the form designer's unsaved changes", () => {
-  async function addDateField() {
-    const server = new FakeApiServer({ snapshot: buildSnapshot() });
-    server.addRoute('GET', `/api/forms/${PROCESS_ID}/design`, () => buildFormDesign());
-    await launchApp(server, '/');
-    act(() => router.push(DESIGNER_URL));
-    await pressButton('Add Date field');
-    await pressButton('Done');
-    return server;
-  }
-
-  it('are restored after a kill', async () => {
-    const server = await addDateField();
-
-    await launchApp(server, DESIGNER_URL);
-
-    expect(await screen.findByRole('button', { name: 'Edit Date' })).toBeOnTheScreen();
-  });
-
-  it('are deleted when the Builder discards them', async () => {
-    await addDateField();
-
-    await pressButton('Processes');
-    await pressButton('Discard');
-
-    await waitFor(() => expect(screen).toHavePathname('/'));
-    expect(await formDraftStorage.loadDraft(OWNER, PROCESS_ID)).toBeNull();
-  });
-
-  it('are deleted when the Builder becomes a Participant', async () => {
-    const server = await addDateField();
-    server.snapshot = buildParticipantSnapshot({});
-
-    await act(syncNow);
-
-    expect(await formDraftStorage.loadDraft(OWNER, PROCESS_ID)).toBeNull();
-  });
-});
 
 async function openWorkflowSheet(buttonName: RegExp): Promise<FakeApiServer> {
   const server = new FakeApiServer({ snapshot: buildSnapshot() });
@@ -484,62 +312,5 @@ describe('a workflow edit whose save has failed', () => {
     await act(syncNow);
 
     expect(await workflowDraftStorage.loadDraft(OWNER, PROCESS_ID)).toBeNull();
-  });
-});
-
-describeOnAndroid('a kill while the camera is open', () => {
-  async function openForm(field: FieldDef) {
-    const formVersions = [buildFormVersion({ fields: [field] })];
-    const server = new FakeApiServer({ snapshot: buildSnapshot({ formVersions }) });
-    await launchApp(server, FORM_URL);
-    return server;
-  }
-
-  async function takePhotoWithoutReturning() {
-    const assets = [{ uri: 'file:///receipt.jpg', width: 800, height: 600 }];
-    jest.mocked(launchCameraAsync).mockReturnValueOnce(new Promise(() => {}));
-    jest.mocked(getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets });
-    await pressButton(/^Add.*Receipt/);
-    await pressButton(/^Take/);
-    await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
-  }
-
-  beforeEach(() => localImages.deleteAllImages());
-
-  it.each(['/', FORM_URL])('shows the photo in its form after a launch at %s', async (initialUrl) => {
-    const server = await openForm(PHOTO_FIELD);
-    await takePhotoWithoutReturning();
-
-    await launchApp(server, initialUrl);
-
-    expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
-  });
-
-  it('adds the photo to its table row', async () => {
-    const columns: FieldDef[] = [{ key: 'item', label: 'Item', type: 'text' }, PHOTO_FIELD];
-    const server = await openForm({ key: 'items', label: 'Items', type: 'table', columns });
-    await pressButton(/^Add.*Items/);
-    fireEvent.changeText(await screen.findByLabelText('Item'), 'Taxi');
-    await takePhotoWithoutReturning();
-
-    await launchApp(server, '/');
-
-    await screen.findByText('Continuing your draft');
-    const [attachmentId] = await localImages.listNames();
-    expect((await loadDraft(PROCESS_ID))?.values.items).toMatchObject([
-      { values: { item: 'Taxi', receipt: [attachmentId] } },
-    ]);
-  });
-});
-
-describeOnAndroid('the back button', () => {
-  it('stays in an app that a link has opened', async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    await launchApp(new FakeApiServer({ snapshot: buildSnapshot() }), FORM_URL);
-    await screen.findByRole('button', { name: 'Submit' });
-
-    act(() => void addEventListener.mock.lastCall?.[1]());
-
-    expect(screen).toHavePathname('/records');
   });
 });
