@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 
 import { FakeApiServer } from '@/dev/fake-api/fake-api-server';
 import { formDraftStorage } from '@/lib/designer/draft-storage';
-import { loadDraft } from '@/stores/draft-store';
 import { syncNow } from '@/stores/sync/sync-client';
 import { pressButton } from '@/tests/controls';
 import { buildFormDesign, buildParticipantSnapshot, buildSnapshot, PROCESS_ID } from '@/tests/factories';

@@ -6,7 +6,6 @@ import type { WorkflowDraft } from '@/lib/api/generated';
 import { stepDraftStorage, transitionDraftStorage, workflowDraftStorage } from '@/lib/designer/draft-storage';
 import { getStepFormValues } from '@/lib/workflows/step-form';
 import type { TransitionFormValues } from '@/lib/workflows/transition-form';
-import { loadDraft } from '@/stores/draft-store';
 import { syncNow } from '@/stores/sync/sync-client';
 import { pressButton, pressControl } from '@/tests/controls';
 import {
