@@ -10,7 +10,7 @@ from marshmallow import fields
 from formlane.access.reader import get_hidden_field_keys
 from formlane.core.schemas import ResponseSchema
 from formlane.records.definitions import HistoryAction, RecordData, SerializedRecord
-from formlane.records.stripping import encode_visible_record
+from formlane.records.stripping import encode_json, encode_visible_record
 from formlane.workflows.definitions import RecordStatus
 
 
@@ -82,10 +82,6 @@ class RecordStateSchema(ResponseSchema):
 STATE_KEY_BY_NAME = {name: field.data_key for name, field in RecordStateSchema().fields.items()}
 StateStruct = msgspec.defstruct("StateStruct", list(STATE_KEY_BY_NAME), rename=STATE_KEY_BY_NAME.get)
 get_state_attributes = attrgetter(*STATE_KEY_BY_NAME)
-
-
-def encode_json(value: object) -> str:
-    return msgspec.json.encode(value).decode()
 
 
 def encode_record_state(record: RecordData) -> str:

@@ -63,10 +63,11 @@ def build_record_row(record: RecordData, form_fields: Sequence[FieldDef]) -> Tab
 
 
 @cache
-def build_save_statement(parameter_names: tuple[str, ...]) -> Executable:
-    return SAVE_COUNTER_STATEMENT.add_cte(*(STATEMENT_BY_PARAMETER_NAME[name].cte() for name in parameter_names))
+def build_save_statement(parameter_names: tuple[str, ...]) -> ReturnsRows:
+    writes = [STATEMENT_BY_PARAMETER_NAME[name].cte() for name in parameter_names]
+    return SAVE_COUNTER_STATEMENT.add_cte(*writes).returning(true())
 
 
 def save_rows(counter: LockedCounter, rows: BatchRows) -> None:
     parameters = {name: table_rows for name, table_rows in vars(rows).items() if table_rows}
-    execute_statement(build_save_statement(tuple(parameters)), parameters | build_counter_parameters(counter))
+    execute_compiled_statement(build_save_statement(tuple(parameters)), parameters | build_counter_parameters(counter))
