@@ -1,11 +1,9 @@
 """lib/search/normalize-text.ts repeats these steps for offline search, checked by the same test vectors."""
 
-import re
 import unicodedata
 
 # Unicode decomposes no letter with a stroke, and lower case has a separate sigma for the end of a word.
 BASE_LETTERS = str.maketrans("øłđħς", "oldhσ")
-WHITESPACE_PATTERN = re.compile(r"[ \t\n\v\f\r]+")
 
 
 def normalize_text(text: str) -> str:
@@ -15,4 +13,5 @@ def normalize_text(text: str) -> str:
     if not folded_text.isascii():
         characters = (character for character in folded_text if unicodedata.category(character) != "Mn")
         folded_text = "".join(characters).translate(BASE_LETTERS)
-    return WHITESPACE_PATTERN.sub(" ", folded_text).strip(" ")
+    # Unlike a string, bytes split only at ASCII whitespace.
+    return b" ".join(folded_text.encode().split()).decode()
