@@ -18,10 +18,12 @@ from tests.support.api.records import (
 from tests.support.concurrency import block_changes, send_simultaneously
 
 
-@pytest.fixture(autouse=True, params=[1, group_commit.MAX_GROUP_SIZE], ids=["separate transactions", "group commit"])
+@pytest.fixture(
+    autouse=True, params=[1, group_commit.MAX_GROUP_CHANGE_COUNT], ids=["separate transactions", "group commit"]
+)
 def max_group_size(request, monkeypatch):
     """With groups of one, requests meet only at PostgreSQL's lock, as those of different processes do."""
-    monkeypatch.setattr(group_commit, "MAX_GROUP_SIZE", request.param)
+    monkeypatch.setattr(group_commit, "MAX_GROUP_CHANGE_COUNT", request.param)
 
 
 def test_two_members_approving_at_the_same_instant_take_one_transition(app, factory, workspace, team):

@@ -21,7 +21,8 @@ from formlane.sync.parsing import ParsedChange
 from formlane.sync.service import ChangeResult, MemberChanges, sync_changes
 from formlane.workspaces.change_counter import LockedCounter
 
-MAX_GROUP_SIZE = 16
+# Beyond this, a transaction's fixed cost is small, and a larger group would only take more memory.
+MAX_GROUP_CHANGE_COUNT = 100
 
 logger = logging.getLogger(__name__)
 
@@ -49,7 +50,7 @@ open_groups_lock = Lock()
 def join_group(workspace_id: UUID, request: SyncRequest) -> RequestGroup:
     with open_groups_lock:
         group = open_group_by_workspace_id.get(workspace_id)
-        if group is None or len(group.requests) == MAX_GROUP_SIZE:
+        if group is None or sum(len(other.changes) for other in group.requests) >= MAX_GROUP_CHANGE_COUNT:
             group = open_group_by_workspace_id[workspace_id] = RequestGroup(workspace_id)
         group.requests.append(request)
         return group
