@@ -45,6 +45,37 @@ def test_connection_loss_during_the_read_of_a_cached_caller_is_a_503(owner, work
     assert get_error(response) == (503, "service_unavailable")
 
 
+def query_records(owner, workspace):
+    return owner.client.post("/api/records/query", json={"workspaceId": workspace.id})
+
+
+def sync_changes(owner, workspace):
+    return owner.client.post(f"/api/sync?workspaceId={workspace.id}", json=[])
+
+
+parametrize_compiled_statements = pytest.mark.parametrize(
+    ("send_request", "sql_fragment"), [(query_records, "FROM records"), (sync_changes, "json_to_recordset")]
+)
+
+
+@parametrize_compiled_statements
+def test_connection_loss_during_a_compiled_statement_is_a_503(owner, workspace, settings, send_request, sql_fragment):
+    send_request(owner, workspace)
+
+    with run_before_statement(sql_fragment, lambda: terminate_connections(settings)):
+        response = send_request(owner, workspace)
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+@parametrize_compiled_statements
+def test_connection_that_a_compiled_statement_lost_is_replaced(owner, workspace, settings, send_request, sql_fragment):
+    with run_before_statement(sql_fragment, lambda: terminate_connections(settings)):
+        send_request(owner, workspace)
+
+    assert send_request(owner, workspace).status_code == 200
+
+
 @pytest.mark.parametrize(("prepare", "expected_count"), [(True, 1), (False, 0)])
 def test_prepare_option_decides_whether_a_repeated_statement_is_prepared(app, prepare, expected_count):
     sql = f"SELECT {prepare}"

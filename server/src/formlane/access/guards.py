@@ -18,7 +18,8 @@ from formlane.accounts.authentication import (
 )
 from formlane.accounts.models import AuthSession
 from formlane.attachments.models import Attachment
-from formlane.core.database import db, execute_statement
+from formlane.core.compiled_statements import execute_compiled_statement
+from formlane.core.database import db
 from formlane.core.errors import ForbiddenError
 from formlane.core.models import CURRENT_TIME, get_table
 from formlane.members.models import Membership, MembershipStatus
@@ -81,11 +82,11 @@ def require_locked_counter(workspace_id: UUID) -> LockedCounter:
     """Lock the change counter and the session, if the caller is signed in and a member of the workspace."""
     claims = get_current_claims()
     parameters = {"counter_workspace_id": workspace_id, "session_id": claims.session_id}
-    row = execute_statement(MEMBER_COUNTER_LOCK_STATEMENT, parameters).first()
-    if row is None:
+    rows = execute_compiled_statement(MEMBER_COUNTER_LOCK_STATEMENT, parameters)
+    if not rows:
         check_session(claims.session_id, find_session_expiry(claims.session_id))
         raise build_unavailable_error("Workspace", workspace_id)
-    return LockedCounter(*row)
+    return LockedCounter(*rows[0])
 
 
 def check_workspace_admin(member: Member) -> None:

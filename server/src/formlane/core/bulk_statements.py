@@ -15,7 +15,6 @@ from sqlalchemy import (
     func,
     literal_column,
     select,
-    text,
     true,
     type_coerce,
 )
@@ -47,8 +46,7 @@ def build_row_source(model: type[Base], parameter_name: str, *column_names: str)
 
 def build_bulk_insert(model: type[Base], parameter_name: str) -> Insert:
     rows = build_row_source(model, parameter_name)
-    # "*" keeps a batch's statement under 4,096 bytes, above which psycopg parses it again for each execution.
-    return insert(get_table(model)).from_select(rows.columns.keys(), select(text("*")).select_from(rows))
+    return insert(get_table(model)).from_select(rows.columns.keys(), select(rows))
 
 
 def build_bulk_replace(model: type[Base], parameter_name: str) -> Insert:

@@ -10,7 +10,7 @@ import psycopg
 from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import Engine, Executable, ExecutionContext, Result, Row, event, make_url
+from sqlalchemy import Connection, Engine, Executable, ExecutionContext, Row, event, make_url
 from sqlalchemy.exc import DisconnectionError
 
 from formlane.core.models import Base
@@ -28,12 +28,12 @@ def has_transaction() -> bool:
     return db.session.registry.has() and db.session().in_transaction()
 
 
-def execute_statement(statement: Executable, parameters: Mapping[str, Any] | None) -> Result[*tuple[Any, ...]]:
-    """Run a statement without entities in the session's transaction. The ORM layer would add a third to a short one."""
+def get_session_connection() -> Connection:
+    """For a statement without entities in the session's transaction. The ORM layer would add a third to a short one."""
     session = db.session()
     if session.autoflush:
         session.flush()
-    return session.connection().execute(statement, parameters)
+    return session.connection()
 
 
 def fetch_rows(statement: Executable, parameters: Mapping[str, Any] | None = None) -> Sequence[Row[*tuple[Any, ...]]]:
@@ -45,7 +45,7 @@ def fetch_rows(statement: Executable, parameters: Mapping[str, Any] | None = Non
     if not has_transaction():
         with db.engines[READ_ONLY_BIND_KEY].connect() as connection:
             return connection.execute(statement, parameters).all()
-    return execute_statement(statement, parameters).all()
+    return get_session_connection().execute(statement, parameters).all()
 
 
 def run_after_commit(callback: Callable[..., None], *arguments: Hashable) -> None:
@@ -54,7 +54,8 @@ def run_after_commit(callback: Callable[..., None], *arguments: Hashable) -> Non
 
 
 def commit_transaction() -> None:
-    db.session.commit()
+    if has_transaction():
+        db.session.commit()
     for callback, arguments in db.session.info.pop("commit_callbacks", {}):
         callback(*arguments)
 
@@ -81,6 +82,8 @@ def check_pooled_connection(connection: psycopg.Connection[Any], *_pool_entries:
 
     An idle connection has nothing to read unless the server has sent its final error or closed the socket.
     """
+    if connection.closed:
+        raise DisconnectionError("The pooled connection was lost during its last statement")
     poller = select.poll()
     poller.register(connection.fileno(), select.POLLIN)
     if poller.poll(0):
@@ -125,7 +128,8 @@ def init_database(app: Flask, settings: Settings) -> None:
     read_only_options = build_engine_options(settings, f"{SESSION_OPTIONS} -c default_transaction_read_only=on")
     app.config["SQLALCHEMY_BINDS"] = {
         None: build_engine_options(settings, SESSION_OPTIONS),
-        READ_ONLY_BIND_KEY: read_only_options | {"isolation_level": "AUTOCOMMIT", "skip_autocommit_rollback": True},
+        READ_ONLY_BIND_KEY: read_only_options
+        | {"isolation_level": "AUTOCOMMIT", "skip_autocommit_rollback": True, "pool_reset_on_return": None},
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATION_DIRECTORY))

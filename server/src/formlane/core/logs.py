@@ -2,11 +2,11 @@
 
 import logging
 import re
+import secrets
 import time
 import traceback
 from datetime import UTC, datetime
 from typing import Any
-from uuid import uuid4
 
 import msgspec
 from celery import current_task
@@ -58,7 +58,7 @@ def configure_json_logging() -> None:
 def start_request() -> None:
     g.request_start_time = time.perf_counter()
     proxy_request_id = request.headers.get(REQUEST_ID_HEADER, "")
-    g.request_id = proxy_request_id if REQUEST_ID_PATTERN.fullmatch(proxy_request_id) else uuid4().hex
+    g.request_id = proxy_request_id if REQUEST_ID_PATTERN.fullmatch(proxy_request_id) else secrets.token_hex(16)
 
 
 def log_request(response: Response) -> Response:

@@ -2,8 +2,13 @@
 
 from typing import Any, cast
 
-from sqlalchemy import ARRAY, BindParameter, ColumnElement, Enum, Integer, Select, Uuid, false, func
+from sqlalchemy import ARRAY, BindParameter, ColumnElement, Enum, Integer, Select, Uuid, false, func, literal_column
+from sqlalchemy.dialects.postgresql import psycopg
 from sqlalchemy.sql.visitors import replacement_traverse
+
+# With PostgreSQL's own placeholders, which psycopg does not need to parse.
+DIALECT = psycopg.dialect(paramstyle="numeric_dollar")  # type: ignore[no-untyped-call]
+INLINED_TYPES = (Uuid, Enum, Integer, ARRAY)
 
 
 def hide_from_planner(predicate: ColumnElement[bool]) -> ColumnElement[bool]:
@@ -11,17 +16,19 @@ def hide_from_planner(predicate: ColumnElement[bool]) -> ColumnElement[bool]:
     return func.coalesce(predicate, false())
 
 
-def inline_parameter(element: Any, **_options: Any) -> Any:
-    if not (isinstance(element, BindParameter) and isinstance(element.type, Uuid | Enum | Integer | ARRAY)):
+def inline_constant(element: Any, **_options: Any) -> Any:
+    # SQLAlchemy makes a `unique` parameter of a plain value. No execution can name it.
+    if not (isinstance(element, BindParameter) and element.unique and isinstance(element.type, INLINED_TYPES)):
         return None
-    literal = element.render_literal_execute()
+    sql = element.compile(dialect=DIALECT, compile_kwargs={"literal_binds": True})
+    literal = literal_column(str(sql), element.type)
     # SQLAlchemy renders an array without its type, and PostgreSQL would take one of ids for text.
     return literal.cast(element.type) if isinstance(element.type, ARRAY) else literal
 
 
-def inline_parameters(statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
-    """Send ids, enum members, integers and arrays as literals. PostgreSQL then keeps its plan for those values.
+def inline_constants(statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
+    """Write ids, enum members, integers and arrays as literals. PostgreSQL then keeps its plan for those values.
 
     Use this only if the values have few combinations, because each one is a prepared statement of its own.
     """
-    return cast(Select[*tuple[Any, ...]], replacement_traverse(statement, {}, inline_parameter))
+    return cast(Select[*tuple[Any, ...]], replacement_traverse(statement, {}, inline_constant))

@@ -3,6 +3,8 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
+import msgspec
+
 from formlane.records.definitions import SerializedRecord
 from formlane.records.queries.definitions import RecordFilter
 
@@ -54,8 +56,7 @@ class WidgetDefinition:
     coverage: Coverage | None = None
 
 
-@dataclass(frozen=True)
-class RecordGroup:
+class RecordGroup(msgspec.Struct, frozen=True):
     """One bar. `record_filter` selects exactly `count` records."""
 
     # A field's value, a step id, a status or a process id.
@@ -65,14 +66,13 @@ class RecordGroup:
     average_seconds: int | None = None
 
 
-@dataclass(frozen=True)
-class WidgetResult:
+class WidgetResult(msgspec.Struct, frozen=True):
     """`record_filter` selects exactly `count` records."""
 
     count: int
     record_filter: RecordFilter
-    records: list[SerializedRecord] = field(default_factory=list)
-    groups: list[RecordGroup] = field(default_factory=list)
+    records: list[SerializedRecord] = msgspec.field(default_factory=list)
+    groups: list[RecordGroup] = msgspec.field(default_factory=list)
     has_more_groups: bool = False
     # For coverage, whose `count` has only the records that are not covered.
     total_count: int | None = None

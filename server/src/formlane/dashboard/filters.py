@@ -1,4 +1,4 @@
-from dataclasses import replace
+from msgspec.structs import replace
 
 from formlane.core.clock import get_current_time
 from formlane.dashboard.definitions import WidgetDefinition, WidgetType

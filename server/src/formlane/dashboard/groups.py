@@ -1,14 +1,12 @@
 """Splits the records of a filter into bars, longest first."""
 
-from collections.abc import Sequence
-from dataclasses import replace
 from datetime import timedelta
 from typing import Any
 
+from msgspec.structs import replace
 from sqlalchemy import (
     DateTime,
-    Executable,
-    Row,
+    Select,
     SQLColumnExpression,
     Text,
     cast,
@@ -25,7 +23,9 @@ from sqlalchemy.dialects.postgresql import JSONB
 from formlane.access.predicates import cache_sql
 from formlane.access.rules import Member
 from formlane.core.clock import get_current_time
+from formlane.core.compiled_statements import Rows, fetch_compiled_rows
 from formlane.core.database import fetch_rows
+from formlane.core.query_plans import inline_constants
 from formlane.dashboard.definitions import RecordGroup
 from formlane.records.models import Record, RecordCount
 from formlane.records.queries.counting import (
@@ -56,15 +56,16 @@ HISTORY_ENTRIES = (
 
 
 @cache_sql
-def build_groups_statement(source: CountSource, *columns: SQLColumnExpression[Any]) -> Executable:
+def build_groups_statement(source: CountSource, *columns: SQLColumnExpression[Any]) -> Select[*tuple[Any, ...]]:
     statement = select(*columns, source.aggregate).where(source.predicate).group_by(*columns)
-    statement = statement.having(source.aggregate > 0).order_by(source.aggregate.desc(), *columns)
-    return statement.limit(ROW_LIMIT)
+    statement = statement.having(source.aggregate > 0).order_by(source.aggregate.desc(), *columns).limit(ROW_LIMIT)
+    return inline_constants(statement) if source.is_stored else statement
 
 
-def count_groups(source: CountSource, *columns: SQLColumnExpression[Any]) -> Sequence[Row[*tuple[Any, ...]]]:
+def count_groups(source: CountSource, *columns: SQLColumnExpression[Any]) -> Rows:
     """Each row has the values of `columns`, followed by their number of records."""
-    return fetch_rows(build_groups_statement(source, *columns))
+    run_statement = fetch_compiled_rows if source.is_stored else fetch_rows
+    return run_statement(build_groups_statement(source, *columns), {})
 
 
 def group_by_status(member: Member, record_filter: RecordFilter) -> list[RecordGroup]:
@@ -93,7 +94,7 @@ def group_by_step(member: Member, record_filter: RecordFilter) -> list[RecordGro
     ]
 
 
-def count_field_values(member: Member, record_filter: RecordFilter, key: str) -> Sequence[Row[*tuple[Any, ...]]]:
+def count_field_values(member: Member, record_filter: RecordFilter, key: str) -> Rows:
     if is_state_query(member, record_filter):
         rows = count_groups(build_stored_source(member, record_filter, key), COUNTED_VALUE)
         # A field whose type is not counted appears blank in every record.

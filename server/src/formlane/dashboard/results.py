@@ -1,7 +1,8 @@
 """Computes widgets for one member: one statement for all counts, and one for each list or chart."""
 
 from collections.abc import Sequence
-from dataclasses import replace
+
+from msgspec.structs import replace
 
 from formlane.access.rules import Member
 from formlane.dashboard import groups

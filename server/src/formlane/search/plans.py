@@ -36,8 +36,14 @@ MIN_SCANNED_SCOPE_SHARE = 0.25
 # A candidate of the trigram index costs as much as five scanned records, so a scan that fails adds about 40%.
 SCANNED_RECORDS_PER_CANDIDATE = 2
 
+WORD_PATTERN = re.compile(r"\w{3,}")
 ASCII_PAIR_PATTERN = re.compile(r"[a-z0-9]{2}")
 LONG_NUMBER_PATTERN = re.compile(r"\w+(?P<suffix>-\d{4,})")
+
+
+def is_single_word(search_text: str) -> bool:
+    """For such a text, `plan_search` adds no lookup and returns a cached predicate."""
+    return WORD_PATTERN.fullmatch(normalize_text(search_text)) is not None
 
 
 def find_pair_lookup(pair: str) -> Predicate | None:

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from uuid import UUID
 
+import msgspec
 from sqlalchemy import func, select, update
 
 from formlane.access.roles import load_access_by_role_id
@@ -87,7 +88,7 @@ def reassign_notifications(role: Role, replacement: Role) -> None:
 def reassign_widget_filters(role: Role, replacement: Role) -> None:
     for widget in db.session.scalars(select(Widget).where(Widget.workspace_id == role.workspace_id)):
         role_ids = replace_role_id(widget.definition.record_filter.assignee_role_ids, role, replacement)
-        record_filter = replace(widget.definition.record_filter, assignee_role_ids=tuple(role_ids))
+        record_filter = msgspec.structs.replace(widget.definition.record_filter, assignee_role_ids=tuple(role_ids))
         widget.definition = replace(widget.definition, record_filter=record_filter)
 
 

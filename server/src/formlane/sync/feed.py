@@ -6,7 +6,8 @@ from enum import Enum, auto
 from typing import Annotated, Any, NamedTuple
 
 import msgspec
-from sqlalchemy import Executable, and_, bindparam, func, or_, select
+from sqlalchemy import Executable, Select, and_, bindparam, func, or_, select, type_coerce
+from sqlalchemy.types import NullType
 
 from formlane.access.predicates import (
     Predicate,
@@ -20,6 +21,7 @@ from formlane.access.predicates import (
 from formlane.access.read_guards import fetch_verified_rows
 from formlane.access.rules import Member, Scope
 from formlane.core.clock import get_current_time
+from formlane.core.compiled_statements import fetch_compiled_rows
 from formlane.core.database import fetch_rows
 from formlane.core.http.cursors import decode_cursor, encode_cursor
 from formlane.core.models import build_in_predicate
@@ -122,7 +124,7 @@ def build_page_end_statement(member: Member, limit: int) -> Executable:
 
 
 @cache_sql
-def build_feed_statement(member: Member, limit: int, plan: FeedPlan) -> Executable:
+def build_feed_statement(member: Member, limit: int, plan: FeedPlan) -> Select[*tuple[Any, ...]]:
     is_readable = or_(build_readable_predicate(member), build_deleted_predicate(member))
     is_in_feed = build_feed_predicate(member)
     if plan == FeedPlan.SHORT:
@@ -135,7 +137,8 @@ def build_feed_statement(member: Member, limit: int, plan: FeedPlan) -> Executab
         .limit(limit)
         .subquery()
     )
-    statement = select_serialized_records(page, page.c.sequence_number, page.c.is_readable)
+    # The driver already returns a bool. With its type, each row would be converted in Python.
+    statement = select_serialized_records(page, page.c.sequence_number, type_coerce(page.c.is_readable, NullType()))
     return statement.order_by(page.c.sequence_number).execution_options(prepare=plan == FeedPlan.SHORT)
 
 
@@ -150,8 +153,9 @@ def load_unseen_page(member: Member, cursor: FeedCursor, latest_number: int, lim
     # A sparse feed reads all of the member's records up to `last_number` before it sorts them.
     if plan == FeedPlan.SPARSE and (page_ends := fetch_rows(build_page_end_statement(member, limit), parameters)):
         last_number = page_ends[0].sequence_number
-    rows = fetch_rows(build_feed_statement(member, limit + 1, plan), parameters | {"last_number": last_number})
-    next_number = rows[limit - 1].sequence_number if len(rows) > limit else last_number
+    run_statement = fetch_compiled_rows if plan == FeedPlan.SHORT else fetch_rows
+    rows = run_statement(build_feed_statement(member, limit + 1, plan), parameters | {"last_number": last_number})
+    next_number = rows[limit - 1][0] if len(rows) > limit else last_number
     has_more = next_number < latest_number
     page = FeedPage([], [], encode_cursor(cursor._replace(sequence_number=next_number)), has_more)
     for _, is_readable, *columns in rows[:limit]:
@@ -165,7 +169,9 @@ def load_unseen_page(member: Member, cursor: FeedCursor, latest_number: int, lim
 
 def load_feed_page(member: Member, since: str | None, limit: int) -> FeedPage:
     # The counter commits together with the records, so every change up to this number is visible from here on.
-    ((latest_number,),) = fetch_verified_rows(LATEST_NUMBER_STATEMENT, {"workspace_id": member.workspace_id})
+    ((latest_number,),) = fetch_verified_rows(
+        LATEST_NUMBER_STATEMENT, {"workspace_id": member.workspace_id}, is_shared=True
+    )
     first_cursor = FeedCursor(member.access_version, sequence_number=0, first_sync_number=latest_number)
     cursor = decode_cursor(since, FeedCursor, "since") if since else first_cursor
     if cursor.access_version != member.access_version or cursor.sequence_number > latest_number:

@@ -3,6 +3,7 @@
 import logging
 from typing import Any
 
+import psycopg
 import sqlalchemy.exc
 from flask import Flask, Response, jsonify, request
 from werkzeug.exceptions import HTTPException, InternalServerError, RequestEntityTooLarge
@@ -11,7 +12,7 @@ from formlane.core.errors import ApiError, ErrorCode, PayloadTooLargeError, Serv
 
 ERROR_CODE_BY_STATUS = {404: ErrorCode.NOT_FOUND, 429: ErrorCode.RATE_LIMITED, 500: ErrorCode.INTERNAL_ERROR}
 # A lost or refused connection, a deadlock, or an exhausted pool.
-TRANSIENT_DATABASE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
+TRANSIENT_DATABASE_ERRORS = (psycopg.OperationalError, sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
 
 logger = logging.getLogger(__name__)
 

@@ -6,6 +6,8 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
+import msgspec
+
 from formlane.records.definitions import SerializedRecord
 from formlane.workflows.definitions import RecordStatus
 
@@ -26,8 +28,8 @@ class ReferrerFilter:
     created_from: datetime
 
 
-@dataclass(frozen=True)
-class RecordFilter:
+# A request copies, compares and hashes a filter several times, which a dataclass would do in Python.
+class RecordFilter(msgspec.Struct, frozen=True):
     """A record must meet every criterion. None, False and an empty tuple select everything, except for `deleted`."""
 
     process_ids: tuple[UUID, ...] = ()

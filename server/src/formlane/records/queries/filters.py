@@ -1,9 +1,9 @@
 """Turns a RecordFilter into SQL. Lists, widgets and exports share it, so their numbers agree."""
 
 from collections.abc import Collection, Iterator
-from dataclasses import replace
 from uuid import UUID
 
+from msgspec.structs import replace
 from sqlalchemy import and_, false, or_
 
 from formlane.access.predicates import (

@@ -1,11 +1,11 @@
 """Sorts the record list and pages through it by keyset."""
 
 import operator
-from dataclasses import replace
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from msgspec.structs import replace
 from sqlalchemy import ColumnElement, Select, and_, case, func, literal, or_, tuple_
 from sqlalchemy.dialects.postgresql import JSONB
 
@@ -13,7 +13,7 @@ from formlane.access.predicates import Predicate, cache_sql
 from formlane.access.read_guards import fetch_verified_rows
 from formlane.access.rules import Member
 from formlane.core.http.cursors import decode_cursor, encode_cursor
-from formlane.core.query_plans import inline_parameters
+from formlane.core.query_plans import inline_constants
 from formlane.records.definitions import SerializedRecord
 from formlane.records.models import Record
 from formlane.records.queries.definitions import RecordFilter, RecordPage, RecordSort, SortDirection, SortKey
@@ -21,7 +21,7 @@ from formlane.records.queries.filters import build_search_scope, is_state_query
 from formlane.records.queries.loading import RECORD_TABLE, SERIALIZED_ROWS_STATEMENT, select_serialized_records
 from formlane.records.queries.task_plans import build_task_lookup
 from formlane.records.queries.visible_fields import require_visible_field
-from formlane.search.plans import PATTERN_NAME, plan_search
+from formlane.search.plans import PATTERN_NAME, is_single_word, plan_search
 from formlane.search.predicates import build_like_pattern, build_normalized_value, get_representative_text
 
 COLUMN_BY_SORT_KEY = {
@@ -82,17 +82,22 @@ def build_page_statement(
 
 # A cursor is used once and has no size limit, so later pages stay out of the cache.
 build_first_page_statement = cache_sql(build_page_statement)
-build_literal_statement = cache_sql(inline_parameters)
+build_literal_statement = cache_sql(inline_constants)
 
 
-def is_frequent_query(member: Member, record_filter: RecordFilter) -> bool:
-    """Whether the SQL depends only on a role, processes and statuses, apart from a search text."""
-    return not record_filter.step_ids and is_state_query(member, replace(record_filter, search_text=None))
+def is_frequent_query(member: Member, record_filter: RecordFilter, sort: RecordSort) -> bool:
+    """Whether the SQL depends only on a role, processes and statuses, apart from a searched word."""
+    if record_filter.step_ids or sort.by == SortKey.FIELD:
+        return False
+    if record_filter.search_text and not is_single_word(record_filter.search_text):
+        return False
+    return is_state_query(member, replace(record_filter, search_text=None))
 
 
 def load_record_page(
     member: Member, record_filter: RecordFilter, sort: RecordSort, limit: int, cursor: str | None = None
 ) -> RecordPage:
+    is_frequent = not cursor and is_frequent_query(member, record_filter, sort)
     parameters = {}
     if search_text := record_filter.search_text:
         parameters[PATTERN_NAME] = build_like_pattern(search_text)
@@ -110,10 +115,10 @@ def load_record_page(
     statement = build_statement(sort_value, sort, limit + 1, *predicates)
     if record_filter.field_value:
         statement = statement.execution_options(prepare=False)
-    elif not cursor and is_frequent_query(member, record_filter):
+    elif is_frequent:
         statement = build_literal_statement(statement)
-    rows = fetch_verified_rows(statement, parameters)
+    rows = fetch_verified_rows(statement, parameters, is_shared=is_frequent)
     records = [SerializedRecord(*row[1:]) for row in rows[:limit]]
     if len(rows) <= limit:
         return RecordPage(records, next_cursor=None)
-    return RecordPage(records, encode_cursor((rows[limit - 1].sort_value, records[-1].id)))
+    return RecordPage(records, encode_cursor((rows[limit - 1][0], records[-1].id)))

@@ -1,5 +1,6 @@
 from typing import Any
 
+import msgspec
 from marshmallow import ValidationError, fields, post_load, validate
 
 from formlane.core.schemas import MAX_NAME_LENGTH, BaseSchema, ResponseSchema
@@ -92,7 +93,7 @@ class RecordFilterSchema(BaseSchema):
         """Omit the criteria that have their default."""
         return {
             self.fields[name].data_key or name: self.fields[name].serialize(name, obj)
-            for name, value in vars(obj).items()
+            for name, value in msgspec.structs.asdict(obj).items()
             if value not in (None, False, ())
         }
 

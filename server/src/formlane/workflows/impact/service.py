@@ -1,9 +1,10 @@
 """Every caller is an admin of the process, so no record or field is hidden from them."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from typing import Any
 
+import msgspec
 from sqlalchemy import ColumnElement, Row, and_, func, select
 
 from formlane.access.rules import Member
@@ -78,7 +79,9 @@ def replay_records(member: Member, process: Process) -> Replay:
         draft_step_ids = trace_path(draft, record.values, actions)
         if draft_step_ids != published_step_ids:
             differences.append(PathDifference(record, published_step_ids, draft_step_ids))
-    (open_record_count,) = count_records(member, [replace(record_filter, statuses=(RecordStatus.OPEN,))])
+    (open_record_count,) = count_records(
+        member, [msgspec.structs.replace(record_filter, statuses=(RecordStatus.OPEN,))]
+    )
     return Replay(len(records), differences, open_record_count)
 
 

@@ -12,6 +12,7 @@ from formlane.core.bulk_statements import (
     build_bulk_select,
     select_attributes,
 )
+from formlane.core.compiled_statements import execute_compiled_statement
 from formlane.core.database import db, fetch_rows
 from formlane.forms.models import FormVersion
 from formlane.members.models import Membership, MembershipStatus
@@ -56,7 +57,7 @@ def load_batch_state(
         "record_keys": [{"id": record_id} for record_id in record_ids],
         "change_keys": [{"workspace_id": workspace_id, **key._asdict()} for key in idempotency_keys],
     }
-    state: BatchState = fetch_rows(BATCH_STATE_STATEMENT, parameters)[0][0]
+    state: BatchState = execute_compiled_statement(BATCH_STATE_STATEMENT, parameters)[0][0]
     return state
 
 

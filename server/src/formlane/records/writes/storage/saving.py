@@ -6,17 +6,18 @@ from functools import cache
 from operator import attrgetter
 from typing import Any
 
-from sqlalchemy import Executable, UpdateBase
+from sqlalchemy import ReturnsRows, UpdateBase, true
 
 from formlane.core.bulk_statements import build_bulk_insert, build_bulk_replace
-from formlane.core.database import execute_statement
+from formlane.core.compiled_statements import execute_compiled_statement
 from formlane.core.models import get_table
 from formlane.forms.definitions import FieldDef
 from formlane.outbox.models import OutboxEvent
 from formlane.outbox.service import EventData
 from formlane.records.definitions import RecordData
 from formlane.records.models import Record, RecordCount
-from formlane.records.schemas import encode_json, encode_record_state
+from formlane.records.schemas import encode_record_state
+from formlane.records.stripping import encode_json
 from formlane.search.documents import LINE_SEPARATOR, build_search_document
 from formlane.sync.models import AppliedChange
 from formlane.workspaces.change_counter import SAVE_COUNTER_STATEMENT, LockedCounter, build_counter_parameters
