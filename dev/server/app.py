@@ -1,4 +1,4 @@
-"""The application with its stand-ins. `flask --app dev.server.app:create_dev_app` runs Flask's commands on it."""
+"""The application with its stand-ins."""
 
 from flask import Flask
 

@@ -4,13 +4,13 @@ import argparse
 import multiprocessing
 
 from flask import Response, abort, send_from_directory
-from flask_migrate import upgrade
 
 from dev.server.api import serve_api
 from dev.server.app import create_dev_app
 from dev.server.settings import ROOT_DIRECTORY, load_dev_settings
 from dev.server.storage import reset_storage
 from dev.server.worker import run_worker
+from formlane.core.migration_commands import upgrade_database
 
 WEB_BUILD_DIRECTORY = ROOT_DIRECTORY / "dist" / "web"
 
@@ -33,7 +33,7 @@ def main() -> None:
     app.add_url_rule("/", view_func=send_web_file)
     app.add_url_rule("/<path:path>", view_func=send_web_file)
     with app.app_context():
-        upgrade()
+        upgrade_database()
 
     worker = multiprocessing.get_context("spawn").Process(target=run_worker, args=[arguments.suite_name])
     worker.start()

@@ -1,7 +1,6 @@
 import gc
 
 import pytest
-from flask_migrate import upgrade
 from psycopg import sql
 
 from dev.server.settings import load_dev_settings
@@ -9,6 +8,7 @@ from dev.server.storage import connect_to_postgres, get_database_name, reset_sto
 from formlane.accounts import secret_hashes
 from formlane.app import create_app
 from formlane.core.database import close_connections, db
+from formlane.core.migration_commands import upgrade_database
 from formlane.core.models import Base
 from tests.support.factory import Factory
 from tests.support.immediate_throttle import ImmediateThrottle
@@ -45,7 +45,7 @@ def migrated_app(settings):
     app.extensions["get_throttle"] = ImmediateThrottle
     app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
     with app.app_context():
-        upgrade()
+        upgrade_database()
     yield app
     with app.app_context():
         close_connections()

@@ -3,9 +3,9 @@ import tempfile
 from pathlib import Path
 
 import pytest
-from flask_migrate import upgrade
 
 from formlane.core.database import close_connections
+from formlane.core.migration_commands import upgrade_database
 from tests.faults.installation import Installation
 
 ROW_COUNTER = itertools.count(1)
@@ -26,7 +26,7 @@ def app(installation):
     app = installation.create_client_app()
     installation.start_database()
     with app.app_context():
-        upgrade()
+        upgrade_database()
     installation.start_processes()
     yield app
     with app.app_context():

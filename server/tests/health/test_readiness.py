@@ -1,9 +1,10 @@
 from dataclasses import replace
 
 import pytest
+from alembic.script import ScriptDirectory
 from sqlalchemy import text
 
-from formlane.core.database import db
+from formlane.core.database import MIGRATION_DIRECTORY, db
 
 
 @pytest.fixture
@@ -24,8 +25,8 @@ def test_process_with_every_service_is_ready(app):
     assert (response.status_code, response.json) == (200, {"isRedisAvailable": True})
 
 
-def test_process_is_not_ready_before_the_migration(app, set_schema_revision):
-    set_schema_revision("0001")
+def test_process_is_not_ready_before_the_last_migration(app, set_schema_revision):
+    set_schema_revision(ScriptDirectory(MIGRATION_DIRECTORY).get_revision("head").down_revision)
 
     assert app.test_client().get("/api/ready").status_code == 503
 

@@ -8,7 +8,6 @@ from typing import Any
 import msgspec
 import psycopg
 from flask import Flask, Response
-from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import Connection, Engine, Executable, ExecutionContext, Row, event, make_url
 from sqlalchemy.exc import DisconnectionError
@@ -132,5 +131,4 @@ def init_database(app: Flask, settings: Settings) -> None:
         | {"isolation_level": "AUTOCOMMIT", "skip_autocommit_rollback": True, "pool_reset_on_return": None},
     }
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATION_DIRECTORY))
     app.after_request(commit_successful_request)

@@ -4,7 +4,6 @@ import os
 from functools import cache
 
 import redis
-from alembic.script import ScriptDirectory
 from sqlalchemy import text
 from sqlalchemy.exc import ProgrammingError
 
@@ -16,8 +15,8 @@ from formlane.core.task_queue import REDIS_TIMEOUT_OPTIONS
 
 @cache
 def list_outdated_revisions() -> list[str]:
-    scripts = ScriptDirectory(str(MIGRATION_DIRECTORY)).walk_revisions()
-    return [script.revision for script in scripts if not script.is_head]
+    """The name of a migration's file starts with its revision, a consecutive number."""
+    return sorted(path.name.partition("_")[0] for path in MIGRATION_DIRECTORY.glob("versions/[0-9]*.py"))[:-1]
 
 
 def check_database_schema() -> None:
