@@ -11,7 +11,7 @@ from flask import Flask, current_app
 
 from formlane.core.database import run_after_commit
 
-INTERVAL_SECONDS = 0.2
+INTERVAL_SECONDS = 0.05
 
 logger = logging.getLogger(__name__)
 
