@@ -1,8 +1,11 @@
 """A member who reads every record gets counts that the writes maintain."""
 
+from unittest.mock import patch
+
 import pytest
 
 from formlane.access.rules import Scope
+from formlane.core import compiled_statements
 from formlane.forms.definitions import FieldDef, FieldType
 from tests.support.api.records import (
     act_on_record,
@@ -47,6 +50,20 @@ def test_chart_of_a_choice_reads_no_record(team):
         get_groups(team, groupByField="category")
 
     assert [statement for statement in statements if "FROM records" in statement] == []
+
+
+@pytest.mark.parametrize(
+    "grouping", [{"groupBy": "step"}, {"groupBy": "status"}, {"groupBy": "process"}, {"groupByField": "category"}]
+)
+def test_repeated_chart_compiles_no_statement(team, grouping):
+    # The first request caches the caller, and the second compiles the statement that verifies it.
+    for _ in range(2):
+        get_groups(team, **grouping)
+
+    with patch.object(compiled_statements, "CompiledStatement", wraps=compiled_statements.CompiledStatement) as spy:
+        get_groups(team, **grouping)
+
+    assert spy.call_count == 0
 
 
 def test_record_without_a_value_counts_as_blank(team):

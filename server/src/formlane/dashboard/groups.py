@@ -84,10 +84,14 @@ def group_by_process(member: Member, record_filter: RecordFilter) -> list[Record
     ]
 
 
+@cache_sql
+def exclude_withdrawn_records(source: CountSource) -> CountSource:
+    return replace(source, predicate=source.predicate & (source.model.status != RecordStatus.WITHDRAWN))
+
+
 def group_by_step(member: Member, record_filter: RecordFilter) -> list[RecordGroup]:
-    source = build_count_source(member, record_filter)
     # A withdrawn record keeps its last step id, but a filter by step omits it.
-    source = replace(source, predicate=source.predicate & (source.model.status != RecordStatus.WITHDRAWN))
+    source = exclude_withdrawn_records(build_count_source(member, record_filter))
     return [
         RecordGroup(step_id, count, replace(record_filter, process_ids=(process_id,), step_ids=(step_id,)))
         for process_id, step_id, count in count_groups(source, source.model.process_id, source.model.current_step_id)
