@@ -8,7 +8,7 @@ from sqlalchemy import Integer, Text, bindparam, func, literal, select, type_coe
 from sqlalchemy.dialects.postgresql import JSON
 
 from formlane.core.compiled_statements import execute_compiled_statement, fetch_compiled_rows
-from formlane.core.database import db
+from formlane.core.database import READ_ONLY_BIND_KEY, db
 from formlane.core.models import TypedJsonText
 from formlane.workspaces.models import ChangeCounter
 from tests.support.statements import capture_statements
@@ -77,6 +77,24 @@ def test_execution_joins_the_transaction_of_the_session():
 def test_lock_outside_a_transaction_is_refused():
     with pytest.raises(psycopg.errors.ReadOnlySqlTransaction):
         fetch_compiled_rows(select(ChangeCounter.workspace_id).with_for_update(), {})
+
+
+def get_two_backend_pids(bind_key):
+    with db.engines[bind_key].connect() as first, db.engines[bind_key].connect() as second:
+        return {connection.scalar(select(func.pg_backend_pid())) for connection in (first, second)}
+
+
+@pytest.mark.parametrize(
+    ("run_statement", "bind_key"), [(execute_compiled_statement, None), (fetch_compiled_rows, READ_ONLY_BIND_KEY)]
+)
+def test_connection_loss_replaces_every_pooled_connection(run_statement, bind_key):
+    """After a failover, the other connections look open, and each would fail one more request."""
+    previous_pids = get_two_backend_pids(bind_key)
+
+    with pytest.raises(psycopg.OperationalError):
+        run_statement(select(func.pg_terminate_backend(func.pg_backend_pid())), {})
+
+    assert get_two_backend_pids(bind_key).isdisjoint(previous_pids)
 
 
 def test_cache_does_not_keep_a_statement_alive():

@@ -2,19 +2,27 @@
 
 SQLAlchemy still builds the SQL, and owns the connections and the transaction. Compiling takes milliseconds, so a
 statement must be one object that many requests pass. Its rows have no attributes, and its errors are psycopg's.
+Execution options and the column defaults of models do not apply.
 """
 
 from collections.abc import Mapping, Sequence
-from contextlib import closing
+from contextlib import closing, suppress
 from typing import Any, cast
 from weakref import WeakKeyDictionary
 
 import psycopg
 from psycopg.sql import SQL
 from sqlalchemy import BindParameter, PoolProxiedConnection, ReturnsRows, literal_column
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.sql.visitors import replacement_traverse
 
-from formlane.core.database import READ_ONLY_BIND_KEY, db, get_session_connection, has_transaction
+from formlane.core.database import (
+    READ_ONLY_BIND_KEY,
+    db,
+    get_session_connection,
+    has_transaction,
+    roll_back_transaction,
+)
 from formlane.core.query_plans import DIALECT
 
 Arguments = Mapping[str, Any]
@@ -83,8 +91,9 @@ def execute_compiled_statement(statement: ReturnsRows, arguments: Arguments) -> 
     try:
         return compile_statement(statement).fetch_rows(connection.connection, arguments)
     except psycopg.OperationalError:
-        # The session would otherwise try to roll back on a lost connection.
-        connection.invalidate()
+        # If the connection is lost, the rollback fails, which makes SQLAlchemy replace every pooled connection.
+        with suppress(DBAPIError):
+            roll_back_transaction()
         raise
 
 

@@ -10,7 +10,7 @@ import psycopg
 from flask import Flask, Response
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import Connection, Engine, Executable, ExecutionContext, Row, event, make_url
-from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.exc import DisconnectionError, InvalidatePoolError
 
 from formlane.core.models import Base
 from formlane.core.settings import Settings
@@ -82,7 +82,8 @@ def check_pooled_connection(connection: psycopg.Connection[Any], *_pool_entries:
     An idle connection has nothing to read unless the server has sent its final error or closed the socket.
     """
     if connection.closed:
-        raise DisconnectionError("The pooled connection was lost during its last statement")
+        # A compiled statement has lost it. After a failover, the others are lost too, although they look open.
+        raise InvalidatePoolError("The pooled connection was lost during its last statement")
     poller = select.poll()
     poller.register(connection.fileno(), select.POLLIN)
     if poller.poll(0):
