@@ -1,5 +1,7 @@
 import secrets
 import socket
+import subprocess
+import sys
 
 import pytest
 
@@ -61,6 +63,17 @@ def test_response_has_security_headers(environment, path):
         "X-Content-Type-Options": "nosniff",
     }
     assert {name: response.headers.get(name) for name in expected_headers} == expected_headers
+
+
+def test_application_does_not_import_alembic(environment):
+    script = (
+        "import os, sys; from formlane.production.app import create_production_app;"
+        "create_production_app(os.environ); print(*sys.modules)"
+    )
+
+    output = subprocess.check_output([sys.executable, "-c", script], env=environment, text=True)
+
+    assert "alembic" not in output.split()
 
 
 def test_other_origins_get_no_cors_header(environment):

@@ -5,6 +5,7 @@ from formlane.access.rules import Scope
 from formlane.core.database import db
 from formlane.forms.definitions import FieldDef, FieldType
 from formlane.security.models import Permission
+from formlane.workflows.definitions import Action, Transition
 from tests.support.api.records import (
     act_on_record,
     build_action_change,
@@ -64,6 +65,16 @@ def test_edit_of_only_hidden_fields_leaves_no_visible_history_entry(team, manage
     record = update_record(team.submitter, submit_record(team.submitter, team.process), amount=800)
 
     assert [entry["action"] for entry in get_record(manager, record)["history"]] == ["create"]
+
+
+def test_hidden_field_is_not_listed_as_changed_after_an_approval(factory, workspace, owner):
+    process = factory.create_process(workspace, transitions=[Transition("manager", Action.APPROVE, "director")])
+    reader = factory.create_member(workspace)
+    factory.create_permission(reader.role, process, read=Scope.ALL, hidden_field_keys=["amount"])
+
+    update_record(owner, act_on_record(owner, submit_record(owner, process)), title="Taxi", amount=800)
+
+    assert query_records(reader)[0]["changedAfterApprovalKeys"] == ["title"]
 
 
 def test_submission_of_a_hidden_field_is_refused_like_an_unknown_one(team, manager):

@@ -21,7 +21,7 @@ from tests.support.concurrency import block_changes, send_simultaneously
 @pytest.fixture(
     autouse=True, params=[1, group_commit.MAX_GROUP_CHANGE_COUNT], ids=["separate transactions", "group commit"]
 )
-def max_group_size(request, monkeypatch):
+def max_group_change_count(request, monkeypatch):
     """With groups of one, requests meet only at PostgreSQL's lock, as those of different processes do."""
     monkeypatch.setattr(group_commit, "MAX_GROUP_CHANGE_COUNT", request.param)
 

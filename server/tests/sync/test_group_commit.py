@@ -7,7 +7,7 @@ from formlane.access.rules import Scope
 from formlane.accounts.models import AuthSession
 from formlane.core.database import db
 from formlane.members.models import Membership, MembershipStatus
-from formlane.sync import service
+from formlane.sync import group_commit, service
 from tests.support.api.records import (
     build_comment_change,
     build_create_change,
@@ -41,6 +41,15 @@ def test_waiting_requests_are_saved_with_one_statement(app, requests):
 
     assert [result["record"]["recordNumber"] for result in results] == ["EXP-1", "EXP-2"]
     assert sum("INSERT INTO records" in statement for statement in statements) == 1
+
+
+def test_request_does_not_join_a_group_that_has_the_maximum_change_count(app, requests, monkeypatch):
+    monkeypatch.setattr(group_commit, "MAX_GROUP_CHANGE_COUNT", 1)
+
+    with capture_statements() as statements:
+        send_simultaneously(app, *requests)
+
+    assert sum("INSERT INTO records" in statement for statement in statements) == 2
 
 
 def test_each_request_writes_as_its_own_member(app, requests):

@@ -30,5 +30,6 @@ def inline_constants(statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, 
     """Write ids, enum members, integers and arrays as literals. PostgreSQL then keeps its plan for those values.
 
     Use this only if the values have few combinations, because each one is a prepared statement of its own.
+    An array may hold field keys but no free text, in which `{0}` or `%(name)s` would be taken for a placeholder.
     """
     return cast(Select[*tuple[Any, ...]], replacement_traverse(statement, {}, inline_constant))
