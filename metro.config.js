@@ -17,4 +17,9 @@ config.resolver.blockList = [
 // The browser's QR decoder.
 config.resolver.assetExts.push('wasm');
 
+// A module is evaluated when one of its exports is first used, so a start skips what the first screen does not need.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = withNativeWind(withApiUrlCheck(config), { input: './global.css', inlineRem: 16 });
