@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +15,7 @@ import type { LocalRecord } from '@/lib/records/local-record';
 import { findProcess, findStep } from '@/lib/snapshots/lookups';
 
 /** A compact record, for a ListGroup. */
-export function RecordRow({ record }: { record: LocalRecord }) {
+export const RecordRow = memo(function RecordRow({ record }: { record: LocalRecord }) {
   const { t } = useTranslation('records');
   const snapshot = useSnapshot();
   const title = useRecordTitle(record);
@@ -40,4 +41,4 @@ export function RecordRow({ record }: { record: LocalRecord }) {
       {!isLargeText && dueBadge}
     </Pressable>
   );
-}
+});

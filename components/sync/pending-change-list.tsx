@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/lists/list-group';
 import { ListRow } from '@/components/ui/lists/list-row';
 import { Text } from '@/components/ui/text';
+import { useDeferredQueue } from '@/hooks/sync/use-deferred-queue';
 import { useEntryContext } from '@/hooks/sync/use-entry-context';
 import { useRetryLabel } from '@/hooks/sync/use-retry-label';
 import { useFormatter } from '@/hooks/ui/use-formatter';
@@ -15,7 +17,6 @@ import { FIELD_HANDLERS } from '@/lib/fields/field-types';
 import { selectUnblockedEntries } from '@/lib/sync/queue/batches';
 import { getChangeName } from '@/lib/sync/queue/entry-texts';
 import type { QueueEntry } from '@/lib/sync/queue/queue-entry';
-import { usePendingChangeStore } from '@/stores/pending-change-store';
 import { useSyncStatusStore } from '@/stores/sync/sync-client';
 
 const MAX_ROW_COUNT = 25;
@@ -28,16 +29,17 @@ const ICONS: Record<PendingChange['op'], IconName> = {
   delete: 'delete',
 };
 
+type ChangeRowContentProps = { icon: IconName; title: string; subtitle: string };
+
+/** Memoized, because ChangeRow renders again every second and when its record is cached, mostly with the same texts. */
+const ChangeRowContent = memo(function ChangeRowContent({ icon, title, subtitle }: ChangeRowContentProps) {
+  return <ListRow leading={<IconTile icon={icon} tone="neutral" />} title={title} subtitle={subtitle} />;
+});
+
 function ChangeRow({ entry, statusLabel }: { entry: QueueEntry; statusLabel: string }) {
   const { title } = useEntryContext(entry);
-
-  return (
-    <ListRow
-      leading={<IconTile icon={ICONS[entry.change.op]} tone="neutral" />}
-      title={title}
-      subtitle={`${getChangeName(entry.change)} · ${statusLabel}`}
-    />
-  );
+  const subtitle = `${getChangeName(entry.change)} · ${statusLabel}`;
+  return <ChangeRowContent icon={ICONS[entry.change.op]} title={title} subtitle={subtitle} />;
 }
 
 function UploadRow({ entry }: { entry: QueueEntry }) {
@@ -66,7 +68,8 @@ function UploadRow({ entry }: { entry: QueueEntry }) {
 export function PendingChangeList() {
   const { t } = useTranslation('sync');
   const retryLabel = useRetryLabel();
-  const entries = usePendingChangeStore((state) => state.entries);
+  // Deferred, so that the next batch is sent before the rows are replaced.
+  const { entries } = useDeferredQueue();
   const pendingEntries = entries.filter(({ status }) => status === 'pending');
   if (pendingEntries.length === 0) return null;
 

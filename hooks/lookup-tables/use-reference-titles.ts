@@ -32,7 +32,7 @@ export function useReferenceTitles(
   const recordIds = uniq(valueSets.flatMap((values) => getReferencedIds(readableFields, values)));
   const cachedRecords = useRecordStore(useShallow((state) => recordIds.map((id) => state.recordsById.get(id))));
   const entries = usePendingChangeStore(
-    useShallow((state) => state.entries.filter(({ change }) => recordIds.includes(change.entityId))),
+    useShallow((state) => recordIds.flatMap((id) => state.entries.filter(({ change }) => change.entityId === id))),
   );
   const records = recordIds.map((id, index) => {
     const recordEntries = entries.filter(({ change }) => change.entityId === id);
