@@ -1,10 +1,11 @@
 """gunicorn settings of an API process. Command-line options override them."""
 
-import gc
 import os
 import sys
 from collections import deque
 from typing import Any
+
+from formlane.core.garbage_collection import reduce_garbage_collection
 
 wsgi_app = "formlane.production.api:app"
 bind = "127.0.0.1:8001"
@@ -19,9 +20,7 @@ control_socket_disable = True
 
 
 def when_ready(_server: object) -> None:
-    """Runs before the workers fork. With Python's defaults, garbage collection takes a third of a feed page."""
-    gc.freeze()
-    gc.set_threshold(50_000)
+    reduce_garbage_collection()
 
 
 if sys.platform == "linux":

@@ -34,7 +34,7 @@ def sender():
 @pytest.fixture
 def busy_throttle(sender):
     """A throttle whose call with the message "running" has started."""
-    throttle = Throttle(Flask(__name__), sender.send_message)
+    throttle = Throttle(Flask(__name__), sender.send_message, interval_seconds=0)
     throttle.schedule_call("running")
     sender.wait_for_messages(1)
     return throttle

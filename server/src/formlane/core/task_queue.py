@@ -5,10 +5,12 @@ from collections.abc import Hashable, Mapping
 from typing import Any
 
 from celery import Celery, Task
+from celery.signals import worker_init
 from flask import Flask
 from kombu.exceptions import OperationalError
 
 from formlane.core.database import commit_transaction, run_after_commit
+from formlane.core.garbage_collection import reduce_garbage_collection
 from formlane.core.settings import Settings
 from formlane.core.throttling import run_throttled_after_commit
 
@@ -16,6 +18,11 @@ from formlane.core.throttling import run_throttled_after_commit
 REDIS_TIMEOUT_OPTIONS = {"socket_timeout": 0.3, "socket_connect_timeout": 0.3}
 
 logger = logging.getLogger(__name__)
+
+
+@worker_init.connect
+def prepare_worker(**_arguments: Any) -> None:
+    reduce_garbage_collection()
 
 
 def init_task_queue(app: Flask, settings: Settings, interval_seconds_by_task_name: Mapping[str, float]) -> None:

@@ -11,7 +11,7 @@ from flask import Flask, current_app
 
 from formlane.core.database import run_after_commit
 
-INTERVAL_SECONDS = 0.05
+DEFAULT_INTERVAL_SECONDS = 0.05
 
 logger = logging.getLogger(__name__)
 
@@ -19,9 +19,10 @@ logger = logging.getLogger(__name__)
 class Throttle:
     """Calls `callback` at once when idle. Otherwise a call waits for the next interval, where equal calls run once."""
 
-    def __init__(self, app: Flask, callback: Callable[..., object]) -> None:
+    def __init__(self, app: Flask, callback: Callable[..., object], interval_seconds: float) -> None:
         self._app = app
         self._callback = callback
+        self._interval_seconds = interval_seconds
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix=callback.__name__)
         self._lock = Lock()
         self._pending_arguments: dict[tuple[Hashable, ...], None] = {}
@@ -41,7 +42,7 @@ class Throttle:
                     self._callback(*arguments)
                 except Exception:
                     logger.exception("The throttled call of %s failed", self._callback.__name__)
-        time.sleep(INTERVAL_SECONDS)
+        time.sleep(self._interval_seconds)
 
 
 def init_throttling(app: Flask) -> None:
@@ -49,6 +50,8 @@ def init_throttling(app: Flask) -> None:
     app.extensions["get_throttle"] = cache(partial(Throttle, app))
 
 
-def run_throttled_after_commit(callback: Callable[..., None], *arguments: Hashable) -> None:
+def run_throttled_after_commit(
+    callback: Callable[..., None], *arguments: Hashable, interval_seconds: float = DEFAULT_INTERVAL_SECONDS
+) -> None:
     """Like `run_after_commit`, but nobody waits for the module-level `callback`, and one call serves many commits."""
-    run_after_commit(current_app.extensions["get_throttle"](callback).schedule_call, *arguments)
+    run_after_commit(current_app.extensions["get_throttle"](callback, interval_seconds).schedule_call, *arguments)

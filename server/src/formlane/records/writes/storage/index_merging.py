@@ -12,6 +12,7 @@ from formlane.records.models import Record
 
 # A merge has a large fixed cost, and each search reads the whole pending list.
 CHANGE_COUNT_PER_MERGE = 500
+MERGE_INTERVAL_SECONDS = 0.2
 MERGE_LOCK_STATEMENT = select(func.pg_try_advisory_xact_lock(func.hashtext(__name__)))
 GIN_INDEX_NAMES = [index.name for index in get_table(Record).indexes if index.kwargs.get("postgresql_using") == "gin"]
 
@@ -27,4 +28,4 @@ def merge_pending_lists() -> None:
 def schedule_index_merge(sequence_number: int) -> None:
     """Call this with the `sequence_number` of each change."""
     if sequence_number % CHANGE_COUNT_PER_MERGE == 0:
-        run_throttled_after_commit(merge_pending_lists)
+        run_throttled_after_commit(merge_pending_lists, interval_seconds=MERGE_INTERVAL_SECONDS)
