@@ -19,6 +19,8 @@ MIGRATION_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # On a large table, JIT compilation takes longer than most of the statements that trigger it.
 SESSION_OPTIONS = "-c timezone=UTC -c jit=off"
 READ_ONLY_BIND_KEY = "read_only"
+# Without a transaction, there is nothing to roll back when a connection is closed or returned to its pool.
+AUTOCOMMIT_OPTIONS = {"isolation_level": "AUTOCOMMIT", "skip_autocommit_rollback": True, "pool_reset_on_return": None}
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
@@ -128,8 +130,7 @@ def init_database(app: Flask, settings: Settings) -> None:
     read_only_options = build_engine_options(settings, f"{SESSION_OPTIONS} -c default_transaction_read_only=on")
     app.config["SQLALCHEMY_BINDS"] = {
         None: build_engine_options(settings, SESSION_OPTIONS),
-        READ_ONLY_BIND_KEY: read_only_options
-        | {"isolation_level": "AUTOCOMMIT", "skip_autocommit_rollback": True, "pool_reset_on_return": None},
+        READ_ONLY_BIND_KEY: read_only_options | AUTOCOMMIT_OPTIONS,
     }
     db.init_app(app)
     app.after_request(commit_successful_request)
